@@ -1,0 +1,44 @@
+package app_test
+
+import (
+	"net/http"
+	"sync"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+
+	"taktline/server/internal/apptest"
+)
+
+func TestIdempotencyKey_ConcurrentRepeats_ReturnOneResponse(t *testing.T) {
+	client := apptest.NewCompany(t).WithHeader("Idempotency-Key", uuid.NewString())
+	responses := make([]*apptest.Response, 3)
+
+	var group sync.WaitGroup
+	for index := range responses {
+		group.Go(func() { responses[index] = client.Post("/items", apptest.BuildItem("BOLT")) })
+	}
+	group.Wait()
+
+	for _, response := range responses {
+		assert.Equal(t, http.StatusCreated, response.Status)
+		assert.Equal(t, responses[0].Body, response.Body)
+	}
+}
+
+func TestIdempotencyKey_AnotherBody_IsRefused(t *testing.T) {
+	client := apptest.NewCompany(t).WithHeader("Idempotency-Key", uuid.NewString())
+	client.Post("/items", apptest.BuildItem("BOLT")).RequireSuccess()
+
+	client.Post("/items", apptest.BuildItem("NUT")).RequireProblem(http.StatusConflict, "idempotency_key_reused")
+}
+
+func TestIdempotencyKey_AfterARefusal_CanBeUsedAgain(t *testing.T) {
+	company := apptest.NewCompany(t)
+	company.CreateItem("BOLT")
+	client := company.WithHeader("Idempotency-Key", uuid.NewString())
+	client.Post("/items", apptest.BuildItem("BOLT")).RequireProblem(http.StatusConflict, "duplicate")
+
+	assert.Equal(t, http.StatusCreated, client.Post("/items", apptest.BuildItem("NUT")).Status)
+}

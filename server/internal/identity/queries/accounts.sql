@@ -1,0 +1,29 @@
+-- name: HasCompany :one
+SELECT EXISTS (SELECT FROM companies);
+
+-- name: LockSignup :exec
+SELECT pg_advisory_xact_lock(hashtext('taktline.signup'));
+
+-- name: InsertCompany :exec
+INSERT INTO companies (id, name, currency, scrap_reasons) VALUES (@id, @name, @currency, @scrap_reasons);
+
+-- name: InsertRole :one
+INSERT INTO roles (company_id, name, permissions) VALUES (@company_id, @name, @permissions) RETURNING id;
+
+-- name: InsertUser :exec
+INSERT INTO users (id, company_id, email, name, password_hash, role_id, site_ids)
+VALUES (@id, @company_id, @email, @name, @password_hash, @role_id, @site_ids);
+
+-- name: InsertSite :one
+INSERT INTO sites (company_id, name, timezone, address) VALUES (@company_id, @name, @timezone, @address) RETURNING *;
+
+-- name: AssignSite :exec
+UPDATE users SET site_ids = array_append(site_ids, @site_id::uuid), version = version + 1
+WHERE id = @id AND company_id = @company_id;
+
+-- name: GetProfile :one
+SELECT users.name, users.email, roles.name AS role_name, sqlc.embed(companies)
+FROM users
+JOIN companies ON companies.id = users.company_id
+LEFT JOIN roles ON roles.id = users.role_id
+WHERE users.id = @id AND users.company_id = @company_id;

@@ -1,0 +1,28 @@
+package identity
+
+import (
+	"context"
+
+	"taktline/server/internal/identity/identityapi"
+	"taktline/server/internal/platform/database"
+)
+
+func (h handlers) SignIn(ctx context.Context, request identityapi.SignInRequestObject) (identityapi.SignInResponseObject, error) {
+	tokens, err := signInWithPassword(ctx, h.DB, h.Config, *request.Body)
+	return identityapi.SignIn200JSONResponse(tokens), err
+}
+
+func (h handlers) RefreshTokens(ctx context.Context, request identityapi.RefreshTokensRequestObject) (identityapi.RefreshTokensResponseObject, error) {
+	tokens, err := refreshTokens(ctx, h.DB, h.Config.JWTSecret, request.Body.RefreshToken)
+	return identityapi.RefreshTokens200JSONResponse(tokens), err
+}
+
+func (h handlers) SignOut(ctx context.Context, request identityapi.SignOutRequestObject) (identityapi.SignOutResponseObject, error) {
+	err := h.DB.Transact(ctx, func(tx *database.Tx) error { return endSignIn(ctx, tx, request.Body.RefreshToken) })
+	return identityapi.SignOut204Response{}, err
+}
+
+func (h handlers) GetMe(ctx context.Context, _ identityapi.GetMeRequestObject) (identityapi.GetMeResponseObject, error) {
+	me, err := getMe(ctx, h.DB.Read(ctx))
+	return identityapi.GetMe200JSONResponse(me), err
+}

@@ -1,0 +1,24 @@
+// Package maintenance manages assets, maintenance plans and jobs.
+package maintenance
+
+import (
+	"taktline/server/internal/maintenance/maintenanceapi"
+	"taktline/server/internal/platform/httpserver"
+	"taktline/server/internal/platform/module"
+)
+
+//go:generate go tool -modfile=../../tools/oapi-codegen/go.mod oapi-codegen -config ../../tools/oapi-codegen/module.yaml -package maintenanceapi -o maintenanceapi/api.gen.go ../../api/maintenance.yaml
+
+type handlers struct{ *module.Host }
+
+// Register adds the module to host.
+func Register(host *module.Host) {
+	server := maintenanceapi.NewStrictHandlerWithOptions(handlers{host}, nil, maintenanceapi.StrictHTTPServerOptions{
+		RequestErrorHandlerFunc:  httpserver.WriteDecodingError,
+		ResponseErrorHandlerFunc: httpserver.WriteError,
+	})
+	maintenanceapi.HandlerWithOptions(server, maintenanceapi.StdHTTPServerOptions{
+		BaseRouter:       host.Router,
+		ErrorHandlerFunc: httpserver.WriteDecodingError,
+	})
+}

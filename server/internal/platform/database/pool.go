@@ -1,0 +1,48 @@
+// Package database connects to PostgreSQL, migrates it and runs transactions.
+package database
+
+import (
+	"context"
+	"fmt"
+
+	pgxdecimal "github.com/jackc/pgx-shopspring-decimal"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
+
+	"taktline/server/internal/platform/clock"
+)
+
+// DB is a connection pool with the clock and the event subscribers of its transactions.
+type DB struct {
+	Pool        *pgxpool.Pool
+	Clock       clock.Clock
+	subscribers []Subscriber
+}
+
+// Open connects to databaseURL and verifies that the server answers.
+func Open(ctx context.Context, databaseURL string, source clock.Clock) (*DB, error) {
+	poolConfig, err := pgxpool.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	// JIT compilation takes longer than any of this server's queries.
+	poolConfig.ConnConfig.RuntimeParams["jit"] = "off"
+	poolConfig.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
+		pgxdecimal.Register(connection.TypeMap())
+		pgxuuid.Register(connection.TypeMap())
+		return nil
+	}
+	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
+	if err != nil {
+		return nil, fmt.Errorf("create connection pool: %w", err)
+	}
+	if err := pool.Ping(ctx); err != nil {
+		pool.Close()
+		return nil, fmt.Errorf("PostgreSQL does not answer at DATABASE_URL: %w", err)
+	}
+	return &DB{Pool: pool, Clock: source}, nil
+}
+
+// Close closes every connection.
+func (db *DB) Close() { db.Pool.Close() }

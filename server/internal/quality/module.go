@@ -1,0 +1,24 @@
+// Package quality manages inspections, non-conformances, lot traces and recalls.
+package quality
+
+import (
+	"taktline/server/internal/platform/httpserver"
+	"taktline/server/internal/platform/module"
+	"taktline/server/internal/quality/qualityapi"
+)
+
+//go:generate go tool -modfile=../../tools/oapi-codegen/go.mod oapi-codegen -config ../../tools/oapi-codegen/module.yaml -package qualityapi -o qualityapi/api.gen.go ../../api/quality.yaml
+
+type handlers struct{ *module.Host }
+
+// Register adds the module to host.
+func Register(host *module.Host) {
+	server := qualityapi.NewStrictHandlerWithOptions(handlers{host}, nil, qualityapi.StrictHTTPServerOptions{
+		RequestErrorHandlerFunc:  httpserver.WriteDecodingError,
+		ResponseErrorHandlerFunc: httpserver.WriteError,
+	})
+	qualityapi.HandlerWithOptions(server, qualityapi.StdHTTPServerOptions{
+		BaseRouter:       host.Router,
+		ErrorHandlerFunc: httpserver.WriteDecodingError,
+	})
+}

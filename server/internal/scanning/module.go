@@ -1,0 +1,24 @@
+// Package scanning resolves scanned codes and posts queued events.
+package scanning
+
+import (
+	"taktline/server/internal/platform/httpserver"
+	"taktline/server/internal/platform/module"
+	"taktline/server/internal/scanning/scanningapi"
+)
+
+//go:generate go tool -modfile=../../tools/oapi-codegen/go.mod oapi-codegen -config ../../tools/oapi-codegen/module.yaml -package scanningapi -o scanningapi/api.gen.go ../../api/scanning.yaml
+
+type handlers struct{ *module.Host }
+
+// Register adds the module to host.
+func Register(host *module.Host) {
+	server := scanningapi.NewStrictHandlerWithOptions(handlers{host}, nil, scanningapi.StrictHTTPServerOptions{
+		RequestErrorHandlerFunc:  httpserver.WriteDecodingError,
+		ResponseErrorHandlerFunc: httpserver.WriteError,
+	})
+	scanningapi.HandlerWithOptions(server, scanningapi.StdHTTPServerOptions{
+		BaseRouter:       host.Router,
+		ErrorHandlerFunc: httpserver.WriteDecodingError,
+	})
+}

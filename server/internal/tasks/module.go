@@ -1,0 +1,24 @@
+// Package tasks manages tasks and the workflows that create them.
+package tasks
+
+import (
+	"taktline/server/internal/platform/httpserver"
+	"taktline/server/internal/platform/module"
+	"taktline/server/internal/tasks/tasksapi"
+)
+
+//go:generate go tool -modfile=../../tools/oapi-codegen/go.mod oapi-codegen -config ../../tools/oapi-codegen/module.yaml -package tasksapi -o tasksapi/api.gen.go ../../api/tasks.yaml
+
+type handlers struct{ *module.Host }
+
+// Register adds the module to host.
+func Register(host *module.Host) {
+	server := tasksapi.NewStrictHandlerWithOptions(handlers{host}, nil, tasksapi.StrictHTTPServerOptions{
+		RequestErrorHandlerFunc:  httpserver.WriteDecodingError,
+		ResponseErrorHandlerFunc: httpserver.WriteError,
+	})
+	tasksapi.HandlerWithOptions(server, tasksapi.StdHTTPServerOptions{
+		BaseRouter:       host.Router,
+		ErrorHandlerFunc: httpserver.WriteDecodingError,
+	})
+}

@@ -1,0 +1,24 @@
+// Package webhooks delivers events to other systems.
+package webhooks
+
+import (
+	"taktline/server/internal/platform/httpserver"
+	"taktline/server/internal/platform/module"
+	"taktline/server/internal/webhooks/webhooksapi"
+)
+
+//go:generate go tool -modfile=../../tools/oapi-codegen/go.mod oapi-codegen -config ../../tools/oapi-codegen/module.yaml -package webhooksapi -o webhooksapi/api.gen.go ../../api/webhooks.yaml
+
+type handlers struct{ *module.Host }
+
+// Register adds the module to host.
+func Register(host *module.Host) {
+	server := webhooksapi.NewStrictHandlerWithOptions(handlers{host}, nil, webhooksapi.StrictHTTPServerOptions{
+		RequestErrorHandlerFunc:  httpserver.WriteDecodingError,
+		ResponseErrorHandlerFunc: httpserver.WriteError,
+	})
+	webhooksapi.HandlerWithOptions(server, webhooksapi.StdHTTPServerOptions{
+		BaseRouter:       host.Router,
+		ErrorHandlerFunc: httpserver.WriteDecodingError,
+	})
+}

@@ -1,0 +1,120 @@
+CREATE TABLE locations (
+    id uuid NOT NULL DEFAULT new_id(),
+    company_id uuid NOT NULL,
+    site_id uuid NOT NULL,
+    code text NOT NULL,
+    barcode text,
+    is_default boolean NOT NULL DEFAULT false,
+    archived boolean NOT NULL DEFAULT false,
+    version integer NOT NULL DEFAULT 1,
+    PRIMARY KEY (id, company_id),
+    FOREIGN KEY (site_id, company_id) REFERENCES sites
+);
+CREATE UNIQUE INDEX locations_code_key ON locations (site_id, lower(code));
+CREATE UNIQUE INDEX locations_is_default_key ON locations (site_id) WHERE is_default;
+CALL enable_audit('locations', 'location');
+
+-- One row per item and site. Every posting locks it first, so it serializes the item's lots,
+-- holds, reservations and moving average.
+CREATE TABLE stock_totals (
+    company_id uuid NOT NULL,
+    site_id uuid NOT NULL,
+    item_id uuid NOT NULL,
+    qty numeric NOT NULL DEFAULT 0 CHECK (qty >= 0),
+    quarantine_qty numeric NOT NULL DEFAULT 0 CHECK (quarantine_qty >= 0),
+    reserved_qty numeric NOT NULL DEFAULT 0 CHECK (reserved_qty >= 0),
+    value numeric NOT NULL DEFAULT 0 CHECK (value >= 0),
+    PRIMARY KEY (item_id, site_id),
+    CHECK (quarantine_qty + reserved_qty <= qty),
+    CHECK (qty > 0 OR value = 0),
+    FOREIGN KEY (site_id, company_id) REFERENCES sites,
+    FOREIGN KEY (item_id, company_id) REFERENCES items
+) WITH (fillfactor = 80);
+CREATE INDEX stock_totals_site_index ON stock_totals (site_id);
+COMMENT ON TABLE stock_totals IS 'unaudited: derived from stock_moves, stock_holds and stock_reservations';
+
+CREATE TABLE stock_lots (
+    id uuid NOT NULL DEFAULT new_id(),
+    company_id uuid NOT NULL,
+    site_id uuid NOT NULL,
+    item_id uuid NOT NULL,
+    location_id uuid NOT NULL,
+    lot text NOT NULL,
+    qty numeric NOT NULL CHECK (qty >= 0),
+    quarantine_qty numeric NOT NULL DEFAULT 0 CHECK (quarantine_qty BETWEEN 0 AND qty),
+    -- When the lot first entered stock; the oldest lot is proposed first.
+    received_at timestamptz NOT NULL,
+    PRIMARY KEY (id, company_id),
+    UNIQUE (item_id, lot, location_id),
+    FOREIGN KEY (item_id, company_id) REFERENCES items,
+    FOREIGN KEY (location_id, company_id) REFERENCES locations
+) WITH (fillfactor = 80);
+CREATE INDEX stock_lots_location_index ON stock_lots (location_id);
+COMMENT ON TABLE stock_lots IS 'unaudited: derived from stock_moves and stock_holds';
+
+-- The append-only ledger. qty and value enter to_location and leave from_location.
+CREATE TABLE stock_moves (
+    id uuid NOT NULL DEFAULT new_id(),
+    company_id uuid NOT NULL,
+    item_id uuid NOT NULL,
+    lot text NOT NULL,
+    from_site_id uuid,
+    from_location uuid,
+    to_site_id uuid,
+    to_location uuid,
+    qty numeric NOT NULL CHECK (qty > 0),
+    value numeric NOT NULL CHECK (value >= 0),
+    valuation_variance numeric NOT NULL DEFAULT 0,
+    reason text NOT NULL CHECK (
+        reason IN ('receipt', 'issue', 'output', 'dispatch', 'transfer', 'count', 'scrap', 'return')),
+    -- The posting's record, such as a receipt, shipment or work order, and its line.
+    ref_type text NOT NULL,
+    ref_id uuid NOT NULL,
+    ref_line_id uuid,
+    -- A reversal keeps the reason and reference of the move that it reverses.
+    reversed_move_id uuid,
+    at timestamptz NOT NULL,
+    recorded_at timestamptz NOT NULL DEFAULT transaction_time(),
+    user_id uuid,
+    PRIMARY KEY (id, company_id),
+    CHECK (from_location IS NOT NULL OR to_location IS NOT NULL),
+    FOREIGN KEY (item_id, company_id) REFERENCES items,
+    FOREIGN KEY (from_location, company_id) REFERENCES locations,
+    FOREIGN KEY (to_location, company_id) REFERENCES locations
+);
+CREATE INDEX stock_moves_item_index ON stock_moves (item_id, lot, at);
+CREATE INDEX stock_moves_ref_index ON stock_moves (ref_id);
+CALL enable_audit('stock_moves', 'stock_move');
+
+-- A reservation claims a quantity of an item at a site, not particular lots.
+CREATE TABLE stock_reservations (
+    id uuid NOT NULL DEFAULT new_id(),
+    company_id uuid NOT NULL,
+    site_id uuid NOT NULL,
+    item_id uuid NOT NULL,
+    sales_order_id uuid NOT NULL,
+    sales_order_line_id uuid NOT NULL UNIQUE,
+    qty numeric NOT NULL CHECK (qty > 0),
+    PRIMARY KEY (id, company_id),
+    FOREIGN KEY (item_id, company_id) REFERENCES items
+);
+CREATE INDEX stock_reservations_item_index ON stock_reservations (item_id, site_id);
+CREATE INDEX stock_reservations_order_index ON stock_reservations (sales_order_id);
+CALL enable_audit('stock_reservations', 'sales_order', 'sales_order_id');
+
+-- A hold quarantines a quantity of a lot for an inspection or a non-conformance.
+CREATE TABLE stock_holds (
+    id uuid NOT NULL DEFAULT new_id(),
+    company_id uuid NOT NULL,
+    site_id uuid NOT NULL,
+    item_id uuid NOT NULL,
+    lot text NOT NULL,
+    qty numeric NOT NULL CHECK (qty > 0),
+    ref_type text NOT NULL CHECK (ref_type IN ('inspection', 'non_conformance')),
+    ref_id uuid NOT NULL,
+    PRIMARY KEY (id, company_id),
+    FOREIGN KEY (item_id, company_id) REFERENCES items
+);
+CREATE INDEX stock_holds_item_index ON stock_holds (item_id, lot);
+CREATE INDEX stock_holds_ref_index ON stock_holds (ref_id);
+CALL enable_audit('stock_holds', 'item', 'item_id');

@@ -1,0 +1,1 @@
+DROP TABLE bom_operations, bom_lines, boms, work_centres;

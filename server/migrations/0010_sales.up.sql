@@ -1,0 +1,83 @@
+CREATE TABLE sales_orders (
+    id uuid NOT NULL DEFAULT new_id(),
+    company_id uuid NOT NULL,
+    site_id uuid NOT NULL,
+    number text NOT NULL,
+    customer_id uuid NOT NULL,
+    customer_reference text NOT NULL DEFAULT '',
+    -- ready and in_production are not stored: they derive from reservations and work orders.
+    status text NOT NULL DEFAULT 'draft' CHECK (
+        status IN ('draft', 'confirmed', 'partially_shipped', 'shipped', 'invoiced', 'cancelled')),
+    promised_date date NOT NULL,
+    total numeric NOT NULL,
+    version integer NOT NULL DEFAULT 1,
+    created_at timestamptz NOT NULL DEFAULT transaction_time(),
+    PRIMARY KEY (id, company_id),
+    UNIQUE (company_id, number),
+    FOREIGN KEY (site_id, company_id) REFERENCES sites,
+    FOREIGN KEY (customer_id, company_id) REFERENCES partners
+);
+CREATE INDEX sales_orders_site_index ON sales_orders (site_id, status);
+CREATE INDEX sales_orders_customer_index ON sales_orders (customer_id);
+CALL enable_audit('sales_orders', 'sales_order');
+
+CREATE TABLE sales_order_lines (
+    id uuid NOT NULL DEFAULT new_id(),
+    company_id uuid NOT NULL,
+    sales_order_id uuid NOT NULL,
+    position integer NOT NULL,
+    item_id uuid NOT NULL,
+    qty numeric NOT NULL CHECK (qty > 0),
+    price numeric NOT NULL CHECK (price >= 0),
+    discount_pct numeric NOT NULL DEFAULT 0 CHECK (discount_pct BETWEEN 0 AND 100),
+    tax_rate_pct numeric NOT NULL CHECK (tax_rate_pct BETWEEN 0 AND 100),
+    promised_date date NOT NULL,
+    -- The promised date at confirmation, which on-time delivery is measured against.
+    first_promised_date date,
+    qty_shipped numeric NOT NULL DEFAULT 0 CHECK (qty_shipped BETWEEN 0 AND qty),
+    qty_invoiced numeric NOT NULL DEFAULT 0 CHECK (qty_invoiced BETWEEN 0 AND qty_shipped),
+    -- Set by closing short or cancelling.
+    closed boolean NOT NULL DEFAULT false,
+    qty_open numeric NOT NULL GENERATED ALWAYS AS (CASE WHEN closed THEN 0 ELSE qty - qty_shipped END) STORED,
+    PRIMARY KEY (id, company_id),
+    FOREIGN KEY (sales_order_id, company_id) REFERENCES sales_orders ON DELETE CASCADE,
+    FOREIGN KEY (item_id, company_id) REFERENCES items
+);
+CREATE INDEX sales_order_lines_order_index ON sales_order_lines (sales_order_id);
+CREATE INDEX sales_order_lines_item_index ON sales_order_lines (item_id);
+CALL enable_audit('sales_order_lines', 'sales_order', 'sales_order_id');
+
+ALTER TABLE stock_reservations ADD FOREIGN KEY (sales_order_line_id, company_id) REFERENCES sales_order_lines;
+
+CREATE TABLE shipments (
+    id uuid NOT NULL DEFAULT new_id(),
+    company_id uuid NOT NULL,
+    site_id uuid NOT NULL,
+    number text NOT NULL,
+    sales_order_id uuid NOT NULL,
+    carrier text NOT NULL DEFAULT '',
+    tracking_reference text NOT NULL DEFAULT '',
+    at timestamptz NOT NULL,
+    reversed_at timestamptz,
+    reversal_reason text NOT NULL DEFAULT '',
+    PRIMARY KEY (id, company_id),
+    UNIQUE (company_id, number),
+    FOREIGN KEY (sales_order_id, company_id) REFERENCES sales_orders
+);
+CREATE INDEX shipments_order_index ON shipments (sales_order_id);
+CALL enable_audit('shipments', 'shipment');
+
+-- The lots and value of a line are in the stock moves whose ref_line_id is the line's id.
+CREATE TABLE shipment_lines (
+    id uuid NOT NULL DEFAULT new_id(),
+    company_id uuid NOT NULL,
+    shipment_id uuid NOT NULL,
+    sales_order_line_id uuid NOT NULL,
+    qty numeric NOT NULL CHECK (qty > 0),
+    PRIMARY KEY (id, company_id),
+    FOREIGN KEY (shipment_id, company_id) REFERENCES shipments,
+    FOREIGN KEY (sales_order_line_id, company_id) REFERENCES sales_order_lines
+);
+CREATE INDEX shipment_lines_shipment_index ON shipment_lines (shipment_id);
+CREATE INDEX shipment_lines_order_line_index ON shipment_lines (sales_order_line_id);
+CALL enable_audit('shipment_lines', 'shipment', 'shipment_id');

@@ -1,0 +1,1 @@
+DROP TABLE receipt_lines, receipts, purchase_order_lines, purchase_orders;

@@ -1,0 +1,1 @@
+DROP TABLE operation_logs, work_order_operations, work_order_components, work_orders;
