@@ -1,0 +1,1 @@
+DROP TABLE recalled_lots, non_conformances, inspections, inspection_templates;
