@@ -266,6 +266,184 @@ paths:
       summary: Create a company with its first site and admin
       tags:
         - provisioning
+  /partners:
+    get:
+      operationId: listPartners
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - description: customer and supplier each include the partners that are both.
+          in: query
+          name: kind
+          schema:
+            $ref: '#/components/schemas/PartnerKind'
+        - in: query
+          name: status
+          schema:
+            $ref: '#/components/schemas/PartnerStatusFilter'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PartnerPage'
+          description: A page of partners.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List partners by name
+      tags:
+        - partners
+      x-permission: partner.read
+    post:
+      operationId: createPartner
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PartnerInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Partner'
+          description: The partner.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Create a customer or supplier
+      tags:
+        - partners
+      x-permission: partner.write
+  /partners/{id}:
+    delete:
+      operationId: deletePartner
+      responses:
+        "204":
+          description: The partner is deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Delete a partner that nothing references
+      tags:
+        - partners
+      x-permission: partner.write
+    get:
+      operationId: getPartner
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Partner'
+          description: The partner.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a partner with its open orders and balance
+      tags:
+        - partners
+      x-permission: partner.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: updatePartner
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PartnerInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Partner'
+          description: The partner.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Replace a partner
+      tags:
+        - partners
+      x-permission: partner.write
+  /partners/{id}/archive:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: archivePartner
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Partner'
+          description: The partner.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Hide a partner from lists and refuse new documents for it
+      tags:
+        - partners
+      x-permission: partner.write
+  /partners/{id}/notes:
+    get:
+      operationId: listPartnerNotes
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PartnerNotePage'
+          description: A page of notes.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List a partner's notes, newest first
+      tags:
+        - partners
+      x-permission: partner.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: createPartnerNote
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PartnerNoteInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PartnerNote'
+          description: The note.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Append a note to a partner's log
+      tags:
+        - partners
+      x-permission: partner.write
+  /partners/{id}/restore:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: restorePartner
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Partner'
+          description: The partner.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Restore an archived partner
+      tags:
+        - partners
+      x-permission: partner.write
   /sites:
     post:
       operationId: createSite
@@ -669,6 +847,204 @@ components:
         - email
         - password
       type: object
+    Partner:
+      description: Lists omit open_orders and the balances. These cover the caller's sites and the documents that the caller may read. balance is the open invoices less the customer's credit.
+      properties:
+        allowed_actions:
+          items:
+            $ref: '#/components/schemas/PartnerAction'
+          type: array
+        archived:
+          type: boolean
+        balance:
+          $ref: '#/components/schemas/Decimal'
+        billing_address:
+          type: string
+        contacts:
+          items:
+            $ref: '#/components/schemas/PartnerContact'
+          type: array
+        id:
+          format: uuid
+          type: string
+        kind:
+          $ref: '#/components/schemas/PartnerKind'
+        name:
+          type: string
+        open_orders:
+          description: The 50 that are due first.
+          items:
+            $ref: '#/components/schemas/PartnerOrder'
+          type: array
+        overdue_balance:
+          $ref: '#/components/schemas/Decimal'
+        shipping_address:
+          description: Empty if goods go to the billing address.
+          type: string
+        tax_id:
+          type: string
+        tax_rate_pct:
+          $ref: '#/components/schemas/Decimal'
+        terms_days:
+          format: int32
+          type: integer
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - id
+        - name
+        - kind
+        - terms_days
+        - contacts
+        - billing_address
+        - shipping_address
+        - tax_id
+        - archived
+        - version
+        - allowed_actions
+      type: object
+    PartnerAction:
+      enum:
+        - edit
+        - archive
+        - restore
+        - delete
+        - add_note
+        - create_quote
+        - create_sales_order
+        - create_purchase_order
+      type: string
+    PartnerContact:
+      additionalProperties: false
+      properties:
+        email:
+          $ref: '#/components/schemas/Email'
+        name:
+          $ref: '#/components/schemas/Name'
+        phone:
+          $ref: '#/components/schemas/ShortText'
+        role:
+          $ref: '#/components/schemas/ShortText'
+      required:
+        - name
+      type: object
+    PartnerInput:
+      additionalProperties: false
+      description: terms_days defaults to 30. Without tax_rate_pct the company's rate applies.
+      properties:
+        billing_address:
+          $ref: '#/components/schemas/LongText'
+        contacts:
+          items:
+            $ref: '#/components/schemas/PartnerContact'
+          maxItems: 50
+          minItems: 0
+          type: array
+        kind:
+          $ref: '#/components/schemas/PartnerKind'
+        name:
+          $ref: '#/components/schemas/Name'
+        shipping_address:
+          $ref: '#/components/schemas/LongText'
+        tax_id:
+          $ref: '#/components/schemas/ShortText'
+        tax_rate_pct:
+          $ref: '#/components/schemas/Percent'
+        terms_days:
+          $ref: '#/components/schemas/Days'
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - name
+        - kind
+      type: object
+    PartnerKind:
+      enum:
+        - customer
+        - supplier
+        - both
+      type: string
+    PartnerNote:
+      properties:
+        created_at:
+          format: date-time
+          type: string
+        id:
+          format: uuid
+          type: string
+        text:
+          type: string
+        user_name:
+          type: string
+      required:
+        - id
+        - text
+        - user_name
+        - created_at
+      type: object
+    PartnerNoteInput:
+      additionalProperties: false
+      properties:
+        text:
+          format: non-blank
+          maxLength: 5000
+          type: string
+      required:
+        - text
+      type: object
+    PartnerNotePage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/PartnerNote'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
+      type: object
+    PartnerOrder:
+      description: A sales or purchase order with open quantities. A purchase total needs cost.read.
+      properties:
+        due_date:
+          $ref: '#/components/schemas/Date'
+        id:
+          format: uuid
+          type: string
+        is_late:
+          type: boolean
+        number:
+          type: string
+        total:
+          $ref: '#/components/schemas/Decimal'
+        type:
+          $ref: '#/components/schemas/RecordType'
+      required:
+        - type
+        - id
+        - number
+        - due_date
+        - is_late
+      type: object
+    PartnerPage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/Partner'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
+      type: object
+    PartnerStatusFilter:
+      description: The default is active.
+      enum:
+        - active
+        - archived
+      type: string
     Password:
       description: 8 characters to 72 bytes.
       maxLength: 72

@@ -1,1 +1,1 @@
-DROP TABLE partners;
+DROP TABLE partner_notes, partners;

@@ -16,3 +16,17 @@ CREATE TABLE partners (
 );
 CREATE UNIQUE INDEX partners_name_key ON partners (company_id, lower(name));
 CALL enable_audit('partners', 'partner');
+
+CREATE TABLE partner_notes (
+    id uuid NOT NULL DEFAULT new_id(),
+    company_id uuid NOT NULL,
+    partner_id uuid NOT NULL,
+    user_id uuid NOT NULL,
+    text text NOT NULL,
+    created_at timestamptz NOT NULL DEFAULT transaction_time(),
+    PRIMARY KEY (id, company_id),
+    FOREIGN KEY (partner_id, company_id) REFERENCES partners ON DELETE CASCADE,
+    FOREIGN KEY (user_id, company_id) REFERENCES users
+);
+CREATE INDEX partner_notes_partner_index ON partner_notes (partner_id, id);
+CALL enable_audit('partner_notes', 'partner', 'partner_id');

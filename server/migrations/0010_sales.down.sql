@@ -1,1 +1,2 @@
-DROP TABLE shipment_lines, shipments, sales_order_lines, sales_orders CASCADE;
+DROP FUNCTION sum_open_order_value;
+DROP TABLE shipment_lines, shipments, sales_order_lines, sales_orders, quote_lines, quotes CASCADE;

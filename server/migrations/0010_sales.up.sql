@@ -1,14 +1,15 @@
-CREATE TABLE sales_orders (
+CREATE TABLE quotes (
     id uuid NOT NULL DEFAULT new_id(),
     company_id uuid NOT NULL,
     site_id uuid NOT NULL,
     number text NOT NULL,
     customer_id uuid NOT NULL,
     customer_reference text NOT NULL DEFAULT '',
-    -- ready and in_production are not stored: they derive from reservations and work orders.
-    status text NOT NULL DEFAULT 'draft' CHECK (
-        status IN ('draft', 'confirmed', 'partially_shipped', 'shipped', 'invoiced', 'cancelled')),
-    promised_date date NOT NULL,
+    notes text NOT NULL DEFAULT '',
+    -- expired is not stored: it derives from valid_until and the site's date.
+    status text NOT NULL DEFAULT 'draft' CHECK (status IN ('draft', 'sent', 'accepted', 'rejected')),
+    valid_until date NOT NULL,
+    -- The sum of the line nets, before tax.
     total numeric NOT NULL,
     version integer NOT NULL DEFAULT 1,
     created_at timestamptz NOT NULL DEFAULT transaction_time(),
@@ -17,7 +18,55 @@ CREATE TABLE sales_orders (
     FOREIGN KEY (site_id, company_id) REFERENCES sites,
     FOREIGN KEY (customer_id, company_id) REFERENCES partners
 );
+CREATE INDEX quotes_site_index ON quotes (site_id, status);
+CREATE INDEX quotes_customer_index ON quotes (customer_id);
+CALL enable_audit('quotes', 'quote');
+
+CREATE TABLE quote_lines (
+    id uuid NOT NULL DEFAULT new_id(),
+    company_id uuid NOT NULL,
+    quote_id uuid NOT NULL,
+    position integer NOT NULL,
+    item_id uuid NOT NULL,
+    qty numeric NOT NULL CHECK (qty > 0),
+    price numeric NOT NULL CHECK (price >= 0),
+    discount_pct numeric NOT NULL DEFAULT 0 CHECK (discount_pct BETWEEN 0 AND 100),
+    tax_rate_pct numeric NOT NULL CHECK (tax_rate_pct BETWEEN 0 AND 100),
+    PRIMARY KEY (id, company_id),
+    FOREIGN KEY (quote_id, company_id) REFERENCES quotes ON DELETE CASCADE,
+    FOREIGN KEY (item_id, company_id) REFERENCES items
+);
+CREATE INDEX quote_lines_quote_index ON quote_lines (quote_id);
+CREATE INDEX quote_lines_item_index ON quote_lines (item_id);
+CALL enable_audit('quote_lines', 'quote', 'quote_id');
+
+CREATE TABLE sales_orders (
+    id uuid NOT NULL DEFAULT new_id(),
+    company_id uuid NOT NULL,
+    site_id uuid NOT NULL,
+    number text NOT NULL,
+    customer_id uuid NOT NULL,
+    customer_reference text NOT NULL DEFAULT '',
+    notes text NOT NULL DEFAULT '',
+    quote_id uuid UNIQUE,
+    -- ready and in_production are not stored: they derive from reservations and work orders.
+    status text NOT NULL DEFAULT 'draft' CHECK (
+        status IN ('draft', 'confirmed', 'partially_shipped', 'shipped', 'invoiced', 'cancelled')),
+    promised_date date NOT NULL,
+    -- The sum of the line nets, before tax.
+    total numeric NOT NULL,
+    version integer NOT NULL DEFAULT 1,
+    created_at timestamptz NOT NULL DEFAULT transaction_time(),
+    PRIMARY KEY (id, company_id),
+    UNIQUE (company_id, number),
+    FOREIGN KEY (site_id, company_id) REFERENCES sites,
+    FOREIGN KEY (customer_id, company_id) REFERENCES partners,
+    FOREIGN KEY (quote_id, company_id) REFERENCES quotes
+);
 CREATE INDEX sales_orders_site_index ON sales_orders (site_id, status);
+CREATE INDEX sales_orders_newest_index ON sales_orders (company_id, id);
+CREATE INDEX sales_orders_open_index ON sales_orders (company_id, promised_date, id)
+    WHERE status IN ('confirmed', 'partially_shipped');
 CREATE INDEX sales_orders_customer_index ON sales_orders (customer_id);
 CALL enable_audit('sales_orders', 'sales_order');
 
@@ -65,6 +114,7 @@ CREATE TABLE shipments (
     FOREIGN KEY (sales_order_id, company_id) REFERENCES sales_orders
 );
 CREATE INDEX shipments_order_index ON shipments (sales_order_id);
+CREATE INDEX shipments_newest_index ON shipments (company_id, id);
 CALL enable_audit('shipments', 'shipment');
 
 -- The lots and value of a line are in the stock moves whose ref_line_id is the line's id.
@@ -74,6 +124,8 @@ CREATE TABLE shipment_lines (
     shipment_id uuid NOT NULL,
     sales_order_line_id uuid NOT NULL,
     qty numeric NOT NULL CHECK (qty > 0),
+    -- The part of qty that the order had reserved. A reversal reserves it again.
+    qty_reserved numeric NOT NULL DEFAULT 0 CHECK (qty_reserved BETWEEN 0 AND qty),
     PRIMARY KEY (id, company_id),
     FOREIGN KEY (shipment_id, company_id) REFERENCES shipments,
     FOREIGN KEY (sales_order_line_id, company_id) REFERENCES sales_order_lines
@@ -81,3 +133,14 @@ CREATE TABLE shipment_lines (
 CREATE INDEX shipment_lines_shipment_index ON shipment_lines (shipment_id);
 CREATE INDEX shipment_lines_order_line_index ON shipment_lines (sales_order_line_id);
 CALL enable_audit('shipment_lines', 'shipment', 'shipment_id');
+
+-- sum_open_order_value returns the net value of the unshipped quantities on confirmed orders,
+-- rounded per line. The order list and the dashboard both call it, so they cannot disagree.
+CREATE FUNCTION sum_open_order_value(order_company_id uuid, site_ids uuid[], currency_digits integer)
+RETURNS numeric LANGUAGE sql STABLE AS $$
+    SELECT coalesce(sum(round(lines.qty_open * lines.price * (100 - lines.discount_pct) * 0.01, currency_digits)), 0)
+    FROM sales_orders AS orders
+    JOIN sales_order_lines AS lines ON lines.sales_order_id = orders.id
+    WHERE orders.company_id = order_company_id AND orders.site_id = ANY (site_ids)
+      AND orders.status IN ('confirmed', 'partially_shipped')
+$$;
