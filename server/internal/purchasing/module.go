@@ -4,6 +4,7 @@ package purchasing
 import (
 	"taktline/server/internal/platform/httpserver"
 	"taktline/server/internal/platform/module"
+	"taktline/server/internal/platform/pdf"
 	"taktline/server/internal/purchasing/purchasingapi"
 )
 
@@ -13,6 +14,7 @@ type handlers struct{ *module.Host }
 
 // Register adds the module to host.
 func Register(host *module.Host) {
+	pdf.RegisterMailWorker(host)
 	server := purchasingapi.NewStrictHandlerWithOptions(handlers{host}, nil, purchasingapi.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  httpserver.WriteDecodingError,
 		ResponseErrorHandlerFunc: httpserver.WriteError,

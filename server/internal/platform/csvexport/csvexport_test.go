@@ -1,0 +1,28 @@
+package csvexport
+
+import (
+	"testing"
+
+	"github.com/shopspring/decimal"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+)
+
+func TestText_FormulaPrefix_IsEscaped(t *testing.T) {
+	for _, text := range []string{"=1+1", "+1", "-1", "@SUM(A1)", "\tA", "\rA", "  =1", "＝1"} {
+		assert.Equal(t, "'"+text, Text(text).value)
+	}
+}
+
+func TestUnescapeText_ReversesText(t *testing.T) {
+	for _, expected := range []string{"", "Acme", "'s-Hertogenbosch", "=1", "'=1", "''-1", "a=b"} {
+		assert.Equal(t, expected, UnescapeText(Text(expected).value))
+	}
+}
+
+func TestEncode_QuotesTextAndKeepsNegativeNumbers(t *testing.T) {
+	actual, err := Encode([]string{"name", "amount"}, [][]Cell{{Text(`Müller, "M"`), Number(decimal.RequireFromString("-1.5"))}})
+
+	require.NoError(t, err)
+	assert.Equal(t, "\uFEFFname,amount\r\n\"Müller, \"\"M\"\"\",-1.5\r\n", string(actual))
+}

@@ -1,0 +1,1 @@
+DROP TABLE payment_allocations, payments, credit_note_lines, credit_notes, invoice_lines, invoices;
