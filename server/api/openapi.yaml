@@ -69,6 +69,27 @@ paths:
       summary: Rotate a refresh token
       tags:
         - identity
+  /colleagues:
+    get:
+      operationId: listColleagues
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/SiteFilter'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ColleaguePage'
+          description: A page of colleagues.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the names of the active users of the caller's sites
+      tags:
+        - identity
+      x-permission: authenticated
   /healthz:
     get:
       operationId: getHealth
@@ -444,6 +465,99 @@ paths:
       tags:
         - partners
       x-permission: partner.write
+  /roles:
+    get:
+      operationId: listRoles
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RolePage'
+          description: A page of roles.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the roles by name
+      tags:
+        - identity
+      x-permission:
+        - user.manage
+        - integration.manage
+    post:
+      operationId: createRole
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RoleInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Role'
+          description: The role.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Create a role from permissions that the caller has
+      tags:
+        - identity
+      x-permission: user.manage
+  /roles/{id}:
+    delete:
+      operationId: deleteRole
+      responses:
+        "204":
+          description: The role is deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Delete a role that no user or API key has
+      tags:
+        - identity
+      x-permission: user.manage
+    get:
+      operationId: getRole
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Role'
+          description: The role.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a role
+      tags:
+        - identity
+      x-permission: user.manage
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: updateRole
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RoleInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Role'
+          description: The role.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Replace a role
+      tags:
+        - identity
+      x-permission: user.manage
   /sites:
     post:
       operationId: createSite
@@ -466,6 +580,127 @@ paths:
       tags:
         - provisioning
       x-permission: settings.manage
+  /users:
+    get:
+      operationId: listUsers
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/SiteFilter'
+        - in: query
+          name: status
+          schema:
+            $ref: '#/components/schemas/UserStatus'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UserPage'
+          description: A page of users.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the users of the caller's sites by name
+      tags:
+        - identity
+      x-permission: user.manage
+    post:
+      operationId: createUser
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UserInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: The user.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Create a user, and send an invitation unless a password is given
+      tags:
+        - identity
+      x-permission: user.manage
+  /users/{id}:
+    get:
+      operationId: getUser
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: The user.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a user
+      tags:
+        - identity
+      x-permission: user.manage
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: updateUser
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UserInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: The user.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Replace a user; a new email or password ends their sign-ins
+      tags:
+        - identity
+      x-permission: user.manage
+  /users/{id}/activate:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: activateUser
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: The user.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Let a deactivated user sign in again
+      tags:
+        - identity
+      x-permission: user.manage
+  /users/{id}/deactivate:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: deactivateUser
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: The user.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Refuse a user's requests from now on
+      tags:
+        - identity
+      x-permission: user.manage
 components:
   parameters:
     Cursor:
@@ -512,6 +747,31 @@ components:
             $ref: '#/components/schemas/Problem'
       description: The request was refused and changed nothing.
   schemas:
+    Colleague:
+      properties:
+        id:
+          format: uuid
+          type: string
+        name:
+          type: string
+        role_name:
+          type: string
+      required:
+        - id
+        - name
+      type: object
+    ColleaguePage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/Colleague'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
+      type: object
     Cost:
       description: A decimal that is absent for callers without cost.read.
       pattern: ^-?\d+(\.\d+)?$
@@ -1206,6 +1466,68 @@ components:
       required:
         - reason
       type: object
+    Role:
+      properties:
+        allowed_actions:
+          items:
+            $ref: '#/components/schemas/RoleAction'
+          type: array
+        id:
+          format: uuid
+          type: string
+        name:
+          type: string
+        permissions:
+          items:
+            $ref: '#/components/schemas/Permission'
+          type: array
+        user_count:
+          description: The active users of the caller's sites.
+          format: int32
+          type: integer
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - id
+        - name
+        - permissions
+        - user_count
+        - version
+        - allowed_actions
+      type: object
+    RoleAction:
+      enum:
+        - edit
+        - delete
+      type: string
+    RoleInput:
+      additionalProperties: false
+      properties:
+        name:
+          $ref: '#/components/schemas/Name'
+        permissions:
+          items:
+            $ref: '#/components/schemas/Permission'
+          maxItems: 100
+          type: array
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - name
+        - permissions
+      type: object
+    RolePage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/Role'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
+      type: object
     ShortText:
       maxLength: 200
       type: string
@@ -1305,6 +1627,116 @@ components:
         - access_token
         - refresh_token
       type: object
+    User:
+      properties:
+        active:
+          type: boolean
+        allowed_actions:
+          items:
+            $ref: '#/components/schemas/UserAction'
+          type: array
+        department_ids:
+          items:
+            format: uuid
+            type: string
+          type: array
+        department_names:
+          items:
+            type: string
+          type: array
+        email:
+          type: string
+        has_password:
+          type: boolean
+        id:
+          format: uuid
+          type: string
+        name:
+          type: string
+        role_id:
+          format: uuid
+          type: string
+        role_name:
+          type: string
+        site_ids:
+          items:
+            format: uuid
+            type: string
+          type: array
+        site_names:
+          items:
+            type: string
+          type: array
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - id
+        - email
+        - name
+        - site_ids
+        - site_names
+        - department_ids
+        - department_names
+        - active
+        - has_password
+        - version
+        - allowed_actions
+      type: object
+    UserAction:
+      enum:
+        - edit
+        - deactivate
+        - activate
+        - invite
+      type: string
+    UserInput:
+      additionalProperties: false
+      properties:
+        department_ids:
+          items:
+            format: uuid
+            type: string
+          maxItems: 200
+          type: array
+        email:
+          $ref: '#/components/schemas/Email'
+        name:
+          $ref: '#/components/schemas/Name'
+        password:
+          $ref: '#/components/schemas/Password'
+        role_id:
+          format: uuid
+          type: string
+        site_ids:
+          items:
+            format: uuid
+            type: string
+          maxItems: 200
+          type: array
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - email
+        - name
+        - site_ids
+      type: object
+    UserPage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/User'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
+      type: object
+    UserStatus:
+      enum:
+        - active
+        - deactivated
+      type: string
     Version:
       description: The version that the client read. PUT requires it, and a stale one gets 409 version_conflict.
       format: int32

@@ -65,12 +65,14 @@ CREATE TABLE users (
     site_ids uuid[] NOT NULL DEFAULT '{}',
     department_ids uuid[] NOT NULL DEFAULT '{}',
     active boolean NOT NULL DEFAULT true,
+    -- An API key acts as a user without an email, so that postings and the audit trail can name it.
+    is_api_key boolean NOT NULL DEFAULT false,
     version integer NOT NULL DEFAULT 1,
     created_at timestamptz NOT NULL DEFAULT transaction_time(),
     PRIMARY KEY (id, company_id),
     FOREIGN KEY (role_id, company_id) REFERENCES roles
 );
-CREATE UNIQUE INDEX users_email_key ON users (lower(email));
+CREATE UNIQUE INDEX users_email_key ON users (lower(email)) WHERE NOT is_api_key;
 CREATE INDEX users_company_index ON users (company_id);
 CALL enable_audit('users', 'user');
 
@@ -85,4 +87,35 @@ CREATE TABLE refresh_tokens (
     FOREIGN KEY (user_id, company_id) REFERENCES users
 );
 CREATE INDEX refresh_tokens_sign_in_index ON refresh_tokens (sign_in_id);
+CREATE INDEX refresh_tokens_user_index ON refresh_tokens (user_id);
 COMMENT ON TABLE refresh_tokens IS 'unaudited: credentials';
+
+CREATE TABLE link_codes (
+    code_hash bytea PRIMARY KEY,
+    company_id uuid NOT NULL,
+    user_id uuid NOT NULL,
+    purpose text NOT NULL CHECK (purpose IN ('sign_in', 'invitation', 'password_reset')),
+    expires_at timestamptz NOT NULL,
+    FOREIGN KEY (user_id, company_id) REFERENCES users
+);
+CREATE INDEX link_codes_user_index ON link_codes (user_id);
+COMMENT ON TABLE link_codes IS 'unaudited: credentials';
+
+CREATE TABLE api_keys (
+    -- The id of the key's row in users, which holds its name, role and sites.
+    id uuid NOT NULL,
+    company_id uuid NOT NULL,
+    secret_hash bytea NOT NULL UNIQUE,
+    -- The last characters of the key, which identify it in lists.
+    suffix text NOT NULL,
+    PRIMARY KEY (id, company_id),
+    FOREIGN KEY (id, company_id) REFERENCES users
+);
+CALL enable_audit('api_keys', 'api_key');
+
+CREATE TABLE rate_limit_counters (
+    key_hash bytea PRIMARY KEY,
+    attempt_count integer NOT NULL,
+    expires_at timestamptz NOT NULL
+);
+COMMENT ON TABLE rate_limit_counters IS 'unaudited: request bookkeeping';

@@ -37,15 +37,11 @@ func LoadActor(ctx context.Context, tx *database.Tx, userID uuid.UUID) (*access.
 	if len(rows) == 0 {
 		return nil, apperror.Unauthenticated("unauthenticated", "the user is deactivated or does not exist")
 	}
-	currency, err := money.ParseCurrency(rows[0].Currency)
+	actor, err := buildActor(rows[0].CompanyID, rows[0].Currency, rows[0].Permissions)
 	if err != nil {
 		return nil, err
 	}
-	actor := &access.Actor{UserID: userID, CompanyID: rows[0].CompanyID, Currency: currency}
-	actor.Permissions = make([]commonapi.Permission, len(rows[0].Permissions))
-	for index, name := range rows[0].Permissions {
-		actor.Permissions[index] = commonapi.Permission(name)
-	}
+	actor.UserID = userID
 	for _, row := range rows {
 		if row.SiteID == nil {
 			continue
@@ -59,4 +55,42 @@ func LoadActor(ctx context.Context, tx *database.Tx, userID uuid.UUID) (*access.
 		})
 	}
 	return actor, nil
+}
+
+// LoadSystemActor returns the actor of a company's background work: no user, every permission and every site.
+func LoadSystemActor(ctx context.Context, tx *database.Tx, companyID uuid.UUID) (*access.Actor, error) {
+	rows, err := db.New(tx).ListSystemActorRows(ctx, db.ListSystemActorRowsParams{CompanyID: companyID})
+	if err != nil {
+		return nil, fmt.Errorf("load system actor of company %s: %w", companyID, err)
+	}
+	if len(rows) == 0 {
+		return nil, apperror.NotFound(commonapi.RecordTypeCompany, companyID)
+	}
+	actor, err := buildActor(companyID, rows[0].Currency, allPermissions)
+	if err != nil {
+		return nil, err
+	}
+	for _, row := range rows {
+		timezone, err := calendar.LoadTimezone(row.Timezone)
+		if err != nil {
+			return nil, err
+		}
+		actor.Sites = append(actor.Sites, access.Site{
+			ID: row.ID, Name: row.Name, Timezone: timezone, DefaultLocationID: row.DefaultLocationID,
+		})
+	}
+	return actor, nil
+}
+
+func buildActor(companyID uuid.UUID, currencyCode string, permissions []string) (*access.Actor, error) {
+	currency, err := money.ParseCurrency(currencyCode)
+	return &access.Actor{CompanyID: companyID, Currency: currency, Permissions: convertPermissions(permissions)}, err
+}
+
+func convertPermissions(names []string) []commonapi.Permission {
+	permissions := make([]commonapi.Permission, len(names))
+	for index, name := range names {
+		permissions[index] = commonapi.Permission(name)
+	}
+	return permissions
 }

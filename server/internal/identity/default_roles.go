@@ -3,19 +3,22 @@ package identity
 // adminRoleName is the role of a company's first user.
 const adminRoleName = "Admin"
 
+// allPermissions are the permissions of an admin.
+var allPermissions = []string{
+	"item.read", "item.write", "partner.read", "partner.write", "cost.read", "quote.read", "quote.write",
+	"so.read", "so.write", "shipment.write", "po.read", "po.write", "receipt.write", "stock.read", "stock.write",
+	"stock.reverse", "location.write", "bom.read", "bom.write", "wo.read", "wo.write", "wo.complete", "mrp.read",
+	"mrp.write", "quality.read", "quality.write", "maintenance.read", "maintenance.write", "invoice.read",
+	"invoice.write", "document.write", "report.read", "audit.read", "user.manage", "settings.manage",
+	"integration.manage",
+}
+
 // defaultRoles are the roles that a new company starts with.
 var defaultRoles = []struct {
 	name        string
 	permissions []string
 }{
-	{adminRoleName, []string{
-		"item.read", "item.write", "partner.read", "partner.write", "cost.read", "quote.read", "quote.write",
-		"so.read", "so.write", "shipment.write", "po.read", "po.write", "receipt.write", "stock.read", "stock.write",
-		"stock.reverse", "location.write", "bom.read", "bom.write", "wo.read", "wo.write", "wo.complete", "mrp.read",
-		"mrp.write", "quality.read", "quality.write", "maintenance.read", "maintenance.write", "invoice.read",
-		"invoice.write", "document.write", "report.read", "audit.read", "user.manage", "settings.manage",
-		"integration.manage",
-	}},
+	{adminRoleName, allPermissions},
 	{"Sales", []string{
 		"item.read", "partner.read", "partner.write", "quote.read", "quote.write", "so.read", "so.write", "stock.read",
 		"wo.read", "document.write", "report.read",

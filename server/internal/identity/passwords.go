@@ -53,3 +53,12 @@ func isPasswordCorrect(hash *string, password string, cost int) bool {
 	}
 	return bcrypt.CompareHashAndPassword([]byte(*hash), []byte(password)) == nil
 }
+
+// hashOptionalPassword returns nil for a nil password.
+func hashOptionalPassword(password *string, cost int) (*string, error) {
+	if password == nil {
+		return nil, nil
+	}
+	hash, err := HashPassword(*password, cost)
+	return &hash, err
+}

@@ -11,8 +11,9 @@ INSERT INTO companies (id, name, currency, scrap_reasons) VALUES (@id, @name, @c
 INSERT INTO roles (company_id, name, permissions) VALUES (@company_id, @name, @permissions) RETURNING id;
 
 -- name: InsertUser :exec
-INSERT INTO users (id, company_id, email, name, password_hash, role_id, site_ids)
-VALUES (@id, @company_id, @email, @name, @password_hash, @role_id, @site_ids);
+INSERT INTO users (id, company_id, email, name, password_hash, role_id, site_ids, department_ids, is_api_key)
+VALUES (@id, @company_id, @email, @name, @password_hash, @role_id, @site_ids,
+        coalesce(@department_ids::uuid[], '{}'), @is_api_key);
 
 -- name: InsertSite :one
 INSERT INTO sites (company_id, name, timezone, address) VALUES (@company_id, @name, @timezone, @address) RETURNING *;

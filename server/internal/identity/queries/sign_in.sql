@@ -1,5 +1,5 @@
 -- name: GetCredentials :one
-SELECT id, company_id, password_hash FROM users WHERE lower(email) = lower(@email) AND active;
+SELECT id, company_id, password_hash FROM users WHERE lower(email) = lower(@email) AND active AND NOT is_api_key;
 
 -- ListActorRows returns one row per assigned site, or one row without a site.
 -- name: ListActorRows :many
@@ -26,3 +26,15 @@ RETURNING refresh_tokens.*;
 -- name: DeleteSignIn :exec
 DELETE FROM refresh_tokens
 WHERE sign_in_id = (SELECT presented.sign_in_id FROM refresh_tokens AS presented WHERE presented.token_hash = @token_hash);
+
+-- name: DeleteUserSignIns :exec
+WITH deleted_codes AS (DELETE FROM link_codes WHERE link_codes.user_id = @user_id)
+DELETE FROM refresh_tokens WHERE refresh_tokens.user_id = @user_id;
+
+-- name: ListSystemActorRows :many
+SELECT companies.currency, sites.id, sites.name, sites.timezone, locations.id AS default_location_id
+FROM companies
+JOIN sites ON sites.company_id = companies.id
+JOIN locations ON locations.site_id = sites.id AND locations.is_default
+WHERE companies.id = @company_id
+ORDER BY sites.id;

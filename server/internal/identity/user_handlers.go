@@ -1,0 +1,88 @@
+package identity
+
+import (
+	"context"
+
+	"taktline/server/internal/identity/identityapi"
+	"taktline/server/internal/platform/database"
+)
+
+func (h handlers) ListRoles(ctx context.Context, request identityapi.ListRolesRequestObject) (identityapi.ListRolesResponseObject, error) {
+	page, err := ListRoles(ctx, h.DB.Read(ctx), request.Params)
+	return identityapi.ListRoles200JSONResponse(page), err
+}
+
+func (h handlers) GetRole(ctx context.Context, request identityapi.GetRoleRequestObject) (identityapi.GetRoleResponseObject, error) {
+	role, err := getRole(ctx, h.DB.Read(ctx), request.ID)
+	return identityapi.GetRole200JSONResponse(role), err
+}
+
+func (h handlers) CreateRole(ctx context.Context, request identityapi.CreateRoleRequestObject) (identityapi.CreateRoleResponseObject, error) {
+	role, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (identityapi.Role, error) {
+		return createRole(ctx, tx, *request.Body)
+	})
+	return identityapi.CreateRole201JSONResponse(role), err
+}
+
+func (h handlers) UpdateRole(ctx context.Context, request identityapi.UpdateRoleRequestObject) (identityapi.UpdateRoleResponseObject, error) {
+	role, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (identityapi.Role, error) {
+		return updateRole(ctx, tx, request.ID, *request.Body)
+	})
+	return identityapi.UpdateRole200JSONResponse(role), err
+}
+
+func (h handlers) DeleteRole(ctx context.Context, request identityapi.DeleteRoleRequestObject) (identityapi.DeleteRoleResponseObject, error) {
+	err := h.DB.Transact(ctx, func(tx *database.Tx) error { return deleteRole(ctx, tx, request.ID) })
+	return identityapi.DeleteRole204Response{}, err
+}
+
+func (h handlers) ListUsers(ctx context.Context, request identityapi.ListUsersRequestObject) (identityapi.ListUsersResponseObject, error) {
+	page, err := listUsers(ctx, h.DB.Read(ctx), request.Params)
+	return identityapi.ListUsers200JSONResponse(page), err
+}
+
+func (h handlers) ListColleagues(ctx context.Context, request identityapi.ListColleaguesRequestObject) (identityapi.ListColleaguesResponseObject, error) {
+	page, err := listColleagues(ctx, h.DB.Read(ctx), request.Params)
+	return identityapi.ListColleagues200JSONResponse(page), err
+}
+
+func (h handlers) GetUser(ctx context.Context, request identityapi.GetUserRequestObject) (identityapi.GetUserResponseObject, error) {
+	user, err := getUser(ctx, h.DB.Read(ctx), request.ID)
+	return identityapi.GetUser200JSONResponse(user), err
+}
+
+func (h handlers) CreateUser(ctx context.Context, request identityapi.CreateUserRequestObject) (identityapi.CreateUserResponseObject, error) {
+	passwordHash, err := hashOptionalPassword(request.Body.Password, h.Config.PasswordHashCost)
+	if err != nil {
+		return nil, err
+	}
+	user, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (identityapi.User, error) {
+		return CreateUser(ctx, tx, *request.Body, passwordHash)
+	})
+	return identityapi.CreateUser201JSONResponse(user), err
+}
+
+func (h handlers) UpdateUser(ctx context.Context, request identityapi.UpdateUserRequestObject) (identityapi.UpdateUserResponseObject, error) {
+	passwordHash, err := hashOptionalPassword(request.Body.Password, h.Config.PasswordHashCost)
+	if err != nil {
+		return nil, err
+	}
+	user, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (identityapi.User, error) {
+		return updateUser(ctx, tx, request.ID, *request.Body, passwordHash)
+	})
+	return identityapi.UpdateUser200JSONResponse(user), err
+}
+
+func (h handlers) DeactivateUser(ctx context.Context, request identityapi.DeactivateUserRequestObject) (identityapi.DeactivateUserResponseObject, error) {
+	user, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (identityapi.User, error) {
+		return setUserActive(ctx, tx, request.ID, false)
+	})
+	return identityapi.DeactivateUser200JSONResponse(user), err
+}
+
+func (h handlers) ActivateUser(ctx context.Context, request identityapi.ActivateUserRequestObject) (identityapi.ActivateUserResponseObject, error) {
+	user, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (identityapi.User, error) {
+		return setUserActive(ctx, tx, request.ID, true)
+	})
+	return identityapi.ActivateUser200JSONResponse(user), err
+}

@@ -1,0 +1,21 @@
+-- InsertSystemTasks leaves out an assignee or department that could not see the task, so that it goes to the pool.
+-- name: InsertSystemTasks :exec
+INSERT INTO tasks (
+    id, company_id, site_id, title, notes, assignee_id, department_id, pool_permission, due, workflow_id, workflow_step,
+    ref_type, ref_id)
+SELECT input.id, @company_id, input.site_id, input.title, input.notes,
+       (SELECT users.id FROM users
+        WHERE users.id = input.assignee_id AND users.company_id = @company_id AND users.active AND NOT users.is_api_key
+          AND (input.site_id IS NULL OR input.site_id = ANY (users.site_ids))),
+       (SELECT input.department_id FROM users
+        WHERE input.department_id = ANY (users.department_ids) AND users.company_id = @company_id AND users.active
+          AND (input.site_id IS NULL OR input.site_id = ANY (users.site_ids))
+        LIMIT 1),
+       input.pool_permission, input.due, input.workflow_id, input.workflow_step, input.ref_type, input.ref_id
+FROM jsonb_populate_recordset(NULL::tasks, @tasks::jsonb) AS input;
+
+-- name: CompleteRecordTasks :many
+UPDATE tasks SET status = 'done', completed_by = sqlc.narg(user_id), completed_at = transaction_time(), version = version + 1
+WHERE company_id = @company_id AND ref_type = @ref_type::text AND ref_id = @ref_id::uuid AND status = 'open'
+  AND created_by IS NULL AND workflow_step IS NULL
+RETURNING id, site_id;
