@@ -69,6 +69,163 @@ paths:
       summary: Rotate a refresh token
       tags:
         - identity
+  /boms:
+    get:
+      operationId: listBoms
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - in: query
+          name: status
+          schema:
+            $ref: '#/components/schemas/BomStatusFilter'
+        - description: The revisions of one item.
+          in: query
+          name: item_id
+          schema:
+            format: uuid
+            type: string
+        - description: Where used. The BOMs with a line of this item; each row then has component_qty_per.
+          in: query
+          name: component_id
+          schema:
+            format: uuid
+            type: string
+        - description: The BOMs routed through it.
+          in: query
+          name: work_centre_id
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BomPage'
+          description: A page of BOMs.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List BOM revisions by item name, newest revision first
+      tags:
+        - engineering
+      x-permission: bom.read
+    post:
+      operationId: createBom
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BomInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Bom'
+          description: The draft.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Create the item's next revision as a draft
+      tags:
+        - engineering
+      x-permission: bom.write
+  /boms/{id}:
+    delete:
+      operationId: deleteBom
+      responses:
+        "204":
+          description: The draft is deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Delete a draft
+      tags:
+        - engineering
+      x-permission: bom.write
+    get:
+      operationId: getBom
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Bom'
+          description: The BOM.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a BOM with all of its levels and its rolled-up cost
+      tags:
+        - engineering
+      x-permission: bom.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: updateBom
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BomInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Bom'
+          description: The draft.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Replace a draft; its item cannot change
+      tags:
+        - engineering
+      x-permission: bom.write
+  /boms/{id}/differences:
+    get:
+      operationId: getBomDifferences
+      parameters:
+        - description: The revision to compare with. The default is the previous one, or an empty BOM for the first.
+          in: query
+          name: base_id
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BomDifferences'
+          description: What changed from the base to this revision.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Compare a revision with another revision of the same item
+      tags:
+        - engineering
+      x-permission: bom.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
+  /boms/{id}/release:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      description: Refused with bom_cycle, whose value path lists the SKUs, or with bom_too_deep above 100 levels.
+      operationId: releaseBom
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Bom'
+          description: The BOM.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Release a draft and make the previous revision obsolete
+      tags:
+        - engineering
+      x-permission: bom.write
   /colleagues:
     get:
       operationId: listColleagues
@@ -701,6 +858,138 @@ paths:
       tags:
         - identity
       x-permission: user.manage
+  /work-centres:
+    get:
+      operationId: listWorkCentres
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/SiteFilter'
+        - in: query
+          name: status
+          schema:
+            $ref: '#/components/schemas/WorkCentreStatusFilter'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkCentrePage'
+          description: A page of work centres.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List work centres by name, with their queues
+      tags:
+        - engineering
+      x-permission: wo.read
+    post:
+      operationId: createWorkCentre
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkCentreInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkCentre'
+          description: The work centre.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Create a work centre
+      tags:
+        - engineering
+      x-permission: bom.write
+  /work-centres/{id}:
+    delete:
+      operationId: deleteWorkCentre
+      responses:
+        "204":
+          description: The work centre is deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Delete a work centre that nothing references
+      tags:
+        - engineering
+      x-permission: bom.write
+    get:
+      operationId: getWorkCentre
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkCentre'
+          description: The work centre.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a work centre
+      tags:
+        - engineering
+      x-permission: wo.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: updateWorkCentre
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkCentreInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkCentre'
+          description: The work centre.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Replace a work centre; its site cannot change
+      tags:
+        - engineering
+      x-permission: bom.write
+  /work-centres/{id}/archive:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: archiveWorkCentre
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkCentre'
+          description: The work centre.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Hide a work centre from lists and pickers
+      tags:
+        - engineering
+      x-permission: bom.write
+  /work-centres/{id}/restore:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: restoreWorkCentre
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkCentre'
+          description: The work centre.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Restore an archived work centre
+      tags:
+        - engineering
+      x-permission: bom.write
 components:
   parameters:
     Cursor:
@@ -747,6 +1036,372 @@ components:
             $ref: '#/components/schemas/Problem'
       description: The request was refused and changed nothing.
   schemas:
+    Bom:
+      description: Costs are for one unit of the item.
+      properties:
+        allowed_actions:
+          items:
+            $ref: '#/components/schemas/BomAction'
+          type: array
+        created_at:
+          format: date-time
+          type: string
+        draft_bom_id:
+          description: The item's newest draft.
+          format: uuid
+          type: string
+        id:
+          format: uuid
+          type: string
+        item_id:
+          format: uuid
+          type: string
+        item_name:
+          type: string
+        lines:
+          items:
+            $ref: '#/components/schemas/BomLine'
+          type: array
+        material_cost:
+          $ref: '#/components/schemas/Cost'
+        next_revision:
+          description: The number that a new draft would get.
+          format: int32
+          type: integer
+        operations:
+          items:
+            $ref: '#/components/schemas/BomOperation'
+          type: array
+        released_at:
+          format: date-time
+          type: string
+        released_bom_id:
+          description: The item's released revision.
+          format: uuid
+          type: string
+        revision:
+          format: int32
+          type: integer
+        rolled_up_cost:
+          $ref: '#/components/schemas/Cost'
+        routing_cost:
+          $ref: '#/components/schemas/Cost'
+        sku:
+          type: string
+        status:
+          $ref: '#/components/schemas/BomStatus'
+        subassemblies:
+          description: Every released BOM below this one, each once. A line's bom_id links the levels.
+          items:
+            $ref: '#/components/schemas/BomSubassembly'
+          type: array
+        unit:
+          type: string
+        used_in_count:
+          description: The number of released BOMs that use the item.
+          format: int32
+          type: integer
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - id
+        - item_id
+        - sku
+        - item_name
+        - unit
+        - revision
+        - next_revision
+        - status
+        - version
+        - created_at
+        - lines
+        - operations
+        - subassemblies
+        - used_in_count
+        - allowed_actions
+      type: object
+    BomAction:
+      enum:
+        - edit
+        - release
+        - delete
+        - revise
+        - create_work_order
+      type: string
+    BomDifferences:
+      description: Both revisions are costed at today's item costs and hourly rates.
+      properties:
+        base_id:
+          format: uuid
+          type: string
+        base_revision:
+          format: int32
+          type: integer
+        base_rolled_up_cost:
+          $ref: '#/components/schemas/Cost'
+        item_id:
+          format: uuid
+          type: string
+        item_name:
+          type: string
+        lines:
+          items:
+            $ref: '#/components/schemas/BomLineChange'
+          type: array
+        operations:
+          items:
+            $ref: '#/components/schemas/BomOperationChange'
+          type: array
+        revision:
+          format: int32
+          type: integer
+        rolled_up_cost:
+          $ref: '#/components/schemas/Cost'
+        sku:
+          type: string
+      required:
+        - item_id
+        - sku
+        - item_name
+        - revision
+        - lines
+        - operations
+      type: object
+    BomInput:
+      additionalProperties: false
+      description: A BOM needs at least one line or one operation.
+      properties:
+        item_id:
+          format: uuid
+          type: string
+        lines:
+          items:
+            $ref: '#/components/schemas/BomLineInput'
+          maxItems: 500
+          type: array
+        operations:
+          items:
+            $ref: '#/components/schemas/BomOperationInput'
+          maxItems: 100
+          type: array
+          x-go-type-skip-optional-pointer: true
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - item_id
+        - lines
+      type: object
+    BomLine:
+      description: unit_cost is the component's rolled-up cost, or its item cost if it is bought. cost includes qty_per and scrap.
+      properties:
+        bom_id:
+          description: The component's released BOM.
+          format: uuid
+          type: string
+        cost:
+          $ref: '#/components/schemas/Cost'
+        id:
+          format: uuid
+          type: string
+        item_id:
+          format: uuid
+          type: string
+        item_name:
+          type: string
+        qty_per:
+          $ref: '#/components/schemas/Decimal'
+        scrap_pct:
+          $ref: '#/components/schemas/Decimal'
+        sku:
+          type: string
+        unit:
+          type: string
+        unit_cost:
+          $ref: '#/components/schemas/Cost'
+      required:
+        - id
+        - item_id
+        - sku
+        - item_name
+        - unit
+        - qty_per
+        - scrap_pct
+      type: object
+    BomLineChange:
+      description: An added line has no before, and a removed line has no after.
+      properties:
+        after:
+          $ref: '#/components/schemas/BomLine'
+        before:
+          $ref: '#/components/schemas/BomLine'
+      type: object
+    BomLineInput:
+      additionalProperties: false
+      properties:
+        item_id:
+          format: uuid
+          type: string
+        qty_per:
+          $ref: '#/components/schemas/PositiveDecimal'
+        scrap_pct:
+          $ref: '#/components/schemas/Percent'
+      required:
+        - item_id
+        - qty_per
+      type: object
+    BomListSummary:
+      description: The counts of the whole company, on the first page only.
+      properties:
+        draft_count:
+          format: int32
+          type: integer
+        obsolete_count:
+          format: int32
+          type: integer
+        released_count:
+          format: int32
+          type: integer
+      required:
+        - draft_count
+        - released_count
+        - obsolete_count
+      type: object
+    BomOperation:
+      properties:
+        cost:
+          $ref: '#/components/schemas/Cost'
+        id:
+          format: uuid
+          type: string
+        minutes_per_unit:
+          $ref: '#/components/schemas/Decimal'
+        name:
+          description: Empty for an unnamed operation.
+          type: string
+        seq:
+          format: int32
+          type: integer
+        work_centre_id:
+          format: uuid
+          type: string
+        work_centre_name:
+          type: string
+      required:
+        - id
+        - seq
+        - name
+        - work_centre_id
+        - work_centre_name
+        - minutes_per_unit
+      type: object
+    BomOperationChange:
+      description: An added operation has no before, and a removed operation has no after.
+      properties:
+        after:
+          $ref: '#/components/schemas/BomOperation'
+        before:
+          $ref: '#/components/schemas/BomOperation'
+      type: object
+    BomOperationInput:
+      additionalProperties: false
+      properties:
+        minutes_per_unit:
+          $ref: '#/components/schemas/NonNegativeDecimal'
+        name:
+          $ref: '#/components/schemas/ShortText'
+        seq:
+          $ref: '#/components/schemas/OperationSeq'
+        work_centre_id:
+          format: uuid
+          type: string
+      required:
+        - seq
+        - work_centre_id
+        - minutes_per_unit
+      type: object
+    BomPage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/BomRow'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+        summary:
+          $ref: '#/components/schemas/BomListSummary'
+      required:
+        - data
+        - next_cursor
+      type: object
+    BomRow:
+      properties:
+        component_qty_per:
+          $ref: '#/components/schemas/Decimal'
+        created_at:
+          format: date-time
+          type: string
+        id:
+          format: uuid
+          type: string
+        item_id:
+          format: uuid
+          type: string
+        item_name:
+          type: string
+        line_count:
+          format: int32
+          type: integer
+        operation_count:
+          format: int32
+          type: integer
+        released_at:
+          format: date-time
+          type: string
+        revision:
+          format: int32
+          type: integer
+        sku:
+          type: string
+        status:
+          $ref: '#/components/schemas/BomStatus'
+      required:
+        - id
+        - item_id
+        - sku
+        - item_name
+        - revision
+        - status
+        - created_at
+        - line_count
+        - operation_count
+      type: object
+    BomStatus:
+      enum:
+        - draft
+        - released
+        - obsolete
+      type: string
+    BomStatusFilter:
+      description: current is draft or released. The default is every status.
+      enum:
+        - current
+        - draft
+        - released
+        - obsolete
+      type: string
+    BomSubassembly:
+      properties:
+        bom_id:
+          format: uuid
+          type: string
+        lines:
+          items:
+            $ref: '#/components/schemas/BomLine'
+          type: array
+      required:
+        - bom_id
+        - lines
+      type: object
     Colleague:
       properties:
         id:
@@ -1107,6 +1762,12 @@ components:
         - email
         - password
       type: object
+    OperationSeq:
+      description: An operation's position in its routing.
+      format: int32
+      maximum: 99999
+      minimum: 1
+      type: integer
     Partner:
       description: Lists omit open_orders and the balances. These cover the caller's sites and the documents that the caller may read. balance is the open invoices less the customer's credit.
       properties:
@@ -1743,6 +2404,101 @@ components:
       maximum: 2147483647
       minimum: 1
       type: integer
+    WorkCentre:
+      properties:
+        allowed_actions:
+          items:
+            $ref: '#/components/schemas/WorkCentreAction'
+          type: array
+        archived:
+          type: boolean
+        capacity_min_per_day:
+          format: int32
+          type: integer
+        hourly_rate:
+          $ref: '#/components/schemas/Cost'
+        id:
+          format: uuid
+          type: string
+        name:
+          type: string
+        queued_minutes:
+          $ref: '#/components/schemas/Decimal'
+        queued_operation_count:
+          description: Unfinished operations of released work orders.
+          format: int32
+          type: integer
+        running_operation_count:
+          format: int32
+          type: integer
+        site_id:
+          format: uuid
+          type: string
+        site_name:
+          type: string
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - id
+        - site_id
+        - site_name
+        - name
+        - capacity_min_per_day
+        - archived
+        - version
+        - queued_operation_count
+        - running_operation_count
+        - queued_minutes
+        - allowed_actions
+      type: object
+    WorkCentreAction:
+      enum:
+        - edit
+        - archive
+        - restore
+        - delete
+      type: string
+    WorkCentreInput:
+      additionalProperties: false
+      properties:
+        capacity_min_per_day:
+          description: May exceed 1440 when several people or machines work in parallel.
+          format: int32
+          maximum: 1000000
+          minimum: 0
+          type: integer
+        hourly_rate:
+          $ref: '#/components/schemas/NonNegativeDecimal'
+        name:
+          $ref: '#/components/schemas/Name'
+        site_id:
+          format: uuid
+          type: string
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - site_id
+        - name
+        - capacity_min_per_day
+      type: object
+    WorkCentrePage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/WorkCentre'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
+      type: object
+    WorkCentreStatusFilter:
+      description: The default is active.
+      enum:
+        - active
+        - archived
+      type: string
   securitySchemes:
     bearer:
       scheme: bearer

@@ -27,6 +27,7 @@ CREATE TABLE boms (
     FOREIGN KEY (item_id, company_id) REFERENCES items
 );
 CREATE UNIQUE INDEX boms_released_key ON boms (item_id) WHERE status = 'released';
+CREATE INDEX boms_company_index ON boms (company_id, status);
 CALL enable_audit('boms', 'bom');
 
 CREATE TABLE bom_lines (
@@ -58,4 +59,5 @@ CREATE TABLE bom_operations (
     FOREIGN KEY (bom_id, company_id) REFERENCES boms ON DELETE CASCADE,
     FOREIGN KEY (work_centre_id, company_id) REFERENCES work_centres
 );
+CREATE INDEX bom_operations_work_centre_index ON bom_operations (work_centre_id);
 CALL enable_audit('bom_operations', 'bom', 'bom_id');
