@@ -406,6 +406,138 @@ paths:
       tags:
         - catalog
       x-permission: item.write
+  /locations:
+    get:
+      operationId: listLocations
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/SiteFilter'
+        - in: query
+          name: status
+          schema:
+            $ref: '#/components/schemas/LocationStatusFilter'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LocationPage'
+          description: A page of locations.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List locations by code
+      tags:
+        - inventory
+      x-permission: stock.read
+    post:
+      operationId: createLocation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LocationInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Location'
+          description: The location.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Create a location
+      tags:
+        - inventory
+      x-permission: location.write
+  /locations/{id}:
+    delete:
+      operationId: deleteLocation
+      responses:
+        "204":
+          description: The location is deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Delete a location that nothing references
+      tags:
+        - inventory
+      x-permission: location.write
+    get:
+      operationId: getLocation
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Location'
+          description: The location.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a location
+      tags:
+        - inventory
+      x-permission: stock.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: updateLocation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LocationInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Location'
+          description: The location.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Replace a location
+      tags:
+        - inventory
+      x-permission: location.write
+  /locations/{id}/archive:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: archiveLocation
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Location'
+          description: The location.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Hide an empty location from lists and pickers
+      tags:
+        - inventory
+      x-permission: location.write
+  /locations/{id}/restore:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: restoreLocation
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Location'
+          description: The location.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Restore an archived location
+      tags:
+        - inventory
+      x-permission: location.write
   /me:
     get:
       operationId: getMe
@@ -737,6 +869,261 @@ paths:
       tags:
         - provisioning
       x-permission: settings.manage
+  /stock-counts:
+    get:
+      operationId: listStockCounts
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/SiteFilter'
+        - in: query
+          name: location_id
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockCountPage'
+          description: A page of counts.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List counts, last recorded first
+      tags:
+        - inventory
+      x-permission: stock.read
+    post:
+      operationId: createStockCount
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StockCountInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockCount'
+          description: The count.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Post counted quantities of one location
+      tags:
+        - inventory
+      x-permission: stock.write
+  /stock-counts/{id}:
+    get:
+      operationId: getStockCount
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockCount'
+          description: The count.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a count
+      tags:
+        - inventory
+      x-permission: stock.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
+  /stock-counts/{id}/reverse:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: reverseStockCount
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReversalInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockCount'
+          description: The count.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Reverse a count
+      tags:
+        - inventory
+      x-permission: stock.reverse
+  /stock-lots:
+    get:
+      operationId: listStockLots
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/SiteFilter'
+        - in: query
+          name: item_id
+          schema:
+            format: uuid
+            type: string
+        - in: query
+          name: location_id
+          schema:
+            format: uuid
+            type: string
+        - in: query
+          name: lot
+          schema:
+            maxLength: 200
+            type: string
+        - in: query
+          name: status
+          schema:
+            $ref: '#/components/schemas/StockLotStatus'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockLotPage'
+          description: A page of stock rows.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List stock by item name, oldest lot first
+      tags:
+        - inventory
+      x-permission: stock.read
+  /stock-moves:
+    get:
+      operationId: listStockMoves
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/SiteFilter'
+        - in: query
+          name: item_id
+          schema:
+            format: uuid
+            type: string
+        - in: query
+          name: location_id
+          schema:
+            format: uuid
+            type: string
+        - in: query
+          name: ref_id
+          schema:
+            format: uuid
+            type: string
+        - in: query
+          name: lot
+          schema:
+            maxLength: 200
+            type: string
+        - in: query
+          name: reason
+          schema:
+            $ref: '#/components/schemas/StockMoveReason'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockMovePage'
+          description: A page of moves.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List stock moves, last recorded first
+      tags:
+        - inventory
+      x-permission: stock.read
+  /stock-moves/{id}:
+    get:
+      operationId: getStockMove
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockMove'
+          description: The move.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a stock move
+      tags:
+        - inventory
+      x-permission: stock.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
+  /stock-transfers:
+    post:
+      operationId: createStockTransfer
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StockTransferInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockTransfer'
+          description: The transfer.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Move stock between two locations
+      tags:
+        - inventory
+      x-permission: stock.write
+  /stock-transfers/{id}:
+    get:
+      operationId: getStockTransfer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockTransfer'
+          description: The transfer.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a transfer
+      tags:
+        - inventory
+      x-permission: stock.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
+  /stock-transfers/{id}/reverse:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: reverseStockTransfer
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReversalInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockTransfer'
+          description: The transfer.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Reverse a transfer
+      tags:
+        - inventory
+      x-permission: stock.reverse
   /users:
     get:
       operationId: listUsers
@@ -1640,6 +2027,94 @@ components:
         - finished
         - service
       type: string
+    Location:
+      properties:
+        allowed_actions:
+          items:
+            $ref: '#/components/schemas/LocationAction'
+          type: array
+        archived:
+          type: boolean
+        barcode:
+          type: string
+        code:
+          type: string
+        id:
+          format: uuid
+          type: string
+        is_default:
+          type: boolean
+        item_count:
+          format: int32
+          type: integer
+        last_counted_at:
+          format: date-time
+          type: string
+        lot_count:
+          format: int32
+          type: integer
+        site_id:
+          format: uuid
+          type: string
+        site_name:
+          type: string
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - id
+        - site_id
+        - site_name
+        - code
+        - is_default
+        - archived
+        - version
+        - item_count
+        - lot_count
+        - allowed_actions
+      type: object
+    LocationAction:
+      enum:
+        - edit
+        - archive
+        - restore
+        - delete
+        - count
+        - transfer
+      type: string
+    LocationInput:
+      additionalProperties: false
+      properties:
+        barcode:
+          $ref: '#/components/schemas/ShortText'
+        code:
+          $ref: '#/components/schemas/Name'
+        site_id:
+          format: uuid
+          type: string
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - site_id
+        - code
+      type: object
+    LocationPage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/Location'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
+      type: object
+    LocationStatusFilter:
+      description: The default is active.
+      enum:
+        - active
+        - archived
+      type: string
     LongText:
       maxLength: 5000
       type: string
@@ -2272,6 +2747,455 @@ components:
       required:
         - name
         - timezone
+      type: object
+    StockCount:
+      properties:
+        allowed_actions:
+          items:
+            $ref: '#/components/schemas/StockPostingAction'
+          type: array
+        at:
+          format: date-time
+          type: string
+        id:
+          format: uuid
+          type: string
+        lines:
+          items:
+            $ref: '#/components/schemas/StockCountLine'
+          type: array
+        location_code:
+          type: string
+        location_id:
+          format: uuid
+          type: string
+        reversal_reason:
+          type: string
+        reversed_at:
+          format: date-time
+          type: string
+        site_id:
+          format: uuid
+          type: string
+        user_name:
+          type: string
+      required:
+        - id
+        - site_id
+        - location_id
+        - location_code
+        - lines
+        - at
+        - allowed_actions
+      type: object
+    StockCountInput:
+      additionalProperties: false
+      properties:
+        lines:
+          items:
+            $ref: '#/components/schemas/StockCountLineInput'
+          maxItems: 500
+          minItems: 1
+          type: array
+        location_id:
+          format: uuid
+          type: string
+        occurred_at:
+          description: When the work happened. The default is now.
+          format: date-time
+          type: string
+      required:
+        - location_id
+        - lines
+      type: object
+    StockCountLine:
+      properties:
+        book_qty:
+          $ref: '#/components/schemas/Decimal'
+        counted_qty:
+          $ref: '#/components/schemas/Decimal'
+        id:
+          format: uuid
+          type: string
+        item_id:
+          format: uuid
+          type: string
+        item_name:
+          type: string
+        lot:
+          type: string
+        sku:
+          type: string
+        unit:
+          type: string
+        variance_qty:
+          $ref: '#/components/schemas/Decimal'
+      required:
+        - id
+        - item_id
+        - sku
+        - item_name
+        - unit
+        - lot
+        - book_qty
+        - counted_qty
+        - variance_qty
+      type: object
+    StockCountLineInput:
+      additionalProperties: false
+      description: A blank lot is the lot OPENING.
+      properties:
+        counted_qty:
+          $ref: '#/components/schemas/NonNegativeDecimal'
+        item_id:
+          format: uuid
+          type: string
+        lot:
+          $ref: '#/components/schemas/ShortText'
+      required:
+        - item_id
+        - counted_qty
+      type: object
+    StockCountPage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/StockCountSummary'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
+      type: object
+    StockCountSummary:
+      properties:
+        at:
+          format: date-time
+          type: string
+        id:
+          format: uuid
+          type: string
+        line_count:
+          format: int32
+          type: integer
+        location_code:
+          type: string
+        location_id:
+          format: uuid
+          type: string
+        reversed_at:
+          format: date-time
+          type: string
+        site_id:
+          format: uuid
+          type: string
+        user_name:
+          type: string
+        variance_line_count:
+          format: int32
+          type: integer
+      required:
+        - id
+        - site_id
+        - location_id
+        - location_code
+        - line_count
+        - variance_line_count
+        - at
+      type: object
+    StockLot:
+      description: The quantity of one lot at one location in one status. Reservations are shown on the oldest usable lots.
+      properties:
+        has_integer_qty:
+          type: boolean
+        id:
+          format: uuid
+          type: string
+        item_id:
+          format: uuid
+          type: string
+        item_name:
+          type: string
+        location_code:
+          type: string
+        location_id:
+          format: uuid
+          type: string
+        lot:
+          type: string
+        qty:
+          $ref: '#/components/schemas/Decimal'
+        received_at:
+          format: date-time
+          type: string
+        site_id:
+          format: uuid
+          type: string
+        site_name:
+          type: string
+        sku:
+          type: string
+        status:
+          $ref: '#/components/schemas/StockLotStatus'
+        unit:
+          type: string
+      required:
+        - id
+        - item_id
+        - sku
+        - item_name
+        - unit
+        - has_integer_qty
+        - site_id
+        - site_name
+        - location_id
+        - location_code
+        - lot
+        - qty
+        - status
+        - received_at
+      type: object
+    StockLotPage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/StockLot'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
+      type: object
+    StockLotStatus:
+      enum:
+        - available
+        - quarantine
+        - reserved
+      type: string
+    StockMove:
+      description: A reversal has reversed_move_id, and keeps the reason and reference of that move.
+      properties:
+        at:
+          format: date-time
+          type: string
+        from_location:
+          format: uuid
+          type: string
+        from_location_code:
+          type: string
+        from_site_id:
+          format: uuid
+          type: string
+        from_site_name:
+          type: string
+        id:
+          format: uuid
+          type: string
+        is_reversed:
+          type: boolean
+        item_id:
+          format: uuid
+          type: string
+        item_name:
+          type: string
+        lot:
+          type: string
+        qty:
+          $ref: '#/components/schemas/Decimal'
+        reason:
+          $ref: '#/components/schemas/StockMoveReason'
+        recorded_at:
+          format: date-time
+          type: string
+        ref_id:
+          format: uuid
+          type: string
+        ref_label:
+          type: string
+        ref_type:
+          $ref: '#/components/schemas/RecordType'
+        reversed_move_id:
+          format: uuid
+          type: string
+        sku:
+          type: string
+        to_location:
+          format: uuid
+          type: string
+        to_location_code:
+          type: string
+        to_site_id:
+          format: uuid
+          type: string
+        to_site_name:
+          type: string
+        unit:
+          type: string
+        user_id:
+          format: uuid
+          type: string
+        user_name:
+          type: string
+        valuation_variance:
+          $ref: '#/components/schemas/Cost'
+        value:
+          $ref: '#/components/schemas/Cost'
+      required:
+        - id
+        - item_id
+        - sku
+        - item_name
+        - unit
+        - lot
+        - qty
+        - reason
+        - ref_type
+        - ref_id
+        - ref_label
+        - is_reversed
+        - at
+        - recorded_at
+      type: object
+    StockMovePage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/StockMove'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
+      type: object
+    StockMoveReason:
+      enum:
+        - receipt
+        - issue
+        - output
+        - dispatch
+        - transfer
+        - count
+        - scrap
+        - return
+      type: string
+    StockPostingAction:
+      enum:
+        - reverse
+      type: string
+    StockTransfer:
+      properties:
+        allowed_actions:
+          items:
+            $ref: '#/components/schemas/StockPostingAction'
+          type: array
+        at:
+          format: date-time
+          type: string
+        from_location_code:
+          type: string
+        from_location_id:
+          format: uuid
+          type: string
+        id:
+          format: uuid
+          type: string
+        item_id:
+          format: uuid
+          type: string
+        item_name:
+          type: string
+        lots:
+          items:
+            $ref: '#/components/schemas/StockTransferLot'
+          type: array
+        qty:
+          $ref: '#/components/schemas/Decimal'
+        reversal_reason:
+          type: string
+        reversed_at:
+          format: date-time
+          type: string
+        site_id:
+          format: uuid
+          type: string
+        site_name:
+          type: string
+        sku:
+          type: string
+        to_location_code:
+          type: string
+        to_location_id:
+          format: uuid
+          type: string
+        to_site_id:
+          format: uuid
+          type: string
+        to_site_name:
+          type: string
+        unit:
+          type: string
+        user_name:
+          type: string
+      required:
+        - id
+        - item_id
+        - sku
+        - item_name
+        - unit
+        - site_id
+        - site_name
+        - from_location_id
+        - from_location_code
+        - to_site_id
+        - to_site_name
+        - to_location_id
+        - to_location_code
+        - qty
+        - lots
+        - at
+        - allowed_actions
+      type: object
+    StockTransferInput:
+      additionalProperties: false
+      properties:
+        from_location_id:
+          format: uuid
+          type: string
+        item_id:
+          format: uuid
+          type: string
+        lot:
+          $ref: '#/components/schemas/ShortText'
+        occurred_at:
+          description: When the work happened. The default is now.
+          format: date-time
+          type: string
+        qty:
+          $ref: '#/components/schemas/PositiveDecimal'
+        quarantine_first:
+          description: Whether quarantined stock moves before usable stock.
+          type: boolean
+        to_location_id:
+          format: uuid
+          type: string
+      required:
+        - item_id
+        - from_location_id
+        - to_location_id
+        - qty
+      type: object
+    StockTransferLot:
+      properties:
+        lot:
+          type: string
+        qty:
+          $ref: '#/components/schemas/Decimal'
+      required:
+        - lot
+        - qty
       type: object
     Timezone:
       description: An IANA timezone name.

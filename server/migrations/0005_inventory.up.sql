@@ -12,6 +12,7 @@ CREATE TABLE locations (
 );
 CREATE UNIQUE INDEX locations_code_key ON locations (site_id, lower(code));
 CREATE UNIQUE INDEX locations_is_default_key ON locations (site_id) WHERE is_default;
+CREATE UNIQUE INDEX locations_barcode_key ON locations (site_id, lower(barcode)) WHERE barcode IS NOT NULL;
 CALL enable_audit('locations', 'location');
 
 -- One row per item and site. Every posting locks it first, so it serializes the item's lots,
@@ -28,7 +29,7 @@ CREATE TABLE stock_totals (
     CHECK (quarantine_qty + reserved_qty <= qty),
     CHECK (qty > 0 OR value = 0),
     FOREIGN KEY (site_id, company_id) REFERENCES sites,
-    FOREIGN KEY (item_id, company_id) REFERENCES items
+    FOREIGN KEY (item_id, company_id) REFERENCES items ON DELETE CASCADE
 ) WITH (fillfactor = 80);
 CREATE INDEX stock_totals_site_index ON stock_totals (site_id);
 COMMENT ON TABLE stock_totals IS 'unaudited: derived from stock_moves, stock_holds and stock_reservations';
@@ -53,6 +54,7 @@ CREATE INDEX stock_lots_location_index ON stock_lots (location_id);
 COMMENT ON TABLE stock_lots IS 'unaudited: derived from stock_moves and stock_holds';
 
 -- The append-only ledger. qty and value enter to_location and leave from_location.
+-- A transfer within one site has value 0.
 CREATE TABLE stock_moves (
     id uuid NOT NULL DEFAULT new_id(),
     company_id uuid NOT NULL,
@@ -71,6 +73,7 @@ CREATE TABLE stock_moves (
     ref_type text NOT NULL,
     ref_id uuid NOT NULL,
     ref_line_id uuid,
+    ref_label text NOT NULL DEFAULT '',
     -- A reversal keeps the reason and reference of the move that it reverses.
     reversed_move_id uuid,
     at timestamptz NOT NULL,
@@ -84,6 +87,9 @@ CREATE TABLE stock_moves (
 );
 CREATE INDEX stock_moves_item_index ON stock_moves (item_id, lot, at);
 CREATE INDEX stock_moves_ref_index ON stock_moves (ref_id);
+CREATE INDEX stock_moves_from_index ON stock_moves (from_location) WHERE from_location IS NOT NULL;
+CREATE INDEX stock_moves_to_index ON stock_moves (to_location) WHERE to_location IS NOT NULL;
+CREATE UNIQUE INDEX stock_moves_reversed_move_id_key ON stock_moves (reversed_move_id) WHERE reversed_move_id IS NOT NULL;
 CALL enable_audit('stock_moves', 'stock_move');
 
 -- A reservation claims a quantity of an item at a site, not particular lots.
@@ -103,6 +109,7 @@ CREATE INDEX stock_reservations_order_index ON stock_reservations (sales_order_i
 CALL enable_audit('stock_reservations', 'sales_order', 'sales_order_id');
 
 -- A hold quarantines a quantity of a lot for an inspection or a non-conformance.
+-- The holds of a lot add up, and overlap where their sum exceeds the lot's quantity at the site.
 CREATE TABLE stock_holds (
     id uuid NOT NULL DEFAULT new_id(),
     company_id uuid NOT NULL,
@@ -116,5 +123,74 @@ CREATE TABLE stock_holds (
     FOREIGN KEY (item_id, company_id) REFERENCES items
 );
 CREATE INDEX stock_holds_item_index ON stock_holds (item_id, lot);
-CREATE INDEX stock_holds_ref_index ON stock_holds (ref_id);
+CREATE UNIQUE INDEX stock_holds_ref_key ON stock_holds (ref_id, site_id, item_id, lot);
 CALL enable_audit('stock_holds', 'item', 'item_id');
+
+-- A whole-lot hold keeps its reference's stock_holds equal to the lot's quantity at every site.
+CREATE TABLE whole_lot_holds (
+    id uuid NOT NULL DEFAULT new_id(),
+    company_id uuid NOT NULL,
+    item_id uuid NOT NULL,
+    lot text NOT NULL,
+    ref_type text NOT NULL CHECK (ref_type IN ('inspection', 'non_conformance')),
+    ref_id uuid NOT NULL,
+    PRIMARY KEY (id, company_id),
+    UNIQUE (ref_id, item_id, lot),
+    FOREIGN KEY (item_id, company_id) REFERENCES items
+);
+CREATE INDEX whole_lot_holds_item_index ON whole_lot_holds (item_id);
+CALL enable_audit('whole_lot_holds', 'item', 'item_id');
+
+-- The lots and value of a transfer are in the stock moves whose ref_id is its id.
+CREATE TABLE stock_transfers (
+    id uuid NOT NULL,
+    company_id uuid NOT NULL,
+    site_id uuid NOT NULL,
+    to_site_id uuid NOT NULL,
+    item_id uuid NOT NULL,
+    from_location_id uuid NOT NULL,
+    to_location_id uuid NOT NULL,
+    qty numeric NOT NULL CHECK (qty > 0),
+    at timestamptz NOT NULL,
+    user_id uuid,
+    reversed_at timestamptz,
+    reversal_reason text NOT NULL DEFAULT '',
+    PRIMARY KEY (id, company_id),
+    FOREIGN KEY (item_id, company_id) REFERENCES items,
+    FOREIGN KEY (from_location_id, company_id) REFERENCES locations,
+    FOREIGN KEY (to_location_id, company_id) REFERENCES locations
+);
+CALL enable_audit('stock_transfers', 'stock_transfer');
+
+CREATE TABLE stock_counts (
+    id uuid NOT NULL,
+    company_id uuid NOT NULL,
+    site_id uuid NOT NULL,
+    location_id uuid NOT NULL,
+    at timestamptz NOT NULL,
+    user_id uuid,
+    reversed_at timestamptz,
+    reversal_reason text NOT NULL DEFAULT '',
+    PRIMARY KEY (id, company_id),
+    FOREIGN KEY (location_id, company_id) REFERENCES locations
+);
+CREATE INDEX stock_counts_location_index ON stock_counts (location_id, id);
+CALL enable_audit('stock_counts', 'stock_count');
+
+CREATE TABLE stock_count_lines (
+    id uuid NOT NULL,
+    company_id uuid NOT NULL,
+    stock_count_id uuid NOT NULL,
+    item_id uuid NOT NULL,
+    lot text NOT NULL,
+    book_qty numeric NOT NULL,
+    counted_qty numeric NOT NULL CHECK (counted_qty >= 0),
+    -- The count's time, repeated so that one index finds an item's later counts.
+    at timestamptz NOT NULL,
+    PRIMARY KEY (id, company_id),
+    FOREIGN KEY (stock_count_id, company_id) REFERENCES stock_counts,
+    FOREIGN KEY (item_id, company_id) REFERENCES items
+);
+CREATE INDEX stock_count_lines_count_index ON stock_count_lines (stock_count_id);
+CREATE INDEX stock_count_lines_item_index ON stock_count_lines (item_id, at);
+CALL enable_audit('stock_count_lines', 'stock_count', 'stock_count_id');

@@ -1,0 +1,109 @@
+package inventory
+
+import (
+	"context"
+	"fmt"
+	"strings"
+
+	"github.com/google/uuid"
+
+	"taktline/server/internal/catalog"
+	"taktline/server/internal/inventory/internal/db"
+	"taktline/server/internal/inventory/inventoryapi"
+	"taktline/server/internal/platform/apperror"
+	"taktline/server/internal/platform/commonapi"
+	"taktline/server/internal/platform/database"
+	"taktline/server/internal/platform/optional"
+	"taktline/server/internal/platform/paging"
+)
+
+// CreateStockCount posts the counted quantities of one location. Lots that it does not list keep their quantity.
+func CreateStockCount(ctx context.Context, tx *database.Tx, input inventoryapi.StockCountInput) (inventoryapi.StockCount, error) {
+	location, err := loadActiveLocation(ctx, tx, input.LocationID, "location_id")
+	if err != nil {
+		return inventoryapi.StockCount{}, err
+	}
+	itemIDs := collectIDs(input.Lines, func(line inventoryapi.StockCountLineInput) uuid.UUID { return line.ItemID })
+	items, err := catalog.LoadItems(ctx, tx, itemIDs, "lines.%d.item_id")
+	if err != nil {
+		return inventoryapi.StockCount{}, err
+	}
+	lines := make([]CountLine, len(input.Lines))
+	for index, line := range input.Lines {
+		prefix := fmt.Sprintf("lines.%d.", index)
+		if err := checkStockQty(items[index], line.CountedQty, prefix+"item_id", prefix+"counted_qty"); err != nil {
+			return inventoryapi.StockCount{}, err
+		}
+		lines[index] = CountLine{ItemID: line.ItemID, LocationID: location.ID, Lot: optional.Get(line.Lot), CountedQty: line.CountedQty}
+	}
+	ids, err := PostCounts(ctx, tx, location.SiteID, ResolveOccurredAt(tx, input.OccurredAt), lines)
+	if err != nil {
+		return inventoryapi.StockCount{}, err
+	}
+	return getStockCount(ctx, tx, ids[0])
+}
+
+func reverseStockCount(ctx context.Context, tx *database.Tx, id uuid.UUID, reason string) (inventoryapi.StockCount, error) {
+	count, err := getStockCount(ctx, tx, id)
+	if err != nil {
+		return count, err
+	}
+	rowCount, err := db.New(tx).MarkCountReversed(ctx, db.MarkCountReversedParams{ID: id, CompanyID: tx.Actor.CompanyID, Reason: strings.TrimSpace(reason)})
+	if err != nil {
+		return count, err
+	}
+	if err := reverseRecord(ctx, tx, commonapi.RecordTypeStockCount, id, count.SiteID, rowCount); err != nil {
+		return count, err
+	}
+	return getStockCount(ctx, tx, id)
+}
+
+func getStockCount(ctx context.Context, tx *database.Tx, id uuid.UUID) (inventoryapi.StockCount, error) {
+	queries := db.New(tx)
+	rows, err := queries.ListCounts(ctx, db.ListCountsParams{CompanyID: tx.Actor.CompanyID, SiteIds: tx.Actor.GetSiteIDs(), ID: &id, RowLimit: 1})
+	if err != nil {
+		return inventoryapi.StockCount{}, err
+	}
+	if len(rows) == 0 {
+		return inventoryapi.StockCount{}, apperror.NotFound(commonapi.RecordTypeStockCount, id)
+	}
+	lineRows, err := queries.ListCountLines(ctx, db.ListCountLinesParams{CompanyID: tx.Actor.CompanyID, ID: id})
+	lines := make([]inventoryapi.StockCountLine, len(lineRows))
+	for index, line := range lineRows {
+		lines[index] = inventoryapi.StockCountLine{
+			ID: line.ID, ItemID: line.ItemID, Sku: line.Sku, ItemName: line.ItemName, Unit: line.Unit, Lot: line.Lot,
+			BookQty: line.BookQty, CountedQty: line.CountedQty, VarianceQty: line.CountedQty.Sub(line.BookQty),
+		}
+	}
+	count := rows[0].StockCount
+	return inventoryapi.StockCount{
+		ID: id, SiteID: count.SiteID, LocationID: count.LocationID, LocationCode: rows[0].LocationCode, Lines: lines,
+		At: count.At, UserName: rows[0].UserName, ReversedAt: count.ReversedAt, ReversalReason: optional.OmitZero(count.ReversalReason),
+		AllowedActions: listPostingActions(tx.Actor, count.ReversedAt == nil),
+	}, err
+}
+
+func listStockCounts(ctx context.Context, tx *database.Tx, filter inventoryapi.ListStockCountsParams) (inventoryapi.StockCountPage, error) {
+	siteIDs, page, err := parseListFilter[struct{}](tx, filter.SiteID, filter.Limit, filter.Cursor)
+	if err != nil {
+		return inventoryapi.StockCountPage{}, err
+	}
+	rows, err := db.New(tx).ListCounts(ctx, db.ListCountsParams{
+		CompanyID: tx.Actor.CompanyID, SiteIds: siteIDs, LocationID: filter.LocationID, AfterID: page.AfterID, RowLimit: page.RowLimit,
+	})
+	if err != nil {
+		return inventoryapi.StockCountPage{}, err
+	}
+	rows, nextCursor, err := paging.CutPage(page, rows, func(row db.ListCountsRow) paging.Key[struct{}] {
+		return paging.Key[struct{}]{ID: row.StockCount.ID}
+	})
+	counts := make([]inventoryapi.StockCountSummary, len(rows))
+	for index, row := range rows {
+		count := row.StockCount
+		counts[index] = inventoryapi.StockCountSummary{
+			ID: count.ID, SiteID: count.SiteID, LocationID: count.LocationID, LocationCode: row.LocationCode, At: count.At,
+			LineCount: row.LineCount, VarianceLineCount: row.VarianceLineCount, UserName: row.UserName, ReversedAt: count.ReversedAt,
+		}
+	}
+	return inventoryapi.StockCountPage{Data: counts, NextCursor: nextCursor}, err
+}

@@ -1,0 +1,170 @@
+package inventory_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/shopspring/decimal"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"taktline/server/internal/apptest"
+	"taktline/server/internal/inventory"
+	"taktline/server/internal/inventory/inventoryapi"
+)
+
+func TestCreateStockCount_SyncsAfterDispatch_PostsVarianceOfItsOwnTime(t *testing.T) {
+	plant := newPlant(t)
+	plant.receive("L1", "50", "1")
+	countedAt := plant.passOfflineHour()
+	plant.dispatch("", "10")
+
+	count := plant.count("L1", "48", JSON{"occurred_at": countedAt})
+
+	assert.Equal(t, "-2", count.Lines[0].VarianceQty.String())
+	assert.Equal(t, "38", plant.getOnHandQty())
+}
+
+func TestCreateStockCount_SameQuantityTwice_PostsOneVariance(t *testing.T) {
+	plant := newPlant(t)
+	plant.receive("L1", "50", "1")
+
+	plant.count("L1", "48")
+	plant.count("L1", "48")
+
+	assert.Equal(t, "48", plant.getOnHandQty())
+}
+
+func TestCreateStockCount_OlderThanPostedCount_IsSuperseded(t *testing.T) {
+	plant := newPlant(t)
+	plant.receive("L1", "50", "1")
+	countedAt := plant.passOfflineHour()
+	plant.count("L1", "50")
+
+	response := plant.Post("/stock-counts", plant.buildCount("L1", "48").With(JSON{"occurred_at": countedAt}))
+
+	response.RequireProblem(http.StatusConflict, "superseded_by_count")
+}
+
+func TestCreateStockCount_MoreDispatchedSinceThanCounted_IsRefused(t *testing.T) {
+	plant := newPlant(t)
+	plant.receive("L1", "50", "1")
+	countedAt := plant.passOfflineHour()
+	plant.dispatch("", "10")
+
+	response := plant.Post("/stock-counts", plant.buildCount("L1", "5").With(JSON{"occurred_at": countedAt}))
+
+	response.RequireProblem(http.StatusConflict, "insufficient_stock")
+}
+
+func TestCreateStockCount_WrongReceiptReversedSince_IgnoresBoth(t *testing.T) {
+	plant := newPlant(t)
+	plant.receive("L1", "5", "1")
+	wrongReceiptID := plant.receive("L1", "40", "1")
+	countedAt := plant.passOfflineHour()
+	require.NoError(t, plant.tryReverse(wrongReceiptID))
+
+	plant.count("L1", "5", JSON{"occurred_at": countedAt})
+
+	assert.Equal(t, "5", plant.getOnHandQty())
+}
+
+func TestCreateStockCount_MissingQuantity_IsInvalid(t *testing.T) {
+	plant := newPlant(t)
+
+	response := plant.Post("/stock-counts", JSON{"location_id": plant.LocationID, "lines": []JSON{{"item_id": plant.itemID, "lot": "L1"}}})
+
+	response.RequireInvalidField("lines.0.counted_qty")
+}
+
+func TestCreateStockCount_LotOnTwoLines_IsInvalid(t *testing.T) {
+	plant := newPlant(t)
+	line := JSON{"item_id": plant.itemID, "lot": "L1", "counted_qty": "1"}
+
+	plant.Post("/stock-counts", JSON{"location_id": plant.LocationID, "lines": []JSON{line, line}}).RequireInvalidField("lines.1.lot")
+}
+
+func TestCreateStockCount_OpeningStock_EntersAtItemCost(t *testing.T) {
+	plant := newPlant(t, JSON{"cost": "2.5"})
+
+	plant.count("", "10")
+
+	assert.Equal(t, []string{"DEFAULT OPENING available 10"}, plant.describeStock())
+	assert.Equal(t, "25", plant.GetStockValue(plant.itemID))
+}
+
+func TestCreateStockCount_Gain_EntersAtMovingAverage(t *testing.T) {
+	plant := newPlant(t, JSON{"cost": "99"})
+	plant.receive("L1", "10", "4")
+
+	plant.count("L1", "12")
+
+	assert.Equal(t, "48", plant.GetStockValue(plant.itemID))
+}
+
+func TestReverseStockCount_Loss_RestoresTheBookQuantity(t *testing.T) {
+	plant := newPlant(t)
+	plant.receive("L1", "50", "1")
+	count := plant.count("L1", "5")
+
+	reversed := apptest.Decode[inventoryapi.StockCount](plant.Post("/stock-counts/"+count.ID.String()+"/reverse", JSON{"reason": "Typo"}))
+
+	assert.Equal(t, "Typo", *reversed.ReversalReason)
+	assert.Equal(t, "50", plant.getOnHandQty())
+}
+
+// describeNetVariance returns the net quantity and value of the item's count moves.
+func (p *plant) describeNetVariance() string {
+	var qty, value decimal.Decimal
+	for _, move := range p.ListStockMoves(p.itemID) {
+		switch {
+		case move.Reason != inventoryapi.StockMoveReasonCount:
+		case move.ToLocation != nil:
+			qty, value = qty.Add(move.Qty), value.Add(*move.Value)
+		default:
+			qty, value = qty.Sub(move.Qty), value.Sub(*move.Value)
+		}
+	}
+	return qty.String() + " at " + value.String()
+}
+
+func TestPostStockOut_SyncsAfterCount_KeepsCountedBalance(t *testing.T) {
+	for name, testCase := range map[string]struct{ bookQty, countedQty string }{"rest counted": {"50", "40"}, "none left": {"10", "0"}} {
+		t.Run(name, func(t *testing.T) {
+			plant := newPlant(t)
+			plant.receive("L1", testCase.bookQty, "3")
+			dispatchedAt := plant.passOfflineHour()
+			plant.count("L1", testCase.countedQty)
+
+			_, moves, err := plant.postOut(inventory.ReasonDispatch, &dispatchedAt, inventory.OutLine{Qty: parseDecimal("10")})
+
+			require.NoError(t, err)
+			assert.Equal(t, "30", inventory.SumValue(moves).String())
+			assert.Equal(t, testCase.countedQty, plant.getOnHandQty())
+			assert.Equal(t, "0 at 0", plant.describeNetVariance())
+		})
+	}
+}
+
+func TestPostStockIn_SyncsAfterCount_KeepsCountedBalanceAtOrderPrice(t *testing.T) {
+	plant := newPlant(t, JSON{"cost": "4"})
+	receivedAt := plant.passOfflineHour()
+	plant.count("L1", "10")
+
+	plant.receiveAt(&receivedAt, "L1", "10", "7")
+
+	assert.Equal(t, "10", plant.getOnHandQty())
+	assert.Equal(t, "70", plant.GetStockValue(plant.itemID))
+	assert.Equal(t, "0 at 0", plant.describeNetVariance())
+}
+
+func TestCreateStockTransfer_SyncsAfterCountOfSource_FillsOnlyTheTarget(t *testing.T) {
+	plant := newPlant(t)
+	plant.receive("L1", "50", "1")
+	movedAt := plant.passOfflineHour()
+	plant.count("L1", "40")
+
+	plant.transfer(plant.CreateLocation("SHELF").ID, "10", JSON{"occurred_at": movedAt})
+
+	assert.ElementsMatch(t, []string{"DEFAULT L1 available 40", "SHELF L1 available 10"}, plant.describeStock())
+}

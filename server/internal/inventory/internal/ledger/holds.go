@@ -1,0 +1,114 @@
+package ledger
+
+import (
+	"slices"
+
+	"github.com/google/uuid"
+	"github.com/shopspring/decimal"
+
+	"taktline/server/internal/platform/commonapi"
+)
+
+// HoldRef is the inspection or non-conformance that holds stock.
+type HoldRef struct {
+	Type commonapi.RecordType
+	ID   uuid.UUID
+}
+
+// HoldKey identifies a hold within a position.
+type HoldKey struct {
+	Ref HoldRef
+	Lot string
+}
+
+// Hold quarantines a quantity of a lot code. A lot's quarantine is the sum of its holds, capped at its quantity,
+// so stock that two records hold stays quarantined until both release it.
+type Hold struct {
+	HoldKey
+	Qty       decimal.Decimal
+	StoredQty decimal.Decimal
+}
+
+// AddHold quarantines qty more of a lot code, at preferredLocationID first.
+func (p *Position) AddHold(key HoldKey, qty decimal.Decimal, preferredLocationID uuid.UUID) {
+	hold := p.ensureHold(key)
+	hold.Qty = hold.Qty.Add(qty)
+	p.settleQuarantine(key.Lot, preferredLocationID)
+}
+
+// EndHolds sets the holds of refID to 0, and returns them as they were.
+func (p *Position) EndHolds(refID uuid.UUID) []Hold {
+	p.WholeLotHolds = slices.DeleteFunc(p.WholeLotHolds, func(key HoldKey) bool { return key.Ref.ID == refID })
+	var ended []Hold
+	for _, hold := range p.Holds {
+		if hold.Ref.ID == refID && hold.Qty.IsPositive() {
+			ended = append(ended, *hold)
+			hold.Qty = decimal.Zero
+		}
+	}
+	return ended
+}
+
+func (p *Position) ensureHold(key HoldKey) *Hold {
+	for _, hold := range p.Holds {
+		if hold.HoldKey == key {
+			return hold
+		}
+	}
+	hold := &Hold{HoldKey: key}
+	p.Holds = append(p.Holds, hold)
+	return hold
+}
+
+// shrinkHolds follows the removal of removedQty from a lot code's quarantine, and returns what each hold lost.
+// The largest holds shrink first, and only as far as they exceed the quarantine that remains.
+func (p *Position) shrinkHolds(code string, removedQty decimal.Decimal) []Hold {
+	lotQty, quarantineQty := sumLots(p.listLots(uuid.Nil, code))
+	var holds []*Hold
+	var heldQty decimal.Decimal
+	for _, hold := range p.Holds {
+		if hold.Lot == code && !slices.Contains(p.WholeLotHolds, hold.HoldKey) {
+			holds, heldQty = append(holds, hold), heldQty.Add(hold.Qty)
+		}
+	}
+	slices.SortStableFunc(holds, func(first, second *Hold) int { return second.Qty.Cmp(first.Qty) })
+
+	excessQty := decimal.Min(removedQty, clampToZero(heldQty.Sub(quarantineQty)))
+	var losses []Hold
+	for _, hold := range holds {
+		lostQty := decimal.Max(decimal.Min(hold.Qty, excessQty), hold.Qty.Sub(lotQty))
+		hold.Qty, excessQty = hold.Qty.Sub(lostQty), clampToZero(excessQty.Sub(lostQty))
+		losses = append(losses, Hold{HoldKey: hold.HoldKey, Qty: lostQty})
+	}
+	return losses
+}
+
+func (p *Position) settleHolds() {
+	for _, key := range p.WholeLotHolds {
+		p.ensureHold(key).Qty, _ = sumLots(p.listLots(uuid.Nil, key.Lot))
+	}
+	for _, hold := range p.Holds {
+		p.settleQuarantine(hold.Lot, uuid.Nil)
+	}
+}
+
+// settleQuarantine caps the holds of a lot code and spreads their sum over its locations.
+func (p *Position) settleQuarantine(code string, preferredLocationID uuid.UUID) {
+	lots := p.listLots(uuid.Nil, code)
+	lotQty, quarantineQty := sumLots(lots)
+	var heldQty decimal.Decimal
+	for _, hold := range p.Holds {
+		if hold.Lot == code {
+			hold.Qty = decimal.Min(hold.Qty, lotQty)
+			heldQty = heldQty.Add(hold.Qty)
+		}
+	}
+	changeQty := decimal.Min(heldQty, lotQty).Sub(quarantineQty)
+	for _, lot := range slices.Concat(p.listLots(preferredLocationID, code), lots) {
+		stepQty := decimal.Max(decimal.Min(changeQty, lot.GetUsableQty()), lot.QuarantineQty.Neg())
+		if !stepQty.IsZero() {
+			lot.QuarantineQty, lot.IsChanged = lot.QuarantineQty.Add(stepQty), true
+			changeQty = changeQty.Sub(stepQty)
+		}
+	}
+}

@@ -1,0 +1,115 @@
+package ledger
+
+import (
+	"github.com/google/uuid"
+	"github.com/shopspring/decimal"
+)
+
+// Transfer moves Demand from Source to a location of Target. Within one site, Source and Target are the same position.
+type Transfer struct {
+	Demand
+	Source, Target    *Position
+	TargetLocationID  uuid.UUID
+	IsQuarantineFirst bool
+}
+
+// portion is the quantity that a transfer takes from one lot.
+type portion struct {
+	lot                *Lot
+	usableQty, heldQty decimal.Decimal
+}
+
+// Transfer moves as much as it can, oldest lots first, and returns that quantity.
+// Quarantined stock keeps its holds. Reserved stock does not leave its site.
+func (j *Journal) Transfer(origin Origin, transfer Transfer) decimal.Decimal {
+	source, target := transfer.Source, transfer.Target
+	var movedQty decimal.Decimal
+	for _, part := range planTransfer(transfer) {
+		qty := part.usableQty.Add(part.heldQty)
+		if qty.IsZero() {
+			continue
+		}
+		j.offsetLateOutbound(source, part.lot, qty)
+		targetLot := target.EnsureLot(transfer.TargetLocationID, part.lot.Code, part.lot.ReceivedAt)
+		value := carryStock(source, target, part, targetLot, source.getAverageValue(qty))
+		j.record(source, part.lot, Move{
+			Origin: origin, From: locate(source, part.lot), To: locate(target, targetLot), Qty: qty, Value: value,
+		})
+		j.offsetLateInbound(target, targetLot, qty)
+		movedQty = movedQty.Add(qty)
+	}
+	return movedQty
+}
+
+func planTransfer(transfer Transfer) []portion {
+	lots := transfer.Source.listLots(transfer.LocationID, transfer.Lot)
+	portions := make([]portion, len(lots))
+	remainingQty, allowedQty := transfer.Qty, transfer.Source.getAvailableQty()
+	if transfer.Source == transfer.Target {
+		allowedQty = transfer.Qty
+	}
+	for _, isHeldPass := range []bool{transfer.IsQuarantineFirst, !transfer.IsQuarantineFirst} {
+		for index, lot := range lots {
+			part := &portions[index]
+			part.lot = lot
+			if isHeldPass {
+				part.heldQty = decimal.Min(remainingQty, lot.QuarantineQty)
+				remainingQty = remainingQty.Sub(part.heldQty)
+				continue
+			}
+			part.usableQty = decimal.Min(remainingQty, lot.getIssuableQty(allowedQty))
+			remainingQty, allowedQty = remainingQty.Sub(part.usableQty), allowedQty.Sub(part.usableQty)
+		}
+	}
+	return portions
+}
+
+// carryStock moves a portion with its holds, and returns the value that changed sites.
+func carryStock(source, target *Position, part portion, targetLot *Lot, value decimal.Decimal) decimal.Decimal {
+	qty := part.usableQty.Add(part.heldQty)
+	value = source.remove(part.lot, qty, part.heldQty, value)
+	target.add(targetLot, qty, value)
+	targetLot.QuarantineQty = targetLot.QuarantineQty.Add(part.heldQty)
+	if source == target {
+		return decimal.Zero
+	}
+	for _, loss := range source.shrinkHolds(part.lot.Code, part.heldQty) {
+		hold := target.ensureHold(loss.HoldKey)
+		hold.Qty = hold.Qty.Add(loss.Qty)
+	}
+	return value
+}
+
+// Reverse posts the opposite of original. filled and drained are the positions that original added to and took from,
+// and nil where it crossed the company's boundary. Reverse returns how much of original's quantity is there to take
+// back, and changes nothing if that is less than all.
+func (j *Journal) Reverse(original Move, filled, drained *Position) decimal.Decimal {
+	reversal := original
+	reversal.From, reversal.To, reversal.ReversedMoveID = original.To, original.From, original.ID
+	reversal.ValuationVariance = decimal.Zero
+	if filled == nil {
+		lot := drained.EnsureLot(original.From.LocationID, original.Lot, original.At)
+		drained.add(lot, original.Qty, original.Value)
+		j.record(drained, lot, reversal)
+		return original.Qty
+	}
+
+	lot := filled.EnsureLot(original.To.LocationID, original.Lot, original.At)
+	part := portion{lot: lot, usableQty: decimal.Min(original.Qty, lot.GetUsableQty())}
+	if drained != nil && drained != filled {
+		part.usableQty = decimal.Min(part.usableQty, filled.getAvailableQty())
+	}
+	part.heldQty = decimal.Min(original.Qty.Sub(part.usableQty), lot.QuarantineQty)
+	if presentQty := part.usableQty.Add(part.heldQty); presentQty.LessThan(original.Qty) {
+		return presentQty
+	}
+	if drained == nil {
+		reversal.Value = filled.removeUsableFirst(lot, original.Qty, original.Value)
+	} else {
+		targetLot := drained.EnsureLot(original.From.LocationID, original.Lot, lot.ReceivedAt)
+		reversal.Value = carryStock(filled, drained, part, targetLot, original.Value)
+	}
+	reversal.ValuationVariance = original.Value.Sub(reversal.Value)
+	j.record(filled, lot, reversal)
+	return original.Qty
+}

@@ -1,0 +1,34 @@
+-- name: InsertCounts :exec
+INSERT INTO stock_counts (company_id, site_id, at, user_id, id, location_id)
+SELECT @company_id, @site_id, @at, sqlc.narg(user_id), unnest(@ids::uuid[]), unnest(@location_ids::uuid[]);
+
+-- name: InsertCountLines :copyfrom
+INSERT INTO stock_count_lines (id, company_id, stock_count_id, item_id, lot, book_qty, counted_qty, at)
+VALUES ($1, $2, $3, $4, $5, $6, $7, $8);
+
+-- name: ListCounts :many
+SELECT sqlc.embed(counts), locations.code AS location_code, users.name AS user_name, lines.line_count, lines.variance_line_count
+FROM stock_counts AS counts
+JOIN locations ON locations.id = counts.location_id
+LEFT JOIN users ON users.id = counts.user_id
+CROSS JOIN LATERAL (
+    SELECT count(*)::integer AS line_count, (count(*) FILTER (WHERE book_qty <> counted_qty))::integer AS variance_line_count
+    FROM stock_count_lines WHERE stock_count_id = counts.id
+) AS lines
+WHERE counts.company_id = @company_id AND counts.site_id = ANY (@site_ids::uuid[])
+  AND (sqlc.narg(id)::uuid IS NULL OR counts.id = sqlc.narg(id))
+  AND (sqlc.narg(location_id)::uuid IS NULL OR counts.location_id = sqlc.narg(location_id))
+  AND (sqlc.narg(after_id)::uuid IS NULL OR counts.id < sqlc.narg(after_id))
+ORDER BY counts.id DESC
+LIMIT @row_limit;
+
+-- name: ListCountLines :many
+SELECT lines.id, lines.item_id, items.sku, items.name AS item_name, items.unit, lines.lot, lines.book_qty, lines.counted_qty
+FROM stock_count_lines AS lines
+JOIN items ON items.id = lines.item_id AND items.company_id = lines.company_id
+WHERE lines.company_id = @company_id AND lines.stock_count_id = @id
+ORDER BY lines.id;
+
+-- name: MarkCountReversed :execrows
+UPDATE stock_counts SET reversed_at = transaction_time(), reversal_reason = @reason
+WHERE id = @id AND company_id = @company_id AND reversed_at IS NULL;

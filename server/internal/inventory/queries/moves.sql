@@ -1,0 +1,68 @@
+-- name: ListReversibleMoves :many
+SELECT moves.* FROM stock_moves AS moves
+WHERE moves.company_id = @company_id AND moves.ref_id = @ref_id AND moves.reversed_move_id IS NULL
+  AND (sqlc.narg(line_id)::uuid IS NULL OR moves.ref_line_id = sqlc.narg(line_id))
+  AND NOT EXISTS (SELECT FROM stock_moves AS reversals WHERE reversals.reversed_move_id = moves.id)
+ORDER BY moves.id;
+
+-- FindBlockingMove finds a record that took stock from a lot and location after one of @move_ids filled it,
+-- and has not put it back. Reversals of other postings take only what those postings brought.
+-- name: FindBlockingMove :many
+SELECT later.ref_type, later.ref_id, later.ref_label, moves.item_id, moves.lot
+FROM stock_moves AS moves
+JOIN stock_moves AS later
+  ON later.item_id = moves.item_id AND later.lot = moves.lot AND later.id > moves.id
+ AND (later.to_location = moves.to_location OR (later.from_location = moves.to_location AND later.reversed_move_id IS NULL))
+WHERE moves.company_id = @company_id AND moves.id = ANY (@move_ids::uuid[]) AND later.id <> ALL (@move_ids::uuid[])
+GROUP BY moves.id, moves.item_id, moves.lot, later.ref_type, later.ref_id, later.ref_label
+HAVING sum(CASE WHEN later.to_location = moves.to_location THEN -later.qty ELSE later.qty END) > 0
+ORDER BY min(later.recorded_at)
+LIMIT 1;
+
+-- ListIssuedLots returns what a reference has issued and not returned, last issued lot first.
+-- name: ListIssuedLots :many
+SELECT moves.item_id, moves.lot, coalesce(moves.from_location, moves.to_location)::uuid AS location_id,
+       sum(CASE WHEN moves.to_location IS NULL THEN moves.qty ELSE -moves.qty END)::numeric AS qty,
+       sum(CASE WHEN moves.to_location IS NULL THEN moves.value ELSE -moves.value END)::numeric AS value
+FROM stock_moves AS moves
+WHERE moves.company_id = @company_id AND moves.ref_id = @ref_id AND moves.item_id = ANY (@item_ids::uuid[])
+  AND moves.reason IN ('issue', 'return')
+GROUP BY 1, 2, 3
+ORDER BY max(CASE WHEN moves.to_location IS NULL THEN moves.id::text END) DESC;
+
+-- SumLaterMoves returns the quantity of each lot that moved between each two locations after @at.
+-- A reversal takes effect at the time of the move that it corrects.
+-- name: SumLaterMoves :many
+SELECT moves.item_id, moves.lot, moves.from_location, moves.to_location, sum(moves.qty)::numeric AS qty
+FROM stock_moves AS moves
+LEFT JOIN stock_moves AS originals ON originals.id = moves.reversed_move_id
+WHERE moves.company_id = @company_id AND moves.item_id = ANY (@item_ids::uuid[]) AND moves.at > @at
+  AND coalesce(originals.at, moves.at) > @at
+GROUP BY 1, 2, 3, 4;
+
+-- name: ListMoves :many
+SELECT sqlc.embed(moves), items.sku, items.name AS item_name, items.unit, users.name AS user_name,
+       sources.code AS from_location_code, source_sites.name AS from_site_name,
+       targets.code AS to_location_code, target_sites.name AS to_site_name,
+       EXISTS (SELECT FROM stock_moves AS reversals WHERE reversals.reversed_move_id = moves.id) AS is_reversed
+FROM stock_moves AS moves
+JOIN items ON items.id = moves.item_id AND items.company_id = moves.company_id
+LEFT JOIN locations AS sources ON sources.id = moves.from_location
+LEFT JOIN sites AS source_sites ON source_sites.id = moves.from_site_id
+LEFT JOIN locations AS targets ON targets.id = moves.to_location
+LEFT JOIN sites AS target_sites ON target_sites.id = moves.to_site_id
+LEFT JOIN users ON users.id = moves.user_id
+WHERE moves.company_id = @company_id
+  AND (moves.from_site_id = ANY (@site_ids::uuid[]) OR moves.to_site_id = ANY (@site_ids::uuid[]))
+  AND (sqlc.narg(id)::uuid IS NULL OR moves.id = sqlc.narg(id))
+  AND (sqlc.narg(item_id)::uuid IS NULL OR moves.item_id = sqlc.narg(item_id))
+  AND (sqlc.narg(ref_id)::uuid IS NULL OR moves.ref_id = sqlc.narg(ref_id))
+  AND (sqlc.narg(lot)::text IS NULL OR moves.lot = sqlc.narg(lot))
+  AND (sqlc.narg(reason)::text IS NULL OR moves.reason = sqlc.narg(reason))
+  AND (sqlc.narg(location_id)::uuid IS NULL
+       OR moves.from_location = sqlc.narg(location_id) OR moves.to_location = sqlc.narg(location_id))
+  AND (sqlc.narg(pattern)::text IS NULL OR items.search_text LIKE lower(sqlc.narg(pattern))
+       OR moves.lot ILIKE sqlc.narg(pattern) OR moves.ref_label ILIKE sqlc.narg(pattern))
+  AND (sqlc.narg(after_id)::uuid IS NULL OR moves.id < sqlc.narg(after_id))
+ORDER BY moves.id DESC
+LIMIT @row_limit;

@@ -1,0 +1,128 @@
+package inventory
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"taktline/server/internal/inventory/internal/db"
+	"taktline/server/internal/inventory/inventoryapi"
+	"taktline/server/internal/platform/access"
+	"taktline/server/internal/platform/apperror"
+	"taktline/server/internal/platform/commonapi"
+	"taktline/server/internal/platform/database"
+	"taktline/server/internal/platform/optional"
+	"taktline/server/internal/platform/paging"
+)
+
+func parseListFilter[Value any](tx *database.Tx, siteID *uuid.UUID, limit *int, cursor *string) ([]uuid.UUID, paging.Page[Value], error) {
+	page, err := paging.ParsePage[Value](limit, cursor)
+	if err != nil {
+		return nil, page, err
+	}
+	siteIDs, err := tx.Actor.ResolveSiteFilter(siteID)
+	return siteIDs, page, err
+}
+
+// lotSortValue orders stock rows: by item name, then within the item.
+type lotSortValue struct{ Name, Key string }
+
+func listStockLots(ctx context.Context, tx *database.Tx, filter inventoryapi.ListStockLotsParams) (inventoryapi.StockLotPage, error) {
+	siteIDs, page, err := parseListFilter[lotSortValue](tx, filter.SiteID, filter.Limit, filter.Cursor)
+	if err != nil {
+		return inventoryapi.StockLotPage{}, err
+	}
+	itemIDs, err := listCandidateItemIDs(ctx, tx, siteIDs, filter)
+	if err != nil {
+		return inventoryapi.StockLotPage{}, err
+	}
+	after := optional.Get(page.AfterValue)
+	rows, err := db.New(tx).ListLots(ctx, db.ListLotsParams{
+		CompanyID: tx.Actor.CompanyID, SiteIds: siteIDs, ItemIds: itemIDs, LocationID: filter.LocationID, Lot: filter.Lot,
+		Status: (*string)(filter.Status), Pattern: paging.BuildSearchPattern(filter.Q),
+		AfterID: page.AfterID, AfterName: after.Name, AfterKey: after.Key, RowLimit: page.RowLimit,
+	})
+	if err != nil {
+		return inventoryapi.StockLotPage{}, err
+	}
+	rows, nextCursor, err := paging.CutPage(page, rows, func(row db.ListLotsRow) paging.Key[lotSortValue] {
+		return paging.Key[lotSortValue]{Value: lotSortValue{row.SortName, row.SortKey}, ID: row.ItemID}
+	})
+	lots := make([]inventoryapi.StockLot, len(rows))
+	for index, row := range rows {
+		lots[index] = inventoryapi.StockLot{
+			ID:     uuid.NewSHA1(row.ID, []byte(row.Status)),
+			ItemID: row.ItemID, Sku: row.Sku, ItemName: row.ItemName, Unit: row.Unit, HasIntegerQty: row.HasIntegerQty,
+			SiteID: row.SiteID, SiteName: getSiteName(tx.Actor, row.SiteID), LocationID: row.LocationID, LocationCode: row.LocationCode,
+			Lot: row.Lot, Qty: row.Qty, Status: inventoryapi.StockLotStatus(row.Status), ReceivedAt: row.ReceivedAt,
+		}
+	}
+	return inventoryapi.StockLotPage{Data: lots, NextCursor: nextCursor}, err
+}
+
+// listCandidateItemIDs narrows a selective filter to its items, so that ListLots does not visit the whole catalog.
+// It returns nil for all items.
+func listCandidateItemIDs(ctx context.Context, tx *database.Tx, siteIDs []uuid.UUID, filter inventoryapi.ListStockLotsParams) ([]uuid.UUID, error) {
+	switch {
+	case filter.ItemID != nil:
+		return []uuid.UUID{*filter.ItemID}, nil
+	case filter.LocationID != nil:
+		return db.New(tx).ListItemIDsAtLocation(ctx, db.ListItemIDsAtLocationParams{CompanyID: tx.Actor.CompanyID, LocationID: *filter.LocationID})
+	case filter.Status != nil && *filter.Status != inventoryapi.StockLotStatusAvailable:
+		return db.New(tx).ListItemIDsWithClaims(ctx, db.ListItemIDsWithClaimsParams{CompanyID: tx.Actor.CompanyID, SiteIds: siteIDs})
+	}
+	return nil, nil
+}
+
+// getSiteName returns the name of one of the actor's sites.
+func getSiteName(actor *access.Actor, siteID uuid.UUID) string {
+	site, _ := actor.GetSite(siteID)
+	return site.Name
+}
+
+func listStockMoves(ctx context.Context, tx *database.Tx, filter inventoryapi.ListStockMovesParams) (inventoryapi.StockMovePage, error) {
+	siteIDs, page, err := parseListFilter[struct{}](tx, filter.SiteID, filter.Limit, filter.Cursor)
+	if err != nil {
+		return inventoryapi.StockMovePage{}, err
+	}
+	rows, err := db.New(tx).ListMoves(ctx, db.ListMovesParams{
+		CompanyID: tx.Actor.CompanyID, SiteIds: siteIDs, ItemID: filter.ItemID, LocationID: filter.LocationID, RefID: filter.RefID,
+		Lot: filter.Lot, Reason: (*string)(filter.Reason), Pattern: paging.BuildSearchPattern(filter.Q),
+		AfterID: page.AfterID, RowLimit: page.RowLimit,
+	})
+	if err != nil {
+		return inventoryapi.StockMovePage{}, err
+	}
+	rows, nextCursor, err := paging.CutPage(page, rows, func(row db.ListMovesRow) paging.Key[struct{}] {
+		return paging.Key[struct{}]{ID: row.StockMove.ID}
+	})
+	moves := make([]inventoryapi.StockMove, len(rows))
+	for index, row := range rows {
+		moves[index] = convertMove(tx.Actor, row)
+	}
+	return inventoryapi.StockMovePage{Data: moves, NextCursor: nextCursor}, err
+}
+
+func getStockMove(ctx context.Context, tx *database.Tx, id uuid.UUID) (inventoryapi.StockMove, error) {
+	rows, err := db.New(tx).ListMoves(ctx, db.ListMovesParams{CompanyID: tx.Actor.CompanyID, SiteIds: tx.Actor.GetSiteIDs(), ID: &id, RowLimit: 1})
+	if err != nil {
+		return inventoryapi.StockMove{}, err
+	}
+	if len(rows) == 0 {
+		return inventoryapi.StockMove{}, apperror.NotFound(commonapi.RecordTypeStockMove, id)
+	}
+	return convertMove(tx.Actor, rows[0]), nil
+}
+
+func convertMove(actor *access.Actor, row db.ListMovesRow) inventoryapi.StockMove {
+	move := row.StockMove
+	return inventoryapi.StockMove{
+		ID: move.ID, ItemID: move.ItemID, Sku: row.Sku, ItemName: row.ItemName, Unit: row.Unit, Lot: move.Lot, Qty: move.Qty,
+		FromLocation: move.FromLocation, FromLocationCode: row.FromLocationCode, FromSiteID: move.FromSiteID, FromSiteName: row.FromSiteName,
+		ToLocation: move.ToLocation, ToLocationCode: row.ToLocationCode, ToSiteID: move.ToSiteID, ToSiteName: row.ToSiteName,
+		Value: actor.RevealCost(move.Value), ValuationVariance: actor.RevealCost(move.ValuationVariance),
+		Reason: inventoryapi.StockMoveReason(move.Reason), RefType: commonapi.RecordType(move.RefType), RefID: move.RefID, RefLabel: move.RefLabel,
+		ReversedMoveID: move.ReversedMoveID, IsReversed: row.IsReversed,
+		At: move.At, RecordedAt: move.RecordedAt, UserID: move.UserID, UserName: row.UserName,
+	}
+}

@@ -1,0 +1,126 @@
+package inventory
+
+import (
+	"context"
+	"slices"
+	"strings"
+
+	"github.com/google/uuid"
+	"github.com/shopspring/decimal"
+
+	"taktline/server/internal/catalog"
+	"taktline/server/internal/inventory/internal/db"
+	"taktline/server/internal/inventory/internal/ledger"
+	"taktline/server/internal/inventory/inventoryapi"
+	"taktline/server/internal/platform/apperror"
+	"taktline/server/internal/platform/commonapi"
+	"taktline/server/internal/platform/database"
+	"taktline/server/internal/platform/event"
+	"taktline/server/internal/platform/optional"
+)
+
+// CreateStockTransfer moves stock between two locations, at one or two of the actor's sites.
+func CreateStockTransfer(ctx context.Context, tx *database.Tx, input inventoryapi.StockTransferInput) (inventoryapi.StockTransfer, error) {
+	id := uuid.Must(uuid.NewV7())
+	if err := postTransfer(ctx, tx, id, input); err != nil {
+		return inventoryapi.StockTransfer{}, err
+	}
+	return getStockTransfer(ctx, tx, id)
+}
+
+func postTransfer(ctx context.Context, tx *database.Tx, id uuid.UUID, input inventoryapi.StockTransferInput) error {
+	item, err := catalog.LoadItem(ctx, tx, input.ItemID)
+	if err != nil {
+		return err
+	}
+	source, err := loadLocation(ctx, tx, input.FromLocationID, "from_location_id")
+	if err != nil {
+		return err
+	}
+	target, err := loadActiveLocation(ctx, tx, input.ToLocationID, "to_location_id")
+	if err != nil {
+		return err
+	}
+	if source.ID == target.ID {
+		return apperror.Invalid("to_location_id", "same_location", "to_location_id equals from_location_id")
+	}
+	if err := checkStockQty(item, input.Qty, "item_id", "qty"); err != nil {
+		return err
+	}
+	at := ResolveOccurredAt(tx, input.OccurredAt)
+	set, err := lockStock(ctx, tx, []uuid.UUID{item.ID}, []uuid.UUID{source.SiteID, target.SiteID}, at)
+	if err != nil {
+		return err
+	}
+	lot := optional.TrimText(input.Lot)
+	origin := ledger.Origin{
+		Reason: string(inventoryapi.StockMoveReasonTransfer), RefType: commonapi.RecordTypeStockTransfer, RefID: id,
+		RefLabel: source.Code + " → " + target.Code, At: at,
+	}
+	movedQty := set.Transfer(origin, ledger.Transfer{
+		Demand:            ledger.Demand{Qty: input.Qty, LocationID: source.ID, Lot: lot},
+		Source:            set.getPosition(item.ID, source.SiteID),
+		Target:            set.getPosition(item.ID, target.SiteID),
+		TargetLocationID:  target.ID,
+		IsQuarantineFirst: optional.Get(input.QuarantineFirst),
+	})
+	if err := checkShortage(item, lot, source.Code, input.Qty, movedQty); err != nil {
+		return err
+	}
+	if err := set.save(ctx); err != nil {
+		return err
+	}
+	tx.Publish(commonapi.RecordTypeStockTransfer, event.Created, id, source.SiteID)
+	return db.New(tx).InsertTransfer(ctx, db.InsertTransferParams{
+		ID: id, CompanyID: tx.Actor.CompanyID, SiteID: source.SiteID, ToSiteID: target.SiteID, ItemID: item.ID,
+		FromLocationID: source.ID, ToLocationID: target.ID, Qty: input.Qty, At: at, UserID: optional.OmitZero(tx.Actor.UserID),
+	})
+}
+
+// checkStockQty refuses a service item, and a fraction of an item that has_integer_qty.
+func checkStockQty(item catalog.Item, qty decimal.Decimal, itemField, qtyField string) error {
+	if item.IsService() {
+		return apperror.Invalid(itemField, "service_item", "item %s is a service and has no stock", item.Sku)
+	}
+	if item.HasIntegerQty && !qty.IsInteger() {
+		return apperror.Invalid(qtyField, "not_integer", "item %s has integer quantities, but the quantity is %s", item.Sku, qty)
+	}
+	return nil
+}
+
+func reverseStockTransfer(ctx context.Context, tx *database.Tx, id uuid.UUID, reason string) (inventoryapi.StockTransfer, error) {
+	transfer, err := getStockTransfer(ctx, tx, id)
+	if err != nil {
+		return transfer, err
+	}
+	rowCount, err := db.New(tx).MarkTransferReversed(ctx, db.MarkTransferReversedParams{ID: id, CompanyID: tx.Actor.CompanyID, Reason: strings.TrimSpace(reason)})
+	if err != nil {
+		return transfer, err
+	}
+	if err := reverseRecord(ctx, tx, commonapi.RecordTypeStockTransfer, id, transfer.SiteID, rowCount); err != nil {
+		return transfer, err
+	}
+	return getStockTransfer(ctx, tx, id)
+}
+
+func getStockTransfer(ctx context.Context, tx *database.Tx, id uuid.UUID) (inventoryapi.StockTransfer, error) {
+	queries, siteIDs := db.New(tx), tx.Actor.GetSiteIDs()
+	row, err := queries.GetTransfer(ctx, db.GetTransferParams{ID: id, CompanyID: tx.Actor.CompanyID, SiteIds: siteIDs})
+	if err != nil {
+		return inventoryapi.StockTransfer{}, database.MapNoRows(err, commonapi.RecordTypeStockTransfer, id)
+	}
+	lotRows, err := queries.ListTransferLots(ctx, db.ListTransferLotsParams{ID: id, CompanyID: tx.Actor.CompanyID})
+	lots := make([]inventoryapi.StockTransferLot, len(lotRows))
+	for index, lot := range lotRows {
+		lots[index] = inventoryapi.StockTransferLot(lot)
+	}
+	transfer := row.StockTransfer
+	hasBothSites := slices.Contains(siteIDs, transfer.SiteID) && slices.Contains(siteIDs, transfer.ToSiteID)
+	return inventoryapi.StockTransfer{
+		ID: id, ItemID: transfer.ItemID, Sku: row.Sku, ItemName: row.ItemName, Unit: row.Unit, Qty: transfer.Qty, Lots: lots,
+		SiteID: transfer.SiteID, SiteName: row.SiteName, FromLocationID: transfer.FromLocationID, FromLocationCode: row.FromLocationCode,
+		ToSiteID: transfer.ToSiteID, ToSiteName: row.ToSiteName, ToLocationID: transfer.ToLocationID, ToLocationCode: row.ToLocationCode,
+		At: transfer.At, UserName: row.UserName, ReversedAt: transfer.ReversedAt, ReversalReason: optional.OmitZero(transfer.ReversalReason),
+		AllowedActions: listPostingActions(tx.Actor, transfer.ReversedAt == nil && hasBothSites),
+	}, err
+}
