@@ -247,6 +247,119 @@ paths:
       tags:
         - identity
       x-permission: authenticated
+  /documents:
+    get:
+      operationId: listDocuments
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/SiteFilter'
+        - in: query
+          name: ref_type
+          schema:
+            $ref: '#/components/schemas/RecordType'
+        - in: query
+          name: ref_id
+          schema:
+            format: uuid
+            type: string
+        - description: The default is current.
+          in: query
+          name: status
+          schema:
+            $ref: '#/components/schemas/DocumentStatus'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentPage'
+          description: A page of documents.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the current revisions of documents whose record the caller may read, newest first
+      tags:
+        - documents
+      x-permission: authenticated
+    post:
+      description: The caller must also be allowed to read the linked record. The file may have up to 50 MB.
+      operationId: uploadDocument
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/DocumentUpload'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: The new revision.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Upload a new document, or the next revision of one
+      tags:
+        - documents
+      x-body-limit: 52494336
+      x-permission: document.write
+  /documents/{id}:
+    get:
+      operationId: getDocument
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: The revision.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a revision
+      tags:
+        - documents
+      x-permission: authenticated
+    parameters:
+      - $ref: '#/components/parameters/ID'
+  /documents/{id}/file:
+    get:
+      operationId: downloadDocument
+      responses:
+        "200":
+          content:
+            '*/*':
+              schema:
+                format: binary
+                type: string
+          description: The file, as an attachment.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Download a revision's file
+      tags:
+        - documents
+      x-permission: authenticated
+    parameters:
+      - $ref: '#/components/parameters/ID'
+  /documents/{id}/revisions:
+    get:
+      operationId: listDocumentRevisions
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentPage'
+          description: The revisions, on one page.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List all revisions of the document that a revision belongs to, newest first
+      tags:
+        - documents
+      x-permission: authenticated
+    parameters:
+      - $ref: '#/components/parameters/ID'
   /healthz:
     get:
       operationId: getHealth
@@ -263,6 +376,19 @@ paths:
       summary: Check the database connection and read the server's capabilities
       tags:
         - provisioning
+  /hub:
+    get:
+      description: The client's first message is a HubGreeting. The server answers with a HubMessage of type ready, and then announces the changes that the user may read. It closes with 4401 when the token is invalid, when it expires and when the user is deactivated, and with 1013 when the client may have missed a message.
+      operationId: connectHub
+      responses:
+        "101":
+          description: The connection is now a WebSocket.
+        default:
+          $ref: '#/components/responses/Problem'
+      security: []
+      summary: Open a WebSocket that announces changes
+      tags:
+        - hub
   /items:
     get:
       operationId: listItems
@@ -406,6 +532,54 @@ paths:
       tags:
         - catalog
       x-permission: item.write
+  /labels:
+    get:
+      description: The caller must be allowed to read the labelled records. A PDF holds at most 2,000 labels.
+      operationId: renderLabels
+      parameters:
+        - $ref: '#/components/parameters/SiteFilter'
+        - description: The default is item.
+          in: query
+          name: type
+          schema:
+            $ref: '#/components/schemas/LabelType'
+        - description: One record, or for lots their item. The default is every record of the type that is in use.
+          in: query
+          name: id
+          schema:
+            format: uuid
+            type: string
+        - description: One lot of the item.
+          in: query
+          name: lot
+          schema:
+            maxLength: 200
+            type: string
+        - in: query
+          name: layout
+          schema:
+            $ref: '#/components/schemas/LabelLayout'
+        - in: query
+          name: copies
+          schema:
+            default: 1
+            maximum: 500
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/pdf:
+              schema:
+                format: binary
+                type: string
+          description: The PDF.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Render QR labels as a PDF
+      tags:
+        - scanning
+      x-permission: authenticated
   /locations:
     get:
       operationId: listLocations
@@ -847,6 +1021,62 @@ paths:
       tags:
         - identity
       x-permission: user.manage
+  /scan-codes:
+    get:
+      description: It omits archived records, finished orders, lots without stock and types that the caller may not read.
+      operationId: listScanCodes
+      parameters:
+        - $ref: '#/components/parameters/SiteFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - description: The default is item.
+          in: query
+          name: type
+          schema:
+            $ref: '#/components/schemas/ScanType'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ScanCodePage'
+          description: A page of codes.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the codes in use, 2,000 a page, for scanning offline
+      tags:
+        - scanning
+      x-permission: authenticated
+  /scan-results:
+    get:
+      description: Only records that the caller may read match. Case and surrounding spaces are ignored.
+      operationId: resolveScan
+      parameters:
+        - $ref: '#/components/parameters/SiteFilter'
+        - description: A label's content, SKU, barcode, location code, lot, order number, or work order number/operation.
+          in: query
+          name: code
+          schema:
+            maxLength: 2000
+            type: string
+        - description: Matches an item whose barcode is the same GTIN, with 8, 12, 13 or 14 digits.
+          in: query
+          name: gtin
+          schema:
+            pattern: ^\d{8,14}$
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ScanResult'
+          description: The matches.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Find the records that a scanned or typed code names
+      tags:
+        - scanning
+      x-permission: authenticated
   /sites:
     post:
       operationId: createSite
@@ -1377,6 +1607,25 @@ paths:
       tags:
         - engineering
       x-permission: bom.write
+  /work-orders/{id}/traveller:
+    get:
+      operationId: renderTraveller
+      responses:
+        "200":
+          content:
+            application/pdf:
+              schema:
+                format: binary
+                type: string
+          description: The PDF.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Render a work order's traveller, with a QR code for each operation
+      tags:
+        - scanning
+      x-permission: wo.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
 components:
   parameters:
     Cursor:
@@ -1840,6 +2089,104 @@ components:
       x-go-type: decimal.Decimal
       x-go-type-import:
         path: github.com/shopspring/decimal
+    Document:
+      properties:
+        allowed_actions:
+          items:
+            $ref: '#/components/schemas/DocumentAction'
+          type: array
+        content_type:
+          description: Detected from the content.
+          type: string
+        file_name:
+          type: string
+        id:
+          format: uuid
+          type: string
+        ref_id:
+          format: uuid
+          type: string
+        ref_label:
+          type: string
+        ref_type:
+          $ref: '#/components/schemas/RecordType'
+        revision:
+          format: int32
+          type: integer
+        size_bytes:
+          format: int32
+          type: integer
+        status:
+          $ref: '#/components/schemas/DocumentStatus'
+        title:
+          type: string
+        uploaded_at:
+          format: date-time
+          type: string
+        uploaded_by:
+          format: uuid
+          type: string
+        uploaded_by_name:
+          type: string
+      required:
+        - id
+        - ref_type
+        - ref_id
+        - ref_label
+        - title
+        - revision
+        - status
+        - file_name
+        - content_type
+        - size_bytes
+        - uploaded_by
+        - uploaded_by_name
+        - uploaded_at
+        - allowed_actions
+      type: object
+    DocumentAction:
+      enum:
+        - revise
+      type: string
+    DocumentPage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/Document'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
+      type: object
+    DocumentStatus:
+      enum:
+        - current
+        - superseded
+      type: string
+    DocumentUpload:
+      description: Either ref_type and ref_id for a new document, or document_id for the next revision.
+      properties:
+        document_id:
+          description: The id of any revision.
+          format: uuid
+          type: string
+        file:
+          format: binary
+          type: string
+        ref_id:
+          format: uuid
+          type: string
+        ref_type:
+          $ref: '#/components/schemas/RecordType'
+        title:
+          description: The default is the previous revision's title or else the file name.
+          maxLength: 200
+          type: string
+      required:
+        - file
+      type: object
     Email:
       format: email-address
       maxLength: 254
@@ -1867,6 +2214,34 @@ components:
       required:
         - is_onboarding_open
         - is_mail_configured
+      type: object
+    HubGreeting:
+      properties:
+        access_token:
+          type: string
+      required:
+        - access_token
+      type: object
+    HubMessage:
+      properties:
+        id:
+          description: Absent when many records of the type changed at once.
+          format: uuid
+          type: string
+        record_type:
+          $ref: '#/components/schemas/RecordType'
+        site_id:
+          description: Absent for a company-wide change.
+          format: uuid
+          type: string
+        type:
+          enum:
+            - ready
+            - record.changed
+            - dashboard.changed
+          type: string
+      required:
+        - type
       type: object
     Item:
       description: Quantities are those of the requested site, or of all of the caller's sites.
@@ -2026,6 +2401,20 @@ components:
         - part
         - finished
         - service
+      type: string
+    LabelLayout:
+      description: single (the default) is one 50 × 30 mm page a label. sheet is 36 labels on an A4 page.
+      enum:
+        - single
+        - sheet
+      type: string
+    LabelType:
+      enum:
+        - item
+        - location
+        - lot
+        - work_order
+        - asset
       type: string
     Location:
       properties:
@@ -2664,6 +3053,75 @@ components:
         - data
         - next_cursor
       type: object
+    ScanCodePage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/ScanMatch'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
+      type: object
+    ScanMatch:
+      properties:
+        barcode:
+          type: string
+        code:
+          description: The SKU, location code, order number or asset barcode.
+          type: string
+        has_integer_qty:
+          description: For an item or lot.
+          type: boolean
+        id:
+          description: For a lot, its item's id; for an operation, its work order's.
+          format: uuid
+          type: string
+        lot:
+          type: string
+        name:
+          description: The item, partner or asset. Empty for a location.
+          type: string
+        seq:
+          description: The operation.
+          format: int32
+          type: integer
+        site_id:
+          format: uuid
+          type: string
+        type:
+          $ref: '#/components/schemas/ScanType'
+        unit:
+          description: For an item or lot.
+          type: string
+      required:
+        - type
+        - id
+        - code
+        - name
+      type: object
+    ScanResult:
+      properties:
+        matches:
+          items:
+            $ref: '#/components/schemas/ScanMatch'
+          type: array
+      required:
+        - matches
+      type: object
+    ScanType:
+      enum:
+        - item
+        - location
+        - lot
+        - work_order
+        - operation
+        - purchase_order
+        - sales_order
+        - asset
+      type: string
     ShortText:
       maxLength: 200
       type: string

@@ -1,0 +1,2 @@
+DROP VIEW scan_codes;
+DROP INDEX stock_lots_code_index;
