@@ -750,6 +750,79 @@ paths:
       summary: Create a company with its first site and admin
       tags:
         - provisioning
+  /operation-logs:
+    get:
+      operationId: listOperationLogs
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/SiteFilter'
+        - in: query
+          name: wo_id
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OperationLogPage'
+          description: A page of bookings.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List bookings in the reverse order of their arrival
+      tags:
+        - production
+      x-permission: wo.read
+    post:
+      description: Good quantity on the last operation is posted to stock, and completing that operation completes the order.
+      operationId: createOperationLog
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OperationLogInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OperationLog'
+          description: The booking.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Start, pause or complete an operation
+      tags:
+        - production
+      x-permission: wo.complete
+  /operation-logs/{id}/reverse:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: reverseOperationLog
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReversalInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OperationLog'
+          description: The booking.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Reverse the quantities of a booking
+      tags:
+        - production
+      x-permission:
+        - wo.write
+        - stock.reverse
   /partners:
     get:
       operationId: listPartners
@@ -1607,6 +1680,283 @@ paths:
       tags:
         - engineering
       x-permission: bom.write
+  /work-order-operations:
+    get:
+      operationId: listQueuedOperations
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/SiteFilter'
+        - in: query
+          name: work_centre_id
+          schema:
+            format: uuid
+            type: string
+        - description: Only running and paused operations that the caller booked last.
+          in: query
+          name: mine
+          schema:
+            type: boolean
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/QueuedOperationPage'
+          description: A page of operations.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the unfinished operations of released work orders in schedule order
+      tags:
+        - production
+      x-permission: wo.read
+  /work-orders:
+    get:
+      description: Open orders come by due date; other lists come newest first.
+      operationId: listWorkOrders
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/SiteFilter'
+        - in: query
+          name: status
+          schema:
+            $ref: '#/components/schemas/WorkOrderStatusFilter'
+        - in: query
+          name: item_id
+          schema:
+            format: uuid
+            type: string
+        - in: query
+          name: so_id
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrderPage'
+          description: A page of work orders.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List work orders with their operations and components
+      tags:
+        - production
+      x-permission: wo.read
+    post:
+      operationId: createWorkOrder
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkOrderInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrder'
+          description: The work order.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Plan a work order from the item's released BOM
+      tags:
+        - production
+      x-permission: wo.write
+  /work-orders/{id}:
+    delete:
+      operationId: deleteWorkOrder
+      responses:
+        "204":
+          description: The work order is deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Delete a planned work order
+      tags:
+        - production
+      x-permission: wo.write
+    get:
+      operationId: getWorkOrder
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrder'
+          description: The work order.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a work order
+      tags:
+        - production
+      x-permission: wo.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      description: The site and item cannot change. A new qty is accepted only while the order is planned, and copies the released BOM again.
+      operationId: updateWorkOrder
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkOrderInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrder'
+          description: The work order.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Replace an open work order
+      tags:
+        - production
+      x-permission: wo.write
+  /work-orders/{id}/cancel:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: cancelWorkOrder
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrder'
+          description: The work order.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Cancel an open work order and return its unused material
+      tags:
+        - production
+      x-permission: wo.write
+  /work-orders/{id}/close:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: closeWorkOrder
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrder'
+          description: The work order.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Close a completed work order, after which no booking can be reversed
+      tags:
+        - production
+      x-permission: wo.write
+  /work-orders/{id}/issue:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: issueWorkOrderMaterial
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MaterialIssueInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrder'
+          description: The work order.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Issue more material
+      tags:
+        - production
+      x-permission:
+        - wo.write
+        - stock.write
+  /work-orders/{id}/release:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      description: Without allow_shortage, a 409 insufficient_stock lists every shortage and nothing is issued.
+      operationId: releaseWorkOrder
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkOrderReleaseInput'
+        required: false
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrder'
+          description: The work order.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Release a planned work order and issue its materials
+      tags:
+        - production
+      x-permission: wo.write
+  /work-orders/{id}/reroute:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: rerouteWorkOrder
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RerouteInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrder'
+          description: The work order.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Move an unfinished operation to another work centre
+      tags:
+        - production
+      x-permission: wo.write
+  /work-orders/{id}/return:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      description: Material that booked output has consumed gets 409 over_return.
+      operationId: returnWorkOrderMaterial
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MaterialReturnInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkOrder'
+          description: The work order.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Return material to the lots it came from
+      tags:
+        - production
+      x-permission:
+        - wo.write
+        - stock.write
   /work-orders/{id}/traveller:
     get:
       operationId: renderTraveller
@@ -2507,6 +2857,60 @@ components:
     LongText:
       maxLength: 5000
       type: string
+    MaterialIssueInput:
+      additionalProperties: false
+      properties:
+        lines:
+          items:
+            $ref: '#/components/schemas/MaterialIssueLineInput'
+          maxItems: 500
+          minItems: 1
+          type: array
+      required:
+        - lines
+      type: object
+    MaterialIssueLineInput:
+      additionalProperties: false
+      description: Without a lot, the oldest usable lots are issued.
+      properties:
+        item_id:
+          format: uuid
+          type: string
+        location_id:
+          format: uuid
+          type: string
+        lot:
+          $ref: '#/components/schemas/ShortText'
+        qty:
+          $ref: '#/components/schemas/PositiveDecimal'
+      required:
+        - item_id
+        - qty
+      type: object
+    MaterialReturnInput:
+      additionalProperties: false
+      properties:
+        lines:
+          items:
+            $ref: '#/components/schemas/MaterialReturnLineInput'
+          maxItems: 500
+          minItems: 1
+          type: array
+      required:
+        - lines
+      type: object
+    MaterialReturnLineInput:
+      additionalProperties: false
+      properties:
+        item_id:
+          format: uuid
+          type: string
+        qty:
+          $ref: '#/components/schemas/PositiveDecimal'
+      required:
+        - item_id
+        - qty
+      type: object
     Me:
       properties:
         company:
@@ -2626,12 +3030,138 @@ components:
         - email
         - password
       type: object
+    OperationEvent:
+      enum:
+        - start
+        - pause
+        - complete
+      type: string
+    OperationLog:
+      properties:
+        allowed_actions:
+          items:
+            $ref: '#/components/schemas/OperationLogAction'
+          type: array
+        at:
+          format: date-time
+          type: string
+        event:
+          $ref: '#/components/schemas/OperationEvent'
+        good_qty:
+          $ref: '#/components/schemas/Decimal'
+        id:
+          format: uuid
+          type: string
+        lot:
+          description: The lot of the output. Empty without output.
+          type: string
+        reversal_reason:
+          type: string
+        reversed_at:
+          format: date-time
+          type: string
+        scrap_qty:
+          $ref: '#/components/schemas/Decimal'
+        scrap_reason:
+          type: string
+        seq:
+          format: int32
+          type: integer
+        user_id:
+          format: uuid
+          type: string
+        user_name:
+          type: string
+        wo_id:
+          format: uuid
+          type: string
+        wo_number:
+          type: string
+        wo_status:
+          $ref: '#/components/schemas/WorkOrderStatus'
+      required:
+        - id
+        - wo_id
+        - wo_number
+        - wo_status
+        - seq
+        - user_id
+        - user_name
+        - event
+        - good_qty
+        - scrap_qty
+        - scrap_reason
+        - lot
+        - at
+        - reversal_reason
+        - allowed_actions
+      type: object
+    OperationLogAction:
+      enum:
+        - reverse
+      type: string
+    OperationLogInput:
+      additionalProperties: false
+      description: Quantities are increments. Output goes to lot and location_id, by default the order's number and the site's default location.
+      properties:
+        event:
+          $ref: '#/components/schemas/OperationEvent'
+        good_qty:
+          $ref: '#/components/schemas/NonNegativeDecimal'
+        location_id:
+          format: uuid
+          type: string
+        lot:
+          $ref: '#/components/schemas/ShortText'
+        occurred_at:
+          description: When the work happened. The default is now.
+          format: date-time
+          type: string
+        request_inspection:
+          description: Quarantine the output until it passes an inspection.
+          type: boolean
+        return_unused_material:
+          description: Applies when the booking completes the order.
+          type: boolean
+        scrap_qty:
+          $ref: '#/components/schemas/NonNegativeDecimal'
+        scrap_reason:
+          $ref: '#/components/schemas/ShortText'
+        seq:
+          $ref: '#/components/schemas/OperationSeq'
+        wo_id:
+          format: uuid
+          type: string
+      required:
+        - wo_id
+        - seq
+        - event
+      type: object
+    OperationLogPage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/OperationLog'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
+      type: object
     OperationSeq:
       description: An operation's position in its routing.
       format: int32
       maximum: 99999
       minimum: 1
       type: integer
+    OperationStatus:
+      enum:
+        - waiting
+        - running
+        - paused
+        - done
+      type: string
     Partner:
       description: Lists omit open_orders and the balances. These cover the caller's sites and the documents that the caller may read. balance is the open invoices less the customer's credit.
       properties:
@@ -2923,6 +3453,55 @@ components:
         - code
         - detail
       type: object
+    QueuedOperation:
+      properties:
+        days_late:
+          format: int32
+          type: integer
+        due_date:
+          $ref: '#/components/schemas/Date'
+        is_ready:
+          description: False until the previous operation has booked good quantity.
+          type: boolean
+        item_name:
+          type: string
+        number:
+          type: string
+        operation:
+          $ref: '#/components/schemas/WorkOrderOperation'
+        qty:
+          $ref: '#/components/schemas/Decimal'
+        scheduled_date:
+          $ref: '#/components/schemas/Date'
+        unit:
+          type: string
+        wo_id:
+          format: uuid
+          type: string
+      required:
+        - wo_id
+        - number
+        - item_name
+        - unit
+        - qty
+        - scheduled_date
+        - due_date
+        - days_late
+        - is_ready
+        - operation
+      type: object
+    QueuedOperationPage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/QueuedOperation'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
+      type: object
     RecordLink:
       description: A reference to a record, with the text that identifies it.
       properties:
@@ -2982,6 +3561,18 @@ components:
           type: string
       required:
         - refresh_token
+      type: object
+    RerouteInput:
+      additionalProperties: false
+      properties:
+        seq:
+          $ref: '#/components/schemas/OperationSeq'
+        work_centre_id:
+          format: uuid
+          type: string
+      required:
+        - seq
+        - work_centre_id
       type: object
     ReversalInput:
       additionalProperties: false
@@ -3880,6 +4471,337 @@ components:
       enum:
         - active
         - archived
+      type: string
+    WorkOrder:
+      description: good_qty is the last operation's, and scrap_qty is that of all operations. actual_routing_cost prices the measured time, while output_value uses the routing's minutes.
+      properties:
+        actual_material_cost:
+          $ref: '#/components/schemas/Cost'
+        actual_routing_cost:
+          $ref: '#/components/schemas/Cost'
+        allowed_actions:
+          items:
+            $ref: '#/components/schemas/WorkOrderAction'
+          type: array
+        bom_id:
+          format: uuid
+          type: string
+        bom_revision:
+          format: int32
+          type: integer
+        components:
+          items:
+            $ref: '#/components/schemas/WorkOrderComponent'
+          type: array
+        days_late:
+          description: 0 unless the order is open and past due_date.
+          format: int32
+          type: integer
+        due_date:
+          $ref: '#/components/schemas/Date'
+        ended_at:
+          format: date-time
+          type: string
+        good_qty:
+          $ref: '#/components/schemas/Decimal'
+        has_integer_qty:
+          type: boolean
+        id:
+          format: uuid
+          type: string
+        item_id:
+          format: uuid
+          type: string
+        item_name:
+          type: string
+        notes:
+          type: string
+        number:
+          type: string
+        operations:
+          items:
+            $ref: '#/components/schemas/WorkOrderOperation'
+          type: array
+        output_value:
+          $ref: '#/components/schemas/Cost'
+        planned_material_cost:
+          $ref: '#/components/schemas/Cost'
+        planned_routing_cost:
+          $ref: '#/components/schemas/Cost'
+        qty:
+          $ref: '#/components/schemas/Decimal'
+        released_at:
+          format: date-time
+          type: string
+        sales_order_line_id:
+          format: uuid
+          type: string
+        scrap_cost:
+          $ref: '#/components/schemas/Cost'
+        scrap_qty:
+          $ref: '#/components/schemas/Decimal'
+        scrap_reasons:
+          description: The company's list.
+          items:
+            type: string
+          type: array
+        site_id:
+          format: uuid
+          type: string
+        sku:
+          type: string
+        so_id:
+          format: uuid
+          type: string
+        so_number:
+          type: string
+        start_date:
+          $ref: '#/components/schemas/Date'
+        status:
+          $ref: '#/components/schemas/WorkOrderStatus'
+        unit:
+          type: string
+        version:
+          $ref: '#/components/schemas/Version'
+        wip_value:
+          $ref: '#/components/schemas/Cost'
+      required:
+        - id
+        - site_id
+        - number
+        - status
+        - item_id
+        - sku
+        - item_name
+        - unit
+        - has_integer_qty
+        - bom_id
+        - bom_revision
+        - qty
+        - good_qty
+        - scrap_qty
+        - start_date
+        - due_date
+        - days_late
+        - notes
+        - version
+        - operations
+        - components
+        - scrap_reasons
+        - allowed_actions
+      type: object
+    WorkOrderAction:
+      enum:
+        - edit
+        - delete
+        - release
+        - book
+        - issue
+        - return
+        - reroute
+        - close
+        - cancel
+      type: string
+    WorkOrderComponent:
+      description: short_qty is what is neither issued nor available. unused_qty is what no started unit needs, which cancelling returns. returnable_qty is what booked output has not consumed.
+      properties:
+        available_qty:
+          $ref: '#/components/schemas/Decimal'
+        has_integer_qty:
+          type: boolean
+        id:
+          format: uuid
+          type: string
+        issued_qty:
+          $ref: '#/components/schemas/Decimal'
+        issued_value:
+          $ref: '#/components/schemas/Cost'
+        item_id:
+          format: uuid
+          type: string
+        item_name:
+          type: string
+        planned_cost:
+          $ref: '#/components/schemas/Cost'
+        qty_per:
+          $ref: '#/components/schemas/Decimal'
+        required_qty:
+          $ref: '#/components/schemas/Decimal'
+        returnable_qty:
+          $ref: '#/components/schemas/Decimal'
+        scrap_pct:
+          $ref: '#/components/schemas/Decimal'
+        short_qty:
+          $ref: '#/components/schemas/Decimal'
+        sku:
+          type: string
+        unit:
+          type: string
+        unused_qty:
+          $ref: '#/components/schemas/Decimal'
+      required:
+        - id
+        - item_id
+        - sku
+        - item_name
+        - unit
+        - has_integer_qty
+        - qty_per
+        - scrap_pct
+        - required_qty
+        - issued_qty
+        - available_qty
+        - short_qty
+        - unused_qty
+        - returnable_qty
+      type: object
+    WorkOrderInput:
+      additionalProperties: false
+      properties:
+        due_date:
+          $ref: '#/components/schemas/Date'
+        item_id:
+          format: uuid
+          type: string
+        notes:
+          $ref: '#/components/schemas/LongText'
+        qty:
+          $ref: '#/components/schemas/PositiveDecimal'
+        sales_order_line_id:
+          description: The line that output is reserved for.
+          format: uuid
+          type: string
+        site_id:
+          format: uuid
+          type: string
+        so_id:
+          description: Links the first open line of the item on this sales order.
+          format: uuid
+          type: string
+        start_date:
+          $ref: '#/components/schemas/Date'
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - site_id
+        - item_id
+        - qty
+        - start_date
+        - due_date
+      type: object
+    WorkOrderListSummary:
+      description: The counts of the selected sites, on the first page only.
+      properties:
+        active_count:
+          format: int32
+          type: integer
+        late_count:
+          format: int32
+          type: integer
+        open_count:
+          format: int32
+          type: integer
+        planned_count:
+          format: int32
+          type: integer
+      required:
+        - open_count
+        - planned_count
+        - active_count
+        - late_count
+      type: object
+    WorkOrderOperation:
+      properties:
+        good_qty:
+          $ref: '#/components/schemas/Decimal'
+        id:
+          format: uuid
+          type: string
+        minutes_per_unit:
+          $ref: '#/components/schemas/Decimal'
+        name:
+          description: Empty for an unnamed operation.
+          type: string
+        operator_name:
+          description: Who booked last.
+          type: string
+        planned_minutes:
+          $ref: '#/components/schemas/Decimal'
+        running_since:
+          format: date-time
+          type: string
+        scrap_qty:
+          $ref: '#/components/schemas/Decimal'
+        seq:
+          format: int32
+          type: integer
+        status:
+          $ref: '#/components/schemas/OperationStatus'
+        work_centre_id:
+          format: uuid
+          type: string
+        work_centre_name:
+          type: string
+        worked_seconds:
+          description: Without the time since running_since.
+          format: int32
+          type: integer
+      required:
+        - id
+        - seq
+        - name
+        - status
+        - minutes_per_unit
+        - planned_minutes
+        - good_qty
+        - scrap_qty
+        - worked_seconds
+      type: object
+    WorkOrderPage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/WorkOrder'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+        summary:
+          $ref: '#/components/schemas/WorkOrderListSummary'
+      required:
+        - data
+        - next_cursor
+      type: object
+    WorkOrderReleaseInput:
+      additionalProperties: false
+      properties:
+        allow_shortage:
+          description: Issue what is in stock and leave the rest for later.
+          type: boolean
+      type: object
+    WorkOrderStatus:
+      enum:
+        - planned
+        - released
+        - in_progress
+        - paused
+        - completed
+        - closed
+        - cancelled
+      type: string
+    WorkOrderStatusFilter:
+      description: active is open and released; finished is completed or closed. The default is every status.
+      enum:
+        - open
+        - late
+        - active
+        - finished
+        - planned
+        - released
+        - in_progress
+        - paused
+        - completed
+        - closed
+        - cancelled
       type: string
   securitySchemes:
     bearer:

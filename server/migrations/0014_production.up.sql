@@ -20,7 +20,8 @@ CREATE TABLE work_orders (
     wip_value numeric NOT NULL DEFAULT 0 CHECK (wip_value >= 0),
     -- The routing cost that output and scrap_cost have taken, on top of the material.
     routing_cost numeric NOT NULL DEFAULT 0,
-    -- The value that was left with no good output to carry it.
+    -- The value that was left with no good output to carry it. It is negative when a return
+    -- took more value than output had left in wip_value.
     scrap_cost numeric NOT NULL DEFAULT 0,
     notes text NOT NULL DEFAULT '',
     released_at timestamptz,
@@ -33,10 +34,11 @@ CREATE TABLE work_orders (
     FOREIGN KEY (site_id, company_id) REFERENCES sites,
     FOREIGN KEY (item_id, company_id) REFERENCES items,
     FOREIGN KEY (bom_id, company_id) REFERENCES boms,
-    FOREIGN KEY (so_id, company_id) REFERENCES sales_orders,
-    FOREIGN KEY (sales_order_line_id, company_id) REFERENCES sales_order_lines
+    FOREIGN KEY (so_id, company_id) REFERENCES sales_orders ON DELETE SET NULL (so_id),
+    FOREIGN KEY (sales_order_line_id, company_id) REFERENCES sales_order_lines ON DELETE SET NULL (sales_order_line_id)
 );
 CREATE INDEX work_orders_site_index ON work_orders (site_id, is_open, due_date, id);
+CREATE INDEX work_orders_company_index ON work_orders (company_id, id);
 CREATE INDEX work_orders_item_index ON work_orders (item_id);
 CREATE INDEX work_orders_sales_order_index ON work_orders (so_id) WHERE so_id IS NOT NULL;
 CALL enable_audit('work_orders', 'work_order');

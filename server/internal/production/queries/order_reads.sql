@@ -1,0 +1,56 @@
+-- name: ListWorkOrders :many
+SELECT sqlc.embed(work_orders), items.sku, items.name AS item_name, items.unit, items.has_integer_qty,
+       boms.revision AS bom_revision, sales_orders.number AS so_number, companies.scrap_reasons
+FROM work_orders
+JOIN items ON items.id = work_orders.item_id AND items.company_id = work_orders.company_id
+JOIN boms ON boms.id = work_orders.bom_id AND boms.company_id = work_orders.company_id
+JOIN companies ON companies.id = work_orders.company_id
+LEFT JOIN sales_orders ON sales_orders.id = work_orders.so_id AND sales_orders.company_id = work_orders.company_id
+WHERE work_orders.company_id = @company_id AND work_orders.site_id = ANY (@site_ids::uuid[])
+  AND work_orders.id = ANY (@ids::uuid[])
+ORDER BY array_position(@ids::uuid[], work_orders.id);
+
+-- name: SearchWorkOrders :many
+SELECT orders.id, orders.due_date
+FROM work_orders AS orders
+WHERE orders.company_id = @company_id AND orders.site_id = ANY (@site_ids::uuid[])
+  AND (NOT @only_open::boolean OR orders.is_open)
+  AND (sqlc.narg(statuses)::text[] IS NULL OR orders.status = ANY (sqlc.narg(statuses)::text[]))
+  AND (NOT @only_late::boolean OR orders.due_date < (@site_dates::date[])[array_position(@site_ids::uuid[], orders.site_id)])
+  AND (sqlc.narg(item_id)::uuid IS NULL OR orders.item_id = sqlc.narg(item_id))
+  AND (sqlc.narg(so_id)::uuid IS NULL OR orders.so_id = sqlc.narg(so_id))
+  AND (sqlc.narg(pattern)::text IS NULL OR orders.number ILIKE sqlc.narg(pattern) OR orders.item_id IN (
+      SELECT items.id FROM items WHERE items.company_id = @company_id AND items.search_text LIKE lower(sqlc.narg(pattern))))
+  AND (sqlc.narg(after_id)::uuid IS NULL OR CASE
+      WHEN @only_open::boolean THEN (orders.due_date, orders.id) > (sqlc.narg(after_due_date)::date, sqlc.narg(after_id)::uuid)
+      ELSE orders.id < sqlc.narg(after_id)::uuid END)
+ORDER BY CASE WHEN @only_open::boolean THEN orders.due_date END,
+         CASE WHEN @only_open::boolean THEN orders.id END,
+         orders.id DESC
+LIMIT @row_limit;
+
+-- name: CountOpenWorkOrders :one
+SELECT count(*)::integer AS open_count,
+       (count(*) FILTER (WHERE status = 'planned'))::integer AS planned_count,
+       (count(*) FILTER (WHERE due_date < (@site_dates::date[])[array_position(@site_ids::uuid[], site_id)]))::integer AS late_count
+FROM work_orders
+WHERE company_id = @company_id AND site_id = ANY (@site_ids::uuid[]) AND is_open;
+
+-- name: ListComponents :many
+SELECT sqlc.embed(work_order_components), items.sku, items.name AS item_name, items.unit, items.has_integer_qty,
+       coalesce(totals.qty - totals.quarantine_qty - totals.reserved_qty, 0)::numeric AS available_qty
+FROM work_order_components
+JOIN work_orders AS orders ON orders.id = work_order_components.wo_id AND orders.company_id = work_order_components.company_id
+JOIN items ON items.id = work_order_components.item_id AND items.company_id = work_order_components.company_id
+LEFT JOIN stock_totals AS totals ON totals.item_id = work_order_components.item_id AND totals.site_id = orders.site_id
+WHERE work_order_components.company_id = @company_id AND work_order_components.wo_id = ANY (@wo_ids::uuid[])
+ORDER BY work_order_components.wo_id, work_order_components.position;
+
+-- name: ListOperations :many
+SELECT sqlc.embed(work_order_operations), work_centres.name AS work_centre_name, users.name AS operator_name
+FROM work_order_operations
+LEFT JOIN work_centres ON work_centres.id = work_order_operations.work_centre_id
+    AND work_centres.company_id = work_order_operations.company_id
+LEFT JOIN users ON users.id = work_order_operations.operator_id AND users.company_id = work_order_operations.company_id
+WHERE work_order_operations.company_id = @company_id AND work_order_operations.wo_id = ANY (@wo_ids::uuid[])
+ORDER BY work_order_operations.wo_id, work_order_operations.seq;
