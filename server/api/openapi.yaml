@@ -750,6 +750,26 @@ paths:
       summary: Create a company with its first site and admin
       tags:
         - provisioning
+  /open-sales-orders:
+    get:
+      operationId: listOpenSalesOrders
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/SiteFilter'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OpenSalesOrderPage'
+          description: A page of sales orders, by promised date.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List open sales orders in full, for dispatch without a connection
+      tags:
+        - sales
+      x-permission: so.read
   /operation-logs:
     get:
       operationId: listOperationLogs
@@ -1001,6 +1021,215 @@ paths:
       tags:
         - partners
       x-permission: partner.write
+  /quotes:
+    get:
+      operationId: listQuotes
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/SiteFilter'
+        - in: query
+          name: status
+          schema:
+            $ref: '#/components/schemas/QuoteStatusFilter'
+        - in: query
+          name: customer_id
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/QuotePage'
+          description: A page of quotes.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List quotes, newest first
+      tags:
+        - sales
+      x-permission: quote.read
+    post:
+      operationId: createQuote
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QuoteInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Quote'
+          description: The quote.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Create a draft quote
+      tags:
+        - sales
+      x-permission: quote.write
+  /quotes/{id}:
+    delete:
+      operationId: deleteQuote
+      responses:
+        "204":
+          description: The quote is deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Delete a quote that is not sent
+      tags:
+        - sales
+      x-permission: quote.write
+    get:
+      operationId: getQuote
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Quote'
+          description: The quote.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a quote
+      tags:
+        - sales
+      x-permission: quote.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      description: A sent quote becomes a draft again, since the customer has not seen the change.
+      operationId: updateQuote
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QuoteInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Quote'
+          description: The quote.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Replace a quote that is neither accepted nor rejected
+      tags:
+        - sales
+      x-permission: quote.write
+  /quotes/{id}/accept:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      description: Also needs so.write. Accepting again changes nothing.
+      operationId: acceptQuote
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QuoteAcceptanceInput'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Quote'
+          description: The quote, with sales_order_id.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Convert a quote to a sales order
+      tags:
+        - sales
+      x-permission: quote.write
+  /quotes/{id}/duplicate:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: duplicateQuote
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Quote'
+          description: The new quote.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Copy a quote into a new draft that is valid for 30 days
+      tags:
+        - sales
+      x-permission: quote.write
+  /quotes/{id}/pdf:
+    get:
+      operationId: getQuotePdf
+      responses:
+        "200":
+          content:
+            application/pdf:
+              schema:
+                format: binary
+                type: string
+          description: The PDF.
+          headers:
+            Content-Disposition:
+              required: true
+              schema:
+                type: string
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Render a quote
+      tags:
+        - sales
+      x-permission: quote.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
+  /quotes/{id}/reject:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: rejectQuote
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Quote'
+          description: The quote.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Record that the customer declined a quote
+      tags:
+        - sales
+      x-permission: quote.write
+  /quotes/{id}/send:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: sendQuote
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SalesSendInput'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Quote'
+          description: The quote.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Mark a quote as sent, and optionally mail its PDF
+      tags:
+        - sales
+      x-permission: quote.write
   /roles:
     get:
       operationId: listRoles
@@ -1094,6 +1323,263 @@ paths:
       tags:
         - identity
       x-permission: user.manage
+  /sales-orders:
+    get:
+      description: Filters that select only open orders sort by promised date. Any other list is newest first.
+      operationId: listSalesOrders
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/SiteFilter'
+        - in: query
+          name: status
+          schema:
+            $ref: '#/components/schemas/SalesOrderStatusFilter'
+        - in: query
+          name: customer_id
+          schema:
+            format: uuid
+            type: string
+        - in: query
+          name: quote_id
+          schema:
+            format: uuid
+            type: string
+        - description: Orders with a line of this item.
+          in: query
+          name: item_id
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SalesOrderPage'
+          description: A page of sales orders.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List sales orders
+      tags:
+        - sales
+      x-permission: so.read
+    post:
+      operationId: createSalesOrder
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SalesOrderInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SalesOrder'
+          description: The sales order.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Create a draft sales order
+      tags:
+        - sales
+      x-permission: so.write
+  /sales-orders/{id}:
+    delete:
+      operationId: deleteSalesOrder
+      responses:
+        "204":
+          description: The sales order is deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Delete a draft sales order
+      tags:
+        - sales
+      x-permission: so.write
+    get:
+      operationId: getSalesOrder
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SalesOrder'
+          description: The sales order.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a sales order
+      tags:
+        - sales
+      x-permission: so.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      description: A line with an id replaces that line; lines that are left out are removed. A line cannot go below its shipped quantity (409 below_shipped), and keeps its price, discount and tax rate once invoiced (409 line_invoiced).
+      operationId: updateSalesOrder
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SalesOrderInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SalesOrder'
+          description: The sales order.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Replace a draft, or amend an open order
+      tags:
+        - sales
+      x-permission: so.write
+  /sales-orders/{id}/cancel:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: cancelSalesOrder
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SalesOrder'
+          description: The sales order.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Cancel an order that has shipped nothing
+      tags:
+        - sales
+      x-permission: so.write
+  /sales-orders/{id}/close:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: closeSalesOrder
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SalesOrderCloseInput'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SalesOrder'
+          description: The sales order.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Close lines short, so that their open quantity is no longer expected
+      tags:
+        - sales
+      x-permission: so.write
+  /sales-orders/{id}/confirm:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: confirmSalesOrder
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SalesOrder'
+          description: The sales order.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Confirm a draft, which makes it demand
+      tags:
+        - sales
+      x-permission: so.write
+  /sales-orders/{id}/pdf:
+    get:
+      operationId: getSalesOrderPdf
+      responses:
+        "200":
+          content:
+            application/pdf:
+              schema:
+                format: binary
+                type: string
+          description: The PDF.
+          headers:
+            Content-Disposition:
+              required: true
+              schema:
+                type: string
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Render the order confirmation
+      tags:
+        - sales
+      x-permission: so.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
+  /sales-orders/{id}/reserve:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: reserveSalesOrder
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SalesOrder'
+          description: The sales order.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Reserve the open quantities as far as stock allows
+      tags:
+        - sales
+      x-permission: so.write
+  /sales-orders/{id}/send:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: sendSalesOrder
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SalesMailInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SalesOrder'
+          description: The sales order.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Mail the order confirmation
+      tags:
+        - sales
+      x-permission: so.write
+  /sales-orders/{id}/unreserve:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: unreserveSalesOrder
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SalesOrder'
+          description: The sales order.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Release the order's reservations
+      tags:
+        - sales
+      x-permission: so.write
   /scan-codes:
     get:
       description: It omits archived records, finished orders, lots without stock and types that the caller may not read.
@@ -1150,6 +1636,167 @@ paths:
       tags:
         - scanning
       x-permission: authenticated
+  /shipments:
+    get:
+      operationId: listShipments
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/SiteFilter'
+        - in: query
+          name: sales_order_id
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShipmentPage'
+          description: A page of shipments.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List shipments, newest first
+      tags:
+        - sales
+      x-permission: so.read
+    post:
+      description: More than a line's open quantity gets 409 over_shipment, and a shortage 409 insufficient_stock.
+      operationId: createShipment
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ShipmentInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Shipment'
+          description: The shipment.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Dispatch quantities of a sales order
+      tags:
+        - sales
+      x-permission: shipment.write
+  /shipments/{id}:
+    get:
+      operationId: getShipment
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Shipment'
+          description: The shipment.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a shipment
+      tags:
+        - sales
+      x-permission: so.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: updateShipment
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ShipmentTrackingInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Shipment'
+          description: The shipment.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Replace a shipment's carrier and tracking reference
+      tags:
+        - sales
+      x-permission: shipment.write
+  /shipments/{id}/pdf:
+    get:
+      operationId: getShipmentPdf
+      responses:
+        "200":
+          content:
+            application/pdf:
+              schema:
+                format: binary
+                type: string
+          description: The PDF.
+          headers:
+            Content-Disposition:
+              required: true
+              schema:
+                type: string
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Render the delivery note
+      tags:
+        - sales
+      x-permission: so.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
+  /shipments/{id}/reverse:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: reverseShipment
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReversalInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Shipment'
+          description: The shipment.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Reverse a shipment that is not invoiced
+      tags:
+        - sales
+      x-permission: stock.reverse
+  /shipments/{id}/send:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: sendShipment
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SalesMailInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Shipment'
+          description: The shipment.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Mail the delivery note
+      tags:
+        - sales
+      x-permission:
+        - shipment.write
+        - so.write
   /sites:
     post:
       operationId: createSite
@@ -3030,6 +3677,18 @@ components:
         - email
         - password
       type: object
+    OpenSalesOrderPage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/SalesOrder'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
+      type: object
     OperationEvent:
       enum:
         - start
@@ -3502,6 +4161,298 @@ components:
         - data
         - next_cursor
       type: object
+    Quote:
+      description: total is the sum of the line nets, before tax.
+      properties:
+        allowed_actions:
+          items:
+            $ref: '#/components/schemas/QuoteAction'
+          type: array
+        cost:
+          $ref: '#/components/schemas/Cost'
+        customer_email:
+          type: string
+        customer_id:
+          format: uuid
+          type: string
+        customer_name:
+          type: string
+        customer_reference:
+          type: string
+        gross_total:
+          $ref: '#/components/schemas/Decimal'
+        id:
+          format: uuid
+          type: string
+        issue_date:
+          $ref: '#/components/schemas/Date'
+        lead_time_days:
+          description: The longest lead time of the items.
+          format: int32
+          type: integer
+        lines:
+          items:
+            $ref: '#/components/schemas/QuoteLine'
+          type: array
+        margin:
+          $ref: '#/components/schemas/Cost'
+        notes:
+          type: string
+        number:
+          type: string
+        sales_order_id:
+          format: uuid
+          type: string
+        sales_order_number:
+          type: string
+        site_id:
+          format: uuid
+          type: string
+        status:
+          $ref: '#/components/schemas/QuoteStatus'
+        taxes:
+          items:
+            $ref: '#/components/schemas/TaxAmount'
+          type: array
+        total:
+          $ref: '#/components/schemas/Decimal'
+        valid_until:
+          $ref: '#/components/schemas/Date'
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - id
+        - number
+        - site_id
+        - customer_id
+        - customer_name
+        - customer_reference
+        - notes
+        - status
+        - issue_date
+        - valid_until
+        - lead_time_days
+        - lines
+        - total
+        - taxes
+        - gross_total
+        - version
+        - allowed_actions
+      type: object
+    QuoteAcceptanceInput:
+      additionalProperties: false
+      description: With promised_date the order is confirmed. Without it the order is a draft, promised after the longest lead time of its items.
+      properties:
+        customer_reference:
+          $ref: '#/components/schemas/ShortText'
+        promised_date:
+          $ref: '#/components/schemas/Date'
+      type: object
+    QuoteAction:
+      enum:
+        - edit
+        - delete
+        - send
+        - accept
+        - reject
+        - duplicate
+      type: string
+    QuoteInput:
+      additionalProperties: false
+      properties:
+        customer_id:
+          format: uuid
+          type: string
+        customer_reference:
+          $ref: '#/components/schemas/ShortText'
+        lines:
+          items:
+            $ref: '#/components/schemas/QuoteLineInput'
+          maxItems: 500
+          minItems: 1
+          type: array
+        notes:
+          $ref: '#/components/schemas/LongText'
+        site_id:
+          format: uuid
+          type: string
+        valid_until:
+          $ref: '#/components/schemas/Date'
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - site_id
+        - customer_id
+        - valid_until
+        - lines
+      type: object
+    QuoteLine:
+      description: available_qty is the site's stock that is neither reserved nor quarantined. unit_cost is the site's average cost, else the item's cost.
+      properties:
+        available_qty:
+          $ref: '#/components/schemas/Decimal'
+        cost:
+          $ref: '#/components/schemas/Cost'
+        discount_pct:
+          $ref: '#/components/schemas/Decimal'
+        has_integer_qty:
+          type: boolean
+        id:
+          format: uuid
+          type: string
+        is_service:
+          type: boolean
+        item_id:
+          format: uuid
+          type: string
+        item_name:
+          type: string
+        margin:
+          $ref: '#/components/schemas/Cost'
+        net:
+          $ref: '#/components/schemas/Decimal'
+        price:
+          $ref: '#/components/schemas/Decimal'
+        qty:
+          $ref: '#/components/schemas/Decimal'
+        sku:
+          type: string
+        tax_rate_pct:
+          $ref: '#/components/schemas/Decimal'
+        unit:
+          type: string
+        unit_cost:
+          $ref: '#/components/schemas/Cost'
+      required:
+        - id
+        - item_id
+        - sku
+        - item_name
+        - unit
+        - has_integer_qty
+        - is_service
+        - available_qty
+        - qty
+        - price
+        - discount_pct
+        - tax_rate_pct
+        - net
+      type: object
+    QuoteLineInput:
+      additionalProperties: false
+      description: tax_rate_pct defaults to the customer's rate, else the company's.
+      properties:
+        discount_pct:
+          $ref: '#/components/schemas/Percent'
+        id:
+          description: The stored line that this one replaces.
+          format: uuid
+          type: string
+        item_id:
+          format: uuid
+          type: string
+        price:
+          $ref: '#/components/schemas/NonNegativeDecimal'
+        qty:
+          $ref: '#/components/schemas/PositiveDecimal'
+        tax_rate_pct:
+          $ref: '#/components/schemas/Percent'
+      required:
+        - item_id
+        - qty
+        - price
+      type: object
+    QuotePage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/QuoteRow'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+        summary:
+          $ref: '#/components/schemas/QuoteSummary'
+      required:
+        - data
+        - next_cursor
+      type: object
+    QuoteRow:
+      properties:
+        customer_id:
+          format: uuid
+          type: string
+        customer_name:
+          type: string
+        id:
+          format: uuid
+          type: string
+        number:
+          type: string
+        site_id:
+          format: uuid
+          type: string
+        status:
+          $ref: '#/components/schemas/QuoteStatus'
+        total:
+          $ref: '#/components/schemas/Decimal'
+        valid_until:
+          $ref: '#/components/schemas/Date'
+      required:
+        - id
+        - number
+        - site_id
+        - customer_id
+        - customer_name
+        - status
+        - valid_until
+        - total
+      type: object
+    QuoteStatus:
+      enum:
+        - draft
+        - sent
+        - accepted
+        - rejected
+        - expired
+      type: string
+    QuoteStatusFilter:
+      description: open selects draft and sent.
+      enum:
+        - open
+        - draft
+        - sent
+        - accepted
+        - rejected
+        - expired
+      type: string
+    QuoteSummary:
+      description: Covers the selected sites, whatever the other filters.
+      properties:
+        accepted_count:
+          format: int32
+          type: integer
+        draft_count:
+          format: int32
+          type: integer
+        expired_count:
+          format: int32
+          type: integer
+        open_value:
+          $ref: '#/components/schemas/Decimal'
+        rejected_count:
+          format: int32
+          type: integer
+        sent_count:
+          format: int32
+          type: integer
+      required:
+        - open_value
+        - draft_count
+        - sent_count
+        - expired_count
+        - accepted_count
+        - rejected_count
+      type: object
     RecordLink:
       description: A reference to a record, with the text that identifies it.
       properties:
@@ -3644,6 +4595,431 @@ components:
         - data
         - next_cursor
       type: object
+    SalesMailInput:
+      additionalProperties: false
+      properties:
+        email:
+          $ref: '#/components/schemas/Email'
+      required:
+        - email
+      type: object
+    SalesOrder:
+      description: total is the sum of the line nets, before tax.
+      properties:
+        allowed_actions:
+          items:
+            $ref: '#/components/schemas/SalesOrderAction'
+          type: array
+        cost:
+          $ref: '#/components/schemas/Cost'
+        customer_email:
+          type: string
+        customer_id:
+          format: uuid
+          type: string
+        customer_name:
+          type: string
+        customer_reference:
+          type: string
+        days_late:
+          description: Days since the earliest promised date of an open line, or 0.
+          format: int32
+          type: integer
+        gross_total:
+          $ref: '#/components/schemas/Decimal'
+        id:
+          format: uuid
+          type: string
+        issue_date:
+          $ref: '#/components/schemas/Date'
+        lines:
+          items:
+            $ref: '#/components/schemas/SalesOrderLine'
+          type: array
+        linked_records:
+          description: Those that the caller may read.
+          items:
+            $ref: '#/components/schemas/SalesOrderLink'
+          type: array
+        margin:
+          $ref: '#/components/schemas/Cost'
+        notes:
+          type: string
+        number:
+          type: string
+        promised_date:
+          $ref: '#/components/schemas/Date'
+        quote_id:
+          format: uuid
+          type: string
+        shipping_address:
+          type: string
+        site_id:
+          format: uuid
+          type: string
+        status:
+          $ref: '#/components/schemas/SalesOrderStatus'
+        taxes:
+          items:
+            $ref: '#/components/schemas/TaxAmount'
+          type: array
+        total:
+          $ref: '#/components/schemas/Decimal'
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - id
+        - number
+        - site_id
+        - customer_id
+        - customer_name
+        - customer_reference
+        - status
+        - promised_date
+        - days_late
+        - shipping_address
+        - notes
+        - issue_date
+        - lines
+        - total
+        - taxes
+        - gross_total
+        - linked_records
+        - version
+        - allowed_actions
+      type: object
+    SalesOrderAction:
+      enum:
+        - edit
+        - delete
+        - confirm
+        - reserve
+        - unreserve
+        - create_work_orders
+        - dispatch
+        - close
+        - cancel
+        - send
+        - invoice
+      type: string
+    SalesOrderCloseInput:
+      additionalProperties: false
+      description: Without line_ids, every open line is closed.
+      properties:
+        line_ids:
+          items:
+            format: uuid
+            type: string
+          maxItems: 500
+          minItems: 1
+          type: array
+      type: object
+    SalesOrderInput:
+      additionalProperties: false
+      description: customer_reference is the customer's own order number.
+      properties:
+        customer_id:
+          format: uuid
+          type: string
+        customer_reference:
+          $ref: '#/components/schemas/ShortText'
+        lines:
+          items:
+            $ref: '#/components/schemas/SalesOrderLineInput'
+          maxItems: 500
+          minItems: 1
+          type: array
+        notes:
+          $ref: '#/components/schemas/LongText'
+        promised_date:
+          $ref: '#/components/schemas/Date'
+        site_id:
+          format: uuid
+          type: string
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - site_id
+        - customer_id
+        - promised_date
+        - lines
+      type: object
+    SalesOrderLine:
+      description: available_qty and unit_cost are as on a quote line. cost is the value of the dispatched stock plus the open quantity at unit_cost, and margin is the net of those quantities less cost.
+      properties:
+        available_qty:
+          $ref: '#/components/schemas/Decimal'
+        barcode:
+          type: string
+        closed:
+          description: True if the line was closed short or cancelled.
+          type: boolean
+        cost:
+          $ref: '#/components/schemas/Cost'
+        discount_pct:
+          $ref: '#/components/schemas/Decimal'
+        has_integer_qty:
+          type: boolean
+        id:
+          format: uuid
+          type: string
+        is_service:
+          type: boolean
+        item_id:
+          format: uuid
+          type: string
+        item_name:
+          type: string
+        margin:
+          $ref: '#/components/schemas/Cost'
+        net:
+          $ref: '#/components/schemas/Decimal'
+        price:
+          $ref: '#/components/schemas/Decimal'
+        promised_date:
+          $ref: '#/components/schemas/Date'
+        qty:
+          $ref: '#/components/schemas/Decimal'
+        qty_in_production:
+          $ref: '#/components/schemas/Decimal'
+        qty_invoiced:
+          $ref: '#/components/schemas/Decimal'
+        qty_open:
+          $ref: '#/components/schemas/Decimal'
+        qty_reserved:
+          $ref: '#/components/schemas/Decimal'
+        qty_shipped:
+          $ref: '#/components/schemas/Decimal'
+        sku:
+          type: string
+        tax_rate_pct:
+          $ref: '#/components/schemas/Decimal'
+        unit:
+          type: string
+        unit_cost:
+          $ref: '#/components/schemas/Cost'
+      required:
+        - id
+        - item_id
+        - sku
+        - item_name
+        - unit
+        - has_integer_qty
+        - is_service
+        - available_qty
+        - qty
+        - price
+        - discount_pct
+        - tax_rate_pct
+        - net
+        - promised_date
+        - qty_open
+        - qty_reserved
+        - qty_in_production
+        - qty_shipped
+        - qty_invoiced
+        - closed
+      type: object
+    SalesOrderLineInput:
+      additionalProperties: false
+      description: tax_rate_pct defaults to the customer's rate, else the company's, and promised_date to the order's.
+      properties:
+        discount_pct:
+          $ref: '#/components/schemas/Percent'
+        id:
+          description: The stored line that this one replaces.
+          format: uuid
+          type: string
+        item_id:
+          format: uuid
+          type: string
+        price:
+          $ref: '#/components/schemas/NonNegativeDecimal'
+        promised_date:
+          $ref: '#/components/schemas/Date'
+        qty:
+          $ref: '#/components/schemas/PositiveDecimal'
+        tax_rate_pct:
+          $ref: '#/components/schemas/Percent'
+      required:
+        - item_id
+        - qty
+        - price
+      type: object
+    SalesOrderLink:
+      description: The order's quote, or one of its work orders, shipments and invoices.
+      properties:
+        date:
+          $ref: '#/components/schemas/Date'
+        id:
+          format: uuid
+          type: string
+        item_name:
+          type: string
+        number:
+          type: string
+        qty:
+          $ref: '#/components/schemas/Decimal'
+        status:
+          description: A status of that record type. A shipment is shipped or reversed.
+          type: string
+        type:
+          $ref: '#/components/schemas/RecordType'
+      required:
+        - type
+        - id
+        - number
+        - status
+        - date
+      type: object
+    SalesOrderPage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/SalesOrderRow'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+        summary:
+          $ref: '#/components/schemas/SalesOrderSummary'
+      required:
+        - data
+        - next_cursor
+      type: object
+    SalesOrderProgress:
+      description: Sums over the order's lines, for a progress bar. A line that is closed short counts as far as it shipped.
+      properties:
+        qty:
+          $ref: '#/components/schemas/Decimal'
+        qty_in_production:
+          $ref: '#/components/schemas/Decimal'
+        qty_reserved:
+          $ref: '#/components/schemas/Decimal'
+        qty_shipped:
+          $ref: '#/components/schemas/Decimal'
+      required:
+        - qty
+        - qty_shipped
+        - qty_reserved
+        - qty_in_production
+      type: object
+    SalesOrderRow:
+      properties:
+        customer_id:
+          format: uuid
+          type: string
+        customer_name:
+          type: string
+        customer_reference:
+          type: string
+        days_late:
+          description: Days since the earliest promised date of an open line, or 0.
+          format: int32
+          type: integer
+        id:
+          format: uuid
+          type: string
+        number:
+          type: string
+        progress:
+          $ref: '#/components/schemas/SalesOrderProgress'
+        promised_date:
+          $ref: '#/components/schemas/Date'
+        quote_id:
+          format: uuid
+          type: string
+        site_id:
+          format: uuid
+          type: string
+        status:
+          $ref: '#/components/schemas/SalesOrderStatus'
+        total:
+          $ref: '#/components/schemas/Decimal'
+      required:
+        - id
+        - number
+        - site_id
+        - customer_id
+        - customer_name
+        - customer_reference
+        - status
+        - promised_date
+        - days_late
+        - total
+        - progress
+      type: object
+    SalesOrderStatus:
+      enum:
+        - draft
+        - confirmed
+        - in_production
+        - ready
+        - partially_shipped
+        - shipped
+        - invoiced
+        - cancelled
+      type: string
+    SalesOrderStatusFilter:
+      description: open selects confirmed orders with open quantities, and late those with an overdue open line.
+      enum:
+        - open
+        - late
+        - draft
+        - confirmed
+        - in_production
+        - ready
+        - partially_shipped
+        - shipped
+        - invoiced
+        - cancelled
+      type: string
+    SalesOrderSummary:
+      description: Covers the selected sites, whatever the other filters. open_value is the net value of the unshipped quantities on confirmed orders.
+      properties:
+        confirmed_count:
+          format: int32
+          type: integer
+        draft_count:
+          format: int32
+          type: integer
+        in_production_count:
+          format: int32
+          type: integer
+        late_count:
+          format: int32
+          type: integer
+        open_count:
+          format: int32
+          type: integer
+        open_value:
+          $ref: '#/components/schemas/Decimal'
+        partially_shipped_count:
+          format: int32
+          type: integer
+        ready_count:
+          format: int32
+          type: integer
+        shipped_count:
+          format: int32
+          type: integer
+      required:
+        - open_value
+        - open_count
+        - confirmed_count
+        - in_production_count
+        - ready_count
+        - partially_shipped_count
+        - late_count
+        - draft_count
+        - shipped_count
+      type: object
+    SalesSendInput:
+      additionalProperties: false
+      description: With email, the PDF is mailed to that address.
+      properties:
+        email:
+          $ref: '#/components/schemas/Email'
+      type: object
     ScanCodePage:
       properties:
         data:
@@ -3713,6 +5089,235 @@ components:
         - sales_order
         - asset
       type: string
+    Shipment:
+      properties:
+        allowed_actions:
+          items:
+            $ref: '#/components/schemas/ShipmentAction'
+          type: array
+        at:
+          format: date-time
+          type: string
+        carrier:
+          type: string
+        customer_email:
+          type: string
+        customer_id:
+          format: uuid
+          type: string
+        customer_name:
+          type: string
+        customer_reference:
+          type: string
+        id:
+          format: uuid
+          type: string
+        invoice_id:
+          format: uuid
+          type: string
+        invoice_number:
+          type: string
+        lines:
+          items:
+            $ref: '#/components/schemas/ShipmentLine'
+          type: array
+        number:
+          type: string
+        reversal_reason:
+          type: string
+        reversed_at:
+          format: date-time
+          type: string
+        sales_order_id:
+          format: uuid
+          type: string
+        sales_order_number:
+          type: string
+        shipping_address:
+          type: string
+        site_id:
+          format: uuid
+          type: string
+        tracking_reference:
+          type: string
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - id
+        - number
+        - site_id
+        - sales_order_id
+        - sales_order_number
+        - customer_id
+        - customer_name
+        - carrier
+        - tracking_reference
+        - at
+        - reversal_reason
+        - customer_reference
+        - shipping_address
+        - lines
+        - version
+        - allowed_actions
+      type: object
+    ShipmentAction:
+      enum:
+        - edit
+        - reverse
+        - send
+      type: string
+    ShipmentInput:
+      additionalProperties: false
+      properties:
+        carrier:
+          $ref: '#/components/schemas/ShortText'
+        lines:
+          items:
+            $ref: '#/components/schemas/ShipmentLineInput'
+          maxItems: 500
+          minItems: 1
+          type: array
+        occurred_at:
+          format: date-time
+          type: string
+        sales_order_id:
+          format: uuid
+          type: string
+        tracking_reference:
+          $ref: '#/components/schemas/ShortText'
+      required:
+        - sales_order_id
+        - lines
+      type: object
+    ShipmentLine:
+      properties:
+        id:
+          format: uuid
+          type: string
+        item_id:
+          format: uuid
+          type: string
+        item_name:
+          type: string
+        lots:
+          description: Empty for a service.
+          items:
+            $ref: '#/components/schemas/ShipmentLot'
+          type: array
+        qty:
+          $ref: '#/components/schemas/Decimal'
+        sales_order_line_id:
+          format: uuid
+          type: string
+        sku:
+          type: string
+        unit:
+          type: string
+      required:
+        - id
+        - sales_order_line_id
+        - item_id
+        - sku
+        - item_name
+        - unit
+        - qty
+        - lots
+      type: object
+    ShipmentLineInput:
+      additionalProperties: false
+      description: Without lot, the oldest usable lots are taken. An order line may appear once per lot.
+      properties:
+        location_id:
+          format: uuid
+          type: string
+        lot:
+          $ref: '#/components/schemas/ShortText'
+        qty:
+          $ref: '#/components/schemas/PositiveDecimal'
+        sales_order_line_id:
+          format: uuid
+          type: string
+      required:
+        - sales_order_line_id
+        - qty
+      type: object
+    ShipmentLot:
+      properties:
+        location_code:
+          type: string
+        lot:
+          type: string
+        qty:
+          $ref: '#/components/schemas/Decimal'
+      required:
+        - lot
+        - location_code
+        - qty
+      type: object
+    ShipmentPage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/ShipmentRow'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
+      type: object
+    ShipmentRow:
+      properties:
+        at:
+          format: date-time
+          type: string
+        carrier:
+          type: string
+        customer_id:
+          format: uuid
+          type: string
+        customer_name:
+          type: string
+        id:
+          format: uuid
+          type: string
+        number:
+          type: string
+        reversed_at:
+          format: date-time
+          type: string
+        sales_order_id:
+          format: uuid
+          type: string
+        sales_order_number:
+          type: string
+        site_id:
+          format: uuid
+          type: string
+        tracking_reference:
+          type: string
+      required:
+        - id
+        - number
+        - site_id
+        - sales_order_id
+        - sales_order_number
+        - customer_id
+        - customer_name
+        - carrier
+        - tracking_reference
+        - at
+      type: object
+    ShipmentTrackingInput:
+      additionalProperties: false
+      properties:
+        carrier:
+          $ref: '#/components/schemas/ShortText'
+        tracking_reference:
+          $ref: '#/components/schemas/ShortText'
+        version:
+          $ref: '#/components/schemas/Version'
+      type: object
     ShortText:
       maxLength: 200
       type: string
@@ -4245,6 +5850,20 @@ components:
       required:
         - lot
         - qty
+      type: object
+    TaxAmount:
+      description: The tax of one rate, computed on the summed net of its lines.
+      properties:
+        net:
+          $ref: '#/components/schemas/Decimal'
+        rate_pct:
+          $ref: '#/components/schemas/Decimal'
+        tax:
+          $ref: '#/components/schemas/Decimal'
+      required:
+        - rate_pct
+        - net
+        - tax
       type: object
     Timezone:
       description: An IANA timezone name.

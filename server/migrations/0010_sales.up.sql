@@ -22,6 +22,11 @@ CREATE INDEX quotes_site_index ON quotes (site_id, status);
 CREATE INDEX quotes_customer_index ON quotes (customer_id);
 CALL enable_audit('quotes', 'quote');
 
+-- A quote is valid through valid_until, and only a draft or sent one expires.
+CREATE FUNCTION derive_quote_status(stored_status text, valid_until date, today date) RETURNS text LANGUAGE sql IMMUTABLE AS $$
+    SELECT CASE WHEN stored_status IN ('draft', 'sent') AND valid_until < today THEN 'expired' ELSE stored_status END
+$$;
+
 CREATE TABLE quote_lines (
     id uuid NOT NULL DEFAULT new_id(),
     company_id uuid NOT NULL,
@@ -106,9 +111,13 @@ CREATE TABLE shipments (
     sales_order_id uuid NOT NULL,
     carrier text NOT NULL DEFAULT '',
     tracking_reference text NOT NULL DEFAULT '',
+    -- Where the goods went. A later change of the customer's address leaves it as it is.
+    shipping_address text NOT NULL DEFAULT '',
     at timestamptz NOT NULL,
+    invoice_id uuid,
     reversed_at timestamptz,
     reversal_reason text NOT NULL DEFAULT '',
+    version integer NOT NULL DEFAULT 1,
     PRIMARY KEY (id, company_id),
     UNIQUE (company_id, number),
     FOREIGN KEY (sales_order_id, company_id) REFERENCES sales_orders

@@ -54,7 +54,18 @@ func getPartner(ctx context.Context, tx *database.Tx, id uuid.UUID) (partnersapi
 		return partnersapi.Partner{}, err
 	}
 	openOrders, err := listOpenOrders(ctx, tx, id)
+	if err != nil {
+		return partnersapi.Partner{}, err
+	}
 	partner.OpenOrders = &openOrders
+	if !hasKind(partner, partnersapi.PartnerKindCustomer) || !tx.Actor.CanRead(commonapi.RecordTypeInvoice) {
+		return partner, nil
+	}
+	siteIDs := tx.Actor.GetSiteIDs()
+	balance, err := db.New(tx).GetCustomerBalance(ctx, db.GetCustomerBalanceParams{
+		CustomerID: id, CompanyID: tx.Actor.CompanyID, SiteIds: siteIDs, SiteDates: tx.Actor.ListSiteDates(siteIDs, tx.Now),
+	})
+	partner.Balance, partner.OverdueBalance = &balance.Balance, &balance.OverdueBalance
 	return partner, err
 }
 

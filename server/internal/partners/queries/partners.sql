@@ -29,6 +29,17 @@ WHERE @include_purchases::boolean AND purchases.supplier_id = @partner_id AND pu
 ORDER BY due_date, number
 LIMIT 50;
 
+-- site_dates holds today's date at each of site_ids.
+-- name: GetCustomerBalance :one
+SELECT (coalesce(sum(invoices.open_amount), 0) - (
+           SELECT coalesce(sum(payments.unallocated_amount), 0) FROM payments
+           WHERE payments.customer_id = @customer_id AND payments.company_id = @company_id
+             AND payments.site_id = ANY (@site_ids::uuid[])))::numeric AS balance,
+       coalesce(sum(invoices.open_amount) FILTER (
+           WHERE invoices.due_date < (@site_dates::date[])[array_position(@site_ids::uuid[], invoices.site_id)]), 0)::numeric AS overdue_balance
+FROM invoices
+WHERE invoices.customer_id = @customer_id AND invoices.company_id = @company_id AND invoices.site_id = ANY (@site_ids::uuid[]);
+
 -- name: InsertPartner :exec
 INSERT INTO partners (id, company_id, kind, name, terms_days, contacts, billing_address, shipping_address, tax_id, tax_rate_pct)
 VALUES (@id, @company_id, @kind, @name, @terms_days, @contacts, @billing_address, @shipping_address, @tax_id, @tax_rate_pct);

@@ -1,0 +1,89 @@
+-- name: ListShipments :many
+SELECT sqlc.embed(shipments), orders.number AS sales_order_number, orders.customer_id, customers.name AS customer_name
+FROM shipments
+JOIN sales_orders AS orders ON orders.id = shipments.sales_order_id AND orders.company_id = shipments.company_id
+JOIN partners AS customers ON customers.id = orders.customer_id AND customers.company_id = orders.company_id
+WHERE shipments.company_id = @company_id AND shipments.site_id = ANY (@site_ids::uuid[])
+  AND (sqlc.narg(sales_order_id)::uuid IS NULL OR shipments.sales_order_id = sqlc.narg(sales_order_id))
+  AND (sqlc.narg(pattern)::text IS NULL
+       OR concat_ws(' ', shipments.number, shipments.tracking_reference, orders.number, customers.name) ILIKE sqlc.narg(pattern))
+  AND (sqlc.narg(after_id)::uuid IS NULL OR shipments.id < sqlc.narg(after_id))
+ORDER BY shipments.id DESC
+LIMIT @row_limit;
+
+-- An invoice stops blocking the reversal of a shipment once a credit note has reopened enough of its quantities.
+-- name: GetShipment :one
+SELECT sqlc.embed(shipments), orders.number AS sales_order_number, orders.customer_id, orders.customer_reference,
+       customers.name AS customer_name, customers.email AS customer_email, invoices.number AS invoice_number,
+       (invoices.id IS NOT NULL AND (
+           NOT EXISTS (SELECT FROM credit_notes WHERE credit_notes.invoice_id = invoices.id AND credit_notes.reopens_order)
+           OR EXISTS (
+               SELECT FROM shipment_lines AS lines
+               JOIN sales_order_lines AS order_lines ON order_lines.id = lines.sales_order_line_id
+               WHERE lines.shipment_id = shipments.id AND order_lines.qty_shipped - lines.qty < order_lines.qty_invoiced)
+       ))::boolean AS is_invoiced
+FROM shipments
+JOIN sales_orders AS orders ON orders.id = shipments.sales_order_id AND orders.company_id = shipments.company_id
+JOIN customer_details AS customers ON customers.id = orders.customer_id AND customers.company_id = orders.company_id
+LEFT JOIN invoices ON invoices.id = shipments.invoice_id AND invoices.company_id = shipments.company_id
+WHERE shipments.id = @id AND shipments.company_id = @company_id AND shipments.site_id = ANY (@site_ids::uuid[]);
+
+-- ListShipmentLots returns one row per line, lot and location. A service line has one row without a lot.
+-- name: ListShipmentLots :many
+SELECT lines.id, lines.sales_order_line_id, lines.qty, order_lines.item_id, items.sku, items.name AS item_name, items.unit,
+       moves.lot, locations.code AS location_code, moves.qty AS lot_qty
+FROM shipment_lines AS lines
+JOIN sales_order_lines AS order_lines ON order_lines.id = lines.sales_order_line_id AND order_lines.company_id = lines.company_id
+JOIN items ON items.id = order_lines.item_id AND items.company_id = lines.company_id
+LEFT JOIN stock_moves AS moves
+    ON moves.ref_id = lines.shipment_id AND moves.ref_line_id = lines.id AND moves.reason = 'dispatch' AND moves.reversed_move_id IS NULL
+LEFT JOIN locations ON locations.id = moves.from_location AND locations.company_id = lines.company_id
+WHERE lines.shipment_id = @shipment_id AND lines.company_id = @company_id
+ORDER BY order_lines.position, moves.id;
+
+-- name: ListShipmentLines :many
+SELECT * FROM shipment_lines WHERE shipment_id = @shipment_id AND company_id = @company_id;
+
+-- InsertShipment also adds the quantities to the order's lines, each of which appears once in order_line_ids.
+-- name: InsertShipment :exec
+WITH shipment AS (
+    INSERT INTO shipments (id, company_id, site_id, number, sales_order_id, carrier, tracking_reference, shipping_address, at)
+    SELECT @id, @company_id, @site_id, @number, @sales_order_id, @carrier, @tracking_reference, customers.delivery_address, @at
+    FROM customer_details AS customers WHERE customers.id = @customer_id AND customers.company_id = @company_id
+), inserted_lines AS (
+    INSERT INTO shipment_lines (id, company_id, shipment_id, sales_order_line_id, qty, qty_reserved)
+    SELECT unnest(@line_ids::uuid[]), @company_id, @id, unnest(@order_line_ids::uuid[]), unnest(@quantities::numeric[]),
+           unnest(@reserved_quantities::numeric[])
+    RETURNING sales_order_line_id, qty
+)
+UPDATE sales_order_lines AS order_lines SET qty_shipped = order_lines.qty_shipped + inserted_lines.qty
+FROM inserted_lines
+WHERE order_lines.id = inserted_lines.sales_order_line_id AND order_lines.company_id = @company_id;
+
+-- name: UpdateShipmentTracking :exec
+UPDATE shipments SET carrier = @carrier, tracking_reference = @tracking_reference, version = version + 1
+WHERE id = @id AND company_id = @company_id;
+
+-- ReverseShipment also takes the quantities off the order's lines, and reopens lines that were closed short.
+-- name: ReverseShipment :exec
+WITH shipment AS (
+    UPDATE shipments SET reversed_at = transaction_time(), reversal_reason = @reason, version = shipments.version + 1
+    WHERE shipments.id = @id AND shipments.company_id = @company_id
+)
+UPDATE sales_order_lines AS order_lines SET qty_shipped = order_lines.qty_shipped - lines.qty, closed = false
+FROM shipment_lines AS lines
+WHERE lines.shipment_id = @id AND order_lines.id = lines.sales_order_line_id AND order_lines.company_id = @company_id;
+
+-- name: LinkShipmentsToInvoice :many
+UPDATE shipments SET invoice_id = @invoice_id::uuid
+WHERE sales_order_id = @order_id AND company_id = @company_id AND invoice_id IS NULL AND reversed_at IS NULL
+RETURNING id;
+
+-- name: InvoiceShippedQuantities :exec
+UPDATE sales_order_lines SET qty_invoiced = qty_shipped
+WHERE sales_order_id = @order_id AND company_id = @company_id AND qty_invoiced < qty_shipped;
+
+-- name: ReduceInvoicedQuantities :exec
+UPDATE sales_order_lines AS lines SET qty_invoiced = lines.qty_invoiced - credited.qty
+FROM (SELECT unnest(@line_ids::uuid[]) AS line_id, unnest(@quantities::numeric[]) AS qty) AS credited
+WHERE lines.id = credited.line_id AND lines.sales_order_id = @order_id AND lines.company_id = @company_id;

@@ -1,0 +1,1 @@
+DROP VIEW customer_details, sales_order_statuses, sales_order_line_progress;
