@@ -7,6 +7,156 @@ info:
 security:
   - bearer: []
 paths:
+  /assets:
+    get:
+      operationId: listAssets
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/SiteFilter'
+        - in: query
+          name: status
+          schema:
+            $ref: '#/components/schemas/AssetStatusFilter'
+        - in: query
+          name: work_centre_id
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssetPage'
+          description: A page of assets.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List assets by name
+      tags:
+        - maintenance
+      x-permission: maintenance.read
+    post:
+      operationId: createAsset
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AssetInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Asset'
+          description: The asset.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Create an asset
+      tags:
+        - maintenance
+      x-permission: maintenance.write
+  /assets/{id}:
+    get:
+      operationId: getAsset
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Asset'
+          description: The asset.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read an asset; any user of its site may, in order to report a breakdown
+      tags:
+        - maintenance
+      x-permission: authenticated
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: updateAsset
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AssetInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Asset'
+          description: The asset.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Replace an asset; site_id and run_hours are ignored
+      tags:
+        - maintenance
+      x-permission: maintenance.write
+  /assets/{id}/archive:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: archiveAsset
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Asset'
+          description: The asset.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Archive an asset without open jobs, which stops its plans
+      tags:
+        - maintenance
+      x-permission: maintenance.write
+  /assets/{id}/report-breakdown:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: reportBreakdown
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BreakdownInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Asset'
+          description: The asset.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Open a breakdown job, or add the report to the open one
+      tags:
+        - maintenance
+      x-permission: authenticated
+  /assets/{id}/restore:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: restoreAsset
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Asset'
+          description: The asset.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Restore an archived asset
+      tags:
+        - maintenance
+      x-permission: maintenance.write
   /auth/login:
     post:
       operationId: signIn
@@ -389,6 +539,163 @@ paths:
       summary: Open a WebSocket that announces changes
       tags:
         - hub
+  /inspection-templates:
+    get:
+      operationId: listInspectionTemplates
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InspectionTemplatePage'
+          description: A page of templates.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List inspection templates by item name
+      tags:
+        - quality
+      x-permission: quality.read
+  /inspections:
+    get:
+      operationId: listInspections
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/SiteFilter'
+        - in: query
+          name: status
+          schema:
+            $ref: '#/components/schemas/InspectionStatusFilter'
+        - in: query
+          name: item_id
+          schema:
+            format: uuid
+            type: string
+        - in: query
+          name: ref_id
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InspectionPage'
+          description: A page of inspections.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List inspections, newest first
+      tags:
+        - quality
+      x-permission: quality.read
+    post:
+      operationId: createInspection
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InspectionInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Inspection'
+          description: The inspection.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Quarantine stock of a lot and start its inspection
+      tags:
+        - quality
+      x-permission: quality.write
+  /inspections/{id}:
+    get:
+      operationId: getInspection
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Inspection'
+          description: The inspection.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read an inspection
+      tags:
+        - quality
+      x-permission: quality.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: updateInspection
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InspectionDraftInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Inspection'
+          description: The inspection.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Save the readings taken so far
+      tags:
+        - quality
+      x-permission: quality.write
+  /inspections/{id}/cancel:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: cancelInspection
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Inspection'
+          description: The inspection.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Cancel an inspection that was started by hand, and release its stock
+      tags:
+        - quality
+      x-permission: quality.write
+  /inspections/{id}/complete:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: completeInspection
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InspectionCompletionInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Inspection'
+          description: The inspection.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Release the accepted stock, and open a non-conformance for the rejected stock
+      tags:
+        - quality
+      x-permission: quality.write
   /items:
     get:
       operationId: listItems
@@ -514,6 +821,45 @@ paths:
       tags:
         - catalog
       x-permission: item.write
+  /items/{id}/inspection-template:
+    get:
+      operationId: getInspectionTemplate
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InspectionTemplate'
+          description: The template.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read an item's checks; an item without a template has none
+      tags:
+        - quality
+      x-permission: quality.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: updateInspectionTemplate
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InspectionTemplateInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InspectionTemplate'
+          description: The template.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Replace an item's checks; existing inspections keep theirs
+      tags:
+        - quality
+      x-permission: quality.write
   /items/{id}/restore:
     parameters:
       - $ref: '#/components/parameters/ID'
@@ -712,6 +1058,337 @@ paths:
       tags:
         - inventory
       x-permission: location.write
+  /lot-traces:
+    get:
+      operationId: getLotTrace
+      parameters:
+        - in: query
+          name: item_id
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - in: query
+          name: lot
+          required: true
+          schema:
+            $ref: '#/components/schemas/Name'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LotTrace'
+          description: The trace.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Trace a lot back to its suppliers and forward to its customers
+      tags:
+        - quality
+      x-permission:
+        - quality.read
+        - stock.read
+  /lot-traces/export:
+    get:
+      operationId: exportLotTrace
+      parameters:
+        - in: query
+          name: item_id
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - in: query
+          name: lot
+          required: true
+          schema:
+            $ref: '#/components/schemas/Name'
+      responses:
+        "200":
+          content:
+            text/csv:
+              schema:
+                format: binary
+                type: string
+          description: One row per step.
+          headers:
+            Content-Disposition:
+              required: true
+              schema:
+                type: string
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Export a lot trace as CSV
+      tags:
+        - quality
+      x-permission:
+        - quality.read
+        - stock.read
+  /maintenance-jobs:
+    get:
+      operationId: listMaintenanceJobs
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/SiteFilter'
+        - in: query
+          name: status
+          schema:
+            $ref: '#/components/schemas/MaintenanceJobStatusFilter'
+        - in: query
+          name: asset_id
+          schema:
+            format: uuid
+            type: string
+        - in: query
+          name: plan_id
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenanceJobPage'
+          description: A page of jobs.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List jobs, newest first
+      tags:
+        - maintenance
+      x-permission: maintenance.read
+    post:
+      operationId: createMaintenanceJob
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MaintenanceJobInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenanceJob'
+          description: The job.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Open a repair job, or a plan's job before it is due
+      tags:
+        - maintenance
+      x-permission: maintenance.write
+  /maintenance-jobs/{id}:
+    get:
+      operationId: getMaintenanceJob
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenanceJob'
+          description: The job.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a job
+      tags:
+        - maintenance
+      x-permission: maintenance.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: updateMaintenanceJob
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MaintenanceWorkInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenanceJob'
+          description: The job.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Save the work done so far
+      tags:
+        - maintenance
+      x-permission: maintenance.write
+  /maintenance-jobs/{id}/cancel:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: cancelMaintenanceJob
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenanceJob'
+          description: The job.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Cancel a job; a plan that is due keeps its job
+      tags:
+        - maintenance
+      x-permission: maintenance.write
+  /maintenance-jobs/{id}/complete:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: completeMaintenanceJob
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MaintenanceWorkInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenanceJob'
+          description: The job.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Save the work, issue the parts and reset the plan's baselines
+      tags:
+        - maintenance
+      x-permission: maintenance.write
+  /maintenance-jobs/{id}/start:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: startMaintenanceJob
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MaintenanceStartInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenanceJob'
+          description: The job.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Start a job and assign it to the caller
+      tags:
+        - maintenance
+      x-permission: maintenance.write
+  /maintenance-plans:
+    get:
+      operationId: listMaintenancePlans
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/SiteFilter'
+        - in: query
+          name: asset_id
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenancePlanPage'
+          description: A page of plans.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List active plans, newest first
+      tags:
+        - maintenance
+      x-permission: maintenance.read
+    post:
+      operationId: createMaintenancePlan
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MaintenancePlanInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenancePlan'
+          description: The plan.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Create a plan, and open its job if it is due
+      tags:
+        - maintenance
+      x-permission: maintenance.write
+  /maintenance-plans/{id}:
+    get:
+      operationId: getMaintenancePlan
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenancePlan'
+          description: The plan.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a plan
+      tags:
+        - maintenance
+      x-permission: maintenance.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: updateMaintenancePlan
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MaintenancePlanInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenancePlan'
+          description: The plan.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Replace a plan, and open its job if it is due; asset_id is ignored
+      tags:
+        - maintenance
+      x-permission: maintenance.write
+  /maintenance-plans/{id}/archive:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: archiveMaintenancePlan
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenancePlan'
+          description: The plan.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Stop a plan, and cancel its job unless work has started
+      tags:
+        - maintenance
+      x-permission: maintenance.write
   /me:
     get:
       operationId: getMe
@@ -728,6 +1405,239 @@ paths:
       tags:
         - identity
       x-permission: authenticated
+  /meter-readings:
+    get:
+      operationId: listMeterReadings
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - in: query
+          name: asset_id
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MeterReadingPage'
+          description: A page of readings.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List meter readings, newest first
+      tags:
+        - maintenance
+      x-permission: maintenance.read
+    post:
+      operationId: createMeterReading
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MeterReadingInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MeterReading'
+          description: The reading.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Set an asset's run_hours and evaluate its plans
+      tags:
+        - maintenance
+      x-permission: maintenance.write
+  /non-conformances:
+    get:
+      operationId: listNonConformances
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/SiteFilter'
+        - in: query
+          name: status
+          schema:
+            $ref: '#/components/schemas/NonConformanceStatus'
+        - in: query
+          name: item_id
+          schema:
+            format: uuid
+            type: string
+        - in: query
+          name: inspection_id
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NonConformancePage'
+          description: A page of non-conformances.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List non-conformances, newest first
+      tags:
+        - quality
+      x-permission: quality.read
+    post:
+      operationId: createNonConformance
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NonConformanceInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NonConformance'
+          description: The non-conformance.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Open a non-conformance, and quarantine its stock
+      tags:
+        - quality
+      x-permission: quality.write
+  /non-conformances/{id}:
+    get:
+      operationId: getNonConformance
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NonConformance'
+          description: The non-conformance.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a non-conformance
+      tags:
+        - quality
+      x-permission: quality.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
+  /non-conformances/{id}/complete-rework:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: completeRework
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NonConformance'
+          description: The non-conformance.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Complete the rework task and request the new inspection
+      tags:
+        - quality
+      x-permission: quality.write
+  /non-conformances/{id}/rework:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: reworkNonConformance
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReworkInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NonConformance'
+          description: The non-conformance.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Create a rework task, whose completion requests a new inspection
+      tags:
+        - quality
+      x-permission: quality.write
+  /non-conformances/{id}/scrap:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: scrapNonConformance
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DispositionInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NonConformance'
+          description: The non-conformance.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Move the held stock out as scrap
+      tags:
+        - quality
+      x-permission: quality.write
+  /non-conformances/{id}/separate-lot:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: separateRecalledLot
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecalledLotInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NonConformance'
+          description: The new non-conformance.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Move one lot of a recall to a new non-conformance with its own disposition
+      tags:
+        - quality
+      x-permission: quality.write
+  /non-conformances/{id}/use-as-is:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: acceptNonConformance
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DispositionInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NonConformance'
+          description: The non-conformance.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Release the held stock
+      tags:
+        - quality
+      x-permission: quality.write
   /onboarding:
     post:
       operationId: createCompany
@@ -1230,6 +2140,28 @@ paths:
       tags:
         - sales
       x-permission: quote.write
+  /recalls:
+    post:
+      operationId: createRecall
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecallInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Recall'
+          description: The recall.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Quarantine a lot and every lot made from it, at all sites
+      tags:
+        - quality
+      x-permission: quality.write
   /roles:
     get:
       operationId: listRoles
@@ -2669,6 +3601,201 @@ components:
             $ref: '#/components/schemas/Problem'
       description: The request was refused and changed nothing.
   schemas:
+    AffectedLot:
+      properties:
+        item_id:
+          format: uuid
+          type: string
+        item_name:
+          type: string
+        lot:
+          type: string
+        on_hand_qty:
+          $ref: '#/components/schemas/Decimal'
+        shipped_qty:
+          $ref: '#/components/schemas/Decimal'
+        sku:
+          type: string
+        unit:
+          type: string
+      required:
+        - item_id
+        - sku
+        - item_name
+        - unit
+        - lot
+        - on_hand_qty
+        - shipped_qty
+      type: object
+    AffectedShipment:
+      properties:
+        at:
+          format: date-time
+          type: string
+        customer_id:
+          format: uuid
+          type: string
+        customer_name:
+          type: string
+        item_id:
+          format: uuid
+          type: string
+        item_name:
+          type: string
+        lot:
+          type: string
+        qty:
+          $ref: '#/components/schemas/Decimal'
+        shipment_id:
+          format: uuid
+          type: string
+        shipment_number:
+          type: string
+        sku:
+          type: string
+        unit:
+          type: string
+      required:
+        - shipment_id
+        - shipment_number
+        - at
+        - item_id
+        - sku
+        - item_name
+        - unit
+        - lot
+        - qty
+      type: object
+    Asset:
+      properties:
+        allowed_actions:
+          items:
+            $ref: '#/components/schemas/AssetAction'
+          type: array
+        archived:
+          type: boolean
+        barcode:
+          type: string
+        counts_operation_time:
+          type: boolean
+        down_since:
+          format: date-time
+          type: string
+        id:
+          format: uuid
+          type: string
+        name:
+          type: string
+        open_job_count:
+          format: int64
+          type: integer
+        run_hours:
+          $ref: '#/components/schemas/Decimal'
+        site_id:
+          format: uuid
+          type: string
+        status:
+          $ref: '#/components/schemas/AssetStatus'
+        version:
+          format: int32
+          type: integer
+        work_centre_id:
+          format: uuid
+          type: string
+        work_centre_name:
+          type: string
+      required:
+        - id
+        - site_id
+        - name
+        - run_hours
+        - counts_operation_time
+        - status
+        - open_job_count
+        - archived
+        - version
+        - allowed_actions
+      type: object
+    AssetAction:
+      enum:
+        - edit
+        - archive
+        - restore
+        - add_reading
+        - add_plan
+        - add_job
+        - report_breakdown
+      type: string
+    AssetInput:
+      additionalProperties: false
+      properties:
+        barcode:
+          $ref: '#/components/schemas/ShortText'
+        counts_operation_time:
+          type: boolean
+        name:
+          $ref: '#/components/schemas/Name'
+        run_hours:
+          $ref: '#/components/schemas/NonNegativeDecimal'
+        site_id:
+          format: uuid
+          type: string
+        version:
+          $ref: '#/components/schemas/Version'
+        work_centre_id:
+          format: uuid
+          type: string
+      required:
+        - site_id
+        - name
+      type: object
+    AssetPage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/Asset'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+        summary:
+          $ref: '#/components/schemas/AssetSummary'
+      required:
+        - data
+        - next_cursor
+      type: object
+    AssetStatus:
+      description: due means that the asset runs and has an open job.
+      enum:
+        - running
+        - due
+        - down
+        - archived
+      type: string
+    AssetStatusFilter:
+      description: The default is active.
+      enum:
+        - active
+        - running
+        - due
+        - down
+        - archived
+      type: string
+    AssetSummary:
+      properties:
+        down_count:
+          format: int64
+          type: integer
+        due_count:
+          format: int64
+          type: integer
+        running_count:
+          format: int64
+          type: integer
+      required:
+        - running_count
+        - due_count
+        - down_count
+      type: object
     Bom:
       description: Costs are for one unit of the item.
       properties:
@@ -3035,6 +4162,34 @@ components:
         - bom_id
         - lines
       type: object
+    BreakdownInput:
+      additionalProperties: false
+      properties:
+        description:
+          format: non-blank
+          maxLength: 1000
+          type: string
+        is_down:
+          type: boolean
+      required:
+        - description
+      type: object
+    CheckKind:
+      enum:
+        - measurement
+        - pass_fail
+      type: string
+    ChecklistEntry:
+      additionalProperties: false
+      properties:
+        done:
+          type: boolean
+        title:
+          $ref: '#/components/schemas/Name'
+      required:
+        - title
+        - done
+      type: object
     Colleague:
       properties:
         id:
@@ -3086,6 +4241,20 @@ components:
       x-go-type: decimal.Decimal
       x-go-type-import:
         path: github.com/shopspring/decimal
+    Disposition:
+      enum:
+        - open
+        - rework
+        - scrap
+        - use_as_is
+        - return
+      type: string
+    DispositionInput:
+      additionalProperties: false
+      properties:
+        note:
+          $ref: '#/components/schemas/LongText'
+      type: object
     Document:
       properties:
         allowed_actions:
@@ -3212,6 +4381,36 @@ components:
         - is_onboarding_open
         - is_mail_configured
       type: object
+    HeldLot:
+      properties:
+        item_id:
+          format: uuid
+          type: string
+        item_name:
+          type: string
+        lot:
+          type: string
+        qty:
+          $ref: '#/components/schemas/Decimal'
+        site_id:
+          format: uuid
+          type: string
+        site_name:
+          type: string
+        sku:
+          type: string
+        unit:
+          type: string
+      required:
+        - item_id
+        - sku
+        - item_name
+        - unit
+        - lot
+        - site_id
+        - site_name
+        - qty
+      type: object
     HubGreeting:
       properties:
         access_token:
@@ -3239,6 +4438,315 @@ components:
           type: string
       required:
         - type
+      type: object
+    Inspection:
+      properties:
+        allowed_actions:
+          items:
+            $ref: '#/components/schemas/InspectionAction'
+          type: array
+        completed_at:
+          format: date-time
+          type: string
+        created_at:
+          format: date-time
+          type: string
+        has_integer_qty:
+          type: boolean
+        id:
+          format: uuid
+          type: string
+        inspector_id:
+          format: uuid
+          type: string
+        inspector_name:
+          type: string
+        item_id:
+          format: uuid
+          type: string
+        item_name:
+          type: string
+        lot:
+          type: string
+        non_conformance:
+          $ref: '#/components/schemas/RecordLink'
+        notes:
+          type: string
+        photos:
+          description: The ids of the linked image documents.
+          items:
+            format: uuid
+            type: string
+          type: array
+        qty:
+          $ref: '#/components/schemas/Decimal'
+        ref_id:
+          format: uuid
+          type: string
+        ref_label:
+          type: string
+        ref_type:
+          $ref: '#/components/schemas/RecordType'
+        rejected_qty:
+          $ref: '#/components/schemas/Decimal'
+        results:
+          items:
+            $ref: '#/components/schemas/InspectionResult'
+          type: array
+        site_id:
+          format: uuid
+          type: string
+        sku:
+          type: string
+        status:
+          $ref: '#/components/schemas/InspectionStatus'
+        unit:
+          type: string
+        version:
+          format: int32
+          type: integer
+      required:
+        - id
+        - site_id
+        - item_id
+        - sku
+        - item_name
+        - unit
+        - has_integer_qty
+        - lot
+        - qty
+        - ref_type
+        - ref_id
+        - status
+        - results
+        - photos
+        - rejected_qty
+        - notes
+        - created_at
+        - version
+        - allowed_actions
+      type: object
+    InspectionAction:
+      enum:
+        - complete
+        - cancel
+      type: string
+    InspectionCheck:
+      additionalProperties: false
+      description: A characteristic to inspect. Limits are inclusive, and only a measurement has them.
+      properties:
+        kind:
+          $ref: '#/components/schemas/CheckKind'
+        max:
+          $ref: '#/components/schemas/SignedDecimal'
+        min:
+          $ref: '#/components/schemas/SignedDecimal'
+        name:
+          $ref: '#/components/schemas/Name'
+        unit:
+          $ref: '#/components/schemas/ShortText'
+      required:
+        - name
+        - kind
+      type: object
+    InspectionCompletionInput:
+      additionalProperties: false
+      properties:
+        notes:
+          $ref: '#/components/schemas/LongText'
+        rejected_qty:
+          $ref: '#/components/schemas/NonNegativeDecimal'
+        results:
+          items:
+            $ref: '#/components/schemas/InspectionResultInput'
+          maxItems: 200
+          minItems: 1
+          type: array
+      required:
+        - results
+      type: object
+    InspectionDraftInput:
+      additionalProperties: false
+      properties:
+        notes:
+          $ref: '#/components/schemas/LongText'
+        results:
+          items:
+            $ref: '#/components/schemas/InspectionResultInput'
+          maxItems: 200
+          type: array
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - results
+        - version
+      type: object
+    InspectionInput:
+      additionalProperties: false
+      properties:
+        item_id:
+          format: uuid
+          type: string
+        lot:
+          $ref: '#/components/schemas/Name'
+        qty:
+          $ref: '#/components/schemas/PositiveDecimal'
+        site_id:
+          format: uuid
+          type: string
+      required:
+        - site_id
+        - item_id
+        - lot
+      type: object
+    InspectionPage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/Inspection'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+        summary:
+          $ref: '#/components/schemas/InspectionSummary'
+      required:
+        - data
+        - next_cursor
+      type: object
+    InspectionResult:
+      properties:
+        is_from_template:
+          type: boolean
+        kind:
+          $ref: '#/components/schemas/CheckKind'
+        max:
+          $ref: '#/components/schemas/Decimal'
+        min:
+          $ref: '#/components/schemas/Decimal'
+        name:
+          type: string
+        pass:
+          type: boolean
+        unit:
+          type: string
+        value:
+          $ref: '#/components/schemas/Decimal'
+      required:
+        - name
+        - kind
+        - is_from_template
+      type: object
+    InspectionResultInput:
+      additionalProperties: false
+      description: The result of the check with this name, or an added check. The limits apply only where the inspection has none.
+      properties:
+        max:
+          $ref: '#/components/schemas/SignedDecimal'
+        min:
+          $ref: '#/components/schemas/SignedDecimal'
+        name:
+          $ref: '#/components/schemas/Name'
+        pass:
+          type: boolean
+        unit:
+          $ref: '#/components/schemas/ShortText'
+        value:
+          $ref: '#/components/schemas/SignedDecimal'
+      required:
+        - name
+      type: object
+    InspectionStatus:
+      enum:
+        - pending
+        - passed
+        - failed
+        - cancelled
+      type: string
+    InspectionStatusFilter:
+      description: done is passed or failed.
+      enum:
+        - pending
+        - done
+        - passed
+        - failed
+        - cancelled
+      type: string
+    InspectionSummary:
+      properties:
+        failed_count:
+          format: int64
+          type: integer
+        passed_count:
+          format: int64
+          type: integer
+        pending_count:
+          format: int64
+          type: integer
+      required:
+        - pending_count
+        - passed_count
+        - failed_count
+      type: object
+    InspectionTemplate:
+      properties:
+        allowed_actions:
+          items:
+            $ref: '#/components/schemas/InspectionTemplateAction'
+          type: array
+        checks:
+          items:
+            $ref: '#/components/schemas/InspectionCheck'
+          type: array
+        item_id:
+          format: uuid
+          type: string
+        item_name:
+          type: string
+        sku:
+          type: string
+        unit:
+          type: string
+        version:
+          format: int32
+          type: integer
+      required:
+        - item_id
+        - sku
+        - item_name
+        - unit
+        - checks
+        - version
+        - allowed_actions
+      type: object
+    InspectionTemplateAction:
+      enum:
+        - edit
+      type: string
+    InspectionTemplateInput:
+      additionalProperties: false
+      properties:
+        checks:
+          items:
+            $ref: '#/components/schemas/InspectionCheck'
+          maxItems: 100
+          type: array
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - checks
+        - version
+      type: object
+    InspectionTemplatePage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/InspectionTemplate'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
       type: object
     Item:
       description: Quantities are those of the requested site, or of all of the caller's sites.
@@ -3504,6 +5012,443 @@ components:
     LongText:
       maxLength: 5000
       type: string
+    LotBalance:
+      description: A lot's quantities at the caller's sites, net of reversals. received + produced + counted + transferred = on hand + consumed + shipped + scrapped + returned.
+      properties:
+        consumed_qty:
+          $ref: '#/components/schemas/Decimal'
+        counted_qty:
+          $ref: '#/components/schemas/Decimal'
+        on_hand_qty:
+          $ref: '#/components/schemas/Decimal'
+        produced_qty:
+          $ref: '#/components/schemas/Decimal'
+        quarantine_qty:
+          $ref: '#/components/schemas/Decimal'
+        received_qty:
+          $ref: '#/components/schemas/Decimal'
+        returned_qty:
+          $ref: '#/components/schemas/Decimal'
+        scrapped_qty:
+          $ref: '#/components/schemas/Decimal'
+        shipped_qty:
+          $ref: '#/components/schemas/Decimal'
+        transferred_qty:
+          $ref: '#/components/schemas/Decimal'
+      required:
+        - received_qty
+        - produced_qty
+        - counted_qty
+        - transferred_qty
+        - consumed_qty
+        - shipped_qty
+        - scrapped_qty
+        - returned_qty
+        - on_hand_qty
+        - quarantine_qty
+      type: object
+    LotTrace:
+      properties:
+        allowed_actions:
+          items:
+            $ref: '#/components/schemas/LotTraceAction'
+          type: array
+        backward:
+          items:
+            $ref: '#/components/schemas/TraceStep'
+          type: array
+        balance:
+          $ref: '#/components/schemas/LotBalance'
+        forward:
+          items:
+            $ref: '#/components/schemas/TraceStep'
+          type: array
+        item_id:
+          format: uuid
+          type: string
+        item_name:
+          type: string
+        lot:
+          type: string
+        open_recall:
+          $ref: '#/components/schemas/RecordLink'
+        recall_scope:
+          $ref: '#/components/schemas/RecallScope'
+        sku:
+          type: string
+        unit:
+          type: string
+      required:
+        - item_id
+        - sku
+        - item_name
+        - unit
+        - lot
+        - balance
+        - backward
+        - forward
+        - recall_scope
+        - allowed_actions
+      type: object
+    LotTraceAction:
+      enum:
+        - recall
+        - inspect
+        - open_non_conformance
+      type: string
+    MaintenanceJob:
+      properties:
+        allowed_actions:
+          items:
+            $ref: '#/components/schemas/MaintenanceJobAction'
+          type: array
+        asset_id:
+          format: uuid
+          type: string
+        asset_name:
+          type: string
+        assignee_id:
+          format: uuid
+          type: string
+        assignee_name:
+          type: string
+        checklist:
+          items:
+            $ref: '#/components/schemas/ChecklistEntry'
+          type: array
+        completed_at:
+          format: date-time
+          type: string
+        created_at:
+          format: date-time
+          type: string
+        down_since:
+          format: date-time
+          type: string
+        downtime_min:
+          format: int32
+          type: integer
+        due_date:
+          $ref: '#/components/schemas/Date'
+        expected_up_date:
+          $ref: '#/components/schemas/Date'
+        id:
+          format: uuid
+          type: string
+        is_overdue:
+          type: boolean
+        kind:
+          $ref: '#/components/schemas/MaintenanceJobKind'
+        notes:
+          type: string
+        number:
+          type: string
+        parts:
+          items:
+            $ref: '#/components/schemas/MaintenancePart'
+          type: array
+        plan_id:
+          format: uuid
+          type: string
+        reported_by_name:
+          type: string
+        site_id:
+          format: uuid
+          type: string
+        status:
+          $ref: '#/components/schemas/MaintenanceJobStatus'
+        title:
+          type: string
+        version:
+          format: int32
+          type: integer
+      required:
+        - id
+        - site_id
+        - number
+        - asset_id
+        - asset_name
+        - kind
+        - title
+        - notes
+        - status
+        - due_date
+        - is_overdue
+        - checklist
+        - parts
+        - downtime_min
+        - created_at
+        - version
+        - allowed_actions
+      type: object
+    MaintenanceJobAction:
+      enum:
+        - start
+        - complete
+        - cancel
+      type: string
+    MaintenanceJobInput:
+      additionalProperties: false
+      properties:
+        asset_id:
+          format: uuid
+          type: string
+        assignee_id:
+          format: uuid
+          type: string
+        due_date:
+          $ref: '#/components/schemas/Date'
+        notes:
+          $ref: '#/components/schemas/LongText'
+        plan_id:
+          format: uuid
+          type: string
+        title:
+          $ref: '#/components/schemas/Name'
+      required:
+        - asset_id
+      type: object
+    MaintenanceJobKind:
+      enum:
+        - planned
+        - breakdown
+        - repair
+      type: string
+    MaintenanceJobPage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/MaintenanceJob'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+        summary:
+          $ref: '#/components/schemas/MaintenanceJobSummary'
+      required:
+        - data
+        - next_cursor
+      type: object
+    MaintenanceJobStatus:
+      enum:
+        - open
+        - in_progress
+        - done
+        - cancelled
+      type: string
+    MaintenanceJobStatusFilter:
+      description: active is open or in_progress.
+      enum:
+        - active
+        - overdue
+        - open
+        - in_progress
+        - done
+        - cancelled
+      type: string
+    MaintenanceJobSummary:
+      properties:
+        active_count:
+          format: int64
+          type: integer
+        done_count:
+          format: int64
+          type: integer
+        overdue_count:
+          format: int64
+          type: integer
+      required:
+        - active_count
+        - overdue_count
+        - done_count
+      type: object
+    MaintenancePart:
+      properties:
+        available_qty:
+          $ref: '#/components/schemas/Decimal'
+        has_integer_qty:
+          type: boolean
+        item_id:
+          format: uuid
+          type: string
+        item_name:
+          type: string
+        qty:
+          $ref: '#/components/schemas/Decimal'
+        sku:
+          type: string
+        unit:
+          type: string
+      required:
+        - item_id
+        - sku
+        - item_name
+        - unit
+        - has_integer_qty
+        - qty
+        - available_qty
+      type: object
+    MaintenancePartInput:
+      additionalProperties: false
+      properties:
+        item_id:
+          format: uuid
+          type: string
+        qty:
+          $ref: '#/components/schemas/PositiveDecimal'
+      required:
+        - item_id
+        - qty
+      type: object
+    MaintenancePlan:
+      properties:
+        allowed_actions:
+          items:
+            $ref: '#/components/schemas/MaintenancePlanAction'
+          type: array
+        archived:
+          type: boolean
+        asset_id:
+          format: uuid
+          type: string
+        asset_name:
+          type: string
+        assignee_id:
+          format: uuid
+          type: string
+        assignee_name:
+          type: string
+        checklist:
+          items:
+            type: string
+          type: array
+        id:
+          format: uuid
+          type: string
+        interval_days:
+          format: int32
+          type: integer
+        interval_hours:
+          $ref: '#/components/schemas/Decimal'
+        is_due:
+          type: boolean
+        last_done:
+          format: date-time
+          type: string
+        last_done_run_hours:
+          $ref: '#/components/schemas/Decimal'
+        next_due_date:
+          $ref: '#/components/schemas/Date'
+        open_job_id:
+          format: uuid
+          type: string
+        remaining_hours:
+          $ref: '#/components/schemas/Decimal'
+        site_id:
+          format: uuid
+          type: string
+        title:
+          type: string
+        version:
+          format: int32
+          type: integer
+      required:
+        - id
+        - site_id
+        - asset_id
+        - asset_name
+        - title
+        - last_done
+        - last_done_run_hours
+        - checklist
+        - is_due
+        - archived
+        - version
+        - allowed_actions
+      type: object
+    MaintenancePlanAction:
+      enum:
+        - edit
+        - archive
+        - open_job
+      type: string
+    MaintenancePlanInput:
+      additionalProperties: false
+      description: At least one interval is required. The plan is due when either has passed.
+      properties:
+        asset_id:
+          format: uuid
+          type: string
+        assignee_id:
+          format: uuid
+          type: string
+        checklist:
+          items:
+            $ref: '#/components/schemas/Name'
+          maxItems: 100
+          type: array
+        interval_days:
+          format: int32
+          maximum: 3650
+          minimum: 1
+          type: integer
+        interval_hours:
+          $ref: '#/components/schemas/PositiveDecimal'
+        last_done:
+          format: date-time
+          type: string
+        last_done_run_hours:
+          $ref: '#/components/schemas/NonNegativeDecimal'
+        title:
+          $ref: '#/components/schemas/Name'
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - asset_id
+      type: object
+    MaintenancePlanPage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/MaintenancePlan'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
+      type: object
+    MaintenanceStartInput:
+      additionalProperties: false
+      properties:
+        is_down:
+          type: boolean
+      type: object
+    MaintenanceWorkInput:
+      additionalProperties: false
+      description: An absent field keeps its stored value.
+      properties:
+        checklist:
+          items:
+            $ref: '#/components/schemas/ChecklistEntry'
+          maxItems: 100
+          type: array
+        downtime_min:
+          format: int32
+          maximum: 5256000
+          minimum: 0
+          type: integer
+        expected_up_date:
+          $ref: '#/components/schemas/Date'
+        notes:
+          $ref: '#/components/schemas/LongText'
+        parts:
+          items:
+            $ref: '#/components/schemas/MaintenancePartInput'
+          maxItems: 100
+          type: array
+        version:
+          $ref: '#/components/schemas/Version'
+      type: object
     MaterialIssueInput:
       additionalProperties: false
       properties:
@@ -3633,6 +5578,53 @@ components:
         - timezone
         - default_location_id
       type: object
+    MeterReading:
+      properties:
+        asset_id:
+          format: uuid
+          type: string
+        at:
+          format: date-time
+          type: string
+        id:
+          format: uuid
+          type: string
+        run_hours:
+          $ref: '#/components/schemas/Decimal'
+        user_name:
+          type: string
+      required:
+        - id
+        - asset_id
+        - run_hours
+        - at
+      type: object
+    MeterReadingInput:
+      additionalProperties: false
+      properties:
+        asset_id:
+          format: uuid
+          type: string
+        confirm_lower:
+          type: boolean
+        run_hours:
+          $ref: '#/components/schemas/NonNegativeDecimal'
+      required:
+        - asset_id
+        - run_hours
+      type: object
+    MeterReadingPage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/MeterReading'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
+      type: object
     Name:
       description: One line of text that is not blank.
       format: non-blank
@@ -3642,6 +5634,140 @@ components:
       description: Null on the last page.
       nullable: true
       type: string
+    NonConformance:
+      properties:
+        allowed_actions:
+          items:
+            $ref: '#/components/schemas/NonConformanceAction'
+          type: array
+        closed_at:
+          format: date-time
+          type: string
+        created_at:
+          format: date-time
+          type: string
+        created_by_name:
+          type: string
+        description:
+          type: string
+        disposition:
+          $ref: '#/components/schemas/Disposition'
+        disposition_note:
+          type: string
+        held_lots:
+          items:
+            $ref: '#/components/schemas/HeldLot'
+          type: array
+        id:
+          format: uuid
+          type: string
+        inspection_id:
+          format: uuid
+          type: string
+        is_recall:
+          type: boolean
+        item_id:
+          format: uuid
+          type: string
+        item_name:
+          type: string
+        lot:
+          type: string
+        number:
+          type: string
+        qty:
+          $ref: '#/components/schemas/Decimal'
+        reinspection_id:
+          format: uuid
+          type: string
+        rework_task_id:
+          format: uuid
+          type: string
+        site_id:
+          format: uuid
+          type: string
+        sku:
+          type: string
+        status:
+          $ref: '#/components/schemas/NonConformanceStatus'
+        supplier_name:
+          type: string
+        unit:
+          type: string
+      required:
+        - id
+        - site_id
+        - number
+        - qty
+        - description
+        - is_recall
+        - status
+        - disposition
+        - disposition_note
+        - created_at
+      type: object
+    NonConformanceAction:
+      enum:
+        - scrap
+        - use_as_is
+        - return
+        - rework
+        - complete_rework
+        - separate_lot
+      type: string
+    NonConformanceInput:
+      additionalProperties: false
+      properties:
+        description:
+          format: non-blank
+          maxLength: 5000
+          type: string
+        item_id:
+          format: uuid
+          type: string
+        lot:
+          $ref: '#/components/schemas/ShortText'
+        qty:
+          $ref: '#/components/schemas/PositiveDecimal'
+        site_id:
+          format: uuid
+          type: string
+      required:
+        - site_id
+        - description
+      type: object
+    NonConformancePage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/NonConformance'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+        summary:
+          $ref: '#/components/schemas/NonConformanceSummary'
+      required:
+        - data
+        - next_cursor
+      type: object
+    NonConformanceStatus:
+      description: open includes rework.
+      enum:
+        - open
+        - closed
+      type: string
+    NonConformanceSummary:
+      properties:
+        closed_count:
+          format: int64
+          type: integer
+        open_count:
+          format: int64
+          type: integer
+      required:
+        - open_count
+        - closed_count
+      type: object
     NonNegativeDecimal:
       description: 0 or more, with at most 12 integer digits and 6 decimal places.
       format: non-negative-decimal
@@ -4453,6 +6579,73 @@ components:
         - accepted_count
         - rejected_count
       type: object
+    Recall:
+      properties:
+        id:
+          format: uuid
+          type: string
+        number:
+          type: string
+        scope:
+          $ref: '#/components/schemas/RecallScope'
+      required:
+        - id
+        - number
+        - scope
+      type: object
+    RecallInput:
+      additionalProperties: false
+      properties:
+        item_id:
+          format: uuid
+          type: string
+        lot:
+          $ref: '#/components/schemas/Name'
+        reason:
+          format: non-blank
+          maxLength: 5000
+          type: string
+      required:
+        - item_id
+        - lot
+        - reason
+      type: object
+    RecallScope:
+      description: What a recall of the lot reaches at the caller's sites.
+      properties:
+        customer_count:
+          format: int32
+          type: integer
+        lots:
+          items:
+            $ref: '#/components/schemas/AffectedLot'
+          type: array
+        open_work_orders:
+          items:
+            $ref: '#/components/schemas/RecordLink'
+          type: array
+        shipments:
+          items:
+            $ref: '#/components/schemas/AffectedShipment'
+          type: array
+      required:
+        - lots
+        - shipments
+        - customer_count
+        - open_work_orders
+      type: object
+    RecalledLotInput:
+      additionalProperties: false
+      properties:
+        item_id:
+          format: uuid
+          type: string
+        lot:
+          $ref: '#/components/schemas/Name'
+      required:
+        - item_id
+        - lot
+      type: object
     RecordLink:
       description: A reference to a record, with the text that identifies it.
       properties:
@@ -4532,6 +6725,17 @@ components:
           $ref: '#/components/schemas/Name'
       required:
         - reason
+      type: object
+    ReworkInput:
+      additionalProperties: false
+      properties:
+        assignee_id:
+          format: uuid
+          type: string
+        due:
+          $ref: '#/components/schemas/Date'
+        note:
+          $ref: '#/components/schemas/LongText'
       type: object
     Role:
       properties:
@@ -5880,6 +8084,66 @@ components:
         - access_token
         - refresh_token
       type: object
+    TraceStep:
+      properties:
+        at:
+          format: date-time
+          type: string
+        depth:
+          format: int32
+          type: integer
+        is_repeat:
+          type: boolean
+        item_id:
+          format: uuid
+          type: string
+        item_name:
+          type: string
+        kind:
+          $ref: '#/components/schemas/TraceStepKind'
+        lot:
+          type: string
+        order_number:
+          type: string
+        partner_name:
+          type: string
+        qty:
+          $ref: '#/components/schemas/Decimal'
+        quarantine_qty:
+          $ref: '#/components/schemas/Decimal'
+        record:
+          $ref: '#/components/schemas/RecordLink'
+        site_name:
+          type: string
+        sku:
+          type: string
+        unit:
+          type: string
+      required:
+        - kind
+        - depth
+        - item_id
+        - sku
+        - item_name
+        - unit
+        - lot
+        - qty
+      type: object
+    TraceStepKind:
+      enum:
+        - receipt
+        - count
+        - made_by
+        - input_lot
+        - used_by
+        - output_lot
+        - maintenance
+        - shipment
+        - scrap
+        - return
+        - stock
+        - other_site
+      type: string
     User:
       properties:
         active:

@@ -115,3 +115,24 @@ SELECT jobs.company_id, jobs.site_id, jobs.id AS job_id, jobs.asset_id, assets.n
 FROM maintenance_jobs AS jobs
 JOIN assets ON assets.id = jobs.asset_id AND assets.company_id = jobs.company_id
 WHERE jobs.down_since IS NOT NULL AND jobs.status <> 'cancelled' AND assets.work_centre_id IS NOT NULL;
+
+CREATE FUNCTION is_plan_due(plan maintenance_plans, run_hours numeric, at timestamptz) RETURNS boolean
+LANGUAGE sql STABLE AS $$
+    SELECT NOT plan.archived AND coalesce(
+        at - plan.last_done >= plan.interval_days * interval '24 hours'
+            OR run_hours - plan.last_done_run_hours >= plan.interval_hours,
+        false)
+$$;
+
+CREATE VIEW asset_states AS
+SELECT assets.id AS asset_id, open_jobs.open_job_count, open_jobs.first_stop_job_id,
+       CASE WHEN assets.archived THEN 'archived'
+            WHEN open_jobs.first_stop_job_id IS NOT NULL THEN 'down'
+            WHEN open_jobs.open_job_count > 0 THEN 'due'
+            ELSE 'running' END AS status
+FROM assets
+CROSS JOIN LATERAL (
+    SELECT count(*) AS open_job_count,
+           (array_agg(id ORDER BY down_since) FILTER (WHERE down_since IS NOT NULL))[1] AS first_stop_job_id
+    FROM maintenance_jobs WHERE asset_id = assets.id AND is_open
+) AS open_jobs;

@@ -9,10 +9,17 @@ import (
 
 //go:generate go tool -modfile=../../tools/oapi-codegen/go.mod oapi-codegen -config ../../tools/oapi-codegen/module.yaml -package qualityapi -o qualityapi/api.gen.go ../../api/quality.yaml
 
+// Event verbs. A completed inspection publishes its status, passed or failed.
+const (
+	verbCancelled = "cancelled"
+	verbClosed    = "closed"
+)
+
 type handlers struct{ *module.Host }
 
 // Register adds the module to host.
 func Register(host *module.Host) {
+	host.DB.Subscribe(completeReworkOfTasks)
 	server := qualityapi.NewStrictHandlerWithOptions(handlers{host}, nil, qualityapi.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  httpserver.WriteDecodingError,
 		ResponseErrorHandlerFunc: httpserver.WriteError,

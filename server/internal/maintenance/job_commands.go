@@ -1,0 +1,177 @@
+package maintenance
+
+import (
+	"cmp"
+	"context"
+	"encoding/json"
+	"fmt"
+	"slices"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/shopspring/decimal"
+
+	"taktline/server/internal/catalog"
+	"taktline/server/internal/inventory"
+	"taktline/server/internal/maintenance/internal/db"
+	"taktline/server/internal/maintenance/maintenanceapi"
+	"taktline/server/internal/platform/apperror"
+	"taktline/server/internal/platform/commonapi"
+	"taktline/server/internal/platform/database"
+	"taktline/server/internal/platform/event"
+	"taktline/server/internal/platform/optional"
+	"taktline/server/internal/tasks"
+)
+
+func startJob(ctx context.Context, tx *database.Tx, id uuid.UUID, isDown bool) (maintenanceapi.MaintenanceJob, error) {
+	job, _, err := lockOpenJob(ctx, tx, id, "start")
+	if err != nil {
+		return job, err
+	}
+	if job.Status != maintenanceapi.MaintenanceJobStatusOpen {
+		return job, apperror.InvalidStatus("start", job.Number, job.Status)
+	}
+	err = db.New(tx).StartJob(ctx, db.StartJobParams{
+		ID: id, CompanyID: tx.Actor.CompanyID, AssigneeID: &tx.Actor.UserID, DownSince: getStopTime(tx, isDown),
+	})
+	if err != nil {
+		return job, err
+	}
+	tx.Publish(commonapi.RecordTypeMaintenanceJob, verbStarted, id, job.SiteID)
+	tx.Publish(commonapi.RecordTypeAsset, event.Updated, job.AssetID, job.SiteID)
+	return getJob(ctx, tx, id)
+}
+
+func updateJob(ctx context.Context, tx *database.Tx, id uuid.UUID, input maintenanceapi.MaintenanceWorkInput) (maintenanceapi.MaintenanceJob, error) {
+	job, _, err := lockOpenJob(ctx, tx, id, "save")
+	if err != nil {
+		return job, err
+	}
+	if err := apperror.CheckVersion(input.Version, job.Version); err != nil {
+		return job, err
+	}
+	tx.Publish(commonapi.RecordTypeMaintenanceJob, event.Updated, id, job.SiteID)
+	return saveWork(ctx, tx, job, input)
+}
+
+// CompleteJob saves the work, issues the parts, and resets both baselines of the job's plan. input.Version is optional.
+func CompleteJob(ctx context.Context, tx *database.Tx, id uuid.UUID, input maintenanceapi.MaintenanceWorkInput) (maintenanceapi.MaintenanceJob, error) {
+	job, asset, err := lockOpenJob(ctx, tx, id, "complete")
+	if err != nil {
+		return job, err
+	}
+	if err := apperror.CheckVersion(cmp.Or(input.Version, &job.Version), job.Version); err != nil {
+		return job, err
+	}
+	if input.DowntimeMin == nil && job.DowntimeMin == 0 && job.DownSince != nil {
+		input.DowntimeMin = new(int32(tx.Now.Sub(*job.DownSince).Round(time.Minute).Minutes()))
+	}
+	if job, err = saveWork(ctx, tx, job, input); err != nil {
+		return job, err
+	}
+	if err := issueParts(ctx, tx, job); err != nil {
+		return job, err
+	}
+	if job.PlanID != nil {
+		err := db.New(tx).ResetPlanBaselines(ctx, db.ResetPlanBaselinesParams{ID: *job.PlanID, CompanyID: asset.CompanyID, RunHours: asset.RunHours})
+		if err != nil {
+			return job, err
+		}
+		tx.Publish(commonapi.RecordTypeMaintenancePlan, event.Updated, *job.PlanID, job.SiteID)
+	}
+	return closeJob(ctx, tx, job, maintenanceapi.MaintenanceJobStatusDone)
+}
+
+func cancelJob(ctx context.Context, tx *database.Tx, id uuid.UUID) (maintenanceapi.MaintenanceJob, error) {
+	job, _, err := lockOpenJob(ctx, tx, id, "cancel")
+	if err != nil {
+		return job, err
+	}
+	if !slices.Contains(job.AllowedActions, maintenanceapi.MaintenanceJobActionCancel) {
+		return job, apperror.Conflict("plan_is_due", "the plan of %s is due, and would open another job", job.Number)
+	}
+	return closeJob(ctx, tx, job, maintenanceapi.MaintenanceJobStatusCancelled)
+}
+
+// closeJob ends a job and its task. A done job is recorded as the actor's work.
+func closeJob(ctx context.Context, tx *database.Tx, job maintenanceapi.MaintenanceJob, status maintenanceapi.MaintenanceJobStatus) (maintenanceapi.MaintenanceJob, error) {
+	row, verb := db.CloseJobParams{ID: job.ID, CompanyID: tx.Actor.CompanyID, Status: string(status)}, verbCancelled
+	if status == maintenanceapi.MaintenanceJobStatusDone {
+		row.AssigneeID, verb = optional.OmitZero(tx.Actor.UserID), verbCompleted
+	}
+	if err := db.New(tx).CloseJob(ctx, row); err != nil {
+		return job, err
+	}
+	if err := tasks.CompleteTasksOf(ctx, tx, commonapi.RecordTypeMaintenanceJob, job.ID); err != nil {
+		return job, err
+	}
+	tx.Publish(commonapi.RecordTypeMaintenanceJob, verb, job.ID, job.SiteID)
+	tx.Publish(commonapi.RecordTypeAsset, event.Updated, job.AssetID, job.SiteID)
+	return getJob(ctx, tx, job.ID)
+}
+
+func saveWork(ctx context.Context, tx *database.Tx, job maintenanceapi.MaintenanceJob, input maintenanceapi.MaintenanceWorkInput) (maintenanceapi.MaintenanceJob, error) {
+	checklist, err := json.Marshal(optional.GetOr(input.Checklist, job.Checklist))
+	if err != nil {
+		return job, err
+	}
+	err = db.New(tx).SaveJobWork(ctx, db.SaveJobWorkParams{
+		ID: job.ID, CompanyID: tx.Actor.CompanyID, Checklist: checklist, Notes: strings.TrimSpace(optional.GetOr(input.Notes, job.Notes)),
+		DowntimeMin: optional.GetOr(input.DowntimeMin, job.DowntimeMin), ExpectedUpDate: cmp.Or(input.ExpectedUpDate, job.ExpectedUpDate),
+	})
+	if err == nil && input.Parts != nil {
+		err = replaceParts(ctx, tx, job.ID, *input.Parts)
+	}
+	if err != nil {
+		return job, err
+	}
+	return getJob(ctx, tx, job.ID)
+}
+
+func replaceParts(ctx context.Context, tx *database.Tx, jobID uuid.UUID, parts []maintenanceapi.MaintenancePartInput) error {
+	itemIDs, qtys := make([]uuid.UUID, len(parts)), make([]decimal.Decimal, len(parts))
+	for index, part := range parts {
+		itemIDs[index], qtys[index] = part.ItemID, part.Qty
+	}
+	items, err := catalog.LoadItems(ctx, tx, itemIDs, "parts.%d.item_id")
+	if err != nil {
+		return err
+	}
+	for index, item := range items {
+		if err := item.CheckQty(fmt.Sprintf("parts.%d.qty", index), qtys[index]); err != nil {
+			return err
+		}
+	}
+	return db.New(tx).ReplaceJobParts(ctx, db.ReplaceJobPartsParams{CompanyID: tx.Actor.CompanyID, JobID: jobID, ItemIds: itemIDs, Qtys: qtys})
+}
+
+func issueParts(ctx context.Context, tx *database.Tx, job maintenanceapi.MaintenanceJob) error {
+	if len(job.Parts) == 0 {
+		return nil
+	}
+	lines := make([]inventory.OutLine, len(job.Parts))
+	for index, part := range job.Parts {
+		lines[index] = inventory.OutLine{ItemID: part.ItemID, Qty: part.Qty}
+	}
+	_, err := inventory.PostStockOut(ctx, tx, inventory.Posting{
+		SiteID: job.SiteID, Reason: inventory.ReasonIssue, RefType: commonapi.RecordTypeMaintenanceJob, RefID: job.ID, RefLabel: job.Number, At: tx.Now,
+	}, lines)
+	return err
+}
+
+// lockOpenJob locks the asset of a job that is open or in progress, and returns the job as it is under that lock.
+func lockOpenJob(ctx context.Context, tx *database.Tx, id uuid.UUID, command string) (maintenanceapi.MaintenanceJob, db.Asset, error) {
+	job, err := getJob(ctx, tx, id)
+	if err != nil {
+		return job, db.Asset{}, err
+	}
+	asset, err := lockAsset(ctx, tx, job.AssetID)
+	if err != nil {
+		return job, asset, err
+	}
+	if job, err = getJob(ctx, tx, id); err == nil && job.CompletedAt != nil {
+		err = apperror.InvalidStatus(command, job.Number, job.Status)
+	}
+	return job, asset, err
+}
