@@ -6,7 +6,6 @@ import (
 
 	"github.com/google/uuid"
 
-	"taktline/server/internal/platform/access"
 	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/calendar"
 	"taktline/server/internal/platform/commonapi"
@@ -27,12 +26,9 @@ func listWorkOrders(ctx context.Context, tx *database.Tx, filter productionapi.L
 		return productionapi.WorkOrderPage{}, err
 	}
 	search := db.SearchWorkOrdersParams{
-		CompanyID: tx.Actor.CompanyID, SiteIds: siteIDs, SiteDates: make([]calendar.Date, len(siteIDs)),
+		CompanyID: tx.Actor.CompanyID, SiteIds: siteIDs, SiteDates: tx.Actor.ListSiteDates(siteIDs, tx.Now),
 		ItemID: filter.ItemID, SoID: filter.SoID, Pattern: paging.BuildSearchPattern(filter.Q),
 		AfterDueDate: page.AfterValue, AfterID: page.AfterID, RowLimit: page.RowLimit,
-	}
-	for index, siteID := range siteIDs {
-		search.SiteDates[index] = getSiteDate(tx, siteID)
 	}
 	applyStatusFilter(&search, optional.Get(filter.Status))
 	matches, err := db.New(tx).SearchWorkOrders(ctx, search)
@@ -117,12 +113,7 @@ func loadWorkOrders(ctx context.Context, tx *database.Tx, ids []uuid.UUID) ([]pr
 	return workOrders, nil
 }
 
-// getSiteDate returns today at siteID, which must be one of the actor's sites.
-func getSiteDate(tx *database.Tx, siteID uuid.UUID) calendar.Date {
-	index := slices.IndexFunc(tx.Actor.Sites, func(site access.Site) bool { return site.ID == siteID })
-	return tx.Actor.Sites[index].GetDate(tx.Now)
-}
-
 func countDaysLate(tx *database.Tx, siteID uuid.UUID, dueDate calendar.Date) int32 {
-	return int32(max(getSiteDate(tx, siteID).DaysSince(dueDate), 0))
+	today := tx.Actor.ListSiteDates([]uuid.UUID{siteID}, tx.Now)[0]
+	return int32(max(today.DaysSince(dueDate), 0))
 }
