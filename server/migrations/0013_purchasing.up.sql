@@ -6,7 +6,9 @@ CREATE TABLE purchase_orders (
     supplier_id uuid NOT NULL,
     status text NOT NULL DEFAULT 'draft' CHECK (status IN ('draft', 'sent', 'partial', 'received', 'cancelled')),
     expected_date date NOT NULL,
+    notes text NOT NULL DEFAULT '',
     total numeric NOT NULL,
+    sent_at timestamptz,
     version integer NOT NULL DEFAULT 1,
     created_at timestamptz NOT NULL DEFAULT transaction_time(),
     PRIMARY KEY (id, company_id),
@@ -15,6 +17,7 @@ CREATE TABLE purchase_orders (
     FOREIGN KEY (supplier_id, company_id) REFERENCES partners
 );
 CREATE INDEX purchase_orders_site_index ON purchase_orders (site_id, status);
+CREATE INDEX purchase_orders_newest_index ON purchase_orders (company_id, id);
 CREATE INDEX purchase_orders_supplier_index ON purchase_orders (supplier_id);
 CALL enable_audit('purchase_orders', 'purchase_order');
 
@@ -49,12 +52,14 @@ CREATE TABLE receipts (
     number text NOT NULL,
     purchase_order_id uuid NOT NULL,
     at timestamptz NOT NULL,
+    user_id uuid,
     reversed_at timestamptz,
     reversal_reason text NOT NULL DEFAULT '',
     PRIMARY KEY (id, company_id),
     UNIQUE (company_id, number),
     FOREIGN KEY (purchase_order_id, company_id) REFERENCES purchase_orders
 );
+CREATE INDEX receipts_newest_index ON receipts (company_id, id);
 CREATE INDEX receipts_order_index ON receipts (purchase_order_id);
 CALL enable_audit('receipts', 'receipt');
 
@@ -65,6 +70,7 @@ CREATE TABLE receipt_lines (
     purchase_order_line_id uuid NOT NULL,
     qty numeric NOT NULL CHECK (qty > 0),
     qty_returned numeric NOT NULL DEFAULT 0 CHECK (qty_returned BETWEEN 0 AND qty),
+    -- Empty for a service item.
     lot text NOT NULL,
     location_id uuid NOT NULL,
     PRIMARY KEY (id, company_id),

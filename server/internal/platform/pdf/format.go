@@ -1,6 +1,7 @@
 package pdf
 
 import (
+	"fmt"
 	"strings"
 
 	"github.com/shopspring/decimal"
@@ -11,6 +12,14 @@ import (
 
 // FormatDate returns a date that reads the same in every country, such as 10 Mar 2027.
 func FormatDate(date calendar.Date) string { return date.Format("2 Jan 2006") }
+
+// FormatTerms returns payment terms of dayCount days.
+func FormatTerms(dayCount int32) string {
+	if dayCount == 0 {
+		return "Due on receipt"
+	}
+	return fmt.Sprintf("Net %d", dayCount)
+}
 
 // FormatAmount returns amount with the currency's decimal places and without its code: 1,234.50.
 func FormatAmount(currency money.Currency, amount decimal.Decimal) string {

@@ -1,0 +1,121 @@
+package purchasing
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"taktline/server/internal/platform/access"
+	"taktline/server/internal/platform/apperror"
+	"taktline/server/internal/platform/commonapi"
+	"taktline/server/internal/platform/database"
+	"taktline/server/internal/platform/optional"
+	"taktline/server/internal/platform/paging"
+	"taktline/server/internal/purchasing/internal/db"
+	api "taktline/server/internal/purchasing/purchasingapi"
+)
+
+func listReceipts(ctx context.Context, tx *database.Tx, filter api.ListReceiptsParams) (api.ReceiptPage, error) {
+	page, err := paging.ParsePage[struct{}](filter.Limit, filter.Cursor)
+	if err != nil {
+		return api.ReceiptPage{}, err
+	}
+	siteIDs, err := tx.Actor.ResolveSiteFilter(filter.SiteID)
+	if err != nil {
+		return api.ReceiptPage{}, err
+	}
+	ids, err := db.New(tx).ListReceiptIDs(ctx, db.ListReceiptIDsParams{
+		CompanyID: tx.Actor.CompanyID,
+		SiteIds:   siteIDs,
+		OrderID:   filter.PurchaseOrderID,
+		Pattern:   paging.BuildSearchPattern(filter.Q),
+		AfterID:   page.AfterID,
+		RowLimit:  page.RowLimit,
+	})
+	if err != nil {
+		return api.ReceiptPage{}, err
+	}
+	ids, nextCursor, err := paging.CutPage(page, ids, buildIDKey)
+	if err != nil {
+		return api.ReceiptPage{}, err
+	}
+	receipts, err := loadReceipts(ctx, tx, ids)
+	return api.ReceiptPage{Data: receipts, NextCursor: nextCursor}, err
+}
+
+func getReceipt(ctx context.Context, tx *database.Tx, id uuid.UUID) (api.Receipt, error) {
+	receipts, err := loadReceipts(ctx, tx, []uuid.UUID{id})
+	if err != nil {
+		return api.Receipt{}, err
+	}
+	if len(receipts) == 0 {
+		return api.Receipt{}, apperror.NotFound(commonapi.RecordTypeReceipt, id)
+	}
+	return receipts[0], nil
+}
+
+func loadOrderReceipts(ctx context.Context, tx *database.Tx, orderID uuid.UUID) ([]api.Receipt, error) {
+	ids, err := db.New(tx).ListOrderReceiptIDs(ctx, db.ListOrderReceiptIDsParams{OrderID: orderID, CompanyID: tx.Actor.CompanyID})
+	if err != nil {
+		return nil, err
+	}
+	return loadReceipts(ctx, tx, ids)
+}
+
+// loadReceipts returns the receipts that the actor may read, newest first.
+func loadReceipts(ctx context.Context, tx *database.Tx, ids []uuid.UUID) ([]api.Receipt, error) {
+	queries := db.New(tx)
+	rows, err := queries.ListReceipts(ctx, db.ListReceiptsParams{Ids: ids, CompanyID: tx.Actor.CompanyID, SiteIds: tx.Actor.GetSiteIDs()})
+	if err != nil {
+		return nil, err
+	}
+	lineRows, err := queries.ListReceiptLines(ctx, db.ListReceiptLinesParams{ReceiptIds: ids, CompanyID: tx.Actor.CompanyID})
+	if err != nil {
+		return nil, err
+	}
+	linesByReceiptID := make(map[uuid.UUID][]api.ReceiptLine, len(rows))
+	for _, row := range lineRows {
+		receiptID := row.ReceiptLine.ReceiptID
+		linesByReceiptID[receiptID] = append(linesByReceiptID[receiptID], convertReceiptLine(row))
+	}
+	canReverse := tx.Actor.Can(commonapi.PermissionStockReverse)
+	receipts := make([]api.Receipt, len(rows))
+	for index, row := range rows {
+		receipt := row.Receipt
+		receipts[index] = api.Receipt{
+			ID:                  receipt.ID,
+			Number:              receipt.Number,
+			SiteID:              receipt.SiteID,
+			PurchaseOrderID:     receipt.PurchaseOrderID,
+			PurchaseOrderNumber: row.PurchaseOrderNumber,
+			SupplierID:          row.SupplierID,
+			SupplierName:        row.SupplierName,
+			At:                  receipt.At,
+			UserName:            row.UserName,
+			ReversedAt:          receipt.ReversedAt,
+			ReversalReason:      optional.OmitZero(receipt.ReversalReason),
+			Lines:               linesByReceiptID[receipt.ID],
+			AllowedActions:      access.ListActions(access.AllowIf(api.ReceiptActionReverse, canReverse && receipt.ReversedAt == nil)),
+		}
+	}
+	return receipts, nil
+}
+
+func convertReceiptLine(row db.ListReceiptLinesRow) api.ReceiptLine {
+	line := row.ReceiptLine
+	return api.ReceiptLine{
+		ID:                  line.ID,
+		PurchaseOrderLineID: line.PurchaseOrderLineID,
+		ItemID:              row.ItemID,
+		Sku:                 row.Sku,
+		ItemName:            row.ItemName,
+		Unit:                row.Unit,
+		Qty:                 line.Qty,
+		QtyReturned:         line.QtyReturned,
+		Lot:                 optional.OmitZero(line.Lot),
+		LocationID:          line.LocationID,
+		LocationCode:        row.LocationCode,
+		InspectionID:        row.InspectionID,
+		InspectionStatus:    row.InspectionStatus,
+	}
+}
