@@ -397,6 +397,120 @@ paths:
       tags:
         - identity
       x-permission: authenticated
+  /credit-notes:
+    get:
+      operationId: listCreditNotes
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/SiteFilter'
+        - in: query
+          name: invoice_id
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CreditNotePage'
+          description: A page of credit notes.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List credit notes, newest first
+      tags:
+        - finance
+      x-permission: invoice.read
+    post:
+      description: What was paid beyond the corrected amount becomes customer credit.
+      operationId: createCreditNote
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreditNoteInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CreditNote'
+          description: The credit note.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Credit all or part of an invoice
+      tags:
+        - finance
+      x-permission: invoice.write
+  /credit-notes/{id}:
+    get:
+      operationId: getCreditNote
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CreditNote'
+          description: The credit note.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a credit note
+      tags:
+        - finance
+      x-permission: invoice.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
+  /credit-notes/{id}/pdf:
+    get:
+      operationId: getCreditNotePdf
+      responses:
+        "200":
+          content:
+            application/pdf:
+              schema:
+                format: binary
+                type: string
+          description: The document.
+          headers:
+            Content-Disposition:
+              required: true
+              schema:
+                type: string
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Render a credit note
+      tags:
+        - finance
+      x-permission: invoice.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
+  /credit-notes/{id}/send:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: sendCreditNote
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FinanceMailInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CreditNote'
+          description: The credit note.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Mail a credit note
+      tags:
+        - finance
+      x-permission: invoice.write
   /documents:
     get:
       operationId: listDocuments
@@ -510,6 +624,45 @@ paths:
       x-permission: authenticated
     parameters:
       - $ref: '#/components/parameters/ID'
+  /finance-exports:
+    get:
+      operationId: exportFinance
+      parameters:
+        - $ref: '#/components/parameters/SiteFilter'
+        - in: query
+          name: type
+          required: true
+          schema:
+            $ref: '#/components/schemas/FinanceExportType'
+        - description: The first date to include.
+          in: query
+          name: from
+          schema:
+            $ref: '#/components/schemas/Date'
+        - description: The last date to include.
+          in: query
+          name: to
+          schema:
+            $ref: '#/components/schemas/Date'
+      responses:
+        "200":
+          content:
+            text/csv:
+              schema:
+                format: binary
+                type: string
+          description: The file.
+          headers:
+            Content-Disposition:
+              required: true
+              schema:
+                type: string
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Export invoices and credit notes, or payments, as CSV
+      tags:
+        - finance
+      x-permission: invoice.read
   /healthz:
     get:
       operationId: getHealth
@@ -696,6 +849,151 @@ paths:
       tags:
         - quality
       x-permission: quality.write
+  /invoices:
+    get:
+      operationId: listInvoices
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/SiteFilter'
+        - in: query
+          name: status
+          schema:
+            $ref: '#/components/schemas/InvoiceStatusFilter'
+        - description: Selects unpaid invoices.
+          in: query
+          name: aging_bucket
+          schema:
+            $ref: '#/components/schemas/AgingBucket'
+        - in: query
+          name: customer_id
+          schema:
+            format: uuid
+            type: string
+        - in: query
+          name: so_id
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvoicePage'
+          description: A page of invoices.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List invoices, newest first, with the aging of what is owed
+      tags:
+        - finance
+      x-permission: invoice.read
+    post:
+      operationId: createInvoice
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvoiceInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invoice'
+          description: The invoice.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Invoice the shipped, uninvoiced quantities of a sales order
+      tags:
+        - finance
+      x-permission: invoice.write
+  /invoices/{id}:
+    get:
+      operationId: getInvoice
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invoice'
+          description: The invoice.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read an invoice with its payments and credit notes
+      tags:
+        - finance
+      x-permission: invoice.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
+  /invoices/{id}/apply-credit:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: applyCustomerCredit
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invoice'
+          description: The invoice.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Settle an invoice from the customer's credit at its site, oldest payment first
+      tags:
+        - finance
+      x-permission: invoice.write
+  /invoices/{id}/pdf:
+    get:
+      operationId: getInvoicePdf
+      responses:
+        "200":
+          content:
+            application/pdf:
+              schema:
+                format: binary
+                type: string
+          description: The document.
+          headers:
+            Content-Disposition:
+              required: true
+              schema:
+                type: string
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Render an invoice
+      tags:
+        - finance
+      x-permission: invoice.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
+  /invoices/{id}/send:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: sendInvoice
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FinanceMailInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invoice'
+          description: The invoice.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Mail an invoice
+      tags:
+        - finance
+      x-permission: invoice.write
   /items:
     get:
       operationId: listItems
@@ -1753,6 +2051,32 @@ paths:
       x-permission:
         - wo.write
         - stock.reverse
+  /order-margins:
+    get:
+      operationId: listOrderMargins
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/SiteFilter'
+        - in: query
+          name: so_id
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderMarginPage'
+          description: A page of margins.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the margin of each invoiced sales order, newest first
+      tags:
+        - finance
+      x-permission: invoice.read
   /partners:
     get:
       operationId: listPartners
@@ -1931,6 +2255,295 @@ paths:
       tags:
         - partners
       x-permission: partner.write
+  /payments:
+    get:
+      operationId: listPayments
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/SiteFilter'
+        - in: query
+          name: status
+          schema:
+            $ref: '#/components/schemas/PaymentStatus'
+        - in: query
+          name: customer_id
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentPage'
+          description: A page of payments.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List payments, newest first
+      tags:
+        - finance
+      x-permission: invoice.read
+    post:
+      operationId: createPayment
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PaymentInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+          description: The payment.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Record a customer's payment and allocate it to invoices
+      tags:
+        - finance
+      x-permission: invoice.write
+  /payments/{id}:
+    get:
+      operationId: getPayment
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+          description: The payment.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a payment
+      tags:
+        - finance
+      x-permission: invoice.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
+  /payments/{id}/reverse:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: reversePayment
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReversalInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+          description: The payment.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Reverse a payment and reopen the invoices that it settled
+      tags:
+        - finance
+      x-permission: invoice.write
+  /purchase-orders:
+    get:
+      description: Orders that still expect goods are listed by next_expected_date, and any other list newest first.
+      operationId: listPurchaseOrders
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/SiteFilter'
+        - in: query
+          name: status
+          schema:
+            $ref: '#/components/schemas/PurchaseOrderStatusFilter'
+        - in: query
+          name: supplier_id
+          schema:
+            format: uuid
+            type: string
+        - in: query
+          name: item_id
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PurchaseOrderPage'
+          description: A page of purchase orders.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List purchase orders with their lines
+      tags:
+        - purchasing
+      x-permission: po.read
+    post:
+      operationId: createPurchaseOrder
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PurchaseOrderInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PurchaseOrder'
+          description: The order.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Create a draft purchase order
+      tags:
+        - purchasing
+      x-permission: po.write
+  /purchase-orders/{id}:
+    delete:
+      operationId: deletePurchaseOrder
+      responses:
+        "204":
+          description: The order is deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Delete a draft
+      tags:
+        - purchasing
+      x-permission: po.write
+    get:
+      operationId: getPurchaseOrder
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PurchaseOrder'
+          description: The order.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a purchase order with its receipts
+      tags:
+        - purchasing
+      x-permission: po.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: updatePurchaseOrder
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PurchaseOrderInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PurchaseOrder'
+          description: The order.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Replace a draft or amend a sent order
+      tags:
+        - purchasing
+      x-permission: po.write
+  /purchase-orders/{id}/cancel:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: cancelPurchaseOrder
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PurchaseOrder'
+          description: The order.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Cancel an order and keep what was received
+      tags:
+        - purchasing
+      x-permission: po.write
+  /purchase-orders/{id}/close-short:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: closePurchaseOrderShort
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PurchaseOrderCloseInput'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PurchaseOrder'
+          description: The order.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Stop expecting the open quantity of some or all lines
+      tags:
+        - purchasing
+      x-permission: po.write
+  /purchase-orders/{id}/pdf:
+    get:
+      operationId: getPurchaseOrderPdf
+      responses:
+        "200":
+          content:
+            application/pdf:
+              schema:
+                format: binary
+                type: string
+          description: The document.
+          headers:
+            Content-Disposition:
+              required: true
+              schema:
+                type: string
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Render a purchase order, without prices for callers without cost.read
+      tags:
+        - purchasing
+      x-permission: po.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
+  /purchase-orders/{id}/send:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      description: With an email, it also mails an order that was sent before.
+      operationId: sendPurchaseOrder
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PurchaseOrderSendInput'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PurchaseOrder'
+          description: The order.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Mark a draft as sent, and optionally mail its PDF
+      tags:
+        - purchasing
+      x-permission: po.write
   /quotes:
     get:
       operationId: listQuotes
@@ -2162,6 +2775,96 @@ paths:
       tags:
         - quality
       x-permission: quality.write
+  /receipts:
+    get:
+      operationId: listReceipts
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/SiteFilter'
+        - in: query
+          name: purchase_order_id
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReceiptPage'
+          description: A page of receipts.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List receipts, newest first
+      tags:
+        - purchasing
+      x-permission: po.read
+    post:
+      description: A line whose total would exceed 110% of its ordered quantity gives 409 over_receipt.
+      operationId: createReceipt
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReceiptInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Receipt'
+          description: The receipt.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Receive goods against a purchase order
+      tags:
+        - purchasing
+      x-permission: receipt.write
+  /receipts/{id}:
+    get:
+      operationId: getReceipt
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Receipt'
+          description: The receipt.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a receipt
+      tags:
+        - purchasing
+      x-permission: po.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
+  /receipts/{id}/reverse:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: reverseReceipt
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReversalInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Receipt'
+          description: The receipt.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Reverse a wrong receipt
+      tags:
+        - purchasing
+      x-permission: stock.reverse
   /roles:
     get:
       operationId: listRoles
@@ -3006,6 +3709,74 @@ paths:
       tags:
         - inventory
       x-permission: stock.reverse
+  /supplier-prices:
+    get:
+      operationId: listSupplierPrices
+      parameters:
+        - in: query
+          name: supplier_id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SupplierPricePage'
+          description: All of the supplier's last prices.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the price of each item on the last order sent to a supplier
+      tags:
+        - purchasing
+      x-permission: po.read
+  /supplier-returns:
+    post:
+      operationId: createSupplierReturn
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SupplierReturnInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SupplierReturn'
+          description: What was returned.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Return the stock of a non-conformance to its supplier and reopen the purchase line
+      tags:
+        - purchasing
+      x-permission:
+        - quality.write
+        - po.write
+  /uninvoiced-orders:
+    get:
+      operationId: listUninvoicedOrders
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/SiteFilter'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UninvoicedOrderPage'
+          description: A page of orders.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the sales orders that have shipped, uninvoiced quantities, oldest first
+      tags:
+        - finance
+      x-permission: invoice.read
   /users:
     get:
       operationId: listUsers
@@ -3666,6 +4437,28 @@ components:
         - lot
         - qty
       type: object
+    AgingBucket:
+      description: Days past due_date at the invoice's site. An invoice that is due today is in days_0_to_30.
+      enum:
+        - not_due
+        - days_0_to_30
+        - days_31_to_60
+        - days_61_to_90
+        - over_90_days
+      type: string
+    AgingTotal:
+      properties:
+        amount:
+          $ref: '#/components/schemas/Decimal'
+        bucket:
+          $ref: '#/components/schemas/AgingBucket'
+        invoice_count:
+          type: integer
+      required:
+        - bucket
+        - amount
+        - invoice_count
+      type: object
     Asset:
       properties:
         allowed_actions:
@@ -4223,6 +5016,158 @@ components:
       x-go-type: decimal.Decimal
       x-go-type-import:
         path: github.com/shopspring/decimal
+    CreditNote:
+      description: Its amounts are positive.
+      properties:
+        allowed_actions:
+          items:
+            $ref: '#/components/schemas/CreditNoteAction'
+          type: array
+        amount:
+          $ref: '#/components/schemas/Decimal'
+        customer_email:
+          type: string
+        customer_id:
+          format: uuid
+          type: string
+        customer_name:
+          type: string
+        id:
+          format: uuid
+          type: string
+        invoice_id:
+          format: uuid
+          type: string
+        invoice_number:
+          type: string
+        issue_date:
+          $ref: '#/components/schemas/Date'
+        lines:
+          items:
+            $ref: '#/components/schemas/CreditNoteLine'
+          type: array
+        net_amount:
+          $ref: '#/components/schemas/Decimal'
+        number:
+          type: string
+        reason:
+          type: string
+        reopens_order:
+          type: boolean
+        site_id:
+          format: uuid
+          type: string
+        tax_amount:
+          $ref: '#/components/schemas/Decimal'
+        taxes:
+          items:
+            $ref: '#/components/schemas/TaxAmount'
+          type: array
+      required:
+        - id
+        - number
+        - site_id
+        - invoice_id
+        - invoice_number
+        - customer_id
+        - customer_name
+        - issue_date
+        - reason
+        - reopens_order
+        - net_amount
+        - taxes
+        - tax_amount
+        - amount
+        - lines
+        - allowed_actions
+      type: object
+    CreditNoteAction:
+      enum:
+        - send
+      type: string
+    CreditNoteInput:
+      additionalProperties: false
+      properties:
+        invoice_id:
+          format: uuid
+          type: string
+        lines:
+          description: The default is all that is not yet credited.
+          items:
+            $ref: '#/components/schemas/CreditNoteLineInput'
+          maxItems: 500
+          minItems: 1
+          type: array
+        reason:
+          $ref: '#/components/schemas/Name'
+        reopens_order:
+          description: Makes the credited quantities uninvoiced, so they can be invoiced again or their shipment reversed.
+          type: boolean
+      required:
+        - invoice_id
+        - reason
+      type: object
+    CreditNoteLine:
+      description: qty is 0 for a price reduction.
+      properties:
+        id:
+          format: uuid
+          type: string
+        invoice_line_id:
+          format: uuid
+          type: string
+        item_id:
+          format: uuid
+          type: string
+        item_name:
+          type: string
+        net_amount:
+          $ref: '#/components/schemas/Decimal'
+        qty:
+          $ref: '#/components/schemas/Decimal'
+        sku:
+          type: string
+        tax_rate_pct:
+          $ref: '#/components/schemas/Decimal'
+        unit:
+          type: string
+      required:
+        - id
+        - invoice_line_id
+        - item_id
+        - sku
+        - item_name
+        - unit
+        - qty
+        - tax_rate_pct
+        - net_amount
+      type: object
+    CreditNoteLineInput:
+      additionalProperties: false
+      description: Takes either qty, or net_amount for a price reduction.
+      properties:
+        invoice_line_id:
+          format: uuid
+          type: string
+        net_amount:
+          $ref: '#/components/schemas/PositiveDecimal'
+        qty:
+          $ref: '#/components/schemas/PositiveDecimal'
+      required:
+        - invoice_line_id
+      type: object
+    CreditNotePage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/CreditNote'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
+      type: object
     Date:
       format: date
       type: string
@@ -4370,6 +5315,19 @@ components:
         - field
         - code
         - detail
+      type: object
+    FinanceExportType:
+      enum:
+        - invoices
+        - payments
+      type: string
+    FinanceMailInput:
+      additionalProperties: false
+      properties:
+        email:
+          $ref: '#/components/schemas/Email'
+      required:
+        - email
       type: object
     Health:
       properties:
@@ -4747,6 +5705,293 @@ components:
       required:
         - data
         - next_cursor
+      type: object
+    Invoice:
+      description: amount is gross. open_amount is amount less paid_amount and credited_amount.
+      properties:
+        allowed_actions:
+          items:
+            $ref: '#/components/schemas/InvoiceAction'
+          type: array
+        amount:
+          $ref: '#/components/schemas/Decimal'
+        billing_address:
+          type: string
+        credited_amount:
+          $ref: '#/components/schemas/Decimal'
+        customer_credit:
+          $ref: '#/components/schemas/Decimal'
+        customer_email:
+          type: string
+        customer_id:
+          format: uuid
+          type: string
+        customer_name:
+          type: string
+        customer_reference:
+          type: string
+        days_past_due:
+          description: Negative before due_date.
+          type: integer
+        due_date:
+          $ref: '#/components/schemas/Date'
+        id:
+          format: uuid
+          type: string
+        issue_date:
+          $ref: '#/components/schemas/Date'
+        lines:
+          items:
+            $ref: '#/components/schemas/InvoiceLine'
+          type: array
+        net_amount:
+          $ref: '#/components/schemas/Decimal'
+        number:
+          type: string
+        open_amount:
+          $ref: '#/components/schemas/Decimal'
+        order_margin:
+          $ref: '#/components/schemas/OrderMargin'
+        paid_amount:
+          $ref: '#/components/schemas/Decimal'
+        settlements:
+          items:
+            $ref: '#/components/schemas/InvoiceSettlement'
+          type: array
+        site_id:
+          format: uuid
+          type: string
+        so_id:
+          format: uuid
+          type: string
+        so_number:
+          type: string
+        status:
+          $ref: '#/components/schemas/InvoiceStatus'
+        tax_amount:
+          $ref: '#/components/schemas/Decimal'
+        taxes:
+          items:
+            $ref: '#/components/schemas/TaxAmount'
+          type: array
+      required:
+        - id
+        - number
+        - site_id
+        - so_id
+        - so_number
+        - customer_id
+        - customer_name
+        - customer_reference
+        - billing_address
+        - issue_date
+        - due_date
+        - days_past_due
+        - status
+        - net_amount
+        - taxes
+        - tax_amount
+        - amount
+        - paid_amount
+        - credited_amount
+        - open_amount
+        - customer_credit
+        - lines
+        - settlements
+        - allowed_actions
+      type: object
+    InvoiceAction:
+      enum:
+        - record_payment
+        - apply_credit
+        - credit
+        - send
+      type: string
+    InvoiceInput:
+      additionalProperties: false
+      properties:
+        so_id:
+          format: uuid
+          type: string
+      required:
+        - so_id
+      type: object
+    InvoiceLine:
+      properties:
+        credited_net_amount:
+          $ref: '#/components/schemas/Decimal'
+        discount_pct:
+          $ref: '#/components/schemas/Decimal'
+        has_integer_qty:
+          type: boolean
+        id:
+          format: uuid
+          type: string
+        item_id:
+          format: uuid
+          type: string
+        item_name:
+          type: string
+        net_amount:
+          $ref: '#/components/schemas/Decimal'
+        price:
+          $ref: '#/components/schemas/Decimal'
+        qty:
+          $ref: '#/components/schemas/Decimal'
+        qty_credited:
+          $ref: '#/components/schemas/Decimal'
+        sales_order_line_id:
+          format: uuid
+          type: string
+        sku:
+          type: string
+        tax_rate_pct:
+          $ref: '#/components/schemas/Decimal'
+        unit:
+          type: string
+      required:
+        - id
+        - sales_order_line_id
+        - item_id
+        - sku
+        - item_name
+        - unit
+        - has_integer_qty
+        - qty
+        - price
+        - discount_pct
+        - tax_rate_pct
+        - net_amount
+        - qty_credited
+        - credited_net_amount
+      type: object
+    InvoicePage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/InvoiceRow'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+        summary:
+          $ref: '#/components/schemas/InvoiceSummary'
+      required:
+        - data
+        - next_cursor
+      type: object
+    InvoiceRow:
+      properties:
+        amount:
+          $ref: '#/components/schemas/Decimal'
+        credited_amount:
+          $ref: '#/components/schemas/Decimal'
+        customer_id:
+          format: uuid
+          type: string
+        customer_name:
+          type: string
+        days_past_due:
+          description: Negative before due_date.
+          type: integer
+        due_date:
+          $ref: '#/components/schemas/Date'
+        id:
+          format: uuid
+          type: string
+        issue_date:
+          $ref: '#/components/schemas/Date'
+        number:
+          type: string
+        open_amount:
+          $ref: '#/components/schemas/Decimal'
+        paid_amount:
+          $ref: '#/components/schemas/Decimal'
+        site_id:
+          format: uuid
+          type: string
+        so_id:
+          format: uuid
+          type: string
+        status:
+          $ref: '#/components/schemas/InvoiceStatus'
+      required:
+        - id
+        - number
+        - site_id
+        - so_id
+        - customer_id
+        - customer_name
+        - issue_date
+        - due_date
+        - days_past_due
+        - status
+        - amount
+        - paid_amount
+        - credited_amount
+        - open_amount
+      type: object
+    InvoiceSettlement:
+      description: A payment or credit note and the amount by which it reduced the invoice.
+      properties:
+        amount:
+          $ref: '#/components/schemas/Decimal'
+        date:
+          $ref: '#/components/schemas/Date'
+        id:
+          format: uuid
+          type: string
+        is_reversed:
+          type: boolean
+        reference:
+          description: The payment's reference or the credit note's number.
+          type: string
+        type:
+          enum:
+            - payment
+            - credit_note
+          type: string
+      required:
+        - type
+        - id
+        - reference
+        - date
+        - amount
+        - is_reversed
+      type: object
+    InvoiceStatus:
+      description: paid also covers an invoice that credit notes have settled.
+      enum:
+        - open
+        - partial
+        - paid
+      type: string
+    InvoiceStatusFilter:
+      description: unpaid is open or partial.
+      enum:
+        - unpaid
+        - open
+        - partial
+        - paid
+      type: string
+    InvoiceSummary:
+      description: It follows site_id and customer_id, and no other filter.
+      properties:
+        aging:
+          description: Every bucket, in order.
+          items:
+            $ref: '#/components/schemas/AgingTotal'
+          type: array
+        customer_credit:
+          $ref: '#/components/schemas/Decimal'
+        open_amount:
+          $ref: '#/components/schemas/Decimal'
+        uninvoiced_order_count:
+          type: integer
+      required:
+        - open_amount
+        - aging
+        - customer_credit
+        - uninvoiced_order_count
       type: object
     Item:
       description: Quantities are those of the requested site, or of all of the caller's sites.
@@ -5947,6 +7192,42 @@ components:
         - paused
         - done
       type: string
+    OrderMargin:
+      description: net_amount is the invoiced net less credit notes, and cost the value of the invoiced shipments' moves. margin_pct is absent when net_amount is 0.
+      properties:
+        cost:
+          $ref: '#/components/schemas/Cost'
+        customer_name:
+          type: string
+        margin:
+          $ref: '#/components/schemas/Cost'
+        margin_pct:
+          $ref: '#/components/schemas/Cost'
+        net_amount:
+          $ref: '#/components/schemas/Decimal'
+        so_id:
+          format: uuid
+          type: string
+        so_number:
+          type: string
+      required:
+        - so_id
+        - so_number
+        - customer_name
+        - net_amount
+      type: object
+    OrderMarginPage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/OrderMargin'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
+      type: object
     Partner:
       description: Lists omit open_orders and the balances. These cover the caller's sites and the documents that the caller may read. balance is the open invoices less the customer's credit.
       properties:
@@ -6150,6 +7431,131 @@ components:
       maxLength: 72
       minLength: 8
       type: string
+    Payment:
+      properties:
+        allocations:
+          items:
+            $ref: '#/components/schemas/PaymentAllocation'
+          type: array
+        allowed_actions:
+          items:
+            $ref: '#/components/schemas/PaymentAction'
+          type: array
+        amount:
+          $ref: '#/components/schemas/Decimal'
+        customer_id:
+          format: uuid
+          type: string
+        customer_name:
+          type: string
+        id:
+          format: uuid
+          type: string
+        received_date:
+          $ref: '#/components/schemas/Date'
+        reference:
+          type: string
+        reversal_reason:
+          type: string
+        reversed_at:
+          format: date-time
+          type: string
+        site_id:
+          format: uuid
+          type: string
+        status:
+          $ref: '#/components/schemas/PaymentStatus'
+        unallocated_amount:
+          $ref: '#/components/schemas/Decimal'
+      required:
+        - id
+        - site_id
+        - customer_id
+        - customer_name
+        - received_date
+        - reference
+        - status
+        - amount
+        - unallocated_amount
+        - allocations
+        - allowed_actions
+      type: object
+    PaymentAction:
+      enum:
+        - reverse
+      type: string
+    PaymentAllocation:
+      properties:
+        amount:
+          $ref: '#/components/schemas/Decimal'
+        invoice_id:
+          format: uuid
+          type: string
+        invoice_number:
+          type: string
+      required:
+        - invoice_id
+        - invoice_number
+        - amount
+      type: object
+    PaymentAllocationInput:
+      additionalProperties: false
+      properties:
+        amount:
+          $ref: '#/components/schemas/PositiveDecimal'
+        invoice_id:
+          format: uuid
+          type: string
+      required:
+        - invoice_id
+        - amount
+      type: object
+    PaymentInput:
+      additionalProperties: false
+      description: received_date defaults to today. An allocation counts up to its invoice's open amount, and whatever is not allocated stays as customer credit.
+      properties:
+        allocations:
+          items:
+            $ref: '#/components/schemas/PaymentAllocationInput'
+          maxItems: 500
+          type: array
+          x-go-type-skip-optional-pointer: true
+        amount:
+          $ref: '#/components/schemas/PositiveDecimal'
+        customer_id:
+          format: uuid
+          type: string
+        received_date:
+          $ref: '#/components/schemas/Date'
+        reference:
+          $ref: '#/components/schemas/ShortText'
+        site_id:
+          format: uuid
+          type: string
+      required:
+        - customer_id
+        - site_id
+        - amount
+      type: object
+    PaymentPage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/Payment'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
+      type: object
+    PaymentStatus:
+      description: unallocated holds customer credit.
+      enum:
+        - allocated
+        - unallocated
+        - reversed
+      type: string
     Percent:
       description: 0 to 100, with at most 6 decimal places.
       format: percent
@@ -6237,6 +7643,270 @@ components:
         - status
         - code
         - detail
+      type: object
+    PurchaseOrder:
+      properties:
+        allowed_actions:
+          items:
+            $ref: '#/components/schemas/PurchaseOrderAction'
+          type: array
+        created_at:
+          format: date-time
+          type: string
+        expected_date:
+          $ref: '#/components/schemas/Date'
+        id:
+          format: uuid
+          type: string
+        late_days:
+          description: Days since the earliest open line of a sent order was expected; 0 if none is late.
+          type: integer
+        lines:
+          items:
+            $ref: '#/components/schemas/PurchaseOrderLine'
+          type: array
+        next_expected_date:
+          $ref: '#/components/schemas/Date'
+        notes:
+          type: string
+        number:
+          type: string
+        receipts:
+          description: Absent in lists.
+          items:
+            $ref: '#/components/schemas/Receipt'
+          type: array
+        sent_at:
+          format: date-time
+          type: string
+        site_id:
+          format: uuid
+          type: string
+        status:
+          $ref: '#/components/schemas/PurchaseOrderStatus'
+        supplier_email:
+          description: The email of the supplier's first contact that has one.
+          type: string
+        supplier_id:
+          format: uuid
+          type: string
+        supplier_name:
+          type: string
+        total:
+          $ref: '#/components/schemas/Cost'
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - id
+        - number
+        - site_id
+        - supplier_id
+        - supplier_name
+        - status
+        - expected_date
+        - next_expected_date
+        - late_days
+        - notes
+        - version
+        - created_at
+        - lines
+        - allowed_actions
+      type: object
+    PurchaseOrderAction:
+      enum:
+        - edit
+        - amend
+        - send
+        - resend
+        - receive
+        - close_short
+        - cancel
+        - delete
+      type: string
+    PurchaseOrderCloseInput:
+      additionalProperties: false
+      properties:
+        line_ids:
+          description: The default is every open line.
+          items:
+            format: uuid
+            type: string
+          maxItems: 500
+          minItems: 1
+          type: array
+      type: object
+    PurchaseOrderInput:
+      additionalProperties: false
+      properties:
+        expected_date:
+          $ref: '#/components/schemas/Date'
+        lines:
+          items:
+            $ref: '#/components/schemas/PurchaseOrderLineInput'
+          maxItems: 500
+          minItems: 1
+          type: array
+        notes:
+          $ref: '#/components/schemas/LongText'
+        site_id:
+          format: uuid
+          type: string
+        supplier_id:
+          format: uuid
+          type: string
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - site_id
+        - supplier_id
+        - expected_date
+        - lines
+      type: object
+    PurchaseOrderLine:
+      properties:
+        barcode:
+          type: string
+        closed:
+          description: Whether the line was closed short or cancelled.
+          type: boolean
+        expected_date:
+          $ref: '#/components/schemas/Date'
+        has_integer_qty:
+          type: boolean
+        has_receipts:
+          description: Whether a receipt references the line, which then cannot be removed.
+          type: boolean
+        id:
+          format: uuid
+          type: string
+        is_service:
+          type: boolean
+        item_id:
+          format: uuid
+          type: string
+        item_name:
+          type: string
+        net_amount:
+          $ref: '#/components/schemas/Cost'
+        price:
+          $ref: '#/components/schemas/Cost'
+        qty:
+          $ref: '#/components/schemas/Decimal'
+        qty_open:
+          $ref: '#/components/schemas/Decimal'
+        qty_received:
+          $ref: '#/components/schemas/Decimal'
+        sku:
+          type: string
+        suggested_location_code:
+          type: string
+        suggested_location_id:
+          description: Where the item's newest stock at the site is.
+          format: uuid
+          type: string
+        unit:
+          type: string
+      required:
+        - id
+        - item_id
+        - sku
+        - item_name
+        - unit
+        - has_integer_qty
+        - is_service
+        - qty
+        - qty_received
+        - qty_open
+        - expected_date
+        - closed
+        - has_receipts
+      type: object
+    PurchaseOrderLineInput:
+      additionalProperties: false
+      description: price defaults to the line's stored price, then the supplier's last price, then the item's cost. expected_date defaults to the order's.
+      properties:
+        expected_date:
+          $ref: '#/components/schemas/Date'
+        id:
+          description: The line to keep. Absent for a new line.
+          format: uuid
+          type: string
+        item_id:
+          format: uuid
+          type: string
+        price:
+          $ref: '#/components/schemas/NonNegativeDecimal'
+        qty:
+          $ref: '#/components/schemas/PositiveDecimal'
+      required:
+        - item_id
+        - qty
+      type: object
+    PurchaseOrderPage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/PurchaseOrder'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+        summary:
+          $ref: '#/components/schemas/PurchaseOrderSummary'
+      required:
+        - data
+        - next_cursor
+      type: object
+    PurchaseOrderSendInput:
+      additionalProperties: false
+      properties:
+        email:
+          $ref: '#/components/schemas/Email'
+      type: object
+    PurchaseOrderStatus:
+      enum:
+        - draft
+        - sent
+        - partial
+        - received
+        - cancelled
+      type: string
+    PurchaseOrderStatusFilter:
+      description: receivable is sent or partial, and open adds drafts. late and due_today are subsets of receivable.
+      enum:
+        - open
+        - receivable
+        - late
+        - due_today
+        - draft
+        - sent
+        - partial
+        - received
+        - cancelled
+      type: string
+    PurchaseOrderSummary:
+      description: The orders that still expect goods, whatever the list's status and search.
+      properties:
+        draft_count:
+          type: integer
+        due_today_count:
+          type: integer
+        late_count:
+          type: integer
+        open_count:
+          type: integer
+        open_value:
+          $ref: '#/components/schemas/Cost'
+        partial_count:
+          type: integer
+        receivable_count:
+          type: integer
+      required:
+        - open_count
+        - draft_count
+        - receivable_count
+        - partial_count
+        - due_today_count
+        - late_count
       type: object
     QueuedOperation:
       properties:
@@ -6645,6 +8315,160 @@ components:
       required:
         - item_id
         - lot
+      type: object
+    Receipt:
+      properties:
+        allowed_actions:
+          items:
+            $ref: '#/components/schemas/ReceiptAction'
+          type: array
+        at:
+          format: date-time
+          type: string
+        id:
+          format: uuid
+          type: string
+        lines:
+          items:
+            $ref: '#/components/schemas/ReceiptLine'
+          type: array
+        number:
+          type: string
+        purchase_order_id:
+          format: uuid
+          type: string
+        purchase_order_number:
+          type: string
+        reversal_reason:
+          type: string
+        reversed_at:
+          format: date-time
+          type: string
+        site_id:
+          format: uuid
+          type: string
+        supplier_id:
+          format: uuid
+          type: string
+        supplier_name:
+          type: string
+        user_name:
+          type: string
+      required:
+        - id
+        - number
+        - site_id
+        - purchase_order_id
+        - purchase_order_number
+        - supplier_id
+        - supplier_name
+        - at
+        - lines
+        - allowed_actions
+      type: object
+    ReceiptAction:
+      enum:
+        - reverse
+      type: string
+    ReceiptInput:
+      additionalProperties: false
+      properties:
+        confirm_over_receipt:
+          type: boolean
+        lines:
+          items:
+            $ref: '#/components/schemas/ReceiptLineInput'
+          maxItems: 500
+          minItems: 1
+          type: array
+        occurred_at:
+          format: date-time
+          type: string
+        purchase_order_id:
+          format: uuid
+          type: string
+      required:
+        - purchase_order_id
+        - lines
+      type: object
+    ReceiptLine:
+      properties:
+        id:
+          format: uuid
+          type: string
+        inspection_id:
+          description: The line's latest inspection.
+          format: uuid
+          type: string
+        inspection_status:
+          type: string
+        item_id:
+          format: uuid
+          type: string
+        item_name:
+          type: string
+        location_code:
+          type: string
+        location_id:
+          format: uuid
+          type: string
+        lot:
+          description: Absent for a service item.
+          type: string
+        purchase_order_line_id:
+          format: uuid
+          type: string
+        qty:
+          $ref: '#/components/schemas/Decimal'
+        qty_returned:
+          $ref: '#/components/schemas/Decimal'
+        sku:
+          type: string
+        unit:
+          type: string
+      required:
+        - id
+        - purchase_order_line_id
+        - item_id
+        - sku
+        - item_name
+        - unit
+        - qty
+        - qty_returned
+        - location_id
+        - location_code
+      type: object
+    ReceiptLineInput:
+      additionalProperties: false
+      description: lot defaults to the receipt's number, and location_id to the site's default location.
+      properties:
+        location_id:
+          format: uuid
+          type: string
+        lot:
+          $ref: '#/components/schemas/ShortText'
+        purchase_order_line_id:
+          format: uuid
+          type: string
+        qty:
+          $ref: '#/components/schemas/PositiveDecimal'
+        request_inspection:
+          type: boolean
+      required:
+        - purchase_order_line_id
+        - qty
+      type: object
+    ReceiptPage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/Receipt'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
       type: object
     RecordLink:
       description: A reference to a record, with the text that identifies it.
@@ -8055,6 +9879,56 @@ components:
         - lot
         - qty
       type: object
+    SupplierPrice:
+      properties:
+        item_id:
+          format: uuid
+          type: string
+        price:
+          $ref: '#/components/schemas/Cost'
+      required:
+        - item_id
+      type: object
+    SupplierPricePage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/SupplierPrice'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
+      type: object
+    SupplierReturn:
+      properties:
+        non_conformance_id:
+          format: uuid
+          type: string
+        purchase_order_ids:
+          items:
+            format: uuid
+            type: string
+          type: array
+        qty:
+          $ref: '#/components/schemas/Decimal'
+      required:
+        - non_conformance_id
+        - qty
+        - purchase_order_ids
+      type: object
+    SupplierReturnInput:
+      additionalProperties: false
+      properties:
+        non_conformance_id:
+          format: uuid
+          type: string
+        note:
+          $ref: '#/components/schemas/LongText'
+      required:
+        - non_conformance_id
+      type: object
     TaxAmount:
       description: The tax of one rate, computed on the summed net of its lines.
       properties:
@@ -8144,6 +10018,49 @@ components:
         - stock
         - other_site
       type: string
+    UninvoicedOrder:
+      properties:
+        customer_id:
+          format: uuid
+          type: string
+        customer_name:
+          type: string
+        is_fully_shipped:
+          type: boolean
+        line_count:
+          type: integer
+        net_amount:
+          $ref: '#/components/schemas/Decimal'
+        site_id:
+          format: uuid
+          type: string
+        so_id:
+          format: uuid
+          type: string
+        so_number:
+          type: string
+      required:
+        - so_id
+        - so_number
+        - site_id
+        - customer_id
+        - customer_name
+        - is_fully_shipped
+        - line_count
+        - net_amount
+      type: object
+    UninvoicedOrderPage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/UninvoicedOrder'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
+      type: object
     User:
       properties:
         active:

@@ -17,6 +17,8 @@ CREATE TABLE invoices (
     billing_address text NOT NULL,
     shipping_address text NOT NULL,
     net_amount numeric NOT NULL CHECK (net_amount >= 0),
+    -- An array of {rate_pct, net, tax}, in ascending order of rate.
+    taxes jsonb NOT NULL DEFAULT '[]',
     tax_amount numeric NOT NULL CHECK (tax_amount >= 0),
     amount numeric NOT NULL CHECK (amount = net_amount + tax_amount),
     paid_amount numeric NOT NULL DEFAULT 0 CHECK (paid_amount >= 0),
@@ -76,6 +78,8 @@ CREATE TABLE credit_notes (
     -- Whether the credited quantities count as uninvoiced on the sales order again.
     reopens_order boolean NOT NULL,
     net_amount numeric NOT NULL CHECK (net_amount >= 0),
+    -- An array of {rate_pct, net, tax}, in ascending order of rate.
+    taxes jsonb NOT NULL DEFAULT '[]',
     tax_amount numeric NOT NULL CHECK (tax_amount >= 0),
     amount numeric NOT NULL CHECK (amount = net_amount + tax_amount),
     PRIMARY KEY (id, company_id),
@@ -141,3 +145,5 @@ CREATE TABLE payment_allocations (
 );
 CREATE INDEX payment_allocations_invoice_index ON payment_allocations (invoice_id);
 CALL enable_audit('payment_allocations', 'payment', 'payment_id');
+
+CREATE INDEX sales_order_lines_uninvoiced_index ON sales_order_lines (company_id, sales_order_id) WHERE qty_shipped > qty_invoiced;

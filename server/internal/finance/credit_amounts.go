@@ -1,0 +1,117 @@
+package finance
+
+import (
+	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
+	"github.com/shopspring/decimal"
+
+	api "taktline/server/internal/finance/financeapi"
+	"taktline/server/internal/platform/apperror"
+	"taktline/server/internal/platform/money"
+	"taktline/server/internal/sales/salesapi"
+)
+
+// credit is the content of a credit note.
+type credit struct {
+	lines []creditLine
+	taxes []salesapi.TaxAmount
+	net   decimal.Decimal
+	tax   decimal.Decimal
+}
+
+type creditLine struct {
+	invoiceLine api.InvoiceLine
+	qty         decimal.Decimal
+	net         decimal.Decimal
+}
+
+func hasUncreditedQty(line api.InvoiceLine) bool { return line.QtyCredited.LessThan(line.Qty) }
+
+// buildFullCredit returns the inputs that credit all that remains of lines.
+func buildFullCredit(lines []api.InvoiceLine) []api.CreditNoteLineInput {
+	var inputs []api.CreditNoteLineInput
+	for _, line := range lines {
+		if hasUncreditedQty(line) {
+			inputs = append(inputs, api.CreditNoteLineInput{InvoiceLineID: line.ID, Qty: new(line.Qty.Sub(line.QtyCredited))})
+		}
+	}
+	return inputs
+}
+
+// computeCredit prices inputs against what earlier credit notes have left of invoiceLines.
+// However an invoice is split, the credit notes that cover all of it sum to its net and tax exactly.
+func computeCredit(currency money.Currency, invoiceLines []api.InvoiceLine, inputs []api.CreditNoteLineInput) (credit, error) {
+	unusedLines := make(map[uuid.UUID]api.InvoiceLine, len(invoiceLines))
+	for _, line := range invoiceLines {
+		unusedLines[line.ID] = line
+	}
+	var result credit
+	for index, input := range inputs {
+		fieldPrefix := fmt.Sprintf("lines.%d.", index)
+		invoiceLine, exists := unusedLines[input.InvoiceLineID]
+		if !exists {
+			return credit{}, apperror.Invalid(fieldPrefix+"invoice_line_id", "invalid", "line %s is repeated or not on the invoice", input.InvoiceLineID)
+		}
+		delete(unusedLines, invoiceLine.ID)
+		line, err := computeCreditLine(currency, invoiceLine, input, fieldPrefix)
+		if err != nil {
+			return credit{}, err
+		}
+		result.lines = append(result.lines, line)
+	}
+	result.taxes = computeCreditTaxes(currency, invoiceLines, result.lines)
+	for _, amount := range result.taxes {
+		result.net, result.tax = result.net.Add(amount.Net), result.tax.Add(amount.Tax)
+	}
+	return result, nil
+}
+
+func computeCreditLine(currency money.Currency, line api.InvoiceLine, input api.CreditNoteLineInput, fieldPrefix string) (creditLine, error) {
+	remainingQty, remainingNet := line.Qty.Sub(line.QtyCredited), line.NetAmount.Sub(line.CreditedNetAmount)
+	refuseExcess := func(field string, requested, remaining decimal.Decimal) error {
+		return apperror.Conflict("over_credit", "%s %s of %s exceeds the uncredited %s", field, requested, line.Sku, remaining).
+			WithValue("item_name", line.ItemName).WithValue("remaining", remaining).WithField(fieldPrefix + field)
+	}
+	switch {
+	case (input.Qty == nil) == (input.NetAmount == nil):
+		return creditLine{}, apperror.Invalid(fieldPrefix+"qty", "required", "exactly one of qty and net_amount is required")
+	case input.NetAmount != nil && input.NetAmount.GreaterThan(remainingNet):
+		return creditLine{}, refuseExcess("net_amount", *input.NetAmount, remainingNet)
+	case input.NetAmount != nil:
+		return creditLine{invoiceLine: line, net: *input.NetAmount}, checkMinorUnit(currency, fieldPrefix+"net_amount", *input.NetAmount)
+	case input.Qty.GreaterThan(remainingQty):
+		return creditLine{}, refuseExcess("qty", *input.Qty, remainingQty)
+	case line.HasIntegerQty && !input.Qty.IsInteger() && !input.Qty.Equal(remainingQty):
+		return creditLine{}, apperror.Invalid(fieldPrefix+"qty", "not_integer", "qty %s of %s is not an integer", input.Qty, line.Sku)
+	}
+	return creditLine{invoiceLine: line, qty: *input.Qty, net: remainingNet.Mul(*input.Qty).DivRound(remainingQty, currency.Digits)}, nil
+}
+
+// computeCreditTaxes returns, per rate, the tax on all that is credited less the tax on what was credited before.
+func computeCreditTaxes(currency money.Currency, invoiceLines []api.InvoiceLine, lines []creditLine) []salesapi.TaxAmount {
+	rates := make([]decimal.Decimal, len(lines))
+	for index, line := range lines {
+		rates[index] = line.invoiceLine.TaxRatePct
+	}
+	slices.SortFunc(rates, decimal.Decimal.Cmp)
+
+	var taxes []salesapi.TaxAmount
+	for _, rate := range slices.CompactFunc(rates, decimal.Decimal.Equal) {
+		var earlierNet, net decimal.Decimal
+		for _, line := range invoiceLines {
+			if line.TaxRatePct.Equal(rate) {
+				earlierNet = earlierNet.Add(line.CreditedNetAmount)
+			}
+		}
+		for _, line := range lines {
+			if line.invoiceLine.TaxRatePct.Equal(rate) {
+				net = net.Add(line.net)
+			}
+		}
+		tax := currency.Round(money.TakePercent(earlierNet.Add(net), rate)).Sub(currency.Round(money.TakePercent(earlierNet, rate)))
+		taxes = append(taxes, salesapi.TaxAmount{RatePct: rate, Net: net, Tax: tax})
+	}
+	return taxes
+}

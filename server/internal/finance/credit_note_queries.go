@@ -1,0 +1,113 @@
+package finance
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	api "taktline/server/internal/finance/financeapi"
+	"taktline/server/internal/finance/internal/db"
+	"taktline/server/internal/platform/access"
+	"taktline/server/internal/platform/apperror"
+	"taktline/server/internal/platform/commonapi"
+	"taktline/server/internal/platform/database"
+	"taktline/server/internal/platform/optional"
+	"taktline/server/internal/platform/paging"
+)
+
+func listCreditNotes(ctx context.Context, tx *database.Tx, filter api.ListCreditNotesParams) (api.CreditNotePage, error) {
+	scope, err := parseListScope(tx, filter.SiteID, filter.Limit, filter.Cursor)
+	if err != nil {
+		return api.CreditNotePage{}, err
+	}
+	notes, err := loadCreditNotes(ctx, tx, db.ListCreditNotesParams{
+		CompanyID: tx.Actor.CompanyID,
+		SiteIds:   scope.siteIDs,
+		InvoiceID: filter.InvoiceID,
+		Pattern:   paging.BuildSearchPattern(filter.Q),
+		AfterID:   scope.AfterID,
+		RowLimit:  scope.RowLimit,
+	})
+	if err != nil {
+		return api.CreditNotePage{}, err
+	}
+	notes, nextCursor, err := cutPage(scope, notes, func(note api.CreditNote) uuid.UUID { return note.ID })
+	return api.CreditNotePage{Data: notes, NextCursor: nextCursor}, err
+}
+
+func getCreditNote(ctx context.Context, tx *database.Tx, id uuid.UUID) (api.CreditNote, error) {
+	notes, err := loadCreditNotes(ctx, tx, db.ListCreditNotesParams{CompanyID: tx.Actor.CompanyID, SiteIds: tx.Actor.GetSiteIDs(), ID: &id, RowLimit: 1})
+	if err != nil {
+		return api.CreditNote{}, err
+	}
+	if len(notes) == 0 {
+		return api.CreditNote{}, apperror.NotFound(commonapi.RecordTypeCreditNote, id)
+	}
+	return notes[0], nil
+}
+
+func loadCreditNotes(ctx context.Context, tx *database.Tx, filter db.ListCreditNotesParams) ([]api.CreditNote, error) {
+	rows, err := db.New(tx).ListCreditNotes(ctx, filter)
+	if err != nil {
+		return nil, err
+	}
+	ids := make([]uuid.UUID, len(rows))
+	for index, row := range rows {
+		ids[index] = row.CreditNote.ID
+	}
+	linesByNoteID, err := loadCreditNoteLines(ctx, tx, ids)
+	if err != nil {
+		return nil, err
+	}
+	notes := make([]api.CreditNote, len(rows))
+	for index, row := range rows {
+		if notes[index], err = convertCreditNote(tx.Actor, row, linesByNoteID[row.CreditNote.ID]); err != nil {
+			return nil, err
+		}
+	}
+	return notes, nil
+}
+
+func loadCreditNoteLines(ctx context.Context, tx *database.Tx, noteIDs []uuid.UUID) (map[uuid.UUID][]api.CreditNoteLine, error) {
+	rows, err := db.New(tx).ListCreditNoteLines(ctx, db.ListCreditNoteLinesParams{CreditNoteIds: noteIDs, CompanyID: tx.Actor.CompanyID})
+	linesByNoteID := make(map[uuid.UUID][]api.CreditNoteLine, len(noteIDs))
+	for _, row := range rows {
+		line := row.CreditNoteLine
+		linesByNoteID[line.CreditNoteID] = append(linesByNoteID[line.CreditNoteID], api.CreditNoteLine{
+			ID:            line.ID,
+			InvoiceLineID: line.InvoiceLineID,
+			ItemID:        row.ItemID,
+			Sku:           row.Sku,
+			ItemName:      row.ItemName,
+			Unit:          row.Unit,
+			Qty:           line.Qty,
+			TaxRatePct:    row.TaxRatePct,
+			NetAmount:     line.NetAmount,
+		})
+	}
+	return linesByNoteID, err
+}
+
+func convertCreditNote(actor *access.Actor, row db.ListCreditNotesRow, lines []api.CreditNoteLine) (api.CreditNote, error) {
+	note := row.CreditNote
+	taxes, err := parseTaxes(note.Taxes)
+	return api.CreditNote{
+		ID:             note.ID,
+		Number:         note.Number,
+		SiteID:         note.SiteID,
+		InvoiceID:      note.InvoiceID,
+		InvoiceNumber:  row.InvoiceNumber,
+		CustomerID:     row.CustomerID,
+		CustomerName:   row.CustomerName,
+		CustomerEmail:  optional.OmitZero(row.CustomerEmail),
+		IssueDate:      note.IssueDate,
+		Reason:         note.Reason,
+		ReopensOrder:   note.ReopensOrder,
+		NetAmount:      note.NetAmount,
+		Taxes:          taxes,
+		TaxAmount:      note.TaxAmount,
+		Amount:         note.Amount,
+		Lines:          lines,
+		AllowedActions: access.ListActions(access.AllowIf(api.CreditNoteActionSend, actor.Can(commonapi.PermissionInvoiceWrite))),
+	}, err
+}

@@ -1,0 +1,27 @@
+package finance
+
+import (
+	"github.com/google/uuid"
+
+	"taktline/server/internal/platform/database"
+	"taktline/server/internal/platform/paging"
+)
+
+// listScope is the sites and the page of a list. Every list of this module is ordered by id.
+type listScope struct {
+	paging.Page[struct{}]
+	siteIDs []uuid.UUID
+}
+
+func parseListScope(tx *database.Tx, siteID *uuid.UUID, limit *int, cursor *string) (listScope, error) {
+	siteIDs, err := tx.Actor.ResolveSiteFilter(siteID)
+	if err != nil {
+		return listScope{}, err
+	}
+	page, err := paging.ParsePage[struct{}](limit, cursor)
+	return listScope{Page: page, siteIDs: siteIDs}, err
+}
+
+func cutPage[Row any](scope listScope, rows []Row, getID func(Row) uuid.UUID) ([]Row, *string, error) {
+	return paging.CutPage(scope.Page, rows, func(row Row) paging.Key[struct{}] { return paging.Key[struct{}]{ID: getID(row)} })
+}

@@ -1,0 +1,88 @@
+package finance
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	api "taktline/server/internal/finance/financeapi"
+	"taktline/server/internal/finance/internal/db"
+	"taktline/server/internal/platform/access"
+	"taktline/server/internal/platform/database"
+	"taktline/server/internal/platform/paging"
+)
+
+const marginPctPlaces = 1
+
+func listUninvoicedOrders(ctx context.Context, tx *database.Tx, filter api.ListUninvoicedOrdersParams) (api.UninvoicedOrderPage, error) {
+	scope, err := parseListScope(tx, filter.SiteID, filter.Limit, filter.Cursor)
+	if err != nil {
+		return api.UninvoicedOrderPage{}, err
+	}
+	rows, err := db.New(tx).ListUninvoicedOrders(ctx, db.ListUninvoicedOrdersParams{
+		CompanyID:      tx.Actor.CompanyID,
+		SiteIds:        scope.siteIDs,
+		CurrencyDigits: tx.Actor.Currency.Digits,
+		Pattern:        paging.BuildSearchPattern(filter.Q),
+		AfterID:        scope.AfterID,
+		RowLimit:       scope.RowLimit,
+	})
+	if err != nil {
+		return api.UninvoicedOrderPage{}, err
+	}
+	orders := make([]api.UninvoicedOrder, len(rows))
+	for index, row := range rows {
+		orders[index] = api.UninvoicedOrder{
+			SoID:           row.ID,
+			SoNumber:       row.Number,
+			SiteID:         row.SiteID,
+			CustomerID:     row.CustomerID,
+			CustomerName:   row.CustomerName,
+			IsFullyShipped: row.IsFullyShipped,
+			LineCount:      int(row.LineCount),
+			NetAmount:      row.NetAmount,
+		}
+	}
+	orders, nextCursor, err := cutPage(scope, orders, func(order api.UninvoicedOrder) uuid.UUID { return order.SoID })
+	return api.UninvoicedOrderPage{Data: orders, NextCursor: nextCursor}, err
+}
+
+func listOrderMargins(ctx context.Context, tx *database.Tx, filter api.ListOrderMarginsParams) (api.OrderMarginPage, error) {
+	scope, err := parseListScope(tx, filter.SiteID, filter.Limit, filter.Cursor)
+	if err != nil {
+		return api.OrderMarginPage{}, err
+	}
+	rows, err := db.New(tx).ListOrderMargins(ctx, db.ListOrderMarginsParams{
+		CompanyID: tx.Actor.CompanyID,
+		SiteIds:   scope.siteIDs,
+		SoID:      filter.SoID,
+		Pattern:   paging.BuildSearchPattern(filter.Q),
+		AfterID:   scope.AfterID,
+		RowLimit:  scope.RowLimit,
+	})
+	if err != nil {
+		return api.OrderMarginPage{}, err
+	}
+	margins := make([]api.OrderMargin, len(rows))
+	for index, row := range rows {
+		margins[index] = convertOrderMargin(tx.Actor, row)
+	}
+	margins, nextCursor, err := cutPage(scope, margins, func(margin api.OrderMargin) uuid.UUID { return margin.SoID })
+	return api.OrderMarginPage{Data: margins, NextCursor: nextCursor}, err
+}
+
+func convertOrderMargin(actor *access.Actor, row db.ListOrderMarginsRow) api.OrderMargin {
+	margin := row.NetAmount.Sub(row.Cost)
+	converted := api.OrderMargin{
+		SoID:         row.ID,
+		SoNumber:     row.Number,
+		CustomerName: row.CustomerName,
+		NetAmount:    row.NetAmount,
+		Cost:         actor.RevealCost(row.Cost),
+		Margin:       actor.RevealCost(margin),
+	}
+	if !row.NetAmount.IsZero() {
+		converted.MarginPct = actor.RevealCost(margin.Shift(2).DivRound(row.NetAmount, marginPctPlaces))
+	}
+	return converted
+}
