@@ -1,4 +1,5 @@
-const ESM_PACKAGES = '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@shopify|@gorhom|standard-navigation';
+const ESM_PACKAGES =
+  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@shopify|@gorhom|standard-navigation';
 
 /** Runs every test as the app of one phone platform. */
 const createProject = (platform) => ({
@@ -7,6 +8,7 @@ const createProject = (platform) => ({
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
   transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES})`],
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/jest-setup.ts'],
   resolver: 'react-native-worklets/jest/resolver.js',
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',

@@ -1,0 +1,47 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { t } from 'i18next';
+import debounce from 'lodash/debounce';
+import isEqual from 'lodash/isEqual';
+import { useEffect } from 'react';
+import type { FieldValues } from 'react-hook-form';
+
+import { useMe } from '@/hooks/use-session';
+import { showToast } from '@/stores/overlays';
+
+import type { AnyForm } from './use-submit';
+
+const WRITE_DELAY_MS = 300;
+
+/** Stores a form's unsaved values under draftKey, and restores them when the form opens again. */
+export function useDraft<Values extends FieldValues, Output>(
+  form: AnyForm<Values, Output>,
+  draftKey: string | undefined,
+): void {
+  const userId = useMe().id;
+  const { subscribe, reset, getValues } = form;
+
+  useEffect(() => {
+    if (!draftKey) return;
+    const storageKey = `taktline.draft.${userId}.${draftKey}`;
+    const initialValues = getValues();
+    void AsyncStorage.getItem(storageKey).then((draft) => {
+      if (!draft || !isEqual(getValues(), initialValues)) return;
+      reset({ ...initialValues, ...(JSON.parse(draft) as Values) }, { keepDefaultValues: true });
+      showToast({ message: t('common.draftRestored'), action: { label: t('common.discard'), onPress: () => reset() } });
+    });
+
+    const writeDraft = debounce((isDirty: boolean | undefined) => {
+      void (isDirty
+        ? AsyncStorage.setItem(storageKey, JSON.stringify(getValues()))
+        : AsyncStorage.removeItem(storageKey));
+    }, WRITE_DELAY_MS);
+    const unsubscribe = subscribe({
+      formState: { values: true, isDirty: true },
+      callback: ({ isDirty }) => writeDraft(isDirty),
+    });
+    return () => {
+      unsubscribe();
+      writeDraft.flush();
+    };
+  }, [draftKey, userId, subscribe, reset, getValues]);
+}

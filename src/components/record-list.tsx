@@ -1,0 +1,130 @@
+import { FlashList } from '@shopify/flash-list';
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/metrics';
+import { useRefreshControl } from '@/hooks/use-refresh-control';
+import type { Search } from '@/hooks/use-search';
+import { useTheme } from '@/hooks/use-theme';
+import type { Page } from '@/services/paging';
+import { describeError, isNetworkError } from '@/services/problem';
+
+import { useBottomPadding } from './screen';
+import { ErrorState, LoadingState, OfflineBanner, StateView } from './state-view';
+import { Button, Column, type IconName, Notice, Row, SearchField } from './ui';
+
+export type ListQuery<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>, unknown>;
+
+export interface EmptyContent {
+  icon?: IconName;
+  title?: string;
+  /** One line of guidance. */
+  message: string;
+  /** The create button, for users who may create. */
+  actions?: ReactNode;
+}
+
+interface RecordListProps<Item> {
+  query: ListQuery<Item>;
+  /** Returns a Card or a RowGroup. Rows are recycled, so they keep no state of their own. */
+  renderRow: (row: Item, index: number) => ReactElement;
+  /** The default is the row's id. */
+  getKey?: (row: Item) => string;
+  /** A SummaryCard or filters, above the search field. */
+  header?: ReactNode;
+  search?: Search;
+  searchPlaceholder?: string;
+  /** A scan or filter button beside the search field. */
+  searchAccessory?: ReactNode;
+  /** True while a filter narrows the list, so that an empty result reads "No matches". */
+  isFiltered?: boolean;
+  empty: EmptyContent;
+}
+
+/** A virtualised list with paging, search, pull to refresh and every state. */
+export function RecordList<Item extends object>(props: RecordListProps<Item>) {
+  const { query, renderRow, getKey = getId, header, search, searchPlaceholder, searchAccessory } = props;
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const paddingBottom = useBottomPadding();
+  const refreshControl = useRefreshControl(query.refetch);
+  const rows = query.data?.pages.flatMap((page) => page.data) ?? [];
+  const isNarrowed = Boolean(search?.text || search?.query || props.isFiltered);
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={getKey}
+      renderItem={({ item, index }) => <View style={styles.row}>{renderRow(item, index)}</View>}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshControl={refreshControl}
+      onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
+      contentContainerStyle={{ ...styles.content, paddingBottom }}
+      ListHeaderComponent={
+        <Column style={styles.header}>
+          {query.data && <OfflineBanner updatedAt={query.dataUpdatedAt} />}
+          {query.data && <StaleDataNotice error={query.error} onRetry={() => void query.refetch()} />}
+          {header}
+          {search && (rows.length > 0 || isNarrowed || query.isPlaceholderData) && (
+            <Row>
+              <SearchField search={search} placeholder={searchPlaceholder ?? t('common.search')} />
+              {searchAccessory}
+            </Row>
+          )}
+        </Column>
+      }
+      ListEmptyComponent={<ListPlaceholder query={query} isNarrowed={isNarrowed} empty={props.empty} />}
+      ListFooterComponent={query.isFetchingNextPage ? <ActivityIndicator color={colors.primary} /> : null}
+    />
+  );
+}
+
+/** Shows why a list has no rows. */
+export function ListPlaceholder<Item>({
+  query,
+  isNarrowed,
+  empty,
+}: {
+  query: ListQuery<Item>;
+  isNarrowed: boolean;
+  empty: EmptyContent;
+}) {
+  const { t } = useTranslation();
+  if (query.isPending || query.isPlaceholderData) return <LoadingState />;
+  if (!query.data) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
+  if (isNarrowed)
+    return <StateView icon="magnify" title={t('states.noMatchesTitle')} message={t('states.noMatchesMessage')} />;
+  return (
+    <StateView icon={empty.icon ?? 'plus'} title={empty.title ?? t('states.emptyTitle')} message={empty.message}>
+      {empty.actions}
+    </StateView>
+  );
+}
+
+/** Says that a refetch failed while older data is on screen. The offline banner covers a missing network. */
+export function StaleDataNotice({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+  const { t } = useTranslation();
+  if (!error || isNetworkError(error)) return null;
+  return (
+    <Notice
+      tone="red"
+      message={describeError(error)}
+      action={<Button variant="text" label={t('common.retry')} onPress={onRetry} />}
+    />
+  );
+}
+
+function getId(row: object): string {
+  if (!('id' in row)) throw new Error('RecordList needs getKey for rows without an id');
+  return String(row.id);
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  header: { gap: 10, paddingBottom: spacing.sm },
+  row: { paddingBottom: spacing.sm },
+});

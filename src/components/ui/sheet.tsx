@@ -1,0 +1,123 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radii, spacing } from '@/constants/metrics';
+import { useTheme } from '@/hooks/use-theme';
+
+import { IconButton } from './button';
+import { Column, Row } from './layout';
+import { Text } from './text';
+
+const TALL_SNAP_POINTS = ['88%'];
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** A tall sheet has a fixed height, and its content scrolls by itself. Any other fits its content. */
+  isTall?: boolean;
+  children: ReactNode;
+}
+
+/**
+ * A bottom sheet, open for as long as it is mounted. Its children render in a portal:
+ * keep the state of a text input in a child component, and pass the screen's contexts as props.
+ */
+export function Sheet(props: SheetProps) {
+  return (
+    <Portal>
+      <SheetSurface {...props} />
+    </Portal>
+  );
+}
+
+function SheetSurface({ title, onClose, isTall, children }: SheetProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  const paddingBottom = Math.max(insets.bottom, spacing.lg);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      sheetRef.current?.close();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+
+  const header = (
+    <Row style={styles.header}>
+      <Text role="heading" variant="heading" style={styles.fill}>
+        {title}
+      </Text>
+      <IconButton icon="close" color="textSecondary" label={t('common.close')} onPress={onClose} />
+    </Row>
+  );
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+      <View role="dialog" aria-modal aria-label={title} style={styles.fill}>
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          enablePanDownToClose
+          enableContentPanningGesture={!isTall}
+          enableDynamicSizing={!isTall}
+          snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+          topInset={insets.top + spacing.sm}
+          onClose={onClose}
+          backdropComponent={Backdrop}
+          backgroundStyle={[styles.background, { backgroundColor: colors.card }]}
+          handleStyle={styles.handle}
+          handleIndicatorStyle={[styles.handleIndicator, { backgroundColor: colors.controlOutline }]}
+        >
+          {isTall ? (
+            <Column flex={1} style={[styles.content, { paddingBottom }]}>
+              {header}
+              {children}
+            </Column>
+          ) : (
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <Column style={[styles.content, { paddingBottom }]}>
+                {header}
+                {children}
+              </Column>
+            </BottomSheetScrollView>
+          )}
+        </BottomSheet>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  const { colors } = useTheme();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      style={[props.style, { backgroundColor: colors.scrim }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  background: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet, borderRadius: 0 },
+  handle: { paddingTop: spacing.sm, paddingBottom: 2 },
+  handleIndicator: { width: 40 },
+  content: { paddingHorizontal: spacing.lg },
+  header: { paddingLeft: spacing.xs, marginRight: -spacing.xs },
+});

@@ -1,0 +1,45 @@
+import type { IconName } from '@/components/ui';
+import type { ItemType, RecordType } from '@/services/generated';
+
+export const ITEM_TYPE_ICONS: Record<ItemType, IconName> = {
+  raw: 'nut',
+  part: 'cog',
+  finished: 'cube',
+  service: 'hand-heart',
+};
+
+export const RECORD_ICONS: Record<RecordType, IconName> = {
+  api_key: 'key',
+  asset: 'robot-industrial',
+  bom: 'file-tree',
+  company: 'domain',
+  credit_note: 'file-undo',
+  department: 'account-group',
+  document: 'file-document',
+  inspection: 'clipboard-search',
+  invoice: 'receipt-text',
+  item: 'archive',
+  location: 'map-marker',
+  maintenance_job: 'wrench',
+  maintenance_plan: 'calendar-sync',
+  mrp_run: 'lightbulb-on',
+  non_conformance: 'alert-decagram',
+  partner: 'account-group',
+  payment: 'cash-multiple',
+  purchase_order: 'clipboard-text',
+  quote: 'file-document-edit',
+  receipt: 'inbox-arrow-down',
+  role: 'shield-account',
+  sales_order: 'cart',
+  shipment: 'truck',
+  site: 'factory',
+  stock_count: 'clipboard-list',
+  stock_move: 'swap-horizontal',
+  stock_transfer: 'swap-horizontal',
+  task: 'clipboard-check',
+  user: 'account',
+  webhook: 'webhook',
+  work_centre: 'factory',
+  work_order: 'hammer-wrench',
+  workflow: 'sitemap',
+};

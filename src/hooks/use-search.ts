@@ -1,0 +1,20 @@
+import { useEffect, useState } from 'react';
+
+const DEBOUNCE_MS = 200;
+
+export interface Search {
+  text: string;
+  setText: (text: string) => void;
+  /** The q parameter: the trimmed text once typing has paused, or undefined for a blank. */
+  query: string | undefined;
+}
+
+export function useSearch(): Search {
+  const [text, setText] = useState('');
+  const [query, setQuery] = useState<string>();
+  useEffect(() => {
+    const timer = setTimeout(() => setQuery(text.trim() || undefined), DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return { text, setText, query };
+}

@@ -1,0 +1,56 @@
+import { z } from 'zod';
+
+import {
+  allowBlank,
+  nonNegativeDecimal,
+  optionalReference,
+  optionalText,
+  requiredText,
+  wholeNumber,
+} from '@/lib/schemas';
+import type { Item, ItemInput } from '@/services/generated';
+import { zItemType } from '@/services/generated/zod.gen';
+
+const optionalDecimal = allowBlank(nonNegativeDecimal);
+
+export const itemSchema = z
+  .object({
+    sku: requiredText,
+    name: requiredText,
+    type: zItemType,
+    unit: requiredText,
+    has_integer_qty: z.boolean().optional(),
+    barcode: optionalText,
+    price: optionalDecimal,
+    cost: optionalDecimal,
+    supplier: optionalReference,
+    lead_time_days: allowBlank(wholeNumber),
+    reorder_point: optionalDecimal,
+    safety_stock: optionalDecimal,
+    min_order_qty: optionalDecimal,
+    order_multiple: optionalDecimal,
+    version: z.number().optional(),
+  })
+  .transform(({ supplier, ...fields }): ItemInput => ({ ...fields, supplier_id: supplier?.id }));
+
+const omitZero = (value: string | number | undefined): string => (Number(value ?? 0) === 0 ? '' : String(value));
+
+/** A new item has no has_integer_qty, so the server derives it from the unit. */
+export function buildItemValues(item: Partial<Item>): z.input<typeof itemSchema> {
+  return {
+    sku: item.sku ?? '',
+    name: item.name ?? '',
+    type: item.type ?? 'raw',
+    unit: item.unit ?? 'ea',
+    barcode: item.barcode ?? '',
+    price: omitZero(item.price),
+    cost: omitZero(item.cost),
+    supplier: item.supplier_id ? { id: item.supplier_id, name: item.supplier_name ?? '' } : null,
+    lead_time_days: omitZero(item.lead_time_days),
+    reorder_point: omitZero(item.reorder_point),
+    safety_stock: omitZero(item.safety_stock),
+    min_order_qty: omitZero(item.min_order_qty),
+    order_multiple: omitZero(item.order_multiple),
+    ...(item.id && { has_integer_qty: item.has_integer_qty, version: item.version }),
+  };
+}

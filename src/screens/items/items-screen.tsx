@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RecordList } from '@/components/record-list';
+import { Screen } from '@/components/screen';
+import { Button, IconButton, ListRow, Pill, RowGroup, SegmentedControl } from '@/components/ui';
+import { ITEM_TYPE_ICONS } from '@/constants/icons';
+import { useSearch } from '@/hooks/use-search';
+import { useCan } from '@/hooks/use-session';
+import { formatQty, joinParts } from '@/lib/format';
+import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
+import type { Item } from '@/services/generated';
+import { useItems } from '@/services/items';
+
+const STATUS_FILTERS = ['active', 'below_reorder_point', 'archived'] as const;
+
+export function ItemsScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canWrite = useCan()('item.write');
+  const [status, setStatus] = useState(useRouteParams<'Items'>()?.status ?? 'active');
+  const search = useSearch();
+  const query = useItems({ status, q: search.query });
+  const openEditor = () => navigation.navigate('ItemEditor');
+
+  return (
+    <Screen
+      title={t('items.title')}
+      actions={canWrite && <IconButton icon="plus" label={t('items.add')} onPress={openEditor} />}
+    >
+      <RecordList
+        query={query}
+        search={search}
+        searchPlaceholder={t('items.searchPlaceholder')}
+        isFiltered={status !== 'active'}
+        header={
+          <SegmentedControl
+            options={STATUS_FILTERS.map((value) => ({ value, label: t(`items.filters.${value}`) }))}
+            value={status}
+            onChange={setStatus}
+          />
+        }
+        renderRow={(item) => <ItemCard item={item} onPress={() => navigation.navigate('Item', { id: item.id })} />}
+        empty={{
+          message: t('items.emptyMessage'),
+          actions: canWrite && (
+            <>
+              <Button icon="plus" label={t('items.addFirst')} onPress={openEditor} />
+              <Button
+                variant="text"
+                icon="file-upload"
+                label={t('items.importCsv')}
+                onPress={() => navigation.navigate('Imports', { type: 'items' })}
+              />
+            </>
+          ),
+        }}
+      />
+    </Screen>
+  );
+}
+
+function ItemCard({ item, onPress }: { item: Item; onPress: () => void }) {
+  const { t } = useTranslation();
+  const hasStock = item.type !== 'service';
+  return (
+    <RowGroup>
+      <ListRow
+        icon={ITEM_TYPE_ICONS[item.type]}
+        tone={item.type === 'finished' ? 'blue' : 'slate'}
+        title={item.name}
+        subtitle={joinParts(item.sku, t(`items.types.${item.type}`))}
+        trailing={item.is_below_reorder_point && <Pill tone="amber" label={t('items.low')} />}
+        value={hasStock ? formatQty(item.available_qty, item.unit) : undefined}
+        hasChevron={false}
+        onPress={onPress}
+      />
+    </RowGroup>
+  );
+}

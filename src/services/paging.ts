@@ -1,0 +1,35 @@
+import {
+  type InfiniteData,
+  keepPreviousData,
+  type QueryFunction,
+  type QueryKey,
+  type SkipToken,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+export interface Page<Row> {
+  data: Row[];
+  next_cursor: string | null;
+}
+
+/** The part of a generated listThingsInfiniteOptions result that paging needs. */
+interface GeneratedOptions<Body, Key extends QueryKey> {
+  queryKey: Key;
+  queryFn?: QueryFunction<Body, Key, string | object> | SkipToken;
+  enabled?: unknown;
+}
+
+/** Pages a list route. The previous rows stay on screen while a new search or filter loads. */
+export function usePagedQuery<Body extends Page<unknown>, Key extends QueryKey>(
+  options: GeneratedOptions<Body, Key>,
+): UseInfiniteQueryResult<InfiniteData<Body>> {
+  return useInfiniteQuery<Body, Error, InfiniteData<Body>, Key, string | object>({
+    queryKey: options.queryKey,
+    queryFn: options.queryFn,
+    enabled: options.enabled !== false,
+    initialPageParam: {},
+    getNextPageParam: (page) => page.next_cursor,
+    placeholderData: keepPreviousData,
+  });
+}
