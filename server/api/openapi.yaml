@@ -7,6 +7,66 @@ info:
 security:
   - bearer: []
 paths:
+  /api-keys:
+    get:
+      operationId: listApiKeys
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiKeyPage'
+          description: A page of keys.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List API keys from the newest
+      tags:
+        - identity
+      x-permission: integration.manage
+    post:
+      description: Ignores Idempotency-Key, because a stored response would hold the secret.
+      operationId: createApiKey
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ApiKeyInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiKey'
+          description: The key with its secret.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Create an API key
+      tags:
+        - identity
+      x-idempotency: handler
+      x-permission: integration.manage
+  /api-keys/{id}/revoke:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: revokeApiKey
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiKey'
+          description: The key.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Refuse a key's requests from now on
+      tags:
+        - identity
+      x-permission: integration.manage
   /assets:
     get:
       operationId: listAssets
@@ -157,6 +217,34 @@ paths:
       tags:
         - maintenance
       x-permission: maintenance.write
+  /auth/link:
+    get:
+      operationId: getLinkPage
+      parameters:
+        - in: query
+          name: code
+          required: true
+          schema:
+            maxLength: 200
+            type: string
+        - in: query
+          name: purpose
+          required: true
+          schema:
+            $ref: '#/components/schemas/LinkPurpose'
+      responses:
+        "200":
+          content:
+            text/html:
+              schema:
+                type: string
+          description: The page.
+        default:
+          $ref: '#/components/responses/Problem'
+      security: []
+      summary: Show the page that passes a mailed code to the app, without using the code
+      tags:
+        - identity
   /auth/login:
     post:
       operationId: signIn
@@ -195,6 +283,46 @@ paths:
           $ref: '#/components/responses/Problem'
       security: []
       summary: End the sign-in that a refresh token belongs to
+      tags:
+        - identity
+  /auth/magic:
+    post:
+      operationId: requestLink
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LinkRequestInput'
+        required: true
+      responses:
+        "202":
+          description: The same response for any email.
+        default:
+          $ref: '#/components/responses/Problem'
+      security: []
+      summary: Mail a link with a one-time code, if the email belongs to an active user
+      tags:
+        - identity
+  /auth/magic/verify:
+    post:
+      operationId: verifyLink
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LinkCodeInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tokens'
+          description: The tokens.
+        default:
+          $ref: '#/components/responses/Problem'
+      security: []
+      summary: Exchange a link's code for tokens, and optionally set the password
       tags:
         - identity
   /auth/refresh:
@@ -397,6 +525,92 @@ paths:
       tags:
         - identity
       x-permission: authenticated
+  /company:
+    get:
+      operationId: getCompany
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Company'
+          description: The company.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read the company's details
+      tags:
+        - identity
+      x-permission: settings.manage
+    put:
+      operationId: updateCompany
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CompanyInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Company'
+          description: The company.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Replace the company's details
+      tags:
+        - identity
+      x-permission: settings.manage
+  /company/logo:
+    delete:
+      operationId: deleteCompanyLogo
+      responses:
+        "204":
+          description: The logo is removed.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Remove the logo
+      tags:
+        - identity
+      x-permission: settings.manage
+    get:
+      operationId: getCompanyLogo
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CompanyLogo'
+          description: The logo.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read the logo that documents show
+      tags:
+        - identity
+      x-permission: settings.manage
+    put:
+      operationId: updateCompanyLogo
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CompanyLogoInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CompanyLogo'
+          description: The stored logo.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Replace the logo
+      tags:
+        - identity
+      x-body-limit: 2097152
+      x-permission: settings.manage
   /credit-notes:
     get:
       operationId: listCreditNotes
@@ -511,6 +725,98 @@ paths:
       tags:
         - finance
       x-permission: invoice.write
+  /departments:
+    get:
+      operationId: listDepartments
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/SiteFilter'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DepartmentPage'
+          description: A page of departments.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List departments by name
+      tags:
+        - identity
+      x-permission: authenticated
+    post:
+      operationId: createDepartment
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DepartmentInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Department'
+          description: The department.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Create a department
+      tags:
+        - identity
+      x-permission: settings.manage
+  /departments/{id}:
+    delete:
+      operationId: deleteDepartment
+      responses:
+        "204":
+          description: The department is deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Delete a department that no task or workflow names
+      tags:
+        - identity
+      x-permission: settings.manage
+    get:
+      operationId: getDepartment
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Department'
+          description: The department.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a department
+      tags:
+        - identity
+      x-permission: authenticated
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: updateDepartment
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DepartmentInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Department'
+          description: The department.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Rename a department
+      tags:
+        - identity
+      x-permission: settings.manage
   /documents:
     get:
       operationId: listDocuments
@@ -1703,6 +2009,50 @@ paths:
       tags:
         - identity
       x-permission: authenticated
+  /me/password:
+    put:
+      operationId: changePassword
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChangeInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tokens'
+          description: The tokens of a new sign-in.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Change the caller's password and end their sign-ins
+      tags:
+        - identity
+      x-permission: authenticated
+  /me/profile:
+    put:
+      operationId: updateProfile
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProfileInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: The caller.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Change the caller's name
+      tags:
+        - identity
+      x-permission: authenticated
   /meter-readings:
     get:
       operationId: listMeterReadings
@@ -1936,6 +2286,50 @@ paths:
       tags:
         - quality
       x-permission: quality.write
+  /number-sequences:
+    get:
+      operationId: listNumberSequences
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NumberSequencePage'
+          description: All of the sequences.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List this year's next document numbers
+      tags:
+        - identity
+      x-permission: settings.manage
+  /number-sequences/{prefix}:
+    parameters:
+      - in: path
+        name: prefix
+        required: true
+        schema:
+          $ref: '#/components/schemas/NumberPrefix'
+    put:
+      operationId: updateNumberSequence
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NumberSequenceInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NumberSequence'
+          description: The sequence.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Set this year's next number
+      tags:
+        - identity
+      x-permission: settings.manage
   /onboarding:
     post:
       operationId: createCompany
@@ -3433,6 +3827,21 @@ paths:
         - shipment.write
         - so.write
   /sites:
+    get:
+      operationId: listSites
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SitePage'
+          description: All of the sites.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the caller's sites
+      tags:
+        - identity
+      x-permission: authenticated
     post:
       operationId: createSite
       requestBody:
@@ -3453,6 +3862,45 @@ paths:
       summary: Create a site with its default location, assigned to the caller
       tags:
         - provisioning
+      x-permission: settings.manage
+  /sites/{id}:
+    get:
+      operationId: getSite
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: The site.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a site
+      tags:
+        - identity
+      x-permission: authenticated
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: updateSite
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SiteInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: The site.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Replace a site
+      tags:
+        - identity
       x-permission: settings.manage
   /stock-counts:
     get:
@@ -3895,6 +4343,24 @@ paths:
         default:
           $ref: '#/components/responses/Problem'
       summary: Refuse a user's requests from now on
+      tags:
+        - identity
+      x-permission: user.manage
+  /users/{id}/invite:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: inviteUser
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: The user.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Mail a new invitation
       tags:
         - identity
       x-permission: user.manage
@@ -4459,6 +4925,79 @@ components:
         - amount
         - invoice_count
       type: object
+    ApiKey:
+      properties:
+        active:
+          type: boolean
+        allowed_actions:
+          items:
+            $ref: '#/components/schemas/ApiKeyAction'
+          type: array
+        created_at:
+          format: date-time
+          type: string
+        id:
+          format: uuid
+          type: string
+        name:
+          type: string
+        role_name:
+          type: string
+        secret:
+          description: The bearer token. Only the response of the creation has it.
+          type: string
+        site_names:
+          items:
+            type: string
+          type: array
+        suffix:
+          description: The last characters of the secret.
+          type: string
+      required:
+        - id
+        - name
+        - site_names
+        - suffix
+        - active
+        - created_at
+        - allowed_actions
+      type: object
+    ApiKeyAction:
+      enum:
+        - revoke
+      type: string
+    ApiKeyInput:
+      additionalProperties: false
+      properties:
+        name:
+          $ref: '#/components/schemas/Name'
+        role_id:
+          format: uuid
+          type: string
+        site_ids:
+          items:
+            format: uuid
+            type: string
+          maxItems: 200
+          minItems: 1
+          type: array
+      required:
+        - name
+        - role_id
+        - site_ids
+      type: object
+    ApiKeyPage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/ApiKey'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
+      type: object
     Asset:
       properties:
         allowed_actions:
@@ -5008,6 +5547,93 @@ components:
         - data
         - next_cursor
       type: object
+    Company:
+      properties:
+        address:
+          type: string
+        currency:
+          type: string
+        email:
+          type: string
+        id:
+          format: uuid
+          type: string
+        name:
+          type: string
+        payment_instructions:
+          type: string
+        phone:
+          type: string
+        scrap_reasons:
+          items:
+            type: string
+          type: array
+        tax_id:
+          type: string
+        tax_rate_pct:
+          $ref: '#/components/schemas/Decimal'
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - id
+        - name
+        - currency
+        - tax_rate_pct
+        - address
+        - tax_id
+        - email
+        - phone
+        - payment_instructions
+        - scrap_reasons
+        - version
+      type: object
+    CompanyInput:
+      additionalProperties: false
+      properties:
+        address:
+          $ref: '#/components/schemas/LongText'
+        email:
+          $ref: '#/components/schemas/Email'
+        name:
+          $ref: '#/components/schemas/Name'
+        payment_instructions:
+          $ref: '#/components/schemas/LongText'
+        phone:
+          $ref: '#/components/schemas/ShortText'
+        scrap_reasons:
+          items:
+            $ref: '#/components/schemas/Name'
+          maxItems: 50
+          minItems: 1
+          type: array
+        tax_id:
+          $ref: '#/components/schemas/ShortText'
+        tax_rate_pct:
+          $ref: '#/components/schemas/Percent'
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - name
+        - scrap_reasons
+        - version
+      type: object
+    CompanyLogo:
+      properties:
+        png:
+          description: A PNG in base64. Absent without a logo.
+          format: byte
+          type: string
+      type: object
+    CompanyLogoInput:
+      additionalProperties: false
+      properties:
+        png:
+          description: A PNG of at most 1200 by 1200 pixels in base64.
+          format: byte
+          type: string
+      required:
+        - png
+      type: object
     Cost:
       description: A decimal that is absent for callers without cost.read.
       pattern: ^-?\d+(\.\d+)?$
@@ -5186,6 +5812,58 @@ components:
       x-go-type: decimal.Decimal
       x-go-type-import:
         path: github.com/shopspring/decimal
+    Department:
+      properties:
+        id:
+          format: uuid
+          type: string
+        name:
+          type: string
+        site_id:
+          format: uuid
+          type: string
+        site_name:
+          type: string
+        user_count:
+          format: int32
+          type: integer
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - id
+        - site_id
+        - site_name
+        - name
+        - user_count
+        - version
+      type: object
+    DepartmentInput:
+      additionalProperties: false
+      properties:
+        name:
+          $ref: '#/components/schemas/Name'
+        site_id:
+          description: Cannot change.
+          format: uuid
+          type: string
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - site_id
+        - name
+      type: object
+    DepartmentPage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/Department'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
+      type: object
     Disposition:
       enum:
         - open
@@ -6166,6 +6844,34 @@ components:
         - work_order
         - asset
       type: string
+    LinkCodeInput:
+      additionalProperties: false
+      properties:
+        code:
+          maxLength: 200
+          type: string
+        password:
+          $ref: '#/components/schemas/Password'
+      required:
+        - code
+      type: object
+    LinkPurpose:
+      enum:
+        - sign_in
+        - invitation
+        - password_reset
+      type: string
+    LinkRequestInput:
+      additionalProperties: false
+      properties:
+        email:
+          $ref: '#/components/schemas/Email'
+        is_password_reset:
+          description: Words the mail as a password reset.
+          type: boolean
+      required:
+        - email
+      type: object
     Location:
       properties:
         allowed_actions:
@@ -6757,6 +7463,9 @@ components:
         id:
           format: uuid
           type: string
+        is_passwordless:
+          description: Present for a user who has not chosen a password.
+          type: boolean
         name:
           type: string
         permissions:
@@ -7020,6 +7729,60 @@ components:
       x-go-type: decimal.Decimal
       x-go-type-import:
         path: github.com/shopspring/decimal
+    NumberPrefix:
+      enum:
+        - QT
+        - SO
+        - DN
+        - PO
+        - GR
+        - WO
+        - INV
+        - CN
+        - NC
+        - MJ
+      type: string
+    NumberSequence:
+      properties:
+        is_editable:
+          description: False for INV and CN after the year's first document.
+          type: boolean
+        next_number:
+          type: string
+        next_sequence:
+          format: int32
+          type: integer
+        prefix:
+          $ref: '#/components/schemas/NumberPrefix'
+      required:
+        - prefix
+        - next_sequence
+        - next_number
+        - is_editable
+      type: object
+    NumberSequenceInput:
+      additionalProperties: false
+      properties:
+        next_sequence:
+          format: int32
+          maximum: 99999999
+          minimum: 1
+          type: integer
+      required:
+        - next_sequence
+      type: object
+    NumberSequencePage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/NumberSequence'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
+      type: object
     OnboardingInput:
       additionalProperties: false
       properties:
@@ -7431,6 +8194,18 @@ components:
       maxLength: 72
       minLength: 8
       type: string
+    PasswordChangeInput:
+      additionalProperties: false
+      properties:
+        current_password:
+          description: Required if the caller has a password.
+          maxLength: 200
+          type: string
+        password:
+          $ref: '#/components/schemas/Password'
+      required:
+        - password
+      type: object
     Payment:
       properties:
         allocations:
@@ -7643,6 +8418,14 @@ components:
         - status
         - code
         - detail
+      type: object
+    ProfileInput:
+      additionalProperties: false
+      properties:
+        name:
+          $ref: '#/components/schemas/Name'
+      required:
+        - name
       type: object
     PurchaseOrder:
       properties:
@@ -9429,6 +10212,18 @@ components:
       required:
         - name
         - timezone
+      type: object
+    SitePage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/Site'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
       type: object
     StockCount:
       properties:

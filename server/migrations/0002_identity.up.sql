@@ -94,7 +94,6 @@ CREATE TABLE link_codes (
     code_hash bytea PRIMARY KEY,
     company_id uuid NOT NULL,
     user_id uuid NOT NULL,
-    purpose text NOT NULL CHECK (purpose IN ('sign_in', 'invitation', 'password_reset')),
     expires_at timestamptz NOT NULL,
     FOREIGN KEY (user_id, company_id) REFERENCES users
 );

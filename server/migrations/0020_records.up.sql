@@ -1,7 +1,7 @@
 -- records lists every record with the text that identifies it. site_id is NULL for a company-wide record.
 -- Query it by id: each branch is then one index lookup.
-CREATE VIEW records (record_type, id, company_id, site_id, label) AS
-SELECT 'location'::text, id, company_id, site_id, code FROM locations
+CREATE VIEW records AS
+SELECT 'location'::text AS record_type, id, company_id, site_id, code AS label FROM locations
 UNION ALL SELECT 'company', id, id, NULL, name FROM companies
 UNION ALL SELECT 'site', id, company_id, id, name FROM sites
 UNION ALL SELECT 'department', id, company_id, site_id, name FROM departments

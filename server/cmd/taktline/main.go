@@ -22,7 +22,9 @@ const usage = `usage: taktline <command>
 
   serve             migrate the database, then serve the API
   migrate           migrate the database
-  check-invariants  verify stock, order and invoice totals`
+  check-invariants  verify stock, order and invoice totals
+  reset-password <email>
+                    give a user a new random password and print it`
 
 type command func(ctx context.Context, settings config.Config, db *database.DB, arguments []string) error
 
@@ -30,6 +32,7 @@ var commands = map[string]command{
 	"serve":            serveAPI,
 	"migrate":          migrateDatabase,
 	"check-invariants": checkInvariants,
+	"reset-password":   resetPassword,
 }
 
 func main() {

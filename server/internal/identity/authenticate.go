@@ -3,6 +3,7 @@ package identity
 import (
 	"context"
 	"fmt"
+	"strings"
 
 	"github.com/google/uuid"
 
@@ -16,10 +17,13 @@ import (
 	"taktline/server/internal/platform/money"
 )
 
-// NewAuthenticator returns the function that turns a bearer token into an actor.
+// NewAuthenticator returns the function that turns an access token or an API key into an actor.
 func NewAuthenticator(pool *database.DB, secret []byte) httpserver.Authenticator {
 	return func(ctx context.Context, token string) (*access.Actor, error) {
 		tx := pool.Read(ctx)
+		if strings.HasPrefix(token, apiKeyPrefix) {
+			return loadAPIKeyActor(ctx, tx, token)
+		}
 		userID, err := parseAccessToken(token, secret, tx.Now)
 		if err != nil {
 			return nil, apperror.Unauthenticated("unauthenticated", "the access token is invalid or expired")

@@ -2,12 +2,15 @@ package identity
 
 import (
 	"context"
+	"slices"
 	"strings"
 
 	"github.com/google/uuid"
 
 	"taktline/server/internal/identity/identityapi"
 	"taktline/server/internal/identity/internal/db"
+	"taktline/server/internal/platform/apperror"
+	"taktline/server/internal/platform/calendar"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/event"
@@ -64,19 +67,67 @@ func CreateCompany(ctx context.Context, tx *database.Tx, company NewCompany) err
 	})
 }
 
-// CreateSite creates a site and assigns it to the actor. The caller must create its default location.
-func CreateSite(ctx context.Context, tx *database.Tx, input identityapi.SiteInput) (identityapi.Site, error) {
+func getCompany(ctx context.Context, tx *database.Tx) (identityapi.Company, error) {
+	company, err := db.New(tx).GetCompany(ctx, db.GetCompanyParams{ID: tx.Actor.CompanyID})
+	return identityapi.Company{
+		ID:                  company.ID,
+		Name:                company.Name,
+		Currency:            company.Currency,
+		TaxRatePct:          company.TaxRatePct,
+		Address:             company.Address,
+		TaxID:               company.TaxID,
+		Email:               company.Email,
+		Phone:               company.Phone,
+		PaymentInstructions: company.PaymentInstructions,
+		ScrapReasons:        company.ScrapReasons,
+		Version:             company.Version,
+	}, err
+}
+
+// UpdateCompany replaces the company's details. The currency cannot change.
+func UpdateCompany(ctx context.Context, tx *database.Tx, input identityapi.CompanyInput) (identityapi.Company, error) {
 	queries := db.New(tx)
-	site, err := queries.InsertSite(ctx, db.InsertSiteParams{
-		CompanyID: tx.Actor.CompanyID,
-		Name:      strings.TrimSpace(input.Name),
-		Timezone:  input.Timezone,
-		Address:   optional.TrimText(input.Address),
+	storedVersion, err := queries.LockCompany(ctx, db.LockCompanyParams{ID: tx.Actor.CompanyID})
+	if err != nil {
+		return identityapi.Company{}, err
+	}
+	if err := apperror.CheckVersion(&input.Version, storedVersion); err != nil {
+		return identityapi.Company{}, err
+	}
+	err = queries.UpdateCompany(ctx, db.UpdateCompanyParams{
+		ID:                  tx.Actor.CompanyID,
+		Name:                strings.TrimSpace(input.Name),
+		TaxRatePct:          optional.Get(input.TaxRatePct),
+		Address:             optional.TrimText(input.Address),
+		TaxID:               optional.TrimText(input.TaxID),
+		Email:               optional.TrimText(input.Email),
+		Phone:               optional.TrimText(input.Phone),
+		PaymentInstructions: optional.TrimText(input.PaymentInstructions),
+		ScrapReasons:        normalizeScrapReasons(input.ScrapReasons),
 	})
 	if err != nil {
-		return identityapi.Site{}, err
+		return identityapi.Company{}, err
 	}
-	tx.Publish(commonapi.RecordTypeSite, event.Created, site.ID, uuid.Nil)
-	err = queries.AssignSite(ctx, db.AssignSiteParams{ID: tx.Actor.UserID, CompanyID: tx.Actor.CompanyID, SiteID: site.ID})
-	return identityapi.Site{ID: site.ID, Name: site.Name, Timezone: site.Timezone, Address: site.Address, Version: site.Version}, err
+	tx.Publish(commonapi.RecordTypeCompany, event.Updated, tx.Actor.CompanyID, uuid.Nil)
+	return getCompany(ctx, tx)
+}
+
+// normalizeScrapReasons trims reasons and drops repeats, in any letter case.
+func normalizeScrapReasons(reasons []string) []string {
+	var unique []string
+	for _, reason := range reasons {
+		reason = strings.TrimSpace(reason)
+		if !slices.ContainsFunc(unique, func(kept string) bool { return strings.EqualFold(kept, reason) }) {
+			unique = append(unique, reason)
+		}
+	}
+	return unique
+}
+
+// GetCompanyDate returns today for work that has no site: the date at the actor's first site, or else in UTC.
+func GetCompanyDate(tx *database.Tx) calendar.Date {
+	if len(tx.Actor.Sites) == 0 {
+		return calendar.DateOf(tx.Now)
+	}
+	return tx.Actor.Sites[0].GetDate(tx.Now)
 }

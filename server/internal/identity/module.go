@@ -2,8 +2,11 @@
 package identity
 
 import (
+	"time"
+
 	"taktline/server/internal/identity/identityapi"
 	"taktline/server/internal/platform/httpserver"
+	"taktline/server/internal/platform/jobs"
 	"taktline/server/internal/platform/module"
 )
 
@@ -13,7 +16,11 @@ type handlers struct{ *module.Host }
 
 // Register adds the module to host.
 func Register(host *module.Host) {
-	server := identityapi.NewStrictHandlerWithOptions(handlers{host}, nil, identityapi.StrictHTTPServerOptions{
+	jobs.AddWorker(host.Jobs, &linkMailWorker{host: host})
+	jobs.AddWorker(host.Jobs, &credentialCleanupWorker{pool: host.DB})
+	host.Jobs.Schedule(time.Hour, credentialCleanupJob{})
+
+	server := identityapi.NewStrictHandlerWithOptions(handlers{host}, []identityapi.StrictMiddlewareFunc{addClientAddress}, identityapi.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  httpserver.WriteDecodingError,
 		ResponseErrorHandlerFunc: httpserver.WriteError,
 	})

@@ -5,12 +5,14 @@ import (
 	"errors"
 	"strings"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"golang.org/x/crypto/bcrypt"
 
 	"taktline/server/internal/identity/identityapi"
 	"taktline/server/internal/identity/internal/db"
 	"taktline/server/internal/platform/apperror"
+	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/config"
 	"taktline/server/internal/platform/database"
 )
@@ -30,16 +32,45 @@ func HashPassword(password string, cost int) (string, error) {
 }
 
 func signInWithPassword(ctx context.Context, pool *database.DB, settings config.Config, input identityapi.SignInInput) (identityapi.Tokens, error) {
-	user, err := db.New(pool.Read(ctx)).GetCredentials(ctx, db.GetCredentialsParams{Email: strings.TrimSpace(input.Email)})
+	email := strings.TrimSpace(input.Email)
+	user, err := db.New(pool.Read(ctx)).GetCredentials(ctx, db.GetCredentialsParams{Email: email})
 	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
 		return identityapi.Tokens{}, err
 	}
-	if !isPasswordCorrect(user.PasswordHash, input.Password, settings.PasswordHashCost) {
+	isCorrect, err := checkPasswordAttempt(ctx, pool, email, func() bool {
+		return isPasswordCorrect(user.PasswordHash, input.Password, settings.PasswordHashCost)
+	})
+	if err != nil {
+		return identityapi.Tokens{}, err
+	}
+	if !isCorrect {
 		return identityapi.Tokens{}, errInvalidCredentials
 	}
 	return database.Transact(ctx, pool, func(tx *database.Tx) (identityapi.Tokens, error) {
 		return StartSignIn(ctx, tx, settings.JWTSecret, user.CompanyID, user.ID)
 	})
+}
+
+// ResetPassword sets the password of the active user with email, and ends their sign-ins.
+func ResetPassword(ctx context.Context, tx *database.Tx, email, passwordHash string) error {
+	user, err := db.New(tx).GetCredentials(ctx, db.GetCredentialsParams{Email: email})
+	if err != nil {
+		return database.MapNoRows(err, commonapi.RecordTypeUser, email)
+	}
+	return replacePassword(ctx, tx, user.CompanyID, user.ID, passwordHash)
+}
+
+// replacePassword also ends the user's sign-ins, voids their links and lifts their email's rate limit.
+func replacePassword(ctx context.Context, tx *database.Tx, companyID, userID uuid.UUID, passwordHash string) error {
+	queries := db.New(tx)
+	email, err := queries.SetPasswordHash(ctx, db.SetPasswordHashParams{ID: userID, CompanyID: companyID, PasswordHash: &passwordHash})
+	if err != nil {
+		return err
+	}
+	if err := passwordFailureLimit.resetEmail(ctx, tx, email); err != nil {
+		return err
+	}
+	return queries.DeleteUserSignIns(ctx, db.DeleteUserSignInsParams{UserID: userID})
 }
 
 // isPasswordCorrect takes as long without a hash as with one, so its duration does not reveal which emails exist.

@@ -26,3 +26,29 @@ func (h handlers) GetMe(ctx context.Context, _ identityapi.GetMeRequestObject) (
 	me, err := getMe(ctx, h.DB.Read(ctx))
 	return identityapi.GetMe200JSONResponse(me), err
 }
+
+func (h handlers) UpdateProfile(ctx context.Context, request identityapi.UpdateProfileRequestObject) (identityapi.UpdateProfileResponseObject, error) {
+	me, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (identityapi.Me, error) {
+		return updateProfile(ctx, tx, *request.Body)
+	})
+	return identityapi.UpdateProfile200JSONResponse(me), err
+}
+
+func (h handlers) ChangePassword(ctx context.Context, request identityapi.ChangePasswordRequestObject) (identityapi.ChangePasswordResponseObject, error) {
+	tokens, err := changePassword(ctx, h.DB, h.Config, *request.Body)
+	return identityapi.ChangePassword200JSONResponse(tokens), err
+}
+
+func (h handlers) RequestLink(ctx context.Context, request identityapi.RequestLinkRequestObject) (identityapi.RequestLinkResponseObject, error) {
+	err := h.DB.Transact(ctx, func(tx *database.Tx) error { return requestLink(ctx, tx, h.Host, *request.Body) })
+	return identityapi.RequestLink202Response{}, err
+}
+
+func (h handlers) VerifyLink(ctx context.Context, request identityapi.VerifyLinkRequestObject) (identityapi.VerifyLinkResponseObject, error) {
+	tokens, err := verifyLink(ctx, h.DB, h.Config, *request.Body)
+	return identityapi.VerifyLink200JSONResponse(tokens), err
+}
+
+func (h handlers) GetLinkPage(_ context.Context, request identityapi.GetLinkPageRequestObject) (identityapi.GetLinkPageResponseObject, error) {
+	return linkPage{AppURL: buildAppURL(h.Config.PublicURL, request.Params)}, nil
+}

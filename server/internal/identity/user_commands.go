@@ -61,6 +61,11 @@ func updateUser(ctx context.Context, tx *database.Tx, id uuid.UUID, input identi
 				return err
 			}
 		}
+		if passwordHash != nil {
+			if err := passwordFailureLimit.resetEmail(ctx, tx, email); err != nil {
+				return err
+			}
+		}
 		return queries.UpdateUser(ctx, db.UpdateUserParams{
 			ID:            id,
 			CompanyID:     tx.Actor.CompanyID,

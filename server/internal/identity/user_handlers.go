@@ -57,7 +57,11 @@ func (h handlers) CreateUser(ctx context.Context, request identityapi.CreateUser
 		return nil, err
 	}
 	user, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (identityapi.User, error) {
-		return CreateUser(ctx, tx, *request.Body, passwordHash)
+		user, err := CreateUser(ctx, tx, *request.Body, passwordHash)
+		if err != nil || user.HasPassword || h.Mailer == nil {
+			return user, err
+		}
+		return inviteUser(ctx, tx, h.Host, user.ID)
 	})
 	return identityapi.CreateUser201JSONResponse(user), err
 }
@@ -85,4 +89,30 @@ func (h handlers) ActivateUser(ctx context.Context, request identityapi.Activate
 		return setUserActive(ctx, tx, request.ID, true)
 	})
 	return identityapi.ActivateUser200JSONResponse(user), err
+}
+
+func (h handlers) InviteUser(ctx context.Context, request identityapi.InviteUserRequestObject) (identityapi.InviteUserResponseObject, error) {
+	user, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (identityapi.User, error) {
+		return inviteUser(ctx, tx, h.Host, request.ID)
+	})
+	return identityapi.InviteUser200JSONResponse(user), err
+}
+
+func (h handlers) ListAPIKeys(ctx context.Context, request identityapi.ListAPIKeysRequestObject) (identityapi.ListAPIKeysResponseObject, error) {
+	page, err := listAPIKeys(ctx, h.DB.Read(ctx), request.Params)
+	return identityapi.ListAPIKeys200JSONResponse(page), err
+}
+
+func (h handlers) CreateAPIKey(ctx context.Context, request identityapi.CreateAPIKeyRequestObject) (identityapi.CreateAPIKeyResponseObject, error) {
+	key, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (identityapi.APIKey, error) {
+		return createAPIKey(ctx, tx, *request.Body)
+	})
+	return identityapi.CreateAPIKey201JSONResponse(key), err
+}
+
+func (h handlers) RevokeAPIKey(ctx context.Context, request identityapi.RevokeAPIKeyRequestObject) (identityapi.RevokeAPIKeyResponseObject, error) {
+	key, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (identityapi.APIKey, error) {
+		return revokeAPIKey(ctx, tx, request.ID)
+	})
+	return identityapi.RevokeAPIKey200JSONResponse(key), err
 }

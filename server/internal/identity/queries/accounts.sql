@@ -23,8 +23,11 @@ UPDATE users SET site_ids = array_append(site_ids, @site_id::uuid), version = ve
 WHERE id = @id AND company_id = @company_id;
 
 -- name: GetProfile :one
-SELECT users.name, users.email, roles.name AS role_name, sqlc.embed(companies)
+SELECT users.name, users.email, users.password_hash, users.is_api_key, roles.name AS role_name, sqlc.embed(companies)
 FROM users
 JOIN companies ON companies.id = users.company_id
 LEFT JOIN roles ON roles.id = users.role_id
 WHERE users.id = @id AND users.company_id = @company_id;
+
+-- name: UpdateUserName :exec
+UPDATE users SET name = @name, version = version + 1 WHERE id = @id AND company_id = @company_id;

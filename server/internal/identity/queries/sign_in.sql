@@ -38,3 +38,39 @@ JOIN sites ON sites.company_id = companies.id
 JOIN locations ON locations.site_id = sites.id AND locations.is_default
 WHERE companies.id = @company_id
 ORDER BY sites.id;
+
+-- name: SetPasswordHash :one
+UPDATE users SET password_hash = @password_hash WHERE id = @id AND company_id = @company_id RETURNING email;
+
+-- name: GetLinkRecipient :one
+SELECT users.id, users.company_id, users.name, users.email, companies.name AS company_name
+FROM users JOIN companies ON companies.id = users.company_id
+WHERE lower(users.email) = lower(@email) AND users.active AND NOT users.is_api_key;
+
+-- name: InsertLinkCode :exec
+INSERT INTO link_codes (code_hash, company_id, user_id, expires_at) VALUES (@code_hash, @company_id, @user_id, @expires_at);
+
+-- name: GetLinkCodeUser :one
+SELECT user_id FROM link_codes WHERE code_hash = @code_hash AND expires_at > @now;
+
+-- name: DeleteLinkCode :execrows
+DELETE FROM link_codes WHERE code_hash = @code_hash;
+
+-- name: CountAttempt :many
+INSERT INTO rate_limit_counters AS counters (key_hash, attempt_count, expires_at)
+SELECT unnest(@key_hashes::bytea[]), 1, @expires_at
+ON CONFLICT (key_hash) DO UPDATE
+SET attempt_count = CASE WHEN counters.expires_at > @now THEN counters.attempt_count + 1 ELSE 1 END,
+    expires_at = CASE WHEN counters.expires_at > @now THEN counters.expires_at ELSE excluded.expires_at END
+RETURNING *;
+
+-- name: ListRateLimitCounters :many
+SELECT * FROM rate_limit_counters WHERE key_hash = ANY (@key_hashes::bytea[]) AND expires_at > @now;
+
+-- name: DeleteRateLimitCounter :exec
+DELETE FROM rate_limit_counters WHERE key_hash = @key_hash;
+
+-- name: DeleteExpiredCredentials :exec
+WITH deleted_codes AS (DELETE FROM link_codes WHERE link_codes.expires_at <= transaction_time()),
+     deleted_counters AS (DELETE FROM rate_limit_counters WHERE rate_limit_counters.expires_at <= transaction_time())
+DELETE FROM refresh_tokens WHERE refresh_tokens.expires_at <= transaction_time();
