@@ -59,7 +59,7 @@ func loadBomCopier(ctx context.Context, tx *database.Tx, siteID uuid.UUID, itemI
 
 // copyBom prepares the components and operations of an order for qty of item, and returns the BOM's id.
 func (c *bomCopier) copyBom(orderID uuid.UUID, item catalog.Item, qty decimal.Decimal) (uuid.UUID, error) {
-	if err := checkIntegerQty("qty", qty, item.HasIntegerQty); err != nil {
+	if err := item.CheckQty("qty", qty); err != nil {
 		return uuid.Nil, err
 	}
 	bomID, isReleased := c.bomIDsByItemID[item.ID]

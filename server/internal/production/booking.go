@@ -88,10 +88,10 @@ func (o *order) isCompletedAfter(at time.Time) bool {
 }
 
 func (o *order) checkLogQuantities(booked *operation, log db.OperationLog) error {
-	if err := checkIntegerQty("good_qty", log.GoodQty, o.hasIntegerQty); err != nil {
+	if err := o.item.CheckQty("good_qty", log.GoodQty); err != nil {
 		return err
 	}
-	if err := checkIntegerQty("scrap_qty", log.ScrapQty, o.hasIntegerQty); err != nil {
+	if err := o.item.CheckQty("scrap_qty", log.ScrapQty); err != nil {
 		return err
 	}
 	goodQty, scrapQty := booked.GoodQty.Add(log.GoodQty), booked.ScrapQty.Add(log.ScrapQty)

@@ -16,6 +16,7 @@ import (
 	"taktline/server/internal/platform/event"
 	"taktline/server/internal/production/internal/db"
 	"taktline/server/internal/production/productionapi"
+	"taktline/server/internal/quality"
 )
 
 // reverseOperationLog takes back a booking's quantities, output and value. Reversing the booking that
@@ -80,6 +81,9 @@ func (o *order) undoSettlement(ctx context.Context, tx *database.Tx, log db.Oper
 	o.takeValue(outputValue{material: log.MaterialValue.Neg(), routing: log.RoutingCost.Neg()}, hasOutput(log))
 	if !hasOutput(log) {
 		return nil
+	}
+	if err := quality.CancelInspections(ctx, tx, []uuid.UUID{log.ID}); err != nil {
+		return err
 	}
 	if _, err := inventory.ReverseMoves(ctx, tx, o.ID, log.ID); err != nil {
 		return err

@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
 
+	"taktline/server/internal/catalog"
 	"taktline/server/internal/inventory"
 	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/commonapi"
@@ -15,6 +16,7 @@ import (
 	"taktline/server/internal/platform/event"
 	"taktline/server/internal/platform/optional"
 	"taktline/server/internal/production/productionapi"
+	"taktline/server/internal/quality"
 )
 
 // IssueMaterial issues more of an order's components, also beyond their required quantities.
@@ -72,7 +74,8 @@ func (o *order) findLineComponent(index int, itemID uuid.UUID, qty decimal.Decim
 	if found == nil {
 		return nil, apperror.NotFound(commonapi.RecordTypeItem, itemID).WithField(fmt.Sprintf("lines.%d.item_id", index))
 	}
-	return found, checkIntegerQty(fmt.Sprintf("lines.%d.qty", index), qty, found.hasIntegerQty)
+	item := catalog.Item{Sku: found.sku, HasIntegerQty: found.hasIntegerQty}
+	return found, item.CheckQty(fmt.Sprintf("lines.%d.qty", index), qty)
 }
 
 func (o *order) buildPosting(reason inventory.Reason, at time.Time) inventory.Posting {
@@ -106,7 +109,7 @@ func (o *order) returnComponents(ctx context.Context, tx *database.Tx, at time.T
 		return err
 	}
 	o.recordMaterialMoves(moves)
-	return nil
+	return quality.HoldRecalledStock(ctx, tx, o.ID)
 }
 
 // returnUnusedMaterial returns what no started unit needs.

@@ -13,6 +13,7 @@ type handlers struct{ *module.Host }
 
 // Register adds the module to host.
 func Register(host *module.Host) {
+	host.DB.Subscribe(reserveInspectedOutput)
 	server := productionapi.NewStrictHandlerWithOptions(handlers{host}, nil, productionapi.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  httpserver.WriteDecodingError,
 		ResponseErrorHandlerFunc: httpserver.WriteError,

@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
 
+	"taktline/server/internal/maintenance"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/optional"
 	"taktline/server/internal/production/internal/db"
@@ -108,12 +109,17 @@ func (o *order) replayLogs(ctx context.Context, tx *database.Tx, logs []db.Opera
 	return nil
 }
 
+// saveProgress also adds the change in worked time to the run-hours of the work centre's assets.
 func (o *operation) saveProgress(ctx context.Context, tx *database.Tx, derived progress) error {
+	addedSeconds := derived.getWorkedSeconds() - o.WorkedSeconds
 	o.Status, o.GoodQty, o.ScrapQty = string(derived.status), derived.goodQty, derived.scrapQty
 	o.WorkedSeconds, o.RunningSince, o.OperatorID = derived.getWorkedSeconds(), derived.runningSince, derived.operatorID
 	err := db.New(tx).UpdateOperationProgress(ctx, db.UpdateOperationProgressParams{
 		ID: o.ID, CompanyID: o.CompanyID, Status: o.Status, GoodQty: o.GoodQty, ScrapQty: o.ScrapQty,
 		WorkedSeconds: o.WorkedSeconds, RunningSince: o.RunningSince, OperatorID: o.OperatorID,
 	})
-	return err
+	if err != nil || addedSeconds == 0 || o.WorkCentreID == nil {
+		return err
+	}
+	return maintenance.AddOperationTime(ctx, tx, *o.WorkCentreID, convertToMinutes(addedSeconds))
 }

@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"taktline/server/internal/apptest"
+	"taktline/server/internal/maintenance/maintenanceapi"
 	"taktline/server/internal/production/productionapi"
 )
 
@@ -99,4 +100,15 @@ func TestListQueuedOperations_Mine_ListsWhatTheCallerStarted(t *testing.T) {
 
 	require.Len(t, queue, 1)
 	assert.EqualValues(t, 20, queue[0].Operation.Seq)
+}
+
+func TestCreateOperationLog_WorkedTime_AddsToTheRunHoursOfTheWorkCentresAsset(t *testing.T) {
+	plant := newPlant(t, "20")
+	asset := apptest.Decode[maintenanceapi.Asset](plant.Post("/assets", apptest.JSON{"site_id": plant.SiteID, "name": "Jig", "work_centre_id": plant.bench.ID}))
+	released := plant.ReleaseWorkOrder(plant.wheelID, "10")
+
+	plant.BookOperation(released, "start", "0", buildTimeAgo(100))
+	plant.BookOperation(released, "complete", "10", buildTimeAgo(10))
+
+	assert.Equal(t, "1.5", apptest.Decode[maintenanceapi.Asset](plant.Get("/assets/"+asset.ID.String())).RunHours.String())
 }

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
 
+	"taktline/server/internal/catalog"
 	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
@@ -19,9 +20,10 @@ import (
 // A command locks one, changes it in memory and saves it.
 type order struct {
 	db.WorkOrder
-	hasIntegerQty bool
-	components    []component
-	operations    []operation
+	// item is set on a locked order, and has only the fields that CheckQty needs.
+	item       catalog.Item
+	components []component
+	operations []operation
 }
 
 type component struct {
@@ -42,7 +44,7 @@ func lockOrder(ctx context.Context, tx *database.Tx, id uuid.UUID) (*order, erro
 	if err != nil {
 		return nil, database.MapNoRows(err, commonapi.RecordTypeWorkOrder, id)
 	}
-	locked := &order{WorkOrder: row.WorkOrder, hasIntegerQty: row.HasIntegerQty}
+	locked := &order{WorkOrder: row.WorkOrder, item: catalog.Item{Sku: row.Sku, HasIntegerQty: row.HasIntegerQty}}
 	return locked, loadContents(ctx, tx, locked)
 }
 

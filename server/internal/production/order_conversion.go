@@ -13,26 +13,26 @@ import (
 	"taktline/server/internal/production/productionapi"
 )
 
-func convertOrder(tx *database.Tx, source *order, names db.ListWorkOrdersRow) productionapi.WorkOrder {
+func convertOrder(tx *database.Tx, source *order, row db.ListWorkOrdersRow) productionapi.WorkOrder {
 	converted := productionapi.WorkOrder{
 		ID:               source.ID,
 		SiteID:           source.SiteID,
 		Number:           source.Number,
 		Status:           productionapi.WorkOrderStatus(source.Status),
 		ItemID:           source.ItemID,
-		Sku:              names.Sku,
-		ItemName:         names.ItemName,
-		Unit:             names.Unit,
-		HasIntegerQty:    source.hasIntegerQty,
+		Sku:              row.Sku,
+		ItemName:         row.ItemName,
+		Unit:             row.Unit,
+		HasIntegerQty:    row.HasIntegerQty,
 		BomID:            source.BomID,
-		BomRevision:      names.BomRevision,
+		BomRevision:      row.BomRevision,
 		Qty:              source.Qty,
 		GoodQty:          source.GoodQty,
 		ScrapQty:         source.ScrapQty,
 		StartDate:        source.StartDate,
 		DueDate:          source.DueDate,
 		SoID:             source.SoID,
-		SoNumber:         names.SoNumber,
+		SoNumber:         row.SoNumber,
 		SalesOrderLineID: source.SalesOrderLineID,
 		Notes:            source.Notes,
 		Version:          source.Version,
@@ -40,7 +40,7 @@ func convertOrder(tx *database.Tx, source *order, names db.ListWorkOrdersRow) pr
 		EndedAt:          source.EndedAt,
 		Operations:       make([]productionapi.WorkOrderOperation, len(source.operations)),
 		Components:       convertComponents(tx.Actor, source),
-		ScrapReasons:     names.ScrapReasons,
+		ScrapReasons:     row.ScrapReasons,
 		AllowedActions:   listOrderActions(tx.Actor, source),
 	}
 	for index, current := range source.operations {

@@ -98,7 +98,7 @@ func loadWorkOrders(ctx context.Context, tx *database.Tx, ids []uuid.UUID) ([]pr
 	}
 	orders := make([]*order, len(rows))
 	for index, row := range rows {
-		orders[index] = &order{WorkOrder: row.WorkOrder, hasIntegerQty: row.HasIntegerQty}
+		orders[index] = &order{WorkOrder: row.WorkOrder}
 	}
 	if err := loadContents(ctx, tx, orders...); err != nil {
 		return nil, err

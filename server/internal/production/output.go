@@ -9,10 +9,12 @@ import (
 	"github.com/shopspring/decimal"
 
 	"taktline/server/internal/inventory"
+	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/optional"
 	"taktline/server/internal/production/internal/db"
 	"taktline/server/internal/production/productionapi"
+	"taktline/server/internal/quality"
 )
 
 // settleBooking moves the material, value and output of a booking on the last operation, and records
@@ -70,11 +72,22 @@ func (o *order) postOutput(ctx context.Context, tx *database.Tx, log db.Operatio
 		LineID: log.ID, ItemID: o.ItemID, LocationID: optional.Get(input.LocationID), Lot: log.Lot,
 		Qty: log.GoodQty, Value: new(log.MaterialValue.Add(log.RoutingCost)),
 	}
-	if !optional.Get(input.RequestInspection) {
+	var inspections []quality.InspectionRequest
+	if optional.Get(input.RequestInspection) {
+		inspections = []quality.InspectionRequest{{
+			SiteID: o.SiteID, ItemID: o.ItemID, Lot: log.Lot, Qty: log.GoodQty,
+			RefType: commonapi.RecordTypeWorkOrder, RefID: o.ID, RefLineID: log.ID,
+		}}
+	} else {
 		line.ReserveFor = reservation
 	}
-	_, err := inventory.PostStockIn(ctx, tx, o.buildPosting(inventory.ReasonOutput, log.At), []inventory.InLine{line})
-	return err
+	if _, err := inventory.PostStockIn(ctx, tx, o.buildPosting(inventory.ReasonOutput, log.At), []inventory.InLine{line}); err != nil {
+		return err
+	}
+	if err := quality.RequestInspections(ctx, tx, inspections); err != nil {
+		return err
+	}
+	return quality.HoldRecalledStock(ctx, tx, o.ID)
 }
 
 // lockReservation returns the reservation that output adds to, or nil without a confirmed sales line.

@@ -6,7 +6,6 @@ import (
 	"github.com/shopspring/decimal"
 
 	"taktline/server/internal/engineering"
-	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/money"
 )
 
@@ -50,13 +49,6 @@ func (c component) computeUnusedQty(startedQty decimal.Decimal) decimal.Decimal 
 
 func subtractToZero(minuend, subtrahend decimal.Decimal) decimal.Decimal {
 	return decimal.Max(minuend.Sub(subtrahend), decimal.Zero)
-}
-
-func checkIntegerQty(field string, qty decimal.Decimal, hasIntegerQty bool) error {
-	if hasIntegerQty && !qty.IsInteger() {
-		return apperror.Invalid(field, "not_integer", "%s is %s, but the item has integer quantities", field, qty)
-	}
-	return nil
 }
 
 // outputValue is what a booking on the last operation takes from the order.

@@ -1,5 +1,5 @@
 -- name: LockWorkOrder :one
-SELECT sqlc.embed(work_orders), items.has_integer_qty
+SELECT sqlc.embed(work_orders), items.sku, items.has_integer_qty
 FROM work_orders
 JOIN items ON items.id = work_orders.item_id AND items.company_id = work_orders.company_id
 WHERE work_orders.id = @id AND work_orders.company_id = @company_id AND work_orders.site_id = ANY (@site_ids::uuid[])
@@ -103,3 +103,16 @@ WHERE id = @id AND company_id = @company_id;
 -- name: SetOperationWorkCentre :exec
 UPDATE work_order_operations SET work_centre_id = @work_centre_id, hourly_rate = @hourly_rate
 WHERE id = @id AND company_id = @company_id;
+
+-- ListInspectedOutput returns a row if the inspection accepted output of an order that is linked to a sales line.
+-- name: ListInspectedOutput :many
+SELECT orders.site_id, orders.item_id, lines.sales_order_id, lines.id AS sales_order_line_id,
+       least(lines.qty_open, coalesce(reservations.qty, 0) + inspections.qty - inspections.rejected_qty)::numeric AS max_reserved_qty
+FROM inspections
+JOIN work_orders AS orders ON orders.id = inspections.ref_id AND orders.company_id = inspections.company_id
+JOIN sales_order_lines AS lines ON lines.id = orders.sales_order_line_id AND lines.company_id = orders.company_id
+JOIN sales_orders ON sales_orders.id = lines.sales_order_id AND sales_orders.company_id = lines.company_id
+LEFT JOIN stock_reservations AS reservations ON reservations.sales_order_line_id = lines.id
+WHERE inspections.id = @inspection_id AND inspections.company_id = @company_id AND inspections.qty > inspections.rejected_qty
+  AND lines.item_id = orders.item_id AND sales_orders.status <> 'draft'
+FOR SHARE OF sales_orders, lines;
