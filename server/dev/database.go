@@ -21,24 +21,19 @@ import (
 // prepareDatabase creates, migrates and seeds the database as far as that is missing.
 // If it created the database and then fails, it drops it, so that no half-seeded factory remains.
 func prepareDatabase(ctx context.Context, settings config.Config, logins demo.Logins) error {
-	connectionConfig, err := pgx.ParseConfig(settings.DatabaseURL)
-	if err != nil {
-		return fmt.Errorf("parse DATABASE_URL: %w", err)
-	}
-	name := connectionConfig.Database
-	isCreated, err := createDatabase(ctx, settings.DatabaseURL, name)
+	isCreated, err := createDatabase(ctx, settings.DatabaseURL)
 	if err != nil {
 		return err
 	}
 	err = seedOnce(ctx, settings, logins)
 	if err != nil && isCreated {
-		return errors.Join(err, dropDatabase(context.WithoutCancel(ctx), settings.DatabaseURL, name))
+		return errors.Join(err, dropDatabase(context.WithoutCancel(ctx), settings.DatabaseURL))
 	}
 	return err
 }
 
-func createDatabase(ctx context.Context, databaseURL, name string) (isCreated bool, err error) {
-	err = database.Administer(ctx, databaseURL, func(connection *pgx.Conn) error {
+func createDatabase(ctx context.Context, databaseURL string) (isCreated bool, err error) {
+	err = administerDatabase(ctx, databaseURL, func(connection *pgx.Conn, name string) error {
 		const sql = "SELECT NOT EXISTS (SELECT FROM pg_database WHERE datname = $1)"
 		if err := connection.QueryRow(ctx, sql, name).Scan(&isCreated); err != nil || !isCreated {
 			return err
@@ -49,11 +44,20 @@ func createDatabase(ctx context.Context, databaseURL, name string) (isCreated bo
 	return isCreated, err
 }
 
-func dropDatabase(ctx context.Context, databaseURL, name string) error {
-	return database.Administer(ctx, databaseURL, func(connection *pgx.Conn) error {
-		_, err := connection.Exec(ctx, "DROP DATABASE "+pgx.Identifier{name}.Sanitize()+" WITH (FORCE)")
+func dropDatabase(ctx context.Context, databaseURL string) error {
+	return administerDatabase(ctx, databaseURL, func(connection *pgx.Conn, name string) error {
+		_, err := connection.Exec(ctx, "DROP DATABASE IF EXISTS "+pgx.Identifier{name}.Sanitize()+" WITH (FORCE)")
 		return err
 	})
+}
+
+// administerDatabase is database.Administer with the name of databaseURL's database.
+func administerDatabase(ctx context.Context, databaseURL string, work func(connection *pgx.Conn, name string) error) error {
+	connectionConfig, err := pgx.ParseConfig(databaseURL)
+	if err != nil {
+		return fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	return database.Administer(ctx, databaseURL, func(connection *pgx.Conn) error { return work(connection, connectionConfig.Database) })
 }
 
 func seedOnce(ctx context.Context, settings config.Config, logins demo.Logins) error {

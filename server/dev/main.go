@@ -19,10 +19,11 @@ import (
 	"taktline/server/internal/platform/database"
 )
 
-const usage = `usage: go run ./dev [command]
+const usage = `usage: go run ./dev [--reset] [command]
 
-  (none)            seed the demo factory if it is missing, then serve the API
-  seed              seed the demo factory if it is missing`
+  --reset           drop the database first
+  (no command)      seed the demo factory if it is missing, then serve the API
+  seed              seed the demo factory if it is missing, and exit`
 
 const loginsPath = "../dev/logins.json"
 
@@ -54,6 +55,12 @@ func runCommand(ctx context.Context, arguments []string) error {
 	logins, err := demo.ReadLogins(loginsPath)
 	if err != nil {
 		return err
+	}
+	if len(arguments) > 0 && arguments[0] == "--reset" {
+		if err := dropDatabase(ctx, settings.DatabaseURL); err != nil {
+			return err
+		}
+		arguments = arguments[1:]
 	}
 	switch {
 	case len(arguments) == 0:
