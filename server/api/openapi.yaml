@@ -217,6 +217,50 @@ paths:
       tags:
         - maintenance
       x-permission: maintenance.write
+  /audit-entries:
+    get:
+      description: Needs audit.read, or a record_id that the caller may read. q searches the records' numbers and names.
+      operationId: listAuditEntries
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/SiteFilter'
+        - in: query
+          name: record_id
+          schema:
+            format: uuid
+            type: string
+        - in: query
+          name: record_type
+          schema:
+            $ref: '#/components/schemas/RecordType'
+        - in: query
+          name: user_id
+          schema:
+            format: uuid
+            type: string
+        - in: query
+          name: from_date
+          schema:
+            $ref: '#/components/schemas/Date'
+        - in: query
+          name: to_date
+          schema:
+            $ref: '#/components/schemas/Date'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuditEntryPage'
+          description: A page of entries.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List changes from the newest
+      tags:
+        - audit
+      x-permission: authenticated
   /auth/link:
     get:
       operationId: getLinkPage
@@ -4204,6 +4248,153 @@ paths:
       x-permission:
         - quality.write
         - po.write
+  /tasks:
+    get:
+      operationId: listTasks
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/SiteFilter'
+        - in: query
+          name: status
+          schema:
+            $ref: '#/components/schemas/TaskStatus'
+        - in: query
+          name: scope
+          schema:
+            $ref: '#/components/schemas/TaskScope'
+        - in: query
+          name: ref_id
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaskPage'
+          description: A page of tasks.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List open tasks by due date, then done tasks from the latest
+      tags:
+        - tasks
+      x-permission: authenticated
+    post:
+      operationId: createTask
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TaskInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: The task.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Create a task
+      tags:
+        - tasks
+      x-permission: authenticated
+  /tasks/{id}:
+    delete:
+      operationId: deleteTask
+      responses:
+        "204":
+          description: The task is deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Delete an open task that a user created
+      tags:
+        - tasks
+      x-permission: authenticated
+    get:
+      operationId: getTask
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: The task.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a task
+      tags:
+        - tasks
+      x-permission: authenticated
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: updateTask
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TaskInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: The task.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Replace an open task that a user created; its site and record stay
+      tags:
+        - tasks
+      x-permission: authenticated
+  /tasks/{id}/complete:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: completeTask
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: The task.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Complete a task, and create its workflow's next step
+      tags:
+        - tasks
+      x-permission: authenticated
+  /tasks/{id}/reassign:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: reassignTask
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TaskAssignmentInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: The task.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Give an open task to another user or department
+      tags:
+        - tasks
+      x-permission: authenticated
   /uninvoiced-orders:
     get:
       operationId: listUninvoicedOrders
@@ -4364,6 +4555,174 @@ paths:
       tags:
         - identity
       x-permission: user.manage
+  /webhook-deliveries:
+    get:
+      operationId: listWebhookDeliveries
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - in: query
+          name: webhook_id
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WebhookDeliveryPage'
+          description: A page of deliveries.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the deliveries of the last 30 days from the newest
+      tags:
+        - webhooks
+      x-permission: integration.manage
+  /webhook-deliveries/{id}/redeliver:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: redeliverWebhookDelivery
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WebhookDelivery'
+          description: The delivery.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Queue a finished delivery again, under the same webhook-id
+      tags:
+        - webhooks
+      x-permission: integration.manage
+  /webhooks:
+    get:
+      operationId: listWebhooks
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WebhookPage'
+          description: A page of webhooks.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List webhooks from the newest
+      tags:
+        - webhooks
+      x-permission: integration.manage
+    post:
+      operationId: createWebhook
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WebhookInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Webhook'
+          description: The webhook.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Create a webhook with a new signing secret
+      tags:
+        - webhooks
+      x-permission: integration.manage
+  /webhooks/{id}:
+    delete:
+      operationId: deleteWebhook
+      responses:
+        "204":
+          description: The webhook is deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Delete a webhook and its deliveries
+      tags:
+        - webhooks
+      x-permission: integration.manage
+    get:
+      operationId: getWebhook
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Webhook'
+          description: The webhook.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a webhook
+      tags:
+        - webhooks
+      x-permission: integration.manage
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: updateWebhook
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WebhookInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Webhook'
+          description: The webhook.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Replace a webhook
+      tags:
+        - webhooks
+      x-permission: integration.manage
+  /webhooks/{id}/secret:
+    get:
+      operationId: getWebhookSecret
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WebhookSecret'
+          description: The secret.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a webhook's signing secret
+      tags:
+        - webhooks
+      x-permission: integration.manage
+    parameters:
+      - $ref: '#/components/parameters/ID'
+  /webhooks/{id}/test:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: testWebhook
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Webhook'
+          description: The webhook.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Queue a delivery of the event webhook.test
+      tags:
+        - webhooks
+      x-permission: integration.manage
   /work-centres:
     get:
       operationId: listWorkCentres
@@ -4792,6 +5151,97 @@ paths:
       x-permission: wo.read
     parameters:
       - $ref: '#/components/parameters/ID'
+  /workflows:
+    get:
+      operationId: listWorkflows
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkflowPage'
+          description: A page of workflows.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List workflows by name
+      tags:
+        - tasks
+      x-permission: settings.manage
+    post:
+      operationId: createWorkflow
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkflowInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Workflow'
+          description: The workflow.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Create a workflow
+      tags:
+        - tasks
+      x-permission: settings.manage
+  /workflows/{id}:
+    delete:
+      operationId: deleteWorkflow
+      responses:
+        "204":
+          description: The workflow is deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Delete a workflow; its open tasks stay and lead to no further step
+      tags:
+        - tasks
+      x-permission: settings.manage
+    get:
+      operationId: getWorkflow
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Workflow'
+          description: The workflow.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a workflow
+      tags:
+        - tasks
+      x-permission: settings.manage
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: updateWorkflow
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkflowInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Workflow'
+          description: The workflow.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Replace a workflow
+      tags:
+        - tasks
+      x-permission: settings.manage
 components:
   parameters:
     Cursor:
@@ -5128,6 +5578,95 @@ components:
         - due_count
         - down_count
       type: object
+    AuditAction:
+      enum:
+        - create
+        - update
+        - delete
+      type: string
+    AuditChange:
+      description: An id is replaced by the name of its record. An empty value is absent.
+      properties:
+        from:
+          type: string
+        kind:
+          $ref: '#/components/schemas/AuditValueKind'
+        to:
+          type: string
+      required:
+        - kind
+      type: object
+    AuditEntry:
+      properties:
+        action:
+          $ref: '#/components/schemas/AuditAction'
+        at:
+          format: date-time
+          type: string
+        diff:
+          additionalProperties:
+            $ref: '#/components/schemas/AuditChange'
+          description: The changes by column name.
+          type: object
+        id:
+          type: string
+        is_part:
+          description: True if the row is a line or another part of the record.
+          type: boolean
+        is_record_deleted:
+          type: boolean
+        part_label:
+          type: string
+        record_id:
+          format: uuid
+          type: string
+        record_label:
+          type: string
+        record_type:
+          $ref: '#/components/schemas/RecordType'
+        table:
+          type: string
+        user_id:
+          description: Absent for background work.
+          format: uuid
+          type: string
+        user_name:
+          type: string
+      required:
+        - id
+        - table
+        - record_type
+        - record_id
+        - record_label
+        - is_record_deleted
+        - is_part
+        - action
+        - diff
+        - at
+      type: object
+    AuditEntryPage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/AuditEntry'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
+      type: object
+    AuditValueKind:
+      description: A list has one element a line. A secret has no values.
+      enum:
+        - text
+        - number
+        - boolean
+        - date
+        - timestamp
+        - list
+        - secret
+      type: string
     Bom:
       description: Costs are for one unit of the item.
       properties:
@@ -5979,6 +6518,46 @@ components:
     Email:
       format: email-address
       maxLength: 254
+      type: string
+    EventName:
+      description: An event that can start a workflow or a webhook delivery.
+      enum:
+        - quote.created
+        - quote.sent
+        - quote.accepted
+        - quote.rejected
+        - sales_order.created
+        - sales_order.confirmed
+        - sales_order.cancelled
+        - shipment.created
+        - shipment.reversed
+        - purchase_order.created
+        - purchase_order.sent
+        - purchase_order.cancelled
+        - receipt.created
+        - receipt.reversed
+        - stock_transfer.created
+        - stock_count.created
+        - bom.released
+        - work_order.created
+        - work_order.released
+        - work_order.completed
+        - inspection.created
+        - inspection.passed
+        - inspection.failed
+        - non_conformance.created
+        - non_conformance.closed
+        - asset.broke_down
+        - maintenance_job.created
+        - maintenance_job.completed
+        - invoice.created
+        - credit_note.created
+        - payment.created
+        - item.created
+        - item.updated
+        - partner.created
+        - partner.updated
+        - document.created
       type: string
     FieldError:
       properties:
@@ -10724,6 +11303,166 @@ components:
       required:
         - non_conformance_id
       type: object
+    Task:
+      properties:
+        allowed_actions:
+          items:
+            $ref: '#/components/schemas/TaskAction'
+          type: array
+        assignee_id:
+          format: uuid
+          type: string
+        assignee_name:
+          type: string
+        completed_at:
+          format: date-time
+          type: string
+        completed_by_name:
+          type: string
+        created_by:
+          format: uuid
+          type: string
+        created_by_name:
+          type: string
+        department_id:
+          format: uuid
+          type: string
+        department_name:
+          type: string
+        due:
+          $ref: '#/components/schemas/Date'
+        due_in_days:
+          description: Counted from today at the task's site. Negative after the due date.
+          format: int32
+          type: integer
+        id:
+          format: uuid
+          type: string
+        notes:
+          type: string
+        ref_id:
+          format: uuid
+          type: string
+        ref_label:
+          type: string
+        ref_type:
+          $ref: '#/components/schemas/RecordType'
+        site_id:
+          format: uuid
+          type: string
+        status:
+          $ref: '#/components/schemas/TaskStatus'
+        title:
+          type: string
+        version:
+          $ref: '#/components/schemas/Version'
+        workflow_name:
+          type: string
+        workflow_step:
+          format: int32
+          type: integer
+        workflow_step_count:
+          format: int32
+          type: integer
+      required:
+        - id
+        - title
+        - notes
+        - due
+        - due_in_days
+        - status
+        - version
+        - allowed_actions
+      type: object
+    TaskAction:
+      enum:
+        - complete
+        - reassign
+        - edit
+        - delete
+        - open_record
+      type: string
+    TaskAssignmentInput:
+      additionalProperties: false
+      description: Needs one of its fields.
+      properties:
+        assignee_id:
+          format: uuid
+          type: string
+        department_id:
+          format: uuid
+          type: string
+      type: object
+    TaskInput:
+      additionalProperties: false
+      description: Without an assignee or a department, the task is assigned to the caller.
+      properties:
+        assignee_id:
+          format: uuid
+          type: string
+        department_id:
+          format: uuid
+          type: string
+        due:
+          $ref: '#/components/schemas/Date'
+        notes:
+          $ref: '#/components/schemas/LongText'
+        ref_id:
+          format: uuid
+          type: string
+        ref_type:
+          $ref: '#/components/schemas/RecordType'
+        site_id:
+          description: Ignored if the linked record has a site.
+          format: uuid
+          type: string
+        title:
+          $ref: '#/components/schemas/Name'
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - title
+        - due
+      type: object
+    TaskPage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/Task'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+        summary:
+          $ref: '#/components/schemas/TaskSummary'
+      required:
+        - data
+        - next_cursor
+      type: object
+    TaskScope:
+      description: mine is assigned to the caller, or unassigned and theirs to take. department belongs to one of the caller's departments or to a member of one. The default is all that the caller may read.
+      enum:
+        - mine
+        - department
+        - all
+      type: string
+    TaskStatus:
+      enum:
+        - open
+        - done
+      type: string
+    TaskSummary:
+      description: The open tasks of each scope. A first page has it, unless ref_id is given.
+      properties:
+        department_count:
+          format: int32
+          type: integer
+        mine_count:
+          format: int32
+          type: integer
+      required:
+        - mine_count
+        - department_count
+      type: object
     TaxAmount:
       description: The tax of one rate, computed on the summed net of its lines.
       properties:
@@ -10972,6 +11711,144 @@ components:
       maximum: 2147483647
       minimum: 1
       type: integer
+    Webhook:
+      properties:
+        active:
+          type: boolean
+        events:
+          items:
+            $ref: '#/components/schemas/EventName'
+          type: array
+        id:
+          format: uuid
+          type: string
+        last_status:
+          description: The HTTP status of the latest finished delivery. 0 means no response.
+          format: int32
+          type: integer
+        url:
+          type: string
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - id
+        - url
+        - events
+        - active
+        - version
+      type: object
+    WebhookDelivery:
+      properties:
+        allowed_actions:
+          items:
+            $ref: '#/components/schemas/WebhookDeliveryAction'
+          type: array
+        attempt_count:
+          format: int32
+          type: integer
+        created_at:
+          format: date-time
+          type: string
+        event:
+          description: An EventName or webhook.test.
+          type: string
+        failure:
+          $ref: '#/components/schemas/WebhookFailure'
+        id:
+          format: uuid
+          type: string
+        record:
+          $ref: '#/components/schemas/RecordLink'
+        response_status:
+          format: int32
+          type: integer
+        status:
+          $ref: '#/components/schemas/WebhookDeliveryStatus'
+        webhook_id:
+          format: uuid
+          type: string
+      required:
+        - id
+        - webhook_id
+        - event
+        - status
+        - attempt_count
+        - created_at
+        - allowed_actions
+      type: object
+    WebhookDeliveryAction:
+      enum:
+        - redeliver
+      type: string
+    WebhookDeliveryPage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/WebhookDelivery'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
+      type: object
+    WebhookDeliveryStatus:
+      enum:
+        - pending
+        - delivered
+        - failed
+      type: string
+    WebhookFailure:
+      enum:
+        - rejected
+        - unreachable
+        - timeout
+        - address_refused
+        - webhook_inactive
+      type: string
+    WebhookInput:
+      additionalProperties: false
+      properties:
+        active:
+          description: The default is true.
+          type: boolean
+        events:
+          items:
+            $ref: '#/components/schemas/EventName'
+          maxItems: 100
+          minItems: 1
+          type: array
+        url:
+          description: An http or https URL.
+          format: non-blank
+          maxLength: 2000
+          type: string
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - url
+        - events
+      type: object
+    WebhookPage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/Webhook'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
+      type: object
+    WebhookSecret:
+      properties:
+        secret:
+          description: A Standard Webhooks secret.
+          type: string
+      required:
+        - secret
+      type: object
     WorkCentre:
       properties:
         allowed_actions:
@@ -11398,6 +12275,105 @@ components:
         - closed
         - cancelled
       type: string
+    Workflow:
+      properties:
+        active:
+          type: boolean
+        id:
+          format: uuid
+          type: string
+        name:
+          type: string
+        steps:
+          items:
+            $ref: '#/components/schemas/WorkflowStep'
+          type: array
+        trigger_event:
+          $ref: '#/components/schemas/EventName'
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - id
+        - name
+        - trigger_event
+        - active
+        - steps
+        - version
+      type: object
+    WorkflowInput:
+      additionalProperties: false
+      properties:
+        active:
+          description: The default is true.
+          type: boolean
+        name:
+          $ref: '#/components/schemas/Name'
+        steps:
+          items:
+            $ref: '#/components/schemas/WorkflowStepInput'
+          maxItems: 20
+          minItems: 1
+          type: array
+        trigger_event:
+          $ref: '#/components/schemas/EventName'
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - name
+        - trigger_event
+        - steps
+      type: object
+    WorkflowPage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/Workflow'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
+      type: object
+    WorkflowStep:
+      properties:
+        assignee_id:
+          format: uuid
+          type: string
+        assignee_name:
+          type: string
+        days_allowed:
+          format: int32
+          type: integer
+        department_id:
+          format: uuid
+          type: string
+        department_name:
+          type: string
+        title:
+          type: string
+      required:
+        - title
+        - days_allowed
+      type: object
+    WorkflowStepInput:
+      additionalProperties: false
+      description: Needs an assignee or a department.
+      properties:
+        assignee_id:
+          format: uuid
+          type: string
+        days_allowed:
+          $ref: '#/components/schemas/Days'
+        department_id:
+          format: uuid
+          type: string
+        title:
+          $ref: '#/components/schemas/Name'
+      required:
+        - title
+        - days_allowed
+      type: object
   securitySchemes:
     bearer:
       scheme: bearer

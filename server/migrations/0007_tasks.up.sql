@@ -75,10 +75,10 @@ CREATE INDEX tasks_ref_index ON tasks (ref_id);
 -- task_relations has one row for each task and each user who has the task's site.
 CREATE VIEW task_relations AS
 SELECT tasks.id AS task_id, tasks.company_id, users.id AS user_id,
-       coalesce(tasks.assignee_id = users.id,
-                tasks.department_id = ANY (users.department_ids),
-                tasks.pool_permission = ANY (roles.permissions),
-                false)::boolean AS is_responsible,
+       (CASE WHEN tasks.assignee_id IS NOT NULL THEN tasks.assignee_id = users.id
+             WHEN tasks.department_id IS NOT NULL THEN tasks.department_id = ANY (users.department_ids)
+             ELSE coalesce(tasks.pool_permission = ANY (roles.permissions), false)
+        END)::boolean AS is_responsible,
        coalesce(tasks.department_id = ANY (users.department_ids) OR assignees.department_ids && users.department_ids,
                 false)::boolean AS is_in_department,
        coalesce(tasks.created_by = users.id OR 'user.manage' = ANY (roles.permissions), false)::boolean AS is_manager

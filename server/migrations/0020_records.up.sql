@@ -21,4 +21,22 @@ UNION ALL SELECT 'sales_order', id, company_id, site_id, number FROM sales_order
 UNION ALL SELECT 'shipment', id, company_id, site_id, number FROM shipments
 UNION ALL SELECT 'purchase_order', id, company_id, site_id, number FROM purchase_orders
 UNION ALL SELECT 'receipt', id, company_id, site_id, number FROM receipts
-UNION ALL SELECT 'work_order', id, company_id, site_id, number FROM work_orders;
+UNION ALL SELECT 'work_order', id, company_id, site_id, number FROM work_orders
+UNION ALL SELECT 'quote', id, company_id, site_id, number FROM quotes
+UNION ALL SELECT 'invoice', id, company_id, site_id, number FROM invoices
+UNION ALL SELECT 'credit_note', id, company_id, site_id, number FROM credit_notes
+UNION ALL SELECT 'payment', id, company_id, site_id,
+    (SELECT name FROM partners WHERE partners.id = payments.customer_id) FROM payments
+UNION ALL SELECT 'stock_transfer', id, company_id, site_id,
+    (SELECT name FROM items WHERE items.id = stock_transfers.item_id) FROM stock_transfers
+UNION ALL SELECT 'stock_count', id, company_id, site_id,
+    (SELECT code FROM locations WHERE locations.id = stock_counts.location_id) FROM stock_counts
+UNION ALL SELECT 'inspection', id, company_id, site_id,
+    (SELECT name FROM items WHERE items.id = inspections.item_id) || ' · ' || lot FROM inspections
+UNION ALL SELECT 'non_conformance', id, company_id, site_id, number FROM non_conformances
+UNION ALL SELECT 'asset', id, company_id, site_id, name FROM assets
+UNION ALL SELECT 'maintenance_plan', id, company_id, site_id, title FROM maintenance_plans
+UNION ALL SELECT 'maintenance_job', id, company_id, site_id, number FROM maintenance_jobs
+UNION ALL SELECT 'document', id, company_id, site_id, title FROM documents
+-- A webhook is named by its host, because the rest of its URL can hold a token.
+UNION ALL SELECT 'webhook', id, company_id, NULL, substring(url FROM '://([^/?#]+)') FROM webhooks;

@@ -13,6 +13,9 @@ type handlers struct{ *module.Host }
 
 // Register adds the module to host.
 func Register(host *module.Host) {
+	host.DB.Subscribe(startWorkflows)
+	host.DB.Subscribe(deleteOrphanedTasks)
+
 	server := tasksapi.NewStrictHandlerWithOptions(handlers{host}, nil, tasksapi.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  httpserver.WriteDecodingError,
 		ResponseErrorHandlerFunc: httpserver.WriteError,

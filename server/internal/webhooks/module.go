@@ -2,7 +2,13 @@
 package webhooks
 
 import (
+	"context"
+	"time"
+
+	"taktline/server/internal/platform/database"
+	"taktline/server/internal/platform/event"
 	"taktline/server/internal/platform/httpserver"
+	"taktline/server/internal/platform/jobs"
 	"taktline/server/internal/platform/module"
 	"taktline/server/internal/webhooks/webhooksapi"
 )
@@ -13,6 +19,13 @@ type handlers struct{ *module.Host }
 
 // Register adds the module to host.
 func Register(host *module.Host) {
+	host.DB.Subscribe(func(ctx context.Context, tx *database.Tx, events []event.Event) error {
+		return queueEvents(ctx, tx, host.Jobs, events)
+	})
+	jobs.AddWorker(host.Jobs, &deliveryWorker{pool: host.DB, client: newHTTPClient(host.Config.WebhookAllowedNetworks)})
+	jobs.AddWorker(host.Jobs, &deliveryCleanupWorker{pool: host.DB})
+	host.Jobs.Schedule(time.Hour, deliveryCleanupJob{})
+
 	server := webhooksapi.NewStrictHandlerWithOptions(handlers{host}, nil, webhooksapi.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  httpserver.WriteDecodingError,
 		ResponseErrorHandlerFunc: httpserver.WriteError,

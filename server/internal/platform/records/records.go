@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
+	"taktline/server/internal/platform/access"
 	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
@@ -41,8 +42,11 @@ func Resolve(ctx context.Context, tx *database.Tx, recordType commonapi.RecordTy
 	if err != nil {
 		return Record{}, database.MapNoRows(err, recordType, id)
 	}
-	if recordType == commonapi.RecordTypeTask {
+	switch recordType {
+	case commonapi.RecordTypeTask:
 		return record, checkTaskAccess(ctx, tx, id)
+	case commonapi.RecordTypeDocument:
+		return record, checkDocumentAccess(ctx, tx, id)
 	}
 	return record, nil
 }
@@ -85,4 +89,27 @@ func checkTaskAccess(ctx context.Context, tx *database.Tx, id uuid.UUID) error {
 	}
 	_, err := Resolve(ctx, tx, *refType, *refID)
 	return err
+}
+
+// checkDocumentAccess admits whoever may read the document's linked record.
+func checkDocumentAccess(ctx context.Context, tx *database.Tx, id uuid.UUID) error {
+	var refType commonapi.RecordType
+	var refID uuid.UUID
+	if err := tx.QueryRow(ctx, "SELECT ref_type, ref_id FROM documents WHERE id = $1", id).Scan(&refType, &refID); err != nil {
+		return database.MapNoRows(err, commonapi.RecordTypeDocument, id)
+	}
+	_, err := Resolve(ctx, tx, refType, refID)
+	return err
+}
+
+// ListReadableTypes returns the record types that the actor's role may read. It leaves out tasks
+// and documents, whose access is decided per record.
+func ListReadableTypes(actor *access.Actor) []string {
+	readableTypes := []string{}
+	for _, recordType := range access.ListRestrictedTypes() {
+		if actor.CanRead(recordType) {
+			readableTypes = append(readableTypes, string(recordType))
+		}
+	}
+	return readableTypes
 }

@@ -19,3 +19,32 @@ UPDATE tasks SET status = 'done', completed_by = sqlc.narg(user_id), completed_a
 WHERE company_id = @company_id AND ref_type = @ref_type::text AND ref_id = @ref_id::uuid AND status = 'open'
   AND created_by IS NULL AND workflow_step IS NULL
 RETURNING id, site_id;
+
+-- name: InsertTask :one
+INSERT INTO tasks (company_id, site_id, title, notes, assignee_id, department_id, due, ref_type, ref_id, created_by)
+VALUES (@company_id, @site_id, @title, @notes, @assignee_id, @department_id, @due, @ref_type, @ref_id, @created_by)
+RETURNING id;
+
+-- name: LockTask :exec
+SELECT FROM tasks WHERE id = @id AND company_id = @company_id FOR NO KEY UPDATE;
+
+-- name: UpdateTask :exec
+UPDATE tasks
+SET title = @title, notes = @notes, assignee_id = @assignee_id, department_id = @department_id, due = @due, version = version + 1
+WHERE id = @id AND company_id = @company_id;
+
+-- name: CompleteTask :exec
+UPDATE tasks SET status = 'done', completed_by = @user_id, completed_at = transaction_time(), version = version + 1
+WHERE id = @id AND company_id = @company_id;
+
+-- name: DeleteTask :exec
+DELETE FROM tasks WHERE id = @id AND company_id = @company_id;
+
+-- name: DeleteOpenRecordTasks :many
+DELETE FROM tasks WHERE company_id = @company_id AND ref_id = ANY (@ref_ids::uuid[]) AND status = 'open' RETURNING id, site_id;
+
+-- name: GetAssigneeSites :one
+SELECT site_ids FROM users WHERE id = @id AND company_id = @company_id AND active AND NOT is_api_key;
+
+-- name: GetDepartmentSite :one
+SELECT site_id FROM departments WHERE id = @id AND company_id = @company_id AND site_id = ANY (@site_ids::uuid[]);
