@@ -12,8 +12,8 @@ import (
 	"taktline/server/internal/finance/internal/db"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/module"
-	"taktline/server/internal/platform/money"
 	"taktline/server/internal/platform/pdf"
+	"taktline/server/internal/sales"
 	"taktline/server/internal/sales/salesapi"
 )
 
@@ -92,7 +92,7 @@ func buildInvoiceDocument(ctx context.Context, tx *database.Tx, id uuid.UUID) (p
 			pdf.FormatAmount(currency, line.NetAmount),
 		}})
 	}
-	document.Totals = buildTotals(currency, taxes, "Total")
+	document.Totals = sales.ListTotalFields(currency, invoice.NetAmount, taxes, invoice.Amount)
 	request := fmt.Sprintf("Please pay by %s and quote %s.", pdf.FormatDate(invoice.DueDate), invoice.Number)
 	document.Notes = []pdf.Field{{Label: "Payment", Value: strings.TrimSpace(request + "\n" + document.Company.PaymentInstructions)}}
 	return document, err
@@ -125,7 +125,8 @@ func buildCreditNoteDocument(ctx context.Context, tx *database.Tx, id uuid.UUID)
 			qty, formatLineRate(line.TaxRatePct, note.Taxes), pdf.FormatAmount(currency, line.NetAmount),
 		}})
 	}
-	document.Totals = buildTotals(currency, note.Taxes, "Total credit")
+	document.Totals = sales.ListTotalFields(currency, note.NetAmount, note.Taxes, note.Amount)
+	document.Totals[len(document.Totals)-1].Label = "Total credit"
 	document.Notes = []pdf.Field{{Label: "Reason", Value: note.Reason}}
 	return document, nil
 }
@@ -136,16 +137,4 @@ func formatLineRate(ratePct decimal.Decimal, taxes []salesapi.TaxAmount) string 
 		return ""
 	}
 	return ratePct.String() + "%"
-}
-
-func buildTotals(currency money.Currency, taxes []salesapi.TaxAmount, totalLabel string) []pdf.Field {
-	var net, tax decimal.Decimal
-	var taxFields []pdf.Field
-	for _, amount := range taxes {
-		net, tax = net.Add(amount.Net), tax.Add(amount.Tax)
-		label := fmt.Sprintf("Tax %s%% on %s", amount.RatePct, pdf.FormatAmount(currency, amount.Net))
-		taxFields = append(taxFields, pdf.Field{Label: label, Value: pdf.FormatAmount(currency, amount.Tax)})
-	}
-	totals := append([]pdf.Field{{Label: "Subtotal", Value: pdf.FormatAmount(currency, net)}}, taxFields...)
-	return append(totals, pdf.Field{Label: totalLabel, Value: pdf.FormatMoney(currency, net.Add(tax))})
 }

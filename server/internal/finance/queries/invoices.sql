@@ -2,7 +2,7 @@
 INSERT INTO invoices (
     id, company_id, site_id, number, so_id, customer_id, issue_date, due_date, seller_name, seller_address, seller_tax_id,
     customer_name, customer_tax_id, customer_reference, billing_address, shipping_address, net_amount, taxes, tax_amount, amount)
-SELECT @id, companies.id, @site_id, @number, @so_id, customers.id, @issue_date::date, @issue_date::date + customers.terms_days,
+SELECT @id, companies.id, @site_id, @number, @so_id, customers.id, @issue_date::date, sqlc.arg(issue_date)::date + customers.terms_days,
        companies.name, companies.address, companies.tax_id, customers.name, customers.tax_id, @customer_reference,
        customers.billing_address, customers.shipping_address, @net_amount, @taxes, @tax_amount, @amount
 FROM companies

@@ -1,0 +1,106 @@
+package finance_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"taktline/server/internal/apptest"
+	api "taktline/server/internal/finance/financeapi"
+	"taktline/server/internal/sales/salesapi"
+)
+
+func TestCreateCreditNote_PartOfALine_ReducesTheBalanceWithTax(t *testing.T) {
+	f := newFixture(t)
+	invoice := f.invoiceLines(f.buildLine("10", "10", apptest.JSON{"tax_rate_pct": "20"}))
+
+	actual := apptest.Decode[api.CreditNote](f.creditFirstLine(invoice, apptest.JSON{"qty": "2"}))
+
+	assert.Equal(t, []string{"CN-2027-0001", "24"}, []string{actual.Number, actual.Amount.String()})
+	assert.Equal(t, balance{"open", "0", "96", "0"}, f.getBalance(invoice))
+}
+
+func TestCreateCreditNote_PriceReduction_LowersTheMargin(t *testing.T) {
+	f := newFixture(t)
+	invoice := f.invoiceLines(f.buildLine("10", "9"))
+
+	f.creditFirstLine(invoice, apptest.JSON{"net_amount": "15"}).RequireSuccess()
+
+	assert.Equal(t, "35", f.reloadInvoice(invoice).OrderMargin.Margin.String())
+}
+
+func TestCreateCreditNote_PaidInvoice_BecomesCustomerCredit(t *testing.T) {
+	f := newFixture(t)
+	invoice := f.invoiceLines(f.buildLine("10", "10"))
+	f.createPayment("90", allocate(invoice, "90"))
+
+	f.creditFirstLine(invoice, apptest.JSON{"qty": "3"}).RequireSuccess()
+
+	assert.Equal(t, balance{"paid", "70", "0", "20"}, f.getBalance(invoice))
+}
+
+func TestReversePayment_AfterACreditNote_ReopensOnlyTheUncreditedAmount(t *testing.T) {
+	f := newFixture(t)
+	invoice := f.invoiceLines(f.buildLine("10", "10"))
+	payment := f.createPayment("100", allocate(invoice, "100"))
+	f.creditFirstLine(invoice, apptest.JSON{"qty": "3"}).RequireSuccess()
+
+	f.reversePayment(payment).RequireSuccess()
+
+	assert.Equal(t, balance{"open", "0", "70", "0"}, f.getBalance(invoice))
+}
+
+func TestCreateCreditNote_MoreThanRemains_IsRefused(t *testing.T) {
+	f := newFixture(t)
+	invoice := f.invoiceLines(f.buildLine("10", "10"))
+	f.creditFirstLine(invoice, apptest.JSON{"qty": "6"}).RequireSuccess()
+
+	f.creditFirstLine(invoice, apptest.JSON{"qty": "5"}).RequireProblem(http.StatusConflict, "over_credit")
+	f.creditFirstLine(invoice, apptest.JSON{"net_amount": "40.01"}).RequireProblem(http.StatusConflict, "over_credit")
+}
+
+func TestCreateCreditNote_BothQtyAndAmount_NamesTheField(t *testing.T) {
+	f := newFixture(t)
+
+	f.creditFirstLine(f.invoiceAmount("10"), apptest.JSON{"qty": "1", "net_amount": "1"}).RequireInvalidField("lines.0.qty")
+}
+
+func TestCreateCreditNote_FullyCreditedInvoice_IsRefused(t *testing.T) {
+	f := newFixture(t)
+	body := buildCreditNote(f.invoiceAmount("10"))
+	f.Post("/credit-notes", body).RequireSuccess()
+
+	f.Post("/credit-notes", body).RequireProblem(http.StatusConflict, "nothing_to_credit")
+}
+
+func TestCreateCreditNote_ByDefault_LeavesTheOrderInvoiced(t *testing.T) {
+	f := newFixture(t)
+	invoice := f.invoiceAmount("10")
+
+	f.Post("/credit-notes", buildCreditNote(invoice)).RequireSuccess()
+
+	assert.Equal(t, salesapi.SalesOrderStatusInvoiced, f.GetSalesOrder(invoice.SoID).Status)
+}
+
+func TestCreateCreditNote_ReopensOrder_AllowsANewInvoice(t *testing.T) {
+	f := newFixture(t)
+	invoice := f.invoiceAmount("10")
+
+	f.Post("/credit-notes", buildCreditNote(invoice).With(apptest.JSON{"reopens_order": true})).RequireSuccess()
+
+	assert.Equal(t, "10", f.invoiceOrder(invoice.SoID).Amount.String())
+}
+
+func TestReverseShipment_Invoiced_IsRefusedUntilACreditNoteReopensTheOrder(t *testing.T) {
+	f := newFixture(t)
+	order := f.confirmOrder(f.buildLine("1", "10"))
+	path := "/shipments/" + f.ShipLine(order, 0, "1").ID.String() + "/reverse"
+	invoice := f.invoiceOrder(order.ID)
+	reason := apptest.JSON{"reason": "Wrong order"}
+	f.Post(path, reason).RequireProblem(http.StatusConflict, "reversal_blocked")
+
+	f.Post("/credit-notes", buildCreditNote(invoice).With(apptest.JSON{"reopens_order": true})).RequireSuccess()
+
+	f.Post(path, reason).RequireSuccess()
+}
