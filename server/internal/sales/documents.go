@@ -110,14 +110,16 @@ func buildShipmentDocument(ctx context.Context, tx *database.Tx, id uuid.UUID) (
 		{Label: "Our order", Value: shipment.SalesOrderNumber},
 		{Label: "Your order", Value: shipment.CustomerReference},
 		{Label: "Carrier", Value: shipment.Carrier},
-		{Label: "Tracking", Value: shipment.TrackingReference},
 	}
 	document.Columns = []pdf.Column{{Title: "Lot", IsText: true}, {Title: "Quantity"}}
 	for _, line := range shipment.Lines {
 		cells := []string{formatLots(line), pdf.FormatQty(line.Qty, line.Unit)}
 		document.Rows = append(document.Rows, pdf.Row{Name: line.ItemName, Detail: line.Sku, Cells: cells})
 	}
-	document.Notes = []pdf.Field{{Label: "Received in good condition", Value: "\nName and signature ______________________________     Date ______________"}}
+	document.Notes = []pdf.Field{
+		{Label: "Tracking reference", Value: shipment.TrackingReference},
+		{Label: "Received in good condition", Value: "\nName and signature ______________________________     Date ______________"},
+	}
 	return document, err
 }
 
