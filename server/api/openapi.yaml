@@ -3678,6 +3678,40 @@ paths:
       tags:
         - scanning
       x-permission: authenticated
+  /scan-events:
+    post:
+      description: The caller needs the permission of the payload's own route. Field errors name the payload's fields. A client_uuid that was posted with another payload gets 409 idempotency_key_reused.
+      operationId: postScanEvent
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ScanEventInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ScanEvent'
+          description: The event was posted before, and nothing changed.
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ScanEvent'
+          description: The event is posted.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Post a queued event exactly once
+      tags:
+        - scanning
+      x-idempotency: handler
+      x-permission:
+        - wo.complete
+        - receipt.write
+        - shipment.write
+        - stock.write
   /scan-results:
     get:
       description: Only records that the caller may read match. Case and surrounding spaces are ignored.
@@ -10422,6 +10456,52 @@ components:
         - data
         - next_cursor
       type: object
+    ScanEvent:
+      properties:
+        client_uuid:
+          format: uuid
+          type: string
+        id:
+          description: The record that the event created.
+          format: uuid
+          type: string
+        type:
+          $ref: '#/components/schemas/ScanEventType'
+      required:
+        - client_uuid
+        - type
+        - id
+      type: object
+    ScanEventInput:
+      additionalProperties: false
+      properties:
+        client_uuid:
+          format: uuid
+          type: string
+        occurred_at:
+          description: When the work happened.
+          format: date-time
+          type: string
+        payload:
+          additionalProperties: true
+          description: The body of POST /operation-logs, /receipts, /shipments, /stock-transfers or /stock-counts.
+          type: object
+        type:
+          $ref: '#/components/schemas/ScanEventType'
+      required:
+        - client_uuid
+        - occurred_at
+        - type
+        - payload
+      type: object
+    ScanEventType:
+      enum:
+        - operation_log
+        - receipt
+        - shipment
+        - stock_transfer
+        - stock_count
+      type: string
     ScanMatch:
       properties:
         barcode:

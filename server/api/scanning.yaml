@@ -1,6 +1,25 @@
 openapi: 3.0.3
 info: { title: scanning, version: '' }
 paths:
+  /scan-events:
+    post:
+      operationId: postScanEvent
+      summary: Post a queued event exactly once
+      description: >-
+        The caller needs the permission of the payload's own route. Field errors name the payload's fields.
+        A client_uuid that was posted with another payload gets 409 idempotency_key_reused.
+      x-permission: [wo.complete, receipt.write, shipment.write, stock.write]
+      x-idempotency: handler
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ScanEventInput' } } }
+      responses:
+        '200':
+          description: The event was posted before, and nothing changed.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ScanEvent' } } }
+        '201':
+          description: The event is posted.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ScanEvent' } } }
   /scan-results:
     get:
       operationId: resolveScan
@@ -68,6 +87,26 @@ paths:
           content: { application/pdf: { schema: { type: string, format: binary } } }
 components:
   schemas:
+    ScanEventType: { type: string, enum: [operation_log, receipt, shipment, stock_transfer, stock_count] }
+    ScanEventInput:
+      type: object
+      additionalProperties: false
+      required: [client_uuid, occurred_at, type, payload]
+      properties:
+        client_uuid: { type: string, format: uuid }
+        occurred_at: { description: When the work happened., type: string, format: date-time }
+        type: { $ref: '#/components/schemas/ScanEventType' }
+        payload:
+          description: The body of POST /operation-logs, /receipts, /shipments, /stock-transfers or /stock-counts.
+          type: object
+          additionalProperties: true
+    ScanEvent:
+      type: object
+      required: [client_uuid, type, id]
+      properties:
+        client_uuid: { type: string, format: uuid }
+        type: { $ref: '#/components/schemas/ScanEventType' }
+        id: { description: The record that the event created., type: string, format: uuid }
     ScanType: { type: string, enum: [item, location, lot, work_order, operation, purchase_order, sales_order, asset] }
     LabelType: { type: string, enum: [item, location, lot, work_order, asset] }
     LabelLayout:

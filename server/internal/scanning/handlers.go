@@ -3,9 +3,20 @@ package scanning
 import (
 	"context"
 
+	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/optional"
 	"taktline/server/internal/scanning/scanningapi"
 )
+
+func (h handlers) PostScanEvent(ctx context.Context, request scanningapi.PostScanEventRequestObject) (scanningapi.PostScanEventResponseObject, error) {
+	return database.Transact(ctx, h.DB, func(tx *database.Tx) (scanningapi.PostScanEventResponseObject, error) {
+		event, isRepeat, err := postEvent(ctx, tx, *request.Body)
+		if isRepeat {
+			return scanningapi.PostScanEvent200JSONResponse(event), err
+		}
+		return scanningapi.PostScanEvent201JSONResponse(event), err
+	})
+}
 
 func (h handlers) ResolveScan(ctx context.Context, request scanningapi.ResolveScanRequestObject) (scanningapi.ResolveScanResponseObject, error) {
 	matches, err := resolveScan(ctx, h.DB.Read(ctx), request.Params)

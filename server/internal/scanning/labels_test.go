@@ -3,6 +3,7 @@ package scanning_test
 import (
 	"image"
 	"net/http"
+	"net/url"
 	"sync"
 	"testing"
 	"time"
@@ -100,4 +101,26 @@ func TestRenderLabels_TypeThatTheRoleCannotRead_IsForbidden(t *testing.T) {
 	company := apptest.NewCompany(t)
 
 	company.CreateUser("Operator").Get("/labels?type=asset").RequireProblem(http.StatusForbidden, "forbidden")
+}
+
+func TestRenderLabels_LotLabel_OpensThatLotOfTheItem(t *testing.T) {
+	company := apptest.NewCompany(t)
+	itemID := company.CreateItem("RIM").ID
+	company.AddStock(itemID, "5")
+	company.AddStock(itemID, "5", apptest.JSON{"lot": "A:B/ü 7"})
+
+	actual := scanFirstPage(t, company, "/labels?type=lot&id="+itemID.String()+"&lot="+url.QueryEscape("A:B/ü 7"))
+
+	require.Equal(t, []string{"lot RIM"}, describeMatches(actual))
+	assert.Equal(t, "A:B/ü 7", *actual[0].Lot)
+}
+
+func TestRenderTraveller_HasACodeForTheOrderAndForEachOperation(t *testing.T) {
+	company := apptest.NewCompany(t)
+	workOrder := releaseWheelOrder(company)
+
+	actual := scanFirstPage(t, company, "/work-orders/"+workOrder.ID.String()+"/traveller")
+
+	operation := "operation " + workOrder.Number
+	assert.ElementsMatch(t, []string{"work_order " + workOrder.Number, operation, operation}, describeMatches(actual))
 }

@@ -97,3 +97,21 @@ func TestListScanCodes_PagesThroughEveryActiveItem(t *testing.T) {
 	assert.Equal(t, []int{2000, 5}, []int{len(first.Data), len(second.Data)})
 	assert.Nil(t, second.NextCursor)
 }
+
+func TestResolveScan_LotAtTwoSites_MatchesOnce(t *testing.T) {
+	company := apptest.NewCompany(t)
+	itemID := company.CreateItem("RIM").ID
+	company.AddStock(itemID, "5")
+	company.AddStock(itemID, "5", apptest.JSON{"location_id": company.CreateSite("Second plant").DefaultLocationID})
+
+	assert.Equal(t, []string{"lot RIM"}, describeMatches(scanCode(company.Client, "l1")))
+}
+
+func TestResolveScan_Asset_MatchesForEveryRole(t *testing.T) {
+	company := apptest.NewCompany(t)
+	_, err := company.Server.DB.Pool.Exec(t.Context(),
+		"INSERT INTO assets (company_id, site_id, name, barcode) VALUES ($1, $2, 'Welder', 'TIG-2')", company.ID, company.SiteID)
+	require.NoError(t, err)
+
+	assert.Equal(t, []string{"asset TIG-2"}, describeMatches(scanCode(company.CreateUser("Operator"), "tig-2")))
+}
