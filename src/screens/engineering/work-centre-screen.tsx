@@ -1,0 +1,160 @@
+import { useTranslation } from 'react-i18next';
+
+import { ActionMenu } from '@/components/action-menu';
+import { RecordDetail } from '@/components/record-detail';
+import { RecordLinks } from '@/components/record-links';
+import { Button, Counter, CounterRow, FactRow, IconButton, RowGroup, Section, SummaryCard } from '@/components/ui';
+import { RECORD_ICONS } from '@/constants/icons';
+import { useCan } from '@/hooks/use-session';
+import { formatMinutes } from '@/lib/durations';
+import { formatNumber, formatPrice, joinParts } from '@/lib/format';
+import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
+import { useBoms, useWorkCentre } from '@/services/engineering';
+import { archiveWorkCentre, deleteWorkCentre, restoreWorkCentre, type WorkCentre } from '@/services/generated';
+import { useCommand } from '@/services/use-command';
+import { askConfirmation } from '@/stores/overlays';
+
+import { BomListRow } from './bom-list-row';
+
+const ROUTED_PAGE_SIZE = 10;
+
+export function WorkCentreScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const can = useCan();
+  const { id } = useRouteParams<'WorkCentre'>();
+  return (
+    <RecordDetail
+      title={t('engineering.workCentre.one')}
+      query={useWorkCentre(id)}
+      renderActions={(workCentre) => <WorkCentreActions workCentre={workCentre} />}
+      renderFooter={(workCentre) =>
+        workCentre.queued_operation_count > 0 && (
+          <Button
+            icon="factory"
+            label={t('engineering.workCentre.openQueue')}
+            onPress={() => navigation.push('ShopFloor', { workCentreId: id })}
+          />
+        )
+      }
+    >
+      {(workCentre) => (
+        <>
+          <WorkCentreSummary workCentre={workCentre} />
+          {can('bom.read') && <RoutedProducts workCentreId={id} />}
+          <RecordLinks type="work_centre" id={id} />
+        </>
+      )}
+    </RecordDetail>
+  );
+}
+
+function WorkCentreSummary({ workCentre }: { workCentre: WorkCentre }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SummaryCard
+        icon={RECORD_ICONS.work_centre}
+        overline={joinParts(workCentre.site_name, workCentre.archived && t('common.archived'))}
+        title={workCentre.name}
+      >
+        <CounterRow>
+          <Counter
+            tone="green"
+            label={t('engineering.workCentre.running')}
+            value={formatNumber(workCentre.running_operation_count)}
+          />
+          <Counter
+            tone="blue"
+            label={t('engineering.workCentre.operationsQueued')}
+            value={formatNumber(workCentre.queued_operation_count)}
+          />
+          <Counter
+            tone="violet"
+            label={t('engineering.workCentre.workQueued')}
+            value={formatMinutes(workCentre.queued_minutes)}
+          />
+        </CounterRow>
+      </SummaryCard>
+      <RowGroup>
+        <FactRow
+          label={t('engineering.workCentre.capacity')}
+          value={t('engineering.workCentre.perDay', { time: formatMinutes(workCentre.capacity_min_per_day) })}
+        />
+        {workCentre.hourly_rate !== undefined && (
+          <FactRow label={t('engineering.workCentre.hourlyRate')} value={formatPrice(workCentre.hourly_rate)} />
+        )}
+      </RowGroup>
+    </>
+  );
+}
+
+function RoutedProducts({ workCentreId }: { workCentreId: string }) {
+  const { t } = useTranslation();
+  const query = useBoms({ work_centre_id: workCentreId, status: 'released', limit: ROUTED_PAGE_SIZE });
+  const boms = query.data?.pages.flatMap((page) => page.data) ?? [];
+  if (boms.length === 0) return null;
+  return (
+    <Section title={t('engineering.workCentre.routedProducts')}>
+      <RowGroup>
+        {boms.map((bom) => (
+          <BomListRow key={bom.id} bom={bom} />
+        ))}
+      </RowGroup>
+      {query.hasNextPage && (
+        <Button
+          variant="text"
+          label={t('engineering.workCentre.showMore')}
+          isPending={query.isFetchingNextPage}
+          onPress={() => void query.fetchNextPage()}
+        />
+      )}
+    </Section>
+  );
+}
+
+function WorkCentreActions({ workCentre: { id, name, allowed_actions: allowed } }: { workCentre: WorkCentre }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const setArchived = useCommand((isArchived: boolean, options) =>
+    (isArchived ? archiveWorkCentre : restoreWorkCentre)({ path: { id }, ...options }),
+  );
+  const remove = useCommand(() => deleteWorkCentre({ path: { id } }), { onSuccess: () => navigation.goBack() });
+
+  const confirmDeletion = async () => {
+    const isConfirmed = await askConfirmation({
+      title: t('engineering.workCentre.deleteTitle'),
+      message: t('engineering.workCentre.deleteMessage', { name }),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) remove.run();
+  };
+
+  if (!allowed.includes('edit')) return null;
+  const canArchive = allowed.includes('archive');
+  return (
+    <>
+      <IconButton
+        icon="pencil"
+        label={t('engineering.workCentre.edit')}
+        onPress={() => navigation.navigate('WorkCentreEditor', { id })}
+      />
+      <ActionMenu
+        actions={[
+          {
+            icon: canArchive ? 'archive-arrow-down' : 'archive-arrow-up',
+            label: t(canArchive ? 'common.archive' : 'common.restore'),
+            onPress: () => setArchived.run(canArchive),
+          },
+          allowed.includes('delete') && {
+            icon: 'delete',
+            label: t('common.delete'),
+            isDestructive: true,
+            onPress: () => void confirmDeletion(),
+          },
+        ]}
+      />
+    </>
+  );
+}

@@ -1,0 +1,135 @@
+import Big from 'big.js';
+import { useTranslation } from 'react-i18next';
+
+import { RecordDetail } from '@/components/record-detail';
+import { RecordLinks } from '@/components/record-links';
+import {
+  Counter,
+  CounterRow,
+  FactRow,
+  ListRow,
+  Notice,
+  Pill,
+  Row,
+  RowGroup,
+  Section,
+  SummaryCard,
+} from '@/components/ui';
+import { RECORD_ICONS } from '@/constants/icons';
+import { useCan } from '@/hooks/use-session';
+import { formatDate, formatDateTime, formatQty, joinParts } from '@/lib/format';
+import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
+import type { WorkOrder } from '@/services/generated';
+import { useWorkOrder } from '@/services/production';
+
+import { BookedBar, LatePill, OrderStatusPill } from './labels';
+import { listShortComponents } from './materials';
+import { hasNextStep, NextStepButton, WorkOrderActions } from './work-order-commands';
+import { WorkOrderCosts } from './work-order-costs';
+import { MaterialSection, OperationSection } from './work-order-sections';
+
+export function WorkOrderScreen() {
+  const { t } = useTranslation();
+  const query = useWorkOrder(useRouteParams<'WorkOrder'>().id);
+  return (
+    <RecordDetail
+      title={t('production.order.one')}
+      query={query}
+      renderActions={(order) => <WorkOrderActions order={order} />}
+      renderFooter={(order) => hasNextStep(order) && <NextStepButton order={order} />}
+    >
+      {(order) => (
+        <>
+          <OrderSummary order={order} />
+          {order.notes ? <Notice tone="blue" icon="note-text" message={order.notes} /> : null}
+          {order.status === 'planned' && <MaterialSection order={order} />}
+          <OperationSection order={order} />
+          {order.status !== 'planned' && <MaterialSection order={order} />}
+          <WorkOrderCosts order={order} />
+          <OrderFacts order={order} />
+          <RecordLinks type="work_order" id={order.id} />
+        </>
+      )}
+    </RecordDetail>
+  );
+}
+
+function OrderSummary({ order }: { order: WorkOrder }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const shortCount = listShortComponents(order).length;
+  return (
+    <SummaryCard
+      icon={RECORD_ICONS.work_order}
+      overline={order.number}
+      title={order.item_name}
+      subtitle={joinParts(order.sku, t('common.dueOn', { date: formatDate(order.due_date) }))}
+      onPress={() => navigation.push('Item', { id: order.item_id })}
+    >
+      <Row wrap>
+        <OrderStatusPill status={order.status} />
+        <LatePill dayCount={order.days_late} />
+        {shortCount > 0 && (
+          <Pill tone="amber" icon="alert" label={t('production.materials.shortCount', { count: shortCount })} />
+        )}
+      </Row>
+      <CounterRow>
+        <Counter tone="blue" label={t('production.order.ordered')} value={formatQty(order.qty, order.unit)} />
+        <Counter
+          tone={Big(order.good_qty).gt(0) ? 'green' : 'slate'}
+          label={t('production.order.good')}
+          value={formatQty(order.good_qty)}
+        />
+        <Counter
+          tone={Big(order.scrap_qty).gt(0) ? 'red' : 'slate'}
+          label={t('production.order.scrap')}
+          value={formatQty(order.scrap_qty)}
+        />
+      </CounterRow>
+      {Big(order.good_qty).plus(order.scrap_qty).gt(0) && <BookedBar booked={order} total={order.qty} />}
+    </SummaryCard>
+  );
+}
+
+function OrderFacts({ order }: { order: WorkOrder }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const can = useCan();
+  const salesOrderId = order.so_id;
+  return (
+    <Section title={t('common.details')}>
+      <RowGroup>
+        <FactRow label={t('production.order.startDate')} value={formatDate(order.start_date)} />
+        <FactRow label={t('production.order.dueDate')} value={formatDate(order.due_date)} />
+        {order.ended_at ? (
+          <FactRow
+            label={t(`production.order.statuses.${order.status === 'cancelled' ? 'cancelled' : 'completed'}`)}
+            value={formatDateTime(order.ended_at)}
+          />
+        ) : null}
+        <FactRow
+          label={t('engineering.bom.one')}
+          value={t('production.order.bomRevision', { revision: order.bom_revision })}
+          onPress={can('bom.read') ? () => navigation.push('Bom', { id: order.bom_id }) : undefined}
+        />
+        {salesOrderId ? (
+          <FactRow
+            label={t('production.order.salesOrder')}
+            value={order.so_number ?? ''}
+            onPress={can('so.read') ? () => navigation.push('SalesOrder', { id: salesOrderId }) : undefined}
+          />
+        ) : null}
+      </RowGroup>
+      {order.released_at ? (
+        <RowGroup>
+          <ListRow
+            icon="playlist-check"
+            title={t('production.bookings.title')}
+            subtitle={t('production.bookings.subtitle')}
+            onPress={() => navigation.push('WorkOrderBookings', { id: order.id })}
+          />
+        </RowGroup>
+      ) : null}
+    </Section>
+  );
+}
