@@ -1,0 +1,161 @@
+package planning
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"taktline/server/internal/planning/internal/db"
+	"taktline/server/internal/planning/planningapi"
+	"taktline/server/internal/platform/apperror"
+	"taktline/server/internal/platform/calendar"
+	"taktline/server/internal/platform/commonapi"
+	"taktline/server/internal/platform/database"
+	"taktline/server/internal/production"
+	"taktline/server/internal/purchasing"
+)
+
+// AcceptRun accepts every open suggestion of a run that has the input's action, or any action.
+func AcceptRun(ctx context.Context, tx *database.Tx, runID uuid.UUID, input planningapi.MrpRunAcceptanceInput) (planningapi.MrpAcceptance, error) {
+	run, err := getRunHeader(ctx, tx, runID)
+	if err != nil {
+		return planningapi.MrpAcceptance{}, err
+	}
+	if !run.IsCurrent {
+		return planningapi.MrpAcceptance{}, newSupersededError(runID)
+	}
+	ids, err := db.New(tx).ListOpenSuggestionIDs(ctx, db.ListOpenSuggestionIDsParams{
+		CompanyID: tx.Actor.CompanyID, RunID: runID, Action: (*string)(input.Action),
+	})
+	if err != nil {
+		return planningapi.MrpAcceptance{}, err
+	}
+	return acceptSuggestions(ctx, tx, planningapi.MrpAcceptanceInput{Ids: ids, SupplierID: input.SupplierID})
+}
+
+func acceptSuggestions(ctx context.Context, tx *database.Tx, input planningapi.MrpAcceptanceInput) (planningapi.MrpAcceptance, error) {
+	rows, err := lockSuggestions(ctx, tx, input.Ids)
+	if err != nil {
+		return planningapi.MrpAcceptance{}, err
+	}
+	if err := checkSupplier(ctx, tx, input.SupplierID); err != nil {
+		return planningapi.MrpAcceptance{}, err
+	}
+	openBySite, err := groupOpenSuggestions(rows, input.SupplierID)
+	if err != nil {
+		return planningapi.MrpAcceptance{}, err
+	}
+	acceptance := planningapi.MrpAcceptance{PurchaseOrders: []commonapi.RecordLink{}, WorkOrders: []commonapi.RecordLink{}}
+	for _, site := range tx.Actor.Sites {
+		if suggestions := openBySite[site.ID]; len(suggestions) > 0 {
+			if err := createOrders(ctx, tx, suggestions, site.GetDate(tx.Now), input.SupplierID); err != nil {
+				return planningapi.MrpAcceptance{}, err
+			}
+			acceptance.AcceptedCount += len(suggestions)
+		}
+	}
+	orders, err := db.New(tx).ListAcceptedOrders(ctx, db.ListAcceptedOrdersParams{CompanyID: tx.Actor.CompanyID, Ids: input.Ids})
+	for _, order := range orders {
+		link := commonapi.RecordLink{Type: commonapi.RecordType(order.RecordType), ID: order.ID, Label: order.Number}
+		if link.Type == commonapi.RecordTypePurchaseOrder {
+			acceptance.PurchaseOrders = append(acceptance.PurchaseOrders, link)
+		} else {
+			acceptance.WorkOrders = append(acceptance.WorkOrders, link)
+		}
+	}
+	return acceptance, err
+}
+
+// groupOpenSuggestions returns the open suggestions by site. A buy without a supplier gets defaultSupplierID.
+func groupOpenSuggestions(rows []lockedSuggestion, defaultSupplierID *uuid.UUID) (map[uuid.UUID][]db.MrpSuggestion, error) {
+	openBySite := map[uuid.UUID][]db.MrpSuggestion{}
+	var withoutSupplier []lockedSuggestion
+	for _, row := range rows {
+		if err := checkState(row, "accept", planningapi.MrpSuggestionStateAccepted); err != nil {
+			return nil, err
+		}
+		suggestion := row.MrpSuggestion
+		if suggestion.State != string(planningapi.MrpSuggestionStateOpen) {
+			continue
+		}
+		if isBuy(suggestion) && suggestion.SupplierID == nil {
+			suggestion.SupplierID = defaultSupplierID
+			withoutSupplier = append(withoutSupplier, row)
+		}
+		openBySite[suggestion.SiteID] = append(openBySite[suggestion.SiteID], suggestion)
+	}
+	if len(withoutSupplier) > 0 && defaultSupplierID == nil {
+		first := withoutSupplier[0]
+		return nil, apperror.Conflict("supplier_required", "%d buys have no supplier, among them %s", len(withoutSupplier), first.Sku).
+			WithField("supplier_id").WithValue("item_count", len(withoutSupplier)).WithValue("item_name", first.ItemName)
+	}
+	return openBySite, nil
+}
+
+// createOrders creates the orders of open suggestions of one site, and marks them accepted.
+func createOrders(ctx context.Context, tx *database.Tx, suggestions []db.MrpSuggestion, today calendar.Date, defaultSupplierID *uuid.UUID) error {
+	siteID := suggestions[0].SiteID
+	var buys, makes []db.MrpSuggestion
+	for _, suggestion := range suggestions {
+		if isBuy(suggestion) {
+			buys = append(buys, suggestion)
+		} else {
+			makes = append(makes, suggestion)
+		}
+	}
+	accepted := db.MarkSuggestionsAcceptedParams{CompanyID: tx.Actor.CompanyID, SupplierID: defaultSupplierID}
+	if err := createPurchaseOrders(ctx, tx, buys, today, &accepted); err != nil {
+		return err
+	}
+	if err := createWorkOrders(ctx, tx, makes, today, &accepted); err != nil {
+		return err
+	}
+	queries := db.New(tx)
+	if err := queries.MarkSuggestionsAccepted(ctx, accepted); err != nil {
+		return err
+	}
+	return queries.IncrementRunVersion(ctx, db.IncrementRunVersionParams{CompanyID: tx.Actor.CompanyID, SiteID: siteID})
+}
+
+// createPurchaseOrders creates one draft per supplier, and appends each buy and its order to accepted.
+func createPurchaseOrders(ctx context.Context, tx *database.Tx, buys []db.MrpSuggestion, today calendar.Date, accepted *db.MarkSuggestionsAcceptedParams) error {
+	if len(buys) == 0 {
+		return nil
+	}
+	var drafts []purchasing.DraftOrder
+	draftIndexes := map[uuid.UUID]int{}
+	for _, buy := range buys {
+		if _, exists := draftIndexes[*buy.SupplierID]; !exists {
+			draftIndexes[*buy.SupplierID] = len(drafts)
+			drafts = append(drafts, purchasing.DraftOrder{SupplierID: *buy.SupplierID})
+		}
+		_, dueDate := computeOrderDates(buy, today)
+		draft := &drafts[draftIndexes[*buy.SupplierID]]
+		draft.Lines = append(draft.Lines, purchasing.DraftLine{ItemID: buy.ItemID, Qty: buy.Qty, ExpectedDate: dueDate})
+	}
+	created, err := purchasing.CreateDraftOrders(ctx, tx, buys[0].SiteID, drafts)
+	if err != nil {
+		return err
+	}
+	for _, buy := range buys {
+		accepted.Ids, accepted.OrderIds = append(accepted.Ids, buy.ID), append(accepted.OrderIds, created[draftIndexes[*buy.SupplierID]].ID)
+	}
+	return nil
+}
+
+// createWorkOrders creates one planned order per suggestion, and appends both to accepted.
+func createWorkOrders(ctx context.Context, tx *database.Tx, makes []db.MrpSuggestion, today calendar.Date, accepted *db.MarkSuggestionsAcceptedParams) error {
+	if len(makes) == 0 {
+		return nil
+	}
+	orders := make([]production.NewWorkOrder, len(makes))
+	for index, suggestion := range makes {
+		startDate, dueDate := computeOrderDates(suggestion, today)
+		orders[index] = production.NewWorkOrder{ItemID: suggestion.ItemID, Qty: suggestion.Qty, StartDate: startDate, DueDate: dueDate}
+	}
+	created, err := production.CreateWorkOrders(ctx, tx, makes[0].SiteID, orders)
+	for index, order := range created {
+		accepted.Ids, accepted.OrderIds = append(accepted.Ids, makes[index].ID), append(accepted.OrderIds, order.ID)
+	}
+	return err
+}

@@ -1,0 +1,207 @@
+package planning
+
+import (
+	"context"
+	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
+	"github.com/shopspring/decimal"
+
+	"taktline/server/internal/planning/internal/db"
+	"taktline/server/internal/planning/internal/schedule"
+	"taktline/server/internal/planning/planningapi"
+	"taktline/server/internal/platform/apperror"
+	"taktline/server/internal/platform/calendar"
+	"taktline/server/internal/platform/commonapi"
+	"taktline/server/internal/platform/database"
+	"taktline/server/internal/platform/optional"
+)
+
+// availability is the date on which a quantity can be there, and what limits it.
+type availability struct {
+	date       calendar.Date
+	constraint planningapi.DeliveryConstraintType
+	item       *plantItem
+	workCentre *schedule.WorkCentre
+	// isBlocked is true if workCentre has no capacity for the work before the horizon.
+	isBlocked bool
+}
+
+func chooseLater(first, second availability) availability {
+	if !first.isBlocked && (second.isBlocked || second.date.After(first.date)) {
+		return second
+	}
+	return first
+}
+
+type routingStep struct {
+	workCentre     *schedule.WorkCentre
+	minutesPerUnit decimal.Decimal
+}
+
+// estimator consumes the uncommitted stock, supply and capacity of a site as it estimates.
+type estimator struct {
+	*plant
+	routings map[uuid.UUID][]routingStep
+	ledger   *schedule.Ledger
+}
+
+func estimateDelivery(ctx context.Context, tx *database.Tx, input planningapi.DeliveryEstimateInput) (planningapi.DeliveryEstimate, error) {
+	source, err := loadEstimator(ctx, tx, input)
+	if err != nil {
+		return planningapi.DeliveryEstimate{}, err
+	}
+	promisedDate := source.getHorizonDate()
+	if input.SalesOrderID != nil {
+		promisedDate, err = db.New(tx).GetSalesOrderDate(ctx, db.GetSalesOrderDateParams{
+			ID: *input.SalesOrderID, CompanyID: tx.Actor.CompanyID, SiteID: input.SiteID,
+		})
+		if err != nil {
+			return planningapi.DeliveryEstimate{}, database.MapNoRows(err, commonapi.RecordTypeSalesOrder, *input.SalesOrderID)
+		}
+	}
+	ownLines := source.addCommitments(optional.Get(input.SalesOrderID), promisedDate)
+	return convertAvailability(source.estimateLines(input.Lines, ownLines)), nil
+}
+
+func loadEstimator(ctx context.Context, tx *database.Tx, input planningapi.DeliveryEstimateInput) (*estimator, error) {
+	work, err := loadWorkload(ctx, tx, input.SiteID)
+	if err != nil {
+		return nil, err
+	}
+	itemIDs, err := listAffectedItems(ctx, tx, input.Lines)
+	if err != nil {
+		return nil, err
+	}
+	loaded := &estimator{routings: map[uuid.UUID][]routingStep{}}
+	if loaded.plant, err = loadPlant(ctx, tx, work.site, itemIDs); err != nil {
+		return nil, err
+	}
+	if _, loaded.ledger, err = work.levelOrders(ctx, tx); err != nil {
+		return nil, err
+	}
+	steps, err := db.New(tx).ListRoutings(ctx, db.ListRoutingsParams{CompanyID: tx.Actor.CompanyID, ItemIds: itemIDs})
+	for _, step := range steps {
+		if workCentre := work.workCentresByID[step.WorkCentreID]; workCentre != nil {
+			loaded.routings[step.ItemID] = append(loaded.routings[step.ItemID], routingStep{workCentre, step.MinutesPerUnit})
+		}
+	}
+	return loaded, err
+}
+
+// listAffectedItems returns the items of lines and their components on every level.
+func listAffectedItems(ctx context.Context, tx *database.Tx, lines []planningapi.DeliveryEstimateLineInput) ([]uuid.UUID, error) {
+	orderedIDs := make([]uuid.UUID, len(lines))
+	for index, line := range lines {
+		orderedIDs[index] = line.ItemID
+	}
+	itemIDs, err := db.New(tx).ListItemsWithDescendants(ctx, db.ListItemsWithDescendantsParams{CompanyID: tx.Actor.CompanyID, ItemIds: orderedIDs})
+	if err != nil {
+		return nil, err
+	}
+	for index, itemID := range orderedIDs {
+		if !slices.Contains(itemIDs, itemID) {
+			return nil, apperror.NotFound(commonapi.RecordTypeItem, itemID).WithField(fmt.Sprintf("lines.%d.item_id", index))
+		}
+	}
+	return itemIDs, nil
+}
+
+func (p *plant) getHorizonDate() calendar.Date { return p.today.AddDays(schedule.HorizonDays) }
+
+func (e *estimator) estimateLines(lines []planningapi.DeliveryEstimateLineInput, ownLines []lineCoverage) availability {
+	result := availability{date: e.today, constraint: planningapi.DeliveryConstraintTypeStock}
+	for _, line := range lines {
+		item, qty := e.items[line.ItemID], line.Qty
+		if item == nil {
+			continue
+		}
+		for index, own := range ownLines {
+			takenQty := decimal.Min(qty, own.coveredQty)
+			if own.line.ItemID != item.ID || takenQty.IsZero() {
+				continue
+			}
+			qty, ownLines[index].coveredQty = qty.Sub(takenQty), own.coveredQty.Sub(takenQty)
+			result = chooseLater(result, e.describeSupply(item, own.coveredDate))
+		}
+		if qty.IsPositive() {
+			result = chooseLater(result, e.estimateItem(item, qty))
+		}
+	}
+	return result
+}
+
+func (e *estimator) describeSupply(item *plantItem, supplyDate *calendar.Date) availability {
+	if supplyDate == nil || !supplyDate.After(e.today) {
+		return availability{date: e.today, constraint: planningapi.DeliveryConstraintTypeStock}
+	}
+	return availability{date: *supplyDate, constraint: planningapi.DeliveryConstraintTypeOpenOrder, item: item}
+}
+
+func (e *estimator) estimateItem(item *plantItem, qty decimal.Decimal) availability {
+	// A purchase order is worth waiting for only if it arrives before a new one would.
+	newOrder := availability{date: e.today.AddDays(item.LeadTimeDays), constraint: planningapi.DeliveryConstraintTypeLeadTime, item: item}
+	latestSupplyDate := newOrder.date
+	if item.HasBom {
+		latestSupplyDate = e.getHorizonDate()
+	}
+	shortQty, supplyDate := item.TakeUncommitted(qty, latestSupplyDate)
+	supply := e.describeSupply(item, supplyDate)
+	if shortQty.IsZero() {
+		return supply
+	}
+	if item.HasBom {
+		newOrder = e.estimateProduction(item, item.RoundOrderQty(shortQty))
+	}
+	return chooseLater(newOrder, supply)
+}
+
+// estimateProduction starts when the last component is there, and takes the lead time or the time that the routing
+// needs in the free capacity, whichever is longer.
+func (e *estimator) estimateProduction(item *plantItem, qty decimal.Decimal) availability {
+	material := availability{date: e.today, constraint: planningapi.DeliveryConstraintTypeLeadTime, item: item}
+	for _, component := range item.Components {
+		material = chooseLater(material, e.estimateItem(e.items[component.Item.ID], component.ComputeRequiredQty(qty)))
+	}
+	if material.isBlocked {
+		return material
+	}
+	result := material
+	result.date = material.date.AddDays(item.LeadTimeDays)
+
+	work := availability{date: material.date, constraint: planningapi.DeliveryConstraintTypeWorkCentre, item: item}
+	longestDayCount := -1
+	for _, step := range e.routings[item.ID] {
+		allocations := e.ledger.Book(step.workCentre, qty.Mul(step.minutesPerUnit), work.date)
+		if allocations == nil {
+			work.workCentre, work.isBlocked = step.workCentre, true
+			return work
+		}
+		endDate := allocations[len(allocations)-1].Date
+		if dayCount := endDate.DaysSince(work.date); dayCount > longestDayCount {
+			longestDayCount, work.workCentre = dayCount, step.workCentre
+		}
+		work.date = endDate
+	}
+	// The constraint is whichever takes longer: waiting for material, or the work itself.
+	if work.date.After(result.date) && work.date.DaysSince(material.date) > material.date.DaysSince(e.today) {
+		return work
+	}
+	result.date = calendar.Later(result.date, work.date)
+	return result
+}
+
+func convertAvailability(result availability) planningapi.DeliveryEstimate {
+	estimate := planningapi.DeliveryEstimate{Constraint: result.constraint}
+	if !result.isBlocked {
+		estimate.Date = &result.date
+	}
+	if result.item != nil {
+		estimate.ItemID, estimate.ItemName = &result.item.ID, &result.item.name
+	}
+	if result.workCentre != nil {
+		estimate.WorkCentreID, estimate.WorkCentreName = &result.workCentre.ID, &result.workCentre.Name
+	}
+	return estimate
+}

@@ -1,0 +1,82 @@
+package planning
+
+import (
+	"context"
+	"encoding/json"
+
+	"github.com/google/uuid"
+
+	"taktline/server/internal/planning/internal/db"
+	"taktline/server/internal/planning/planningapi"
+	"taktline/server/internal/platform/apperror"
+	"taktline/server/internal/platform/commonapi"
+	"taktline/server/internal/platform/database"
+	"taktline/server/internal/platform/paging"
+)
+
+func listRuns(ctx context.Context, tx *database.Tx, filter planningapi.ListMrpRunsParams) (planningapi.MrpRunPage, error) {
+	siteIDs, err := tx.Actor.ResolveSiteFilter(filter.SiteID)
+	if err != nil {
+		return planningapi.MrpRunPage{}, err
+	}
+	page, err := paging.ParsePage[struct{}](filter.Limit, filter.Cursor)
+	if err != nil {
+		return planningapi.MrpRunPage{}, err
+	}
+	runs, err := queryRuns(ctx, tx, db.ListRunsParams{SiteIds: siteIDs, AfterID: page.AfterID, RowLimit: page.RowLimit})
+	if err != nil {
+		return planningapi.MrpRunPage{}, err
+	}
+	runs, nextCursor, err := paging.CutPage(page, runs, func(run planningapi.MrpRun) paging.Key[struct{}] {
+		return paging.Key[struct{}]{ID: run.ID}
+	})
+	return planningapi.MrpRunPage{Data: runs, NextCursor: nextCursor}, err
+}
+
+func getRun(ctx context.Context, tx *database.Tx, id uuid.UUID) (planningapi.MrpRun, error) {
+	runs, err := queryRuns(ctx, tx, db.ListRunsParams{SiteIds: tx.Actor.GetSiteIDs(), ID: &id, RowLimit: 1})
+	if err != nil {
+		return planningapi.MrpRun{}, err
+	}
+	if len(runs) == 0 {
+		return planningapi.MrpRun{}, apperror.NotFound(commonapi.RecordTypeMrpRun, id)
+	}
+	return runs[0], nil
+}
+
+func getRunHeader(ctx context.Context, tx *database.Tx, id uuid.UUID) (db.GetRunHeaderRow, error) {
+	header, err := db.New(tx).GetRunHeader(ctx, db.GetRunHeaderParams{ID: id, CompanyID: tx.Actor.CompanyID, SiteIds: tx.Actor.GetSiteIDs()})
+	return header, database.MapNoRows(err, commonapi.RecordTypeMrpRun, id)
+}
+
+func queryRuns(ctx context.Context, tx *database.Tx, filter db.ListRunsParams) ([]planningapi.MrpRun, error) {
+	filter.CompanyID, filter.CurrencyDigits = tx.Actor.CompanyID, tx.Actor.Currency.Digits
+	rows, err := db.New(tx).ListRuns(ctx, filter)
+	if err != nil {
+		return nil, err
+	}
+	runs := make([]planningapi.MrpRun, len(rows))
+	for index, row := range rows {
+		runs[index] = planningapi.MrpRun{
+			ID:                     row.MrpRun.ID,
+			SiteID:                 row.MrpRun.SiteID,
+			HorizonDays:            row.MrpRun.HorizonDays,
+			RunDate:                row.MrpRun.RunDate,
+			CreatedAt:              row.MrpRun.CreatedAt,
+			IsCurrent:              row.MrpRun.IsCurrent,
+			BeyondHorizonLineCount: int(row.MrpRun.BeyondHorizonLineCount),
+			SuggestionCount:        int(row.SuggestionCount),
+			OpenBuyCount:           int(row.OpenBuyCount),
+			OpenMakeCount:          int(row.OpenMakeCount),
+			OpenOverdueCount:       int(row.OpenOverdueCount),
+			OpenBuyCost:            tx.Actor.RevealCost(row.OpenBuyCost),
+			OpenSupplierCount:      int(row.OpenSupplierCount),
+			MissingSupplierCount:   int(row.MissingSupplierCount),
+			ExpediteItemCount:      int(row.ExpediteItemCount),
+		}
+		if err := json.Unmarshal(row.DraftBomItems, &runs[index].DraftBomItems); err != nil {
+			return nil, err
+		}
+	}
+	return runs, nil
+}
