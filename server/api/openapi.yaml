@@ -769,6 +769,31 @@ paths:
       tags:
         - finance
       x-permission: invoice.write
+  /delivery-estimates:
+    post:
+      operationId: estimateDelivery
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeliveryEstimateInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeliveryEstimate'
+          description: The estimate. Nothing is stored.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Compute the earliest delivery date of order lines
+      tags:
+        - planning
+      x-idempotency: handler
+      x-permission:
+        - quote.read
+        - so.read
   /departments:
     get:
       operationId: listDepartments
@@ -974,6 +999,47 @@ paths:
       x-permission: authenticated
     parameters:
       - $ref: '#/components/parameters/ID'
+  /exports:
+    get:
+      description: Also needs the read permission of the type.
+      operationId: getExport
+      parameters:
+        - in: query
+          name: type
+          required: true
+          schema:
+            $ref: '#/components/schemas/ImportType'
+        - description: Needed for the types that belong to a site, unless the caller has only one.
+          in: query
+          name: site_id
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            text/csv:
+              schema:
+                format: binary
+                type: string
+          description: The records.
+          headers:
+            Content-Disposition:
+              required: true
+              schema:
+                type: string
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Download the records of an import type, in a form that imports back
+      tags:
+        - dataexchange
+      x-permission:
+        - item.read
+        - partner.read
+        - bom.read
+        - wo.read
+        - stock.read
+        - so.read
   /finance-exports:
     get:
       operationId: exportFinance
@@ -1042,6 +1108,114 @@ paths:
       summary: Open a WebSocket that announces changes
       tags:
         - hub
+  /import-templates:
+    get:
+      operationId: getImportTemplate
+      parameters:
+        - in: query
+          name: type
+          required: true
+          schema:
+            $ref: '#/components/schemas/ImportType'
+      responses:
+        "200":
+          content:
+            text/csv:
+              schema:
+                format: binary
+                type: string
+          description: The template.
+          headers:
+            Content-Disposition:
+              required: true
+              schema:
+                type: string
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Download the header row of an import type
+      tags:
+        - dataexchange
+      x-permission:
+        - item.write
+        - partner.write
+        - bom.write
+        - stock.write
+        - so.write
+  /imports:
+    post:
+      description: Also needs the write permission of the type. A file has at most 20 MB and 100,000 rows. A dry run lists the errors in its report; otherwise they are a 422 whose fields have the form rows.<row number>.<field>.
+      operationId: createImport
+      parameters:
+        - in: query
+          name: type
+          required: true
+          schema:
+            $ref: '#/components/schemas/ImportType'
+        - description: Needed for the types that belong to a site, unless the caller has only one.
+          in: query
+          name: site_id
+          schema:
+            format: uuid
+            type: string
+        - in: query
+          name: dry_run
+          schema:
+            type: boolean
+        - description: How to read a number such as 1,234 when nothing in the file settles it.
+          in: query
+          name: decimal_separator
+          schema:
+            $ref: '#/components/schemas/ImportDecimalSeparator'
+        - description: How to read a date such as 03/04/2027 when nothing in the file settles it.
+          in: query
+          name: date_order
+          schema:
+            $ref: '#/components/schemas/ImportDateOrder'
+        - description: The parent of BOM rows that name none.
+          in: query
+          name: parent_sku
+          schema:
+            $ref: '#/components/schemas/Name'
+        - description: Keep the first row of each key, with the sum of the quantities.
+          in: query
+          name: merge_repeated_keys
+          schema:
+            type: boolean
+        - in: query
+          name: skip_rows_without_key
+          schema:
+            type: boolean
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportUpload'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportReport'
+          description: The report of a dry run, which changes nothing.
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportReport'
+          description: The report of a committed import.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Import a CSV or xlsx file, all or nothing
+      tags:
+        - dataexchange
+      x-body-limit: 21100000
+      x-permission:
+        - item.write
+        - partner.write
+        - bom.write
+        - stock.write
+        - so.write
   /inspection-templates:
     get:
       operationId: listInspectionTemplates
@@ -2142,6 +2316,241 @@ paths:
       tags:
         - maintenance
       x-permission: maintenance.write
+  /mrp-runs:
+    get:
+      operationId: listMrpRuns
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/SiteFilter'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MrpRunPage'
+          description: A page of runs. Each site keeps its last 10.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List MRP runs, newest first
+      tags:
+        - planning
+      x-permission: mrp.read
+    post:
+      operationId: createMrpRun
+      parameters:
+        - in: header
+          name: Idempotency-Key
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MrpRunInput'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MrpRun'
+          description: The finished run, which supersedes the open suggestions of the site.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Run MRP for one site
+      tags:
+        - planning
+      x-idempotency: handler
+      x-permission: mrp.write
+  /mrp-runs/{id}:
+    get:
+      operationId: getMrpRun
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MrpRun'
+          description: The run.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read an MRP run
+      tags:
+        - planning
+      x-permission: mrp.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
+  /mrp-runs/{id}/accept:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: acceptMrpRun
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MrpRunAcceptanceInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MrpAcceptance'
+          description: The orders.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Accept every open suggestion of a run in one transaction
+      tags:
+        - planning
+      x-permission: mrp.write
+  /mrp-runs/{id}/expedite-notices:
+    get:
+      operationId: listExpediteNotices
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExpediteNoticePage'
+          description: A page of notices. limit counts items, and an item can have several notices.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the open orders that arrive after the demand that they cover
+      tags:
+        - planning
+      x-permission: mrp.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
+  /mrp-suggestions:
+    get:
+      operationId: listMrpSuggestions
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/SiteFilter'
+        - description: The default is the current run of each site.
+          in: query
+          name: run_id
+          schema:
+            format: uuid
+            type: string
+        - in: query
+          name: status
+          schema:
+            $ref: '#/components/schemas/MrpSuggestionState'
+        - in: query
+          name: action
+          schema:
+            $ref: '#/components/schemas/MrpSuggestionAction'
+        - description: Whether need_by lies before the date of the run.
+          in: query
+          name: is_overdue
+          schema:
+            type: boolean
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MrpSuggestionPage'
+          description: A page of suggestions.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List suggestions, with buys first and grouped by supplier
+      tags:
+        - planning
+      x-permission: mrp.read
+  /mrp-suggestions/{id}:
+    get:
+      operationId: getMrpSuggestion
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MrpExplanation'
+          description: The explained suggestion.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a suggestion with its demand, supply and projected stock
+      tags:
+        - planning
+      x-permission: mrp.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: updateMrpSuggestion
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MrpSuggestionInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MrpExplanation'
+          description: The explained suggestion.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Change the quantity and supplier of an open suggestion
+      tags:
+        - planning
+      x-permission: mrp.write
+  /mrp-suggestions/accept:
+    post:
+      description: A buy without a supplier gets 409 supplier_required, and a superseded suggestion 409 run_superseded.
+      operationId: acceptMrpSuggestions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MrpAcceptanceInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MrpAcceptance'
+          description: The orders, including those of suggestions that were accepted before.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Turn suggestions into draft purchase orders and planned work orders, in one transaction
+      tags:
+        - planning
+      x-permission: mrp.write
+  /mrp-suggestions/dismiss:
+    post:
+      operationId: dismissMrpSuggestions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MrpDismissalInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MrpDismissal'
+          description: The suggestions are dismissed.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Dismiss suggestions
+      tags:
+        - planning
+      x-permission: mrp.write
   /non-conformances:
     get:
       operationId: listNonConformances
@@ -3653,6 +4062,26 @@ paths:
       tags:
         - sales
       x-permission: so.write
+  /sales-orders/{id}/work-orders:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: createShortageWorkOrders
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShortageWorkOrders'
+          description: The new work orders. A repeat creates none.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Create a linked work order for each line that stock and open orders do not cover
+      tags:
+        - planning
+      x-permission:
+        - so.write
+        - wo.write
   /scan-codes:
     get:
       description: It omits archived records, finished orders, lots without stock and types that the caller may not read.
@@ -3743,6 +4172,122 @@ paths:
       tags:
         - scanning
       x-permission: authenticated
+  /schedule:
+    get:
+      operationId: getSchedule
+      parameters:
+        - in: query
+          name: site_id
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - description: The default is today.
+          in: query
+          name: from
+          schema:
+            $ref: '#/components/schemas/Date'
+        - in: query
+          name: day_count
+          schema:
+            default: 7
+            maximum: 31
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Schedule'
+          description: The schedule.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read the load of each work centre and day
+      tags:
+        - planning
+      x-permission: wo.read
+  /schedule/levelling:
+    get:
+      operationId: previewLevelling
+      parameters:
+        - in: query
+          name: site_id
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LevellingPlan'
+          description: The plan.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Compute a finite-capacity plan without applying it
+      tags:
+        - planning
+      x-permission: wo.read
+    post:
+      description: If the plan no longer has the given fingerprint, the response is 409 schedule_changed.
+      operationId: applyLevelling
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LevellingInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LevellingPlan'
+          description: The applied plan.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Apply the previewed plan
+      tags:
+        - planning
+      x-permission: wo.write
+  /schedule/move:
+    post:
+      operationId: moveScheduledOrder
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ScheduleMoveInput'
+        required: true
+      responses:
+        "204":
+          description: The work order is moved.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Change the start date of a work order and put all of its minutes on that day
+      tags:
+        - planning
+      x-permission: wo.write
+  /schedule/reorder:
+    post:
+      operationId: reorderSchedule
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ScheduleOrderInput'
+        required: true
+      responses:
+        "204":
+          description: The order is stored.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Set the order of the operations of one work centre and day
+      tags:
+        - planning
+      x-permission: wo.write
   /shipments:
     get:
       operationId: listShipments
@@ -3980,6 +4525,45 @@ paths:
       tags:
         - identity
       x-permission: settings.manage
+  /sites/{id}/calendar:
+    get:
+      operationId: getSiteCalendar
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SiteCalendar'
+          description: The calendar.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read the working days and holidays of a site
+      tags:
+        - planning
+      x-permission: wo.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    put:
+      operationId: updateSiteCalendar
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SiteCalendarInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SiteCalendar'
+          description: The calendar.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Replace the working days and holidays of a site
+      tags:
+        - planning
+      x-permission: wo.write
   /stock-counts:
     get:
       operationId: listStockCounts
@@ -6385,6 +6969,65 @@ components:
       x-go-type: decimal.Decimal
       x-go-type-import:
         path: github.com/shopspring/decimal
+    DeliveryConstraintType:
+      enum:
+        - stock
+        - open_order
+        - lead_time
+        - work_centre
+      type: string
+    DeliveryEstimate:
+      description: The date and what limits it. date is absent if a work centre has no capacity for the work.
+      properties:
+        constraint:
+          $ref: '#/components/schemas/DeliveryConstraintType'
+        date:
+          $ref: '#/components/schemas/Date'
+        item_id:
+          format: uuid
+          type: string
+        item_name:
+          type: string
+        work_centre_id:
+          format: uuid
+          type: string
+        work_centre_name:
+          type: string
+      required:
+        - constraint
+      type: object
+    DeliveryEstimateInput:
+      additionalProperties: false
+      properties:
+        lines:
+          items:
+            $ref: '#/components/schemas/DeliveryEstimateLineInput'
+          maxItems: 500
+          minItems: 1
+          type: array
+        sales_order_id:
+          description: The order that the lines belong to. It does not compete with itself.
+          format: uuid
+          type: string
+        site_id:
+          format: uuid
+          type: string
+      required:
+        - site_id
+        - lines
+      type: object
+    DeliveryEstimateLineInput:
+      additionalProperties: false
+      properties:
+        item_id:
+          format: uuid
+          type: string
+        qty:
+          $ref: '#/components/schemas/PositiveDecimal'
+      required:
+        - item_id
+        - qty
+      type: object
     Department:
       properties:
         id:
@@ -6593,6 +7236,49 @@ components:
         - partner.updated
         - document.created
       type: string
+    ExpediteNotice:
+      properties:
+        customer_orders:
+          items:
+            $ref: '#/components/schemas/MrpCustomerOrder'
+          type: array
+        item_id:
+          format: uuid
+          type: string
+        item_name:
+          type: string
+        late_qty:
+          $ref: '#/components/schemas/Decimal'
+        need_date:
+          $ref: '#/components/schemas/Date'
+        sku:
+          type: string
+        supply:
+          $ref: '#/components/schemas/MrpSource'
+        unit:
+          type: string
+      required:
+        - item_id
+        - sku
+        - item_name
+        - unit
+        - supply
+        - late_qty
+        - need_date
+        - customer_orders
+      type: object
+    ExpediteNoticePage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/ExpediteNotice'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
+      type: object
     FieldError:
       properties:
         code:
@@ -6660,6 +7346,17 @@ components:
         - site_name
         - qty
       type: object
+    Holiday:
+      additionalProperties: false
+      properties:
+        date:
+          $ref: '#/components/schemas/Date'
+        name:
+          $ref: '#/components/schemas/Name'
+      required:
+        - date
+        - name
+      type: object
     HubGreeting:
       properties:
         access_token:
@@ -6687,6 +7384,139 @@ components:
           type: string
       required:
         - type
+      type: object
+    ImportColumn:
+      properties:
+        header:
+          description: Unique within the file.
+          type: string
+        sample:
+          description: The first value of the column.
+          type: string
+      required:
+        - header
+        - sample
+      type: object
+    ImportDateOrder:
+      enum:
+        - day_first
+        - month_first
+      type: string
+    ImportDecimalSeparator:
+      enum:
+        - point
+        - comma
+      type: string
+    ImportError:
+      properties:
+        code:
+          type: string
+        detail:
+          type: string
+        field:
+          type: string
+        header:
+          type: string
+        row:
+          description: The row number as a spreadsheet shows it. Absent for the whole file.
+          type: integer
+        value:
+          description: The text of the cell.
+          type: string
+        values:
+          additionalProperties:
+            type: string
+          description: The names and numbers that a message about this code needs.
+          type: object
+          x-go-type-skip-optional-pointer: true
+      required:
+        - code
+        - detail
+      type: object
+    ImportField:
+      properties:
+        header:
+          description: The column that the field is read from.
+          type: string
+        is_required:
+          type: boolean
+        name:
+          type: string
+      required:
+        - name
+        - is_required
+      type: object
+    ImportReport:
+      description: The counts are rows of the file. created, updated and unchanged are 0 while there are errors.
+      properties:
+        columns:
+          items:
+            $ref: '#/components/schemas/ImportColumn'
+          type: array
+        created_count:
+          type: integer
+        error_codes:
+          description: Every code that occurs.
+          items:
+            type: string
+          type: array
+        error_count:
+          type: integer
+        errors:
+          description: The first 100.
+          items:
+            $ref: '#/components/schemas/ImportError'
+          type: array
+        fields:
+          items:
+            $ref: '#/components/schemas/ImportField'
+          type: array
+        merged_count:
+          type: integer
+        qty_total:
+          $ref: '#/components/schemas/Decimal'
+        row_count:
+          type: integer
+        skipped_count:
+          description: Rows without a key and a row of totals.
+          type: integer
+        unchanged_count:
+          type: integer
+        updated_count:
+          type: integer
+      required:
+        - row_count
+        - created_count
+        - updated_count
+        - unchanged_count
+        - merged_count
+        - skipped_count
+        - columns
+        - fields
+        - error_count
+        - error_codes
+        - errors
+      type: object
+    ImportType:
+      enum:
+        - partners
+        - items
+        - work_centres
+        - bom_lines
+        - bom_operations
+        - opening_stock
+        - sales_order_lines
+      type: string
+    ImportUpload:
+      properties:
+        column_mapping:
+          description: A JSON object from field name to column header. It overrides the suggested mapping, and an empty header leaves a field out.
+          type: string
+        file:
+          format: binary
+          type: string
+      required:
+        - file
       type: object
     Inspection:
       properties:
@@ -7457,6 +8287,83 @@ components:
         - work_order
         - asset
       type: string
+    LevelledOrder:
+      properties:
+        blocking_work_centre_name:
+          description: The work centre that has no capacity for the order. The order stays as it is.
+          type: string
+        due_date:
+          $ref: '#/components/schemas/Date'
+        end_date:
+          $ref: '#/components/schemas/Date'
+        is_moved:
+          type: boolean
+        item_name:
+          type: string
+        late_days:
+          type: integer
+        number:
+          type: string
+        previous_start_date:
+          $ref: '#/components/schemas/Date'
+        start_date:
+          $ref: '#/components/schemas/Date'
+        wo_id:
+          format: uuid
+          type: string
+      required:
+        - wo_id
+        - number
+        - item_name
+        - due_date
+        - previous_start_date
+        - start_date
+        - end_date
+        - late_days
+        - is_moved
+      type: object
+    LevellingInput:
+      additionalProperties: false
+      properties:
+        fingerprint:
+          $ref: '#/components/schemas/ShortText'
+        site_id:
+          format: uuid
+          type: string
+      required:
+        - site_id
+      type: object
+    LevellingPlan:
+      properties:
+        blocked_count:
+          type: integer
+        end_date:
+          $ref: '#/components/schemas/Date'
+        fingerprint:
+          type: string
+        late_count:
+          type: integer
+        moved_count:
+          type: integer
+        order_count:
+          type: integer
+        orders:
+          description: The orders that move or end late or are blocked.
+          items:
+            $ref: '#/components/schemas/LevelledOrder'
+          type: array
+        overload_count:
+          description: Overloaded work centre days before levelling.
+          type: integer
+      required:
+        - fingerprint
+        - order_count
+        - moved_count
+        - late_count
+        - blocked_count
+        - overload_count
+        - orders
+      type: object
     LinkCodeInput:
       additionalProperties: false
       properties:
@@ -8192,6 +9099,385 @@ components:
         - data
         - next_cursor
       type: object
+    MrpAcceptance:
+      properties:
+        accepted_count:
+          description: Suggestions that this request accepted.
+          type: integer
+        purchase_orders:
+          items:
+            $ref: '#/components/schemas/RecordLink'
+          type: array
+        work_orders:
+          items:
+            $ref: '#/components/schemas/RecordLink'
+          type: array
+      required:
+        - accepted_count
+        - purchase_orders
+        - work_orders
+      type: object
+    MrpAcceptanceInput:
+      additionalProperties: false
+      properties:
+        ids:
+          items:
+            format: uuid
+            type: string
+          maxItems: 20000
+          minItems: 1
+          type: array
+        supplier_id:
+          description: The supplier of buys that have none.
+          format: uuid
+          type: string
+      required:
+        - ids
+      type: object
+    MrpCustomerOrder:
+      description: A sales order that demand leads to. path is empty if it orders the item itself.
+      properties:
+        customer_name:
+          type: string
+        id:
+          format: uuid
+          type: string
+        number:
+          type: string
+        path:
+          description: Item names from the direct parent up to the ordered item.
+          items:
+            type: string
+          type: array
+        promised_date:
+          $ref: '#/components/schemas/Date'
+      required:
+        - id
+        - number
+        - customer_name
+        - promised_date
+        - path
+      type: object
+    MrpDismissal:
+      properties:
+        dismissed_count:
+          type: integer
+      required:
+        - dismissed_count
+      type: object
+    MrpDismissalInput:
+      additionalProperties: false
+      properties:
+        ids:
+          items:
+            format: uuid
+            type: string
+          maxItems: 20000
+          minItems: 1
+          type: array
+      required:
+        - ids
+      type: object
+    MrpExplanation:
+      properties:
+        customer_orders:
+          items:
+            $ref: '#/components/schemas/MrpCustomerOrder'
+          type: array
+        demands:
+          items:
+            $ref: '#/components/schemas/MrpSource'
+          type: array
+        projection:
+          items:
+            $ref: '#/components/schemas/ProjectedStock'
+          type: array
+        suggestion:
+          $ref: '#/components/schemas/MrpSuggestion'
+        supplies:
+          items:
+            $ref: '#/components/schemas/MrpSource'
+          type: array
+      required:
+        - suggestion
+        - demands
+        - supplies
+        - projection
+        - customer_orders
+      type: object
+    MrpRun:
+      properties:
+        beyond_horizon_line_count:
+          description: Order lines promised after the horizon.
+          type: integer
+        created_at:
+          format: date-time
+          type: string
+        draft_bom_items:
+          description: Items that have only a draft BOM. At most 50.
+          items:
+            $ref: '#/components/schemas/RecordLink'
+          type: array
+        expedite_item_count:
+          description: Items with an expedite notice.
+          type: integer
+        horizon_days:
+          format: int32
+          type: integer
+        id:
+          format: uuid
+          type: string
+        is_current:
+          type: boolean
+        missing_supplier_count:
+          description: Open buys without a supplier.
+          type: integer
+        open_buy_cost:
+          $ref: '#/components/schemas/Cost'
+        open_buy_count:
+          type: integer
+        open_make_count:
+          type: integer
+        open_overdue_count:
+          type: integer
+        open_supplier_count:
+          type: integer
+        run_date:
+          $ref: '#/components/schemas/Date'
+        site_id:
+          format: uuid
+          type: string
+        suggestion_count:
+          type: integer
+      required:
+        - id
+        - site_id
+        - horizon_days
+        - run_date
+        - created_at
+        - is_current
+        - suggestion_count
+        - open_buy_count
+        - open_make_count
+        - open_overdue_count
+        - open_supplier_count
+        - missing_supplier_count
+        - beyond_horizon_line_count
+        - expedite_item_count
+        - draft_bom_items
+      type: object
+    MrpRunAcceptanceInput:
+      additionalProperties: false
+      properties:
+        action:
+          $ref: '#/components/schemas/MrpSuggestionAction'
+        supplier_id:
+          description: The supplier of buys that have none.
+          format: uuid
+          type: string
+      type: object
+    MrpRunInput:
+      additionalProperties: false
+      properties:
+        horizon_days:
+          $ref: '#/components/schemas/Days'
+        site_id:
+          format: uuid
+          type: string
+      required:
+        - site_id
+        - horizon_days
+      type: object
+    MrpRunPage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/MrpRun'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
+      type: object
+    MrpSource:
+      description: One demand for an item, or one supply of it.
+      properties:
+        date:
+          $ref: '#/components/schemas/Date'
+        description:
+          description: The name of the partner or the item.
+          type: string
+        id:
+          description: The order or the parent suggestion.
+          format: uuid
+          type: string
+        label:
+          description: The order number or the SKU of the parent.
+          type: string
+        qty:
+          $ref: '#/components/schemas/Decimal'
+        type:
+          $ref: '#/components/schemas/MrpSourceType'
+      required:
+        - type
+        - label
+        - description
+        - date
+        - qty
+      type: object
+    MrpSourceType:
+      enum:
+        - sales_order
+        - purchase_order
+        - work_order
+        - suggestion
+        - inspection
+      type: string
+    MrpSuggestion:
+      description: net_qty = gross_qty − stock_qty − supply_qty + safety_stock. suggested_qty is qty before any edit.
+      properties:
+        action:
+          $ref: '#/components/schemas/MrpSuggestionAction'
+        allowed_actions:
+          items:
+            $ref: '#/components/schemas/MrpSuggestionCommand'
+          type: array
+        demand_date:
+          $ref: '#/components/schemas/Date'
+        gross_qty:
+          $ref: '#/components/schemas/Decimal'
+        has_integer_qty:
+          type: boolean
+        id:
+          format: uuid
+          type: string
+        item_id:
+          format: uuid
+          type: string
+        item_name:
+          type: string
+        lead_time_days:
+          type: integer
+        min_order_qty:
+          $ref: '#/components/schemas/Decimal'
+        need_by:
+          $ref: '#/components/schemas/Date'
+        net_qty:
+          $ref: '#/components/schemas/Decimal'
+        order:
+          $ref: '#/components/schemas/RecordLink'
+        order_multiple:
+          $ref: '#/components/schemas/Decimal'
+        overdue_days:
+          description: Days from need_by to today. 0 if need_by has not passed.
+          type: integer
+        qty:
+          $ref: '#/components/schemas/Decimal'
+        run_id:
+          format: uuid
+          type: string
+        safety_stock:
+          $ref: '#/components/schemas/Decimal'
+        site_id:
+          format: uuid
+          type: string
+        sku:
+          type: string
+        state:
+          $ref: '#/components/schemas/MrpSuggestionState'
+        stock_qty:
+          $ref: '#/components/schemas/Decimal'
+        suggested_qty:
+          $ref: '#/components/schemas/Decimal'
+        supplier_id:
+          format: uuid
+          type: string
+        supplier_name:
+          type: string
+        supply_qty:
+          $ref: '#/components/schemas/Decimal'
+        total_cost:
+          $ref: '#/components/schemas/Cost'
+        unit:
+          type: string
+        unit_cost:
+          $ref: '#/components/schemas/Cost'
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - id
+        - run_id
+        - site_id
+        - item_id
+        - sku
+        - item_name
+        - unit
+        - has_integer_qty
+        - action
+        - state
+        - qty
+        - suggested_qty
+        - gross_qty
+        - stock_qty
+        - supply_qty
+        - safety_stock
+        - net_qty
+        - min_order_qty
+        - order_multiple
+        - demand_date
+        - need_by
+        - lead_time_days
+        - overdue_days
+        - version
+        - allowed_actions
+      type: object
+    MrpSuggestionAction:
+      enum:
+        - buy
+        - make
+      type: string
+    MrpSuggestionCommand:
+      enum:
+        - accept
+        - dismiss
+        - edit
+      type: string
+    MrpSuggestionInput:
+      additionalProperties: false
+      properties:
+        qty:
+          $ref: '#/components/schemas/PositiveDecimal'
+        supplier_id:
+          format: uuid
+          type: string
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - qty
+      type: object
+    MrpSuggestionPage:
+      description: The first page has run if the filters select one run.
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/MrpSuggestion'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+        run:
+          $ref: '#/components/schemas/MrpRun'
+      required:
+        - data
+        - next_cursor
+      type: object
+    MrpSuggestionState:
+      enum:
+        - open
+        - accepted
+        - dismissed
+        - superseded
+      type: string
     Name:
       description: One line of text that is not blank.
       format: non-blank
@@ -9039,6 +10325,20 @@ components:
           $ref: '#/components/schemas/Name'
       required:
         - name
+      type: object
+    ProjectedStock:
+      description: The stock at the end of a day.
+      properties:
+        date:
+          $ref: '#/components/schemas/Date'
+        qty:
+          $ref: '#/components/schemas/Decimal'
+        qty_if_accepted:
+          $ref: '#/components/schemas/Decimal'
+      required:
+        - date
+        - qty
+        - qty_if_accepted
       type: object
     PurchaseOrder:
       properties:
@@ -10559,6 +11859,158 @@ components:
         - sales_order
         - asset
       type: string
+    Schedule:
+      properties:
+        backlog_order_count:
+          description: Orders with unfinished work on days before today.
+          type: integer
+        can_edit:
+          type: boolean
+        days:
+          items:
+            $ref: '#/components/schemas/ScheduleDay'
+          type: array
+        first_backlog_date:
+          $ref: '#/components/schemas/Date'
+        today:
+          $ref: '#/components/schemas/Date'
+      required:
+        - today
+        - days
+        - backlog_order_count
+        - can_edit
+      type: object
+    ScheduleDay:
+      properties:
+        date:
+          $ref: '#/components/schemas/Date'
+        holiday_name:
+          type: string
+        is_working_day:
+          type: boolean
+        loads:
+          items:
+            $ref: '#/components/schemas/ScheduleLoad'
+          type: array
+      required:
+        - date
+        - is_working_day
+        - loads
+      type: object
+    ScheduleEntry:
+      description: minutes is the part of the total_minutes of an operation that falls on one day.
+      properties:
+        due_date:
+          $ref: '#/components/schemas/Date'
+        is_late:
+          description: Whether the order ends after its due date.
+          type: boolean
+        item_name:
+          type: string
+        minutes:
+          $ref: '#/components/schemas/Decimal'
+        minutes_per_unit:
+          $ref: '#/components/schemas/Decimal'
+        number:
+          type: string
+        operation_id:
+          format: uuid
+          type: string
+        operation_name:
+          type: string
+        remaining_qty:
+          $ref: '#/components/schemas/Decimal'
+        seq:
+          format: int32
+          type: integer
+        start_date:
+          $ref: '#/components/schemas/Date'
+        total_minutes:
+          $ref: '#/components/schemas/Decimal'
+        wo_id:
+          format: uuid
+          type: string
+      required:
+        - operation_id
+        - wo_id
+        - number
+        - item_name
+        - seq
+        - operation_name
+        - remaining_qty
+        - minutes_per_unit
+        - minutes
+        - total_minutes
+        - start_date
+        - due_date
+        - is_late
+      type: object
+    ScheduleLoad:
+      description: One work centre on one day. capacity_min is net of downtime, and 0 on a day off.
+      properties:
+        capacity_min:
+          type: integer
+        downtime_min:
+          type: integer
+        entries:
+          items:
+            $ref: '#/components/schemas/ScheduleEntry'
+          type: array
+        is_overloaded:
+          type: boolean
+        load_min:
+          $ref: '#/components/schemas/Decimal'
+        work_centre_id:
+          format: uuid
+          type: string
+        work_centre_name:
+          type: string
+      required:
+        - work_centre_id
+        - work_centre_name
+        - capacity_min
+        - downtime_min
+        - load_min
+        - is_overloaded
+        - entries
+      type: object
+    ScheduleMoveInput:
+      additionalProperties: false
+      properties:
+        start_date:
+          $ref: '#/components/schemas/Date'
+        wo_id:
+          format: uuid
+          type: string
+      required:
+        - wo_id
+        - start_date
+      type: object
+    ScheduleOrderInput:
+      additionalProperties: false
+      properties:
+        date:
+          $ref: '#/components/schemas/Date'
+        operation_ids:
+          items:
+            format: uuid
+            type: string
+          maxItems: 5000
+          minItems: 1
+          type: array
+          uniqueItems: true
+        site_id:
+          format: uuid
+          type: string
+        work_centre_id:
+          format: uuid
+          type: string
+      required:
+        - site_id
+        - work_centre_id
+        - date
+        - operation_ids
+      type: object
     Shipment:
       properties:
         allowed_actions:
@@ -10818,6 +12270,21 @@ components:
         - required_qty
         - available_qty
       type: object
+    ShortageWorkOrders:
+      properties:
+        items_without_bom:
+          description: Short items that have to be bought.
+          items:
+            $ref: '#/components/schemas/RecordLink'
+          type: array
+        work_orders:
+          items:
+            $ref: '#/components/schemas/RecordLink'
+          type: array
+      required:
+        - work_orders
+        - items_without_bom
+      type: object
     SignInInput:
       additionalProperties: false
       properties:
@@ -10856,6 +12323,46 @@ components:
         - timezone
         - address
         - version
+      type: object
+    SiteCalendar:
+      properties:
+        holidays:
+          items:
+            $ref: '#/components/schemas/Holiday'
+          type: array
+        version:
+          $ref: '#/components/schemas/Version'
+        working_weekdays:
+          description: 0 is Sunday.
+          items:
+            $ref: '#/components/schemas/Weekday'
+          type: array
+      required:
+        - working_weekdays
+        - holidays
+        - version
+      type: object
+    SiteCalendarInput:
+      additionalProperties: false
+      properties:
+        holidays:
+          items:
+            $ref: '#/components/schemas/Holiday'
+          maxItems: 500
+          type: array
+        version:
+          $ref: '#/components/schemas/Version'
+        working_weekdays:
+          description: 0 is Sunday.
+          items:
+            $ref: '#/components/schemas/Weekday'
+          maxItems: 7
+          minItems: 1
+          type: array
+          uniqueItems: true
+      required:
+        - working_weekdays
+        - holidays
       type: object
     SiteInput:
       additionalProperties: false
@@ -11929,6 +13436,11 @@ components:
       required:
         - secret
       type: object
+    Weekday:
+      format: int32
+      maximum: 6
+      minimum: 0
+      type: integer
     WorkCentre:
       properties:
         allowed_actions:

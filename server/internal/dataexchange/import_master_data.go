@@ -1,0 +1,161 @@
+package dataexchange
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"taktline/server/internal/catalog"
+	"taktline/server/internal/catalog/catalogapi"
+	"taktline/server/internal/dataexchange/internal/db"
+	"taktline/server/internal/engineering"
+	"taktline/server/internal/partners"
+	"taktline/server/internal/partners/partnersapi"
+	"taktline/server/internal/platform/database"
+	"taktline/server/internal/platform/optional"
+)
+
+const defaultUnit = "ea"
+
+// changeSet holds the records to insert and to update.
+type changeSet[Row any] struct{ created, updated []Row }
+
+func (c *changeSet[Row]) add(job *importJob, row Row, isNew, isChanged bool) {
+	job.countRows(1, isNew, isChanged)
+	if isNew {
+		c.created = append(c.created, row)
+	} else if isChanged {
+		c.updated = append(c.updated, row)
+	}
+}
+
+func importPartners(ctx context.Context, tx *database.Tx, job *importJob) error {
+	rows, err := partners.LockPartnersByName(ctx, tx, job.listTexts("name"))
+	if err != nil {
+		return err
+	}
+	stored := indexByKey(rows, func(row partners.StoredPartner) string { return row.Name })
+	var changes changeSet[partners.StoredPartner]
+	for _, parsed := range job.records {
+		partner, exists := stored[parsed.getKey("name")]
+		if !exists {
+			partner = partners.StoredPartner{Name: parsed.getText("name"), Kind: string(partnersapi.PartnerKindBoth), TermsDays: partners.DefaultTermsDays}
+		}
+		isChanged := hasAnyChange(
+			parsed.copyText("kind", &partner.Kind),
+			parsed.copyInteger("terms_days", &partner.TermsDays),
+			parsed.copyText("billing_address", &partner.BillingAddress),
+			parsed.copyText("shipping_address", &partner.ShippingAddress),
+			parsed.copyText("tax_id", &partner.TaxID),
+		)
+		if rate := parsed.getNumber("tax_rate_pct"); parsed.hasValue("tax_rate_pct") && (partner.TaxRatePct == nil || !partner.TaxRatePct.Equal(rate)) {
+			partner.TaxRatePct, isChanged = &rate, true
+		}
+		changes.add(job, partner, !exists, isChanged)
+	}
+	if job.hasErrors() {
+		return nil
+	}
+	return partners.SavePartners(ctx, tx, changes.created, changes.updated)
+}
+
+func importItems(ctx context.Context, tx *database.Tx, job *importJob) error {
+	rows, err := catalog.LockItemsBySku(ctx, tx, job.listTexts("sku"))
+	if err != nil {
+		return err
+	}
+	stored := indexByKey(rows, func(row catalog.Item) string { return row.Sku })
+	suppliers, err := resolvePartners(ctx, tx, job, "supplier", partnersapi.PartnerKindSupplier)
+	if err != nil {
+		return err
+	}
+	var changes changeSet[catalog.Item]
+	newServices := map[uuid.UUID]*record{}
+	for _, parsed := range job.records {
+		item, exists := stored[parsed.getKey("sku")]
+		if !exists {
+			item = catalog.Item{Sku: parsed.getText("sku"), Type: string(catalogapi.ItemTypeRaw), Unit: defaultUnit, HasIntegerQty: true}
+		}
+		wasService := item.IsService()
+		isChanged := copyItem(parsed, &item, suppliers[parsed.getKey("supplier")].ID)
+		if item.Name == "" {
+			job.addError(parsed.row, "name", errRequired)
+		}
+		if exists && item.IsService() && !wasService {
+			newServices[item.ID] = parsed
+		}
+		changes.add(job, item, !exists, isChanged)
+	}
+	if err := checkNewServices(ctx, tx, job, newServices); err != nil || job.hasErrors() {
+		return err
+	}
+	return catalog.SaveItems(ctx, tx, changes.created, changes.updated)
+}
+
+// copyItem copies the cells that are not blank, and reports whether item has changed.
+func copyItem(parsed *record, item *catalog.Item, supplierID uuid.UUID) bool {
+	barcode, hadIntegerQty, previousSupplierID := optional.Get(item.Barcode), item.HasIntegerQty, optional.Get(item.SupplierID)
+	isUnitChanged := parsed.copyText("unit", &item.Unit)
+	if parsed.hasValue("has_integer_qty") {
+		item.HasIntegerQty = parsed.getText("has_integer_qty") == "yes"
+	} else if isUnitChanged {
+		item.HasIntegerQty = catalog.IsIntegerUnit(item.Unit)
+	}
+	if supplierID != uuid.Nil {
+		item.SupplierID = &supplierID
+	}
+	isChanged := hasAnyChange(
+		isUnitChanged,
+		item.HasIntegerQty != hadIntegerQty,
+		optional.Get(item.SupplierID) != previousSupplierID,
+		parsed.copyText("name", &item.Name),
+		parsed.copyText("type", &item.Type),
+		parsed.copyText("barcode", &barcode),
+		parsed.copyNumber("reorder_point", &item.ReorderPoint),
+		parsed.copyNumber("safety_stock", &item.SafetyStock),
+		parsed.copyInteger("lead_time_days", &item.LeadTimeDays),
+		parsed.copyNumber("cost", &item.Cost),
+		parsed.copyNumber("price", &item.Price),
+		parsed.copyNumber("min_order_qty", &item.MinOrderQty),
+		parsed.copyNumber("order_multiple", &item.OrderMultiple),
+	)
+	item.Barcode = optional.OmitZero(barcode)
+	return isChanged
+}
+
+// checkNewServices refuses to turn an item with stock history into a service.
+func checkNewServices(ctx context.Context, tx *database.Tx, job *importJob, recordsByItem map[uuid.UUID]*record) error {
+	filter := db.ListItemsWithMovesParams{CompanyID: tx.Actor.CompanyID}
+	for itemID := range recordsByItem {
+		filter.Ids = append(filter.Ids, itemID)
+	}
+	itemIDs, err := db.New(tx).ListItemsWithMoves(ctx, filter)
+	for _, itemID := range itemIDs {
+		job.addError(recordsByItem[itemID].row, "type", newRowError("has_stock_history", "an item with stock moves cannot become a service"))
+	}
+	return err
+}
+
+func importWorkCentres(ctx context.Context, tx *database.Tx, job *importJob) error {
+	rows, err := engineering.LockSiteWorkCentres(ctx, tx, job.site.ID)
+	if err != nil {
+		return err
+	}
+	stored := indexByKey(rows, func(row engineering.StoredWorkCentre) string { return row.Name })
+	var changes changeSet[engineering.StoredWorkCentre]
+	for _, parsed := range job.records {
+		workCentre, exists := stored[parsed.getKey("name")]
+		if !exists {
+			workCentre = engineering.StoredWorkCentre{SiteID: job.site.ID, Name: parsed.getText("name")}
+		}
+		isChanged := hasAnyChange(
+			parsed.copyInteger("capacity_min_per_day", &workCentre.CapacityMinPerDay),
+			parsed.copyNumber("hourly_rate", &workCentre.HourlyRate),
+		)
+		changes.add(job, workCentre, !exists, isChanged)
+	}
+	if job.hasErrors() {
+		return nil
+	}
+	return engineering.SaveWorkCentres(ctx, tx, changes.created, changes.updated)
+}
