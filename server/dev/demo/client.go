@@ -19,22 +19,22 @@ type object map[string]any
 
 // record holds the response fields that the demo reads, of any route.
 type record struct {
-	ID                string          `json:"id"`
-	Name              string          `json:"name"`
-	Sku               string          `json:"sku"`
-	ItemID            string          `json:"item_id"`
-	Lot               string          `json:"lot"`
-	Version           int             `json:"version"`
-	Qty               decimal.Decimal `json:"qty"`
-	AvailableQty      decimal.Decimal `json:"available_qty"`
-	Amount            decimal.Decimal `json:"amount"`
-	InspectionID      string          `json:"inspection_id"`
-	SalesOrderID      string          `json:"sales_order_id"`
-	DefaultLocationID string          `json:"default_location_id"`
-	AccessToken       string          `json:"access_token"`
-	Lines             []record        `json:"lines"`
-	Sites             []record        `json:"sites"`
-	Data              []record        `json:"data"`
+	ID             string              `json:"id"`
+	Name           string              `json:"name"`
+	Sku            string              `json:"sku"`
+	ItemID         string              `json:"item_id"`
+	Lot            string              `json:"lot"`
+	Version        int                 `json:"version"`
+	Qty            decimal.Decimal     `json:"qty"`
+	AvailableQty   decimal.Decimal     `json:"available_qty"`
+	Amount         decimal.Decimal     `json:"amount"`
+	InspectionID   string              `json:"inspection_id"`
+	NonConformance struct{ ID string } `json:"non_conformance"`
+	SalesOrderID   string              `json:"sales_order_id"`
+	AccessToken    string              `json:"access_token"`
+	Lines          []record            `json:"lines"`
+	Sites          []record            `json:"sites"`
+	Data           []record            `json:"data"`
 }
 
 // getFirst returns the zero record for an empty list, which is what every call returns after a failure.

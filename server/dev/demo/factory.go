@@ -30,25 +30,31 @@ type Factory struct {
 	random   *rand.Rand
 	timezone *time.Location
 	// endTime is the clock's time before seeding; day is the date that is being replayed.
-	endTime time.Time
-	day     calendar.Date
+	endTime       time.Time
+	startDay, day calendar.Date
 
 	plant, workshop site
 	// ids holds items by SKU, users by role, and partners, work centres and assets by name.
 	ids map[string]string
 	// agenda holds the work that earlier days have scheduled.
 	agenda map[calendar.Date][]func()
+	// availableQtys estimates the plant's stock by SKU, only to decide what to buy, make and ship.
+	availableQtys                 map[string]float64
+	deliveries                    []delivery
+	backlog                       []openOrder
+	invoiceCount, inspectionCount int
 }
 
 // NewFactory returns a factory that calls handler, whose server must run on serverClock.
 func NewFactory(ctx context.Context, handler http.Handler, serverClock *clock.Adjustable, logins Logins) *Factory {
 	factory := &Factory{
-		client:  client{ctx: ctx, handler: handler, logins: logins, tokensByRole: map[string]string{}},
-		clock:   serverClock,
-		random:  rand.New(rand.NewPCG(7, 11)),
-		endTime: serverClock.Now(),
-		ids:     map[string]string{},
-		agenda:  map[calendar.Date][]func(){},
+		client:        client{ctx: ctx, handler: handler, logins: logins, tokensByRole: map[string]string{}},
+		clock:         serverClock,
+		random:        rand.New(rand.NewPCG(7, 11)),
+		endTime:       serverClock.Now(),
+		ids:           map[string]string{},
+		availableQtys: map[string]float64{},
+		agenda:        map[calendar.Date][]func(){},
 	}
 	factory.timezone, factory.err = calendar.LoadTimezone(timezoneName)
 	return factory
@@ -56,7 +62,10 @@ func NewFactory(ctx context.Context, handler http.Handler, serverClock *clock.Ad
 
 // Seed creates the whole demo.
 func (f *Factory) Seed() error {
-	return f.SeedHistory(historyDayCount)
+	if err := f.SeedHistory(historyDayCount); err != nil {
+		return err
+	}
+	return f.SeedCurrentWork()
 }
 
 // SeedHistory creates the company and replays dayCount days up to yesterday.
@@ -65,9 +74,17 @@ func (f *Factory) SeedHistory(dayCount int) error {
 		return f.err
 	}
 	defer f.clock.Set(f.endTime)
-	f.day = f.getToday().AddDays(-dayCount - 1)
+	f.startDay = f.getToday().AddDays(-dayCount)
+	f.day = f.startDay.AddDays(-1)
 	f.setTime(9, 0)
 	f.createMasterData()
+	for f.day = f.startDay; f.day.Before(f.getToday()); f.day = f.day.AddDays(1) {
+		if isWorkingDay(f.day) {
+			f.replayDay()
+		}
+	}
+	f.clock.Set(f.endTime.Add(-2 * currentWorkAge))
+	f.createOfficeRecords()
 	return f.err
 }
 

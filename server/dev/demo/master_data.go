@@ -7,6 +7,7 @@ import (
 )
 
 const (
+	companyName        = "Calder Pump Works"
 	quarantineLocation = "QC-HOLD"
 	lineLocation       = "LINE-1"
 	workshopLocation   = "SHELF-1"
@@ -14,6 +15,7 @@ const (
 
 func (f *Factory) createMasterData() {
 	f.createCompany()
+	f.configureCompany()
 	f.createUsers()
 	f.createPartners("customer", customers)
 	f.createPartners("supplier", suppliers)
@@ -21,12 +23,14 @@ func (f *Factory) createMasterData() {
 	f.createLocations()
 	f.createBoms()
 	f.countOpeningStock()
+	f.createInspectionTemplates()
+	f.createAssets()
 }
 
 func (f *Factory) createCompany() {
 	owner := f.logins.Users[0]
 	f.post("", "/onboarding", object{
-		"company_name": "Calder Pump Works", "currency": "GBP", "site_name": "Leeds plant", "timezone": timezoneName,
+		"company_name": companyName, "currency": "GBP", "site_name": "Leeds plant", "timezone": timezoneName,
 		"name": owner.Name, "email": owner.Email, "password": f.logins.Password,
 	})
 	me := f.get(admin, "/me")
@@ -45,9 +49,11 @@ func (f *Factory) createUsers() {
 		if user.Role == operator || user.Role == inspector || user.Role == technician {
 			siteIDs = siteIDs[:1]
 		}
-		f.ids[user.Role] = f.post(admin, "/users", object{
-			"email": user.Email, "name": user.Name, "role_id": roleIDs[user.Role], "site_ids": siteIDs, "password": f.logins.Password,
-		}).ID
+		body := object{"email": user.Email, "name": user.Name, "role_id": roleIDs[user.Role], "site_ids": siteIDs, "password": f.logins.Password}
+		if user.Role == operator || user.Role == planner {
+			body["department_ids"] = []string{f.ids[productionDepartment]}
+		}
+		f.ids[user.Role] = f.post(admin, "/users", body).ID
 	}
 }
 
@@ -108,7 +114,7 @@ func (f *Factory) createBoms() {
 func (f *Factory) createDraftBom(recipe recipe) record {
 	var lines, operations []object
 	for _, line := range recipe.components {
-		lines = append(lines, object{"item_id": f.ids[line.sku], "qty_per": line.qtyPer, "scrap_pct": line.scrapPct})
+		lines = append(lines, object{"item_id": f.ids[line.sku], "qty_per": fmt.Sprint(line.qtyPer), "scrap_pct": fmt.Sprint(line.scrapPct)})
 	}
 	for index, step := range recipe.operations {
 		operations = append(operations, object{
@@ -127,7 +133,7 @@ func (f *Factory) countOpeningStock() {
 			f.post(storekeeper, "/stock-counts", object{
 				"location_id": f.plant.locationIDs[item.location],
 				"lines": []object{{
-					"item_id": f.ids[item.sku], "lot": f.day.Format("L-060102"), "counted_qty": strconv.Itoa(item.reorderPoint + item.batchQty/2),
+					"item_id": f.ids[item.sku], "lot": f.getLotCode(), "counted_qty": strconv.Itoa(item.reorderPoint + item.batchQty/2),
 				}},
 			})
 		}

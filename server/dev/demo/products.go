@@ -11,20 +11,23 @@ type product struct {
 }
 
 const (
-	foundry     = "Pennine Castings"
-	steelworks  = "Aire Valley Metals"
-	motorMaker  = "Voltano Motors"
-	sealMaker   = "Meridian Seals & Bearings"
-	wholesaler  = "Kirkstall Industrial Supply"
-	panelMaker  = "Brightwater Controls"
-	smallPump   = "CP-40"
-	largePump   = "CP-65"
-	boosterSet  = "BS-200"
-	serviceKit  = "SK-100"
-	seal        = "MS-220"
-	bearing     = "BR-6204"
-	largeMotor  = "MT-220"
-	smallVolute = "CA-040"
+	foundry       = "Pennine Castings"
+	steelworks    = "Aire Valley Metals"
+	motorMaker    = "Voltano Motors"
+	sealMaker     = "Meridian Seals & Bearings"
+	wholesaler    = "Kirkstall Industrial Supply"
+	panelMaker    = "Brightwater Controls"
+	smallPump     = "CP-40"
+	largePump     = "CP-65"
+	boosterSet    = "BS-200"
+	serviceKit    = "SK-100"
+	seal          = "MS-220"
+	bearing       = "BR-6204"
+	largeMotor    = "MT-220"
+	smallVolute   = "CA-040"
+	bolt          = "FX-825"
+	shaft         = "SH-020"
+	commissioning = "SV-010"
 )
 
 var products = []product{
@@ -39,13 +42,13 @@ var products = []product{
 	{bearing, "Ball bearing 6204", "part", "ea", "3.85", "9.50", sealMaker, "B-02-01", 160, 300, 7},
 	{seal, "Mechanical seal, 20 mm", "part", "ea", "11.70", "28.00", sealMaker, "B-02-02", 80, 120, 7},
 	{"OR-140", "Casing O-ring, EPDM", "part", "ea", "0.62", "2.40", sealMaker, "B-02-03", 150, 500, 7},
-	{"FX-825", "Hex bolt M8 × 25, A2", "part", "ea", "0.14", "0", wholesaler, "B-03-01", 600, 2000, 4},
+	{bolt, "Hex bolt M8 × 25, A2", "part", "ea", "0.14", "0", wholesaler, "B-03-01", 600, 2000, 4},
 	{"PK-400", "Pump carton with insert", "part", "ea", "2.35", "0", wholesaler, "B-03-02", 80, 250, 4},
 	{"PV-024", "Pressure vessel, 24 l", "part", "ea", "42.00", "0", panelMaker, "B-04-01", 8, 16, 10},
 	{"EL-200", "Twin-pump control panel", "part", "ea", "215.00", "0", panelMaker, "B-04-02", 8, 12, 10},
 	{"SP-046", "Hydraulic oil ISO 46", "part", "l", "4.10", "0", wholesaler, "B-03-03", 20, 60, 4},
 	{"SP-112", "Coolant filter cartridge", "part", "ea", "17.50", "0", wholesaler, "B-03-03", 4, 12, 4},
-	{"SH-020", "Pump shaft", "part", "ea", "10.20", "0", "", "C-01-01", 30, 36, 2},
+	{shaft, "Pump shaft", "part", "ea", "10.20", "0", "", "C-01-01", 30, 36, 2},
 	{"IM-110", "Balanced impeller", "part", "ea", "31.60", "74.00", "", "C-01-02", 30, 36, 2},
 	{"HS-040", "Pump housing, 40 mm", "part", "ea", "47.30", "0", "", "C-01-03", 20, 24, 3},
 	{"HS-065", "Pump housing, 65 mm", "part", "ea", "76.10", "0", "", "C-01-04", 12, 16, 3},
@@ -55,7 +58,7 @@ var products = []product{
 	{largePump, "Process pump CP65", "finished", "ea", "309.00", "565.00", "", "D-01-02", 8, 12, 3},
 	{boosterSet, "Twin booster set BS200", "finished", "set", "806.00", "1490.00", "", "D-02-01", 2, 4, 5},
 	{serviceKit, "Seal and bearing service kit", "finished", "set", "23.40", "62.00", "", "D-02-02", 0, 0, 1},
-	{"SV-010", "On-site commissioning", "service", "h", "0", "85.00", "", "", 0, 0, 0},
+	{commissioning, "On-site commissioning", "service", "h", "0", "85.00", "", "", 0, 0, 0},
 }
 
 func findProduct(sku string) product {
@@ -84,8 +87,8 @@ var hourlyRates = []struct{ workCentre, rate string }{
 
 type component struct {
 	sku      string
-	qtyPer   string
-	scrapPct string
+	qtyPer   float64
+	scrapPct float64
 }
 
 type operation struct{ name, workCentre, minutesPerUnit string }
@@ -98,26 +101,26 @@ type recipe struct {
 
 // recipes lists each made item after the items that it is made from.
 var recipes = []recipe{
-	{"SH-020", []component{{"ST-020", "0.28", "4"}}, []operation{{"Turn and grind", lathe, "7"}}},
-	{"IM-110", []component{{"CA-110", "1", "0"}}, []operation{{"Bore and face", lathe, "6"}, {"Balance", mill, "4"}}},
-	{"HS-040", []component{{smallVolute, "1", "0"}, {"PT-510", "0.12", "5"}}, []operation{{"Mill flanges", mill, "11"}, {"Coat", booth, "5"}}},
-	{"HS-065", []component{{"CA-065", "1", "0"}, {"PT-510", "0.2", "5"}}, []operation{{"Mill flanges", mill, "14"}, {"Coat", booth, "6"}}},
-	{"RA-110", []component{{"SH-020", "1", "0"}, {"IM-110", "1", "0"}, {bearing, "2", "0"}}, []operation{{"Press and lock", assembly, "9"}}},
-	{"FR-200", []component{{"ST-300", "3.2", "6"}, {"PT-510", "0.35", "5"}}, []operation{{"Cut and weld", welding, "25"}, {"Coat", booth, "8"}}},
-	{smallPump, listPumpComponents("HS-040", "MT-075", "6"), []operation{{"Assemble", assembly, "16"}, {"Pressure test", testRig, "6"}}},
-	{largePump, listPumpComponents("HS-065", largeMotor, "8"), []operation{{"Assemble", assembly, "21"}, {"Pressure test", testRig, "8"}}},
+	{shaft, []component{{"ST-020", 0.28, 4}}, []operation{{"Turn and grind", lathe, "7"}}},
+	{"IM-110", []component{{"CA-110", 1, 0}}, []operation{{"Bore and face", lathe, "6"}, {"Balance", mill, "4"}}},
+	{"HS-040", []component{{smallVolute, 1, 0}, {"PT-510", 0.12, 5}}, []operation{{"Mill flanges", mill, "11"}, {"Coat", booth, "5"}}},
+	{"HS-065", []component{{"CA-065", 1, 0}, {"PT-510", 0.2, 5}}, []operation{{"Mill flanges", mill, "14"}, {"Coat", booth, "6"}}},
+	{"RA-110", []component{{shaft, 1, 0}, {"IM-110", 1, 0}, {bearing, 2, 0}}, []operation{{"Press and lock", assembly, "9"}}},
+	{"FR-200", []component{{"ST-300", 3.2, 6}, {"PT-510", 0.35, 5}}, []operation{{"Cut and weld", welding, "25"}, {"Coat", booth, "8"}}},
+	{smallPump, listPumpComponents("HS-040", "MT-075", 6), []operation{{"Assemble", assembly, "16"}, {"Pressure test", testRig, "6"}}},
+	{largePump, listPumpComponents("HS-065", largeMotor, 8), []operation{{"Assemble", assembly, "21"}, {"Pressure test", testRig, "8"}}},
 	{
 		boosterSet,
-		[]component{{smallPump, "2", "0"}, {"FR-200", "1", "0"}, {"PV-024", "1", "0"}, {"EL-200", "1", "0"}, {"FX-825", "16", "0"}},
+		[]component{{smallPump, 2, 0}, {"FR-200", 1, 0}, {"PV-024", 1, 0}, {"EL-200", 1, 0}, {bolt, 16, 0}},
 		[]operation{{"Mount and pipe", assembly, "70"}, {"Run-in test", testRig, "35"}},
 	},
-	{serviceKit, []component{{seal, "1", "0"}, {bearing, "2", "0"}, {"OR-140", "2", "0"}}, []operation{{"Pack", kitBench, "5"}}},
+	{serviceKit, []component{{seal, 1, 0}, {bearing, 2, 0}, {"OR-140", 2, 0}}, []operation{{"Pack", kitBench, "5"}}},
 }
 
-func listPumpComponents(housing, motor, boltCount string) []component {
+func listPumpComponents(housing, motor string, boltCount float64) []component {
 	return []component{
-		{housing, "1", "0"}, {"RA-110", "1", "0"}, {motor, "1", "0"}, {seal, "1", "0"},
-		{"OR-140", "1", "0"}, {"FX-825", boltCount, "2"}, {"PK-400", "1", "0"},
+		{housing, 1, 0}, {"RA-110", 1, 0}, {motor, 1, 0}, {seal, 1, 0},
+		{"OR-140", 1, 0}, {bolt, boltCount, 2}, {"PK-400", 1, 0},
 	}
 }
 

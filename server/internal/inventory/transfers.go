@@ -82,10 +82,7 @@ func checkStockQty(item catalog.Item, qty decimal.Decimal, itemField, qtyField s
 	if item.IsService() {
 		return apperror.Invalid(itemField, "service_item", "item %s is a service and has no stock", item.Sku)
 	}
-	if item.HasIntegerQty && !qty.IsInteger() {
-		return apperror.Invalid(qtyField, "not_integer", "item %s has integer quantities, but the quantity is %s", item.Sku, qty)
-	}
-	return nil
+	return item.CheckQty(qtyField, qty)
 }
 
 func reverseStockTransfer(ctx context.Context, tx *database.Tx, id uuid.UUID, reason string) (inventoryapi.StockTransfer, error) {
