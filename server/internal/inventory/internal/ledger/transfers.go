@@ -64,11 +64,14 @@ func planTransfer(transfer Transfer) []portion {
 	return portions
 }
 
-// carryStock moves a portion with its holds, and returns the value that changed sites.
+// carryStock moves a portion with its age and its holds, and returns the value that changed sites.
 func carryStock(source, target *Position, part portion, targetLot *Lot, value decimal.Decimal) decimal.Decimal {
 	qty := part.usableQty.Add(part.heldQty)
 	value = source.remove(part.lot, qty, part.heldQty, value)
 	target.add(targetLot, qty, value)
+	if part.lot.ReceivedAt.Before(targetLot.ReceivedAt) {
+		targetLot.ReceivedAt = part.lot.ReceivedAt
+	}
 	targetLot.QuarantineQty = targetLot.QuarantineQty.Add(part.heldQty)
 	if source == target {
 		return decimal.Zero
