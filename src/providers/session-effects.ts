@@ -1,4 +1,7 @@
+import { useQueueSync } from './use-queue-sync';
+
 /** Runs the background work of a signed-in user who has a site. */
 export function SessionEffects(): null {
+  useQueueSync();
   return null;
 }

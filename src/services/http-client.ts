@@ -94,6 +94,7 @@ function recordResponse(response: AxiosResponse): AxiosResponse {
   const offsetMs = Date.parse(String(response.headers.date)) - Date.now();
   useConnectionStore.setState({
     isServerReachable: true,
+    lastResponseAt: Date.now(),
     clockOffsetMs: Math.abs(offsetMs) > MIN_CLOCK_OFFSET_MS ? offsetMs : 0,
   });
   return response;

@@ -37,7 +37,7 @@ export async function openQueryCache(userId: string): Promise<void> {
   await persister.restoreQueries(queryClient);
   stopPersisting?.();
   stopPersisting = queryClient.getQueryCache().subscribe((event) => {
-    if (event.type === 'updated' && event.action.type === 'success' && !isSearch(event.query as Query)) {
+    if (event.type === 'updated' && event.action.type === 'success' && isWorthStoring(event.query as Query)) {
       void persister.persistQuery(event.query as Query);
     }
   });
@@ -54,7 +54,7 @@ export async function evictStoredQueries(): Promise<void> {
   await AsyncStorage.multiRemove(await listCacheKeys());
 }
 
-const isSearch = (query: Query): boolean => Boolean(get(query.queryKey, '0.query.q'));
+const isWorthStoring = (query: Query): boolean => !query.meta?.isTransient && !get(query.queryKey, '0.query.q');
 
 async function listCacheKeys(): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(CACHE_PREFIX));

@@ -1,4 +1,35 @@
-export const documents = {} as const;
+export const documents = {
+  add: 'Add document',
+  changeRecord: 'Choose an item',
+  emptyFile: 'That file is empty.',
+  emptyMessage: 'Drawings, certificates and photos from every record appear here.',
+  emptyRecordMessage: 'Attach a drawing, a certificate or a photo to this record.',
+  file: 'File',
+  kilobytes: '{{size}} kB',
+  linkedRecord: 'Attached to',
+  megabytes: '{{size}} MB',
+  newRevision: 'New revision',
+  one: 'Document',
+  open: 'Open',
+  openCurrent: 'Open current',
+  openDrawing: 'Open drawing',
+  otherDrawings: '{{count}} more',
+  revision: 'Revision {{revision}}',
+  revisionNotice: 'This becomes revision {{next}}. Revision {{current}} is kept as superseded.',
+  revisions: 'Revisions',
+  revisionShort: 'Rev {{revision}}',
+  searchPlaceholder: 'Title, file or record',
+  sources: { takePhoto: 'Take a photo', pickPhoto: 'Choose a photo', pickFile: 'Choose a file' },
+  statuses: { current: 'Current', superseded: 'Superseded' },
+  supersededNotice: 'This revision is superseded. Don’t work from it.',
+  title: 'Documents',
+  titleField: 'Title',
+  tooLarge: 'That file is larger than 50 MB.',
+  upload: 'Upload',
+  uploaded: 'Uploaded',
+  uploading: 'Uploading, {{percent}}',
+  zoomHint: 'Pinch or double-tap to zoom',
+} as const;
 
 /** The text of the problem codes that this domain's routes return. */
 export const documentsErrors = {} as const;

@@ -1,0 +1,34 @@
+import { Image } from 'expo-image';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { Icon } from '@/components/ui';
+import { radii } from '@/constants/metrics';
+import { useTheme } from '@/hooks/use-theme';
+import { type DocumentFile, isImage, isPdf, useDocumentFile } from '@/services/documents';
+
+interface DocumentThumbnailProps {
+  document: DocumentFile;
+  /** The default is a square of 48. */
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Shows an image document itself, and an icon for any other. */
+export function DocumentThumbnail({ document, style }: DocumentThumbnailProps) {
+  const { colors } = useTheme();
+  const { data: file } = useDocumentFile(document, isImage(document));
+  const otherIcon = isPdf(document) ? 'file-pdf-box' : 'file-document';
+  return (
+    <View aria-hidden style={[styles.frame, { backgroundColor: colors.primaryContainer }, style ?? styles.square]}>
+      {isImage(document) && file ? (
+        <Image source={file.uri} recyclingKey={document.id} contentFit="cover" style={StyleSheet.absoluteFill} />
+      ) : (
+        <Icon name={isImage(document) ? 'image' : otherIcon} size={26} color="primary" />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: radii.notice, overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
+  square: { width: 48, height: 48 },
+});
