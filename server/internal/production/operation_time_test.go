@@ -5,6 +5,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -111,4 +112,18 @@ func TestCreateOperationLog_WorkedTime_AddsToTheRunHoursOfTheWorkCentresAsset(t 
 	plant.BookOperation(released, "complete", "10", buildTimeAgo(10))
 
 	assert.Equal(t, "1.5", apptest.Decode[maintenanceapi.Asset](plant.Get("/assets/"+asset.ID.String())).RunHours.String())
+}
+
+func TestListQueuedOperations_ReorderedOnTheSchedule_FollowsThatOrder(t *testing.T) {
+	plant := newPlant(t, "20")
+	first, second := plant.ReleaseWorkOrder(plant.wheelID, "1"), plant.ReleaseWorkOrder(plant.wheelID, "1")
+	operationIDs := []uuid.UUID{second.Operations[0].ID, first.Operations[0].ID, first.Operations[1].ID, second.Operations[1].ID}
+	plant.Post("/schedule/reorder", apptest.JSON{
+		"site_id": plant.SiteID, "work_centre_id": plant.bench.ID, "date": plant.GetDate(0), "operation_ids": operationIDs,
+	}).RequireSuccess()
+
+	firstPage := apptest.Decode[productionapi.QueuedOperationPage](plant.Get("/work-order-operations?limit=1"))
+	secondPage := apptest.Decode[productionapi.QueuedOperationPage](plant.Get("/work-order-operations?limit=1&cursor=" + *firstPage.NextCursor))
+
+	assert.Equal(t, operationIDs[:2], []uuid.UUID{firstPage.Data[0].Operation.ID, secondPage.Data[0].Operation.ID})
 }

@@ -2,6 +2,8 @@ import type { ScreenTable } from '@/navigation/screen-table';
 
 import { BookingsScreen } from './bookings-screen';
 import { MaterialsScreen } from './materials-screen';
+import { OperationScreen } from './shop-floor/operation-screen';
+import { ShopFloorScreen } from './shop-floor/shop-floor-screen';
 import { WorkOrderEditorScreen } from './work-order-editor-screen';
 import { WorkOrderScreen } from './work-order-screen';
 import { WorkOrdersScreen } from './work-orders-screen';
@@ -23,4 +25,6 @@ export const productionScreens: ScreenTable<ProductionRoutes> = {
   WorkOrderEditor: { getComponent: () => WorkOrderEditorScreen },
   WorkOrderMaterials: { getComponent: () => MaterialsScreen },
   WorkOrderBookings: { getComponent: () => BookingsScreen },
+  ShopFloor: { getComponent: () => ShopFloorScreen, hasTabBar: true },
+  Operation: { getComponent: () => OperationScreen },
 };

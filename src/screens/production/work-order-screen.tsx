@@ -1,8 +1,10 @@
 import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 
+import { PendingPostings } from '@/components/posting-row';
 import { RecordDetail } from '@/components/record-detail';
 import { RecordLinks } from '@/components/record-links';
+import { LabelCard } from '@/components/scan/label-card';
 import {
   Counter,
   CounterRow,
@@ -20,17 +22,17 @@ import { useCan } from '@/hooks/use-session';
 import { formatDate, formatDateTime, formatQty, joinParts } from '@/lib/format';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import type { WorkOrder } from '@/services/generated';
-import { useWorkOrder } from '@/services/production';
 
 import { BookedBar, LatePill, OrderStatusPill } from './labels';
 import { listShortComponents } from './materials';
+import { useProjectedWorkOrder } from './use-projected-work-order';
 import { hasNextStep, NextStepButton, WorkOrderActions } from './work-order-commands';
 import { WorkOrderCosts } from './work-order-costs';
 import { MaterialSection, OperationSection } from './work-order-sections';
 
 export function WorkOrderScreen() {
   const { t } = useTranslation();
-  const query = useWorkOrder(useRouteParams<'WorkOrder'>().id);
+  const query = useProjectedWorkOrder(useRouteParams<'WorkOrder'>().id);
   return (
     <RecordDetail
       title={t('production.order.one')}
@@ -41,12 +43,14 @@ export function WorkOrderScreen() {
       {(order) => (
         <>
           <OrderSummary order={order} />
+          <PendingPostings recordId={order.id} />
           {order.notes ? <Notice tone="blue" icon="note-text" message={order.notes} /> : null}
           {order.status === 'planned' && <MaterialSection order={order} />}
           <OperationSection order={order} />
           {order.status !== 'planned' && <MaterialSection order={order} />}
           <WorkOrderCosts order={order} />
           <OrderFacts order={order} />
+          {!order.ended_at && <LabelCard type="work_order" id={order.id} name={order.number} />}
           <RecordLinks type="work_order" id={order.id} />
         </>
       )}

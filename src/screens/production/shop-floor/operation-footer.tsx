@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Footer } from '@/components/screen';
+import { Button, Row } from '@/components/ui';
+import { usePosting, useQueuedPosting } from '@/hooks/use-posting';
+import { useCan } from '@/hooks/use-session';
+import { useAppNavigation } from '@/navigation/hooks';
+import type { WorkOrder, WorkOrderOperation } from '@/services/generated';
+
+import { buildBookingDraft } from './booking-draft';
+import { BookingSheet } from './booking-sheet';
+
+interface OperationFooterProps {
+  order: WorkOrder;
+  operation: WorkOrderOperation;
+  next: WorkOrderOperation | undefined;
+  /** The refused booking that Fix opened the screen for. */
+  queuedEventId: string | undefined;
+}
+
+export function OperationFooter({ order, operation, next, queuedEventId }: OperationFooterProps) {
+  const { t } = useTranslation();
+  const refused = useQueuedPosting('operation_log', queuedEventId);
+  const refusedEvent = refused?.payload.event;
+  const [sheetEvent, setSheetEvent] = useState(refusedEvent === 'start' ? undefined : refusedEvent);
+  const start = usePosting({ queuedEventId: refusedEvent === 'start' ? queuedEventId : undefined });
+  const isRunning = operation.status === 'running';
+
+  if (!order.allowed_actions.includes('book') || operation.status === 'done') {
+    return <FinishedFooter order={order} next={next} />;
+  }
+  return (
+    <Footer>
+      <Row gap="md">
+        {isRunning ? (
+          <Button
+            isLarge
+            flex={3}
+            tone="amber"
+            icon="pause"
+            label={t('production.shopFloor.pause')}
+            onPress={() => setSheetEvent('pause')}
+          />
+        ) : (
+          <Button
+            isLarge
+            flex={4}
+            icon="play"
+            label={t(operation.status === 'paused' ? 'production.shopFloor.resume' : 'production.shopFloor.start')}
+            isPending={start.isPending}
+            onPress={() => start.run(buildBookingDraft(order, operation, { event: 'start' }))}
+          />
+        )}
+        <Button
+          isLarge
+          flex={isRunning ? 4 : 4.4}
+          variant={isRunning ? 'primary' : 'tonal'}
+          icon="check-bold"
+          label={t('production.shopFloor.complete')}
+          onPress={() => setSheetEvent('complete')}
+        />
+      </Row>
+      {sheetEvent && (
+        <BookingSheet
+          order={order}
+          operation={operation}
+          event={sheetEvent}
+          refused={sheetEvent === refusedEvent ? refused : undefined}
+          onClose={() => setSheetEvent(undefined)}
+        />
+      )}
+    </Footer>
+  );
+}
+
+function FinishedFooter({ order, next }: Pick<OperationFooterProps, 'order' | 'next'>) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  if (!useCan()('wo.complete')) return null;
+  return (
+    <Footer>
+      {next && order.allowed_actions.includes('book') ? (
+        <Button
+          isLarge
+          icon="skip-next"
+          label={t('production.shopFloor.nextButton')}
+          onPress={() => navigation.replace('Operation', { workOrderId: order.id, seq: String(next.seq) })}
+        />
+      ) : (
+        <Button isLarge variant="tonal" label={t('production.shopFloor.allDone')} onPress={() => navigation.goBack()} />
+      )}
+    </Footer>
+  );
+}

@@ -1,0 +1,105 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { RecordList } from '@/components/record-list';
+import { Screen } from '@/components/screen';
+import { spacing } from '@/constants/metrics';
+import { usePendingPostings } from '@/hooks/use-posting';
+import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
+import { useWorkCentres } from '@/services/engineering';
+import { useQueuedOperations } from '@/services/production';
+
+import { projectOperation } from '../projection';
+import { ChoiceChip } from './choice-chip';
+import { QueueCard } from './queue-card';
+import { ALL_QUEUES, MY_QUEUE, useQueueChoice } from './queue-choice';
+import { TravellerScanButton } from './traveller-scan-button';
+
+const MAX_PAGE_SIZE = 200;
+/** Keeps the tabs before the selected one in view. */
+const TAB_SCROLL_MARGIN = 160;
+
+export function ShopFloorScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const linkedId = useRouteParams<'ShopFloor'>()?.workCentreId;
+  const rememberedQueue = useQueueChoice((choice) => choice.queue);
+  const workCentres = useWorkCentres({ limit: MAX_PAGE_SIZE }).data?.pages[0]?.data;
+  // The remembered work centre can be archived, or belong to another site.
+  const isGone = workCentres?.every(({ id }) => id !== rememberedQueue) && rememberedQueue !== MY_QUEUE;
+  const queue = linkedId ?? (isGone ? ALL_QUEUES : rememberedQueue);
+  const query = useQueuedOperations({
+    mine: queue === MY_QUEUE || undefined,
+    work_centre_id: queue === MY_QUEUE || queue === ALL_QUEUES ? undefined : queue,
+  });
+  const bookings = usePendingPostings('operation_log', undefined, query.dataUpdatedAt);
+
+  const choices = [
+    { id: MY_QUEUE, name: t('production.shopFloor.mine') },
+    { id: ALL_QUEUES, name: t('common.all') },
+    ...(workCentres ?? []),
+  ];
+  const chooseQueue = (id: string) => {
+    useQueueChoice.setState({ queue: id });
+    if (linkedId) navigation.setParams({ workCentreId: undefined });
+  };
+
+  return (
+    <Screen
+      isLarge
+      title={t('production.shopFloor.title')}
+      actions={<TravellerScanButton onScan={(params) => navigation.navigate('Operation', params)} />}
+    >
+      <QueueTabs choices={choices} selectedId={queue} onChange={chooseQueue} />
+      <RecordList
+        query={query}
+        getKey={({ operation }) => operation.id}
+        renderRow={(row) => {
+          const orderBookings = bookings.filter(({ payload }) => payload.wo_id === row.wo_id);
+          return <QueueCard row={{ ...row, operation: projectOperation(row.operation, orderBookings) }} />;
+        }}
+        empty={{
+          icon: 'check-bold',
+          title: t('production.shopFloor.emptyTitle'),
+          message: t(
+            queue === MY_QUEUE ? 'production.shopFloor.emptyMineMessage' : 'production.shopFloor.emptyMessage',
+          ),
+        }}
+      />
+    </Screen>
+  );
+}
+
+interface QueueTabsProps {
+  choices: { id: string; name: string }[];
+  selectedId: string;
+  onChange: (id: string) => void;
+}
+
+function QueueTabs({ choices, selectedId, onChange }: QueueTabsProps) {
+  const scrollRef = useRef<ScrollView>(null);
+  const revealTab = (x: number) =>
+    scrollRef.current?.scrollTo({ x: Math.max(x - TAB_SCROLL_MARGIN, 0), animated: false });
+  return (
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      style={styles.tabs}
+      contentContainerStyle={styles.tabRow}
+    >
+      {choices.map(({ id, name }) => (
+        <View key={id} onLayout={({ nativeEvent }) => id === selectedId && revealTab(nativeEvent.layout.x)}>
+          <ChoiceChip role="tab" label={name} isSelected={id === selectedId} onPress={() => onChange(id)} />
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { flexGrow: 0, flexShrink: 0 },
+  tabRow: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs, gap: spacing.sm },
+});
