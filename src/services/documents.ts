@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { loadServerFile, type ServerFile } from '@/hooks/use-file-actions';
 import { usePlatform } from '@/platform/services';
@@ -13,9 +13,18 @@ export function useDocuments(filter: ListDocumentsData['query']) {
   return usePagedQuery(listDocumentsInfiniteOptions({ query: filter }));
 }
 
-/** Returns all revisions of the document that revision `id` belongs to, newest first. */
+/** Returns revision `id` as `shown`, with all revisions of its document, newest first. */
 export function useRevisions(id: string) {
-  return useQuery(listDocumentRevisionsOptions({ path: { id } }));
+  return useQuery({
+    ...listDocumentRevisionsOptions({ path: { id } }),
+    // Every revision has the same history, so choosing another one shows it at once.
+    placeholderData: keepPreviousData,
+    select: ({ data: revisions }) => {
+      const [current] = revisions;
+      if (!current) throw new Error(`document ${id} has no revision`);
+      return { revisions, current, shown: revisions.find((revision) => revision.id === id) ?? current };
+    },
+  });
 }
 
 export const isImage = ({ content_type }: DocumentFile): boolean => content_type.startsWith('image/');

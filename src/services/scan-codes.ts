@@ -1,3 +1,4 @@
+import { fetchAllPages } from './all-pages';
 import { listScanCodes, type ScanCodePage, type ScanMatch, type ScanType } from './generated';
 import { queryClient } from './query-cache';
 
@@ -7,13 +8,7 @@ export const CODE_TYPES = ['location', 'work_order', 'purchase_order', 'sales_or
 const getPageKey = (siteId: string, type: ScanType, pageIndex: number) => ['scanCodes', siteId, type, pageIndex];
 
 export async function prefetchCodes(siteId: string, type: ScanType, signal: AbortSignal): Promise<void> {
-  const pages: ScanCodePage[] = [];
-  let cursor: string | undefined;
-  do {
-    const { data } = await listScanCodes({ query: { site_id: siteId, type, cursor }, signal });
-    pages.push(data);
-    cursor = data.next_cursor ?? undefined;
-  } while (cursor);
+  const pages = await fetchAllPages((cursor) => listScanCodes({ query: { site_id: siteId, type, cursor }, signal }));
   pages.forEach((page, index) => queryClient.setQueryData(getPageKey(siteId, type, index), page));
 }
 

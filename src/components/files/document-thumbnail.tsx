@@ -8,12 +8,13 @@ import { type DocumentFile, isImage, isPdf, useDocumentFile } from '@/services/d
 
 interface DocumentThumbnailProps {
   document: DocumentFile;
+  iconSize?: number;
   /** The default is a square of 48. */
   style?: StyleProp<ViewStyle>;
 }
 
 /** Shows an image document itself, and an icon for any other. */
-export function DocumentThumbnail({ document, style }: DocumentThumbnailProps) {
+export function DocumentThumbnail({ document, iconSize = 26, style }: DocumentThumbnailProps) {
   const { colors } = useTheme();
   const { data: file } = useDocumentFile(document, isImage(document));
   const otherIcon = isPdf(document) ? 'file-pdf-box' : 'file-document';
@@ -22,7 +23,7 @@ export function DocumentThumbnail({ document, style }: DocumentThumbnailProps) {
       {isImage(document) && file ? (
         <Image source={file.uri} recyclingKey={document.id} contentFit="cover" style={StyleSheet.absoluteFill} />
       ) : (
-        <Icon name={isImage(document) ? 'image' : otherIcon} size={26} color="primary" />
+        <Icon name={isImage(document) ? 'image' : otherIcon} size={iconSize} color="primary" />
       )}
     </View>
   );

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card, Column, Icon, Row, Text } from '@/components/ui';
-import { useFileActions } from '@/hooks/use-file-actions';
+import { useOpenDocument } from '@/hooks/use-open-document';
 import { joinParts } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
-import { describeDocumentFile, isImage, isPdf, useDocumentFile, useDocuments } from '@/services/documents';
+import { isImage, isPdf, useDocumentFile, useDocuments } from '@/services/documents';
 import type { Document } from '@/services/generated';
 
 import { DocumentThumbnail } from './document-thumbnail';
@@ -20,15 +20,12 @@ export function DrawingCard({ itemId }: { itemId: string }) {
 function DrawingLink({ drawing, otherCount }: { drawing: Document; otherCount: number }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { print } = useFileActions(describeDocumentFile(drawing));
+  const { open } = useOpenDocument(drawing);
   // Downloading now keeps the drawing available if the network drops during the operation.
   useDocumentFile(drawing);
 
-  const openDrawing = () => {
-    if (otherCount > 0) navigation.push('RecordDocuments', { refType: 'item', refId: drawing.ref_id });
-    else if (isPdf(drawing)) print();
-    else navigation.push('DocumentImage', { id: drawing.id, name: drawing.file_name, title: drawing.title });
-  };
+  const openDrawing = () =>
+    otherCount > 0 ? navigation.push('RecordDocuments', { refType: 'item', refId: drawing.ref_id }) : open();
   return (
     <Card onPress={openDrawing}>
       <Row gap="md">

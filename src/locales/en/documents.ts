@@ -1,10 +1,9 @@
 export const documents = {
   add: 'Add document',
-  changeRecord: 'Choose an item',
+  addFirst: 'Add a document',
   emptyFile: 'That file is empty.',
   emptyMessage: 'Drawings, certificates and photos from every record appear here.',
   emptyRecordMessage: 'Attach a drawing, a certificate or a photo to this record.',
-  file: 'File',
   kilobytes: '{{size}} kB',
   linkedRecord: 'Attached to',
   megabytes: '{{size}} MB',
@@ -14,6 +13,7 @@ export const documents = {
   openCurrent: 'Open current',
   openDrawing: 'Open drawing',
   otherDrawings: '{{count}} more',
+  preview: 'Preview',
   revision: 'Revision {{revision}}',
   revisionNotice: 'This becomes revision {{next}}. Revision {{current}} is kept as superseded.',
   revisions: 'Revisions',
@@ -26,7 +26,7 @@ export const documents = {
   titleField: 'Title',
   tooLarge: 'That file is larger than 50 MB.',
   upload: 'Upload',
-  uploaded: 'Uploaded',
+  uploaded: 'Revision {{revision}} is uploaded.',
   uploading: 'Uploading, {{percent}}',
   zoomHint: 'Pinch or double-tap to zoom',
 } as const;

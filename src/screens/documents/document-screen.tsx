@@ -1,0 +1,139 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { DocumentThumbnail } from '@/components/files/document-thumbnail';
+import { RecordDetail } from '@/components/record-detail';
+import {
+  Button,
+  IconButton,
+  ListRow,
+  Notice,
+  Pill,
+  Row,
+  RowGroup,
+  Section,
+  SummaryCard,
+  Touchable,
+} from '@/components/ui';
+import { RECORD_ICONS } from '@/constants/icons';
+import { useFileActions } from '@/hooks/use-file-actions';
+import { useOpenDocument } from '@/hooks/use-open-document';
+import { formatDateTime, joinParts } from '@/lib/format';
+import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
+import { linkToRecord } from '@/navigation/open-record';
+import { describeDocumentFile, isImage, useRevisions } from '@/services/documents';
+import type { Document } from '@/services/generated';
+
+import { formatFileSize } from './labels';
+import { useUploadFlow } from './upload-flow';
+
+export function DocumentScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { id } = useRouteParams<'Document'>();
+  const query = useRevisions(id);
+  const showRevision = (revision: Document) => navigation.setParams({ id: revision.id });
+  const upload = useUploadFlow(showRevision);
+
+  return (
+    <RecordDetail
+      title={t('documents.one')}
+      query={query}
+      renderActions={({ shown }) => <ShareButton document={shown} />}
+      renderFooter={({ shown, current }) => (
+        <Row>
+          {current.allowed_actions.includes('revise') && (
+            <Button
+              flex={1}
+              variant="outlined"
+              icon="upload"
+              label={t('documents.newRevision')}
+              onPress={() =>
+                upload.start({ document_id: current.id, title: current.title, currentRevision: current.revision })
+              }
+            />
+          )}
+          <OpenButton document={shown} />
+        </Row>
+      )}
+    >
+      {({ shown, current, revisions }) => (
+        <>
+          {shown !== current && (
+            <Notice
+              message={t('documents.supersededNotice')}
+              action={
+                <Button variant="text" label={t('documents.openCurrent')} onPress={() => showRevision(current)} />
+              }
+            />
+          )}
+          <DocumentSummary document={shown} />
+          <RowGroup>
+            <ListRow
+              icon={RECORD_ICONS[shown.ref_type]}
+              tone="blue"
+              title={shown.ref_label}
+              subtitle={t('documents.linkedRecord')}
+              onPress={linkToRecord(navigation, shown.ref_type, shown.ref_id)}
+            />
+          </RowGroup>
+          <Section title={t('documents.revisions')} aside={String(revisions.length)}>
+            <RowGroup>
+              {revisions.map((revision) => (
+                <ListRow
+                  key={revision.id}
+                  icon={revision === shown ? 'eye' : 'history'}
+                  tone={revision === shown ? 'blue' : 'slate'}
+                  title={t('documents.revision', { revision: revision.revision })}
+                  subtitle={joinParts(revision.uploaded_by_name, formatDateTime(revision.uploaded_at))}
+                  trailing={
+                    <Pill
+                      tone={revision === current ? 'green' : 'slate'}
+                      label={t(`documents.statuses.${revision.status}`)}
+                    />
+                  }
+                  onPress={() => showRevision(revision)}
+                />
+              ))}
+            </RowGroup>
+          </Section>
+          {upload.sheets}
+        </>
+      )}
+    </RecordDetail>
+  );
+}
+
+function DocumentSummary({ document }: { document: Document }) {
+  const { t } = useTranslation();
+  const { open } = useOpenDocument(document);
+  return (
+    <SummaryCard
+      icon={RECORD_ICONS.document}
+      overline={joinParts(
+        t('documents.revision', { revision: document.revision }),
+        t(`documents.statuses.${document.status}`),
+      )}
+      title={document.title}
+      subtitle={joinParts(document.file_name, formatFileSize(document.size_bytes))}
+    >
+      <Touchable aria-label={t('documents.preview')} onPress={open}>
+        <DocumentThumbnail document={document} iconSize={56} style={isImage(document) ? styles.image : styles.icon} />
+      </Touchable>
+    </SummaryCard>
+  );
+}
+
+function OpenButton({ document }: { document: Document }) {
+  const { t } = useTranslation();
+  const { open, isOpening } = useOpenDocument(document);
+  return <Button flex={1} icon="open-in-new" label={t('documents.open')} isPending={isOpening} onPress={open} />;
+}
+
+function ShareButton({ document }: { document: Document }) {
+  const { t } = useTranslation();
+  const { share, isSharing } = useFileActions(describeDocumentFile(document));
+  return <IconButton icon="export-variant" label={t('common.share')} disabled={isSharing} onPress={share} />;
+}
+
+const styles = StyleSheet.create({ image: { aspectRatio: 4 / 3 }, icon: { height: 120 } });
