@@ -11611,7 +11611,7 @@ components:
         - next_cursor
       type: object
     SalesOrderProgress:
-      description: Sums over the order's lines, for a progress bar. A line that is closed short counts as far as it shipped.
+      description: Sums over the lines that are not services. A line that is closed short counts as far as it shipped.
       properties:
         qty:
           $ref: '#/components/schemas/Decimal'

@@ -557,7 +557,7 @@ components:
         line_ids: { type: array, minItems: 1, maxItems: 500, items: { type: string, format: uuid } }
     SalesOrderProgress:
       description: >-
-        Sums over the order's lines, for a progress bar. A line that is closed short counts as far as it shipped.
+        Sums over the lines that are not services. A line that is closed short counts as far as it shipped.
       type: object
       required: [qty, qty_shipped, qty_reserved, qty_in_production]
       properties:

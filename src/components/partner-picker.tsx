@@ -1,15 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Search } from '@/hooks/use-search';
+import { useCan } from '@/hooks/use-session';
+import { createPartner, type Partner } from '@/services/generated';
 import { usePartners } from '@/services/partners';
+import { useCommand } from '@/services/use-command';
 
 import { PickerList, PickerSheet } from './picker-sheet';
+import { Button } from './ui';
 
-type ListedPartner = NonNullable<ReturnType<typeof usePartners>['data']>['pages'][number]['data'][number];
+export const PARTNER_KIND_ICONS = { customer: 'account-group', supplier: 'store', both: 'handshake' } as const;
 
 interface PartnerPickerProps {
   kind: 'customer' | 'supplier';
-  onPick: (partner: ListedPartner) => void;
+  onPick: (partner: Partner) => void;
   onClose: () => void;
 }
 
@@ -24,13 +28,36 @@ export function PartnerPicker(props: PartnerPickerProps) {
 
 function PartnerChoices({ kind, onPick, search }: PartnerPickerProps & { search: Search }) {
   const { t } = useTranslation();
+  const canCreate = useCan()('partner.write');
+  const query = usePartners({ kind, q: search.query });
+  const creation = useCommand((name: string, options) => createPartner({ body: { name, kind }, ...options }), {
+    onSuccess: (partner) => onPick(partner),
+  });
+  const newName = search.text.trim();
+  const isListed = query.data?.pages[0]?.data.some(({ name }) => name.toLowerCase() === newName.toLowerCase());
+
   return (
-    <PickerList
-      query={usePartners({ kind, q: search.query })}
-      search={search}
-      describeRow={({ name }) => ({ title: name, icon: kind === 'customer' ? 'account-group' : 'store' })}
-      empty={{ message: t('partners.emptyMessage') }}
-      onPick={([partner]) => onPick(partner)}
-    />
+    <>
+      <PickerList
+        query={query}
+        search={search}
+        describeRow={({ name, contacts }) => ({
+          title: name,
+          subtitle: contacts[0]?.name,
+          icon: PARTNER_KIND_ICONS[kind],
+        })}
+        empty={{ message: t(canCreate ? 'partners.createHint' : 'partners.emptyMessage') }}
+        onPick={([partner]) => onPick(partner)}
+      />
+      {canCreate && newName !== '' && !isListed && (
+        <Button
+          variant="tonal"
+          icon="plus"
+          label={t('partners.createNamed', { name: newName })}
+          isPending={creation.isPending}
+          onPress={() => creation.run(newName)}
+        />
+      )}
+    </>
   );
 }

@@ -1,7 +1,33 @@
-import type { ListPartnersData } from './generated';
-import { listPartnersInfiniteOptions } from './generated/@tanstack/react-query.gen';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+
+import { createPartner, type ListPartnersData, type PartnerInput, updatePartner } from './generated';
+import {
+  getPartnerOptions,
+  listPartnerNotesInfiniteOptions,
+  listPartnersInfiniteOptions,
+} from './generated/@tanstack/react-query.gen';
 import { usePagedQuery } from './paging';
+import type { CommandOptions } from './use-command';
+
+const NOTE_PAGE_SIZE = 10;
 
 export function usePartners(filter: ListPartnersData['query']) {
   return usePagedQuery(listPartnersInfiniteOptions({ query: filter }));
+}
+
+/** Loads nothing without an id. */
+export function usePartner(id: string | undefined) {
+  return useQuery({ ...getPartnerOptions({ path: { id: id ?? '' } }), enabled: id !== undefined });
+}
+
+export function usePartnerNotes(id: string) {
+  return useInfiniteQuery({
+    ...listPartnerNotesInfiniteOptions({ path: { id }, query: { limit: NOTE_PAGE_SIZE } }),
+    initialPageParam: { path: { id } },
+    getNextPageParam: (page) => page.next_cursor,
+  });
+}
+
+export function savePartner(id: string | undefined, body: PartnerInput, options: CommandOptions) {
+  return id ? updatePartner({ path: { id }, body }) : createPartner({ body, ...options });
 }

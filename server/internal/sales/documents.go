@@ -41,14 +41,14 @@ func buildQuoteDocument(ctx context.Context, tx *database.Tx, id uuid.UUID) (pdf
 		{Label: "Date", Value: pdf.FormatDate(quote.IssueDate)},
 		{Label: "Valid until", Value: pdf.FormatDate(quote.ValidUntil)},
 		{Label: "Your reference", Value: quote.CustomerReference},
-		{Label: "Payment terms", Value: formatTerms(customer.TermsDays)},
+		{Label: "Payment terms", Value: pdf.FormatTerms(customer.TermsDays)},
 	}
 	document.Columns = pricedColumns
 	for _, line := range quote.Lines {
 		cells := formatPricedCells(tx.Actor.Currency, getQuoteLinePricing(line), line.Unit)
 		document.Rows = append(document.Rows, pdf.Row{Name: line.ItemName, Detail: line.Sku, Cells: cells})
 	}
-	document.Totals = listTotalFields(tx.Actor.Currency, quote.Total, quote.Taxes, quote.GrossTotal)
+	document.Totals = ListTotalFields(tx.Actor.Currency, quote.Total, quote.Taxes, quote.GrossTotal)
 	document.Notes = []pdf.Field{{Label: "Notes", Value: quote.Notes}}
 	return document, err
 }
@@ -70,7 +70,7 @@ func buildOrderDocument(ctx context.Context, tx *database.Tx, id uuid.UUID) (pdf
 		{Label: "Order date", Value: pdf.FormatDate(order.IssueDate)},
 		{Label: "Delivery date", Value: pdf.FormatDate(order.PromisedDate)},
 		{Label: "Your order", Value: order.CustomerReference},
-		{Label: "Payment terms", Value: formatTerms(customer.TermsDays)},
+		{Label: "Payment terms", Value: pdf.FormatTerms(customer.TermsDays)},
 	}
 	document.Columns = pricedColumns
 	for _, line := range order.Lines {
@@ -84,7 +84,7 @@ func buildOrderDocument(ctx context.Context, tx *database.Tx, id uuid.UUID) (pdf
 		cells := formatPricedCells(tx.Actor.Currency, getOrderLinePricing(line), line.Unit)
 		document.Rows = append(document.Rows, pdf.Row{Name: line.ItemName, Detail: detail, Cells: cells})
 	}
-	document.Totals = listTotalFields(tx.Actor.Currency, order.Total, order.Taxes, order.GrossTotal)
+	document.Totals = ListTotalFields(tx.Actor.Currency, order.Total, order.Taxes, order.GrossTotal)
 	document.Notes = []pdf.Field{{Label: "Notes", Value: order.Notes}}
 	return document, err
 }
@@ -140,13 +140,6 @@ func listParties(customer partnersapi.Partner, shippingAddress string) []pdf.Par
 	return parties
 }
 
-func formatTerms(termsDays int32) string {
-	if termsDays == 0 {
-		return "Due on receipt"
-	}
-	return fmt.Sprintf("Net %d", termsDays)
-}
-
 // formatPricedCells returns the cells of pricedColumns.
 func formatPricedCells(currency money.Currency, line PricedLine, unit string) []string {
 	return []string{
@@ -158,7 +151,8 @@ func formatPricedCells(currency money.Currency, line PricedLine, unit string) []
 	}
 }
 
-func listTotalFields(currency money.Currency, net decimal.Decimal, taxes []salesapi.TaxAmount, gross decimal.Decimal) []pdf.Field {
+// ListTotalFields returns the totals block of a priced customer document.
+func ListTotalFields(currency money.Currency, net decimal.Decimal, taxes []salesapi.TaxAmount, gross decimal.Decimal) []pdf.Field {
 	total := pdf.Field{Label: "Total", Value: pdf.FormatMoney(currency, gross)}
 	if net.Equal(gross) {
 		return []pdf.Field{total}

@@ -113,14 +113,3 @@ func checkSiteUnchanged(requested, stored uuid.UUID) error {
 func formatLineField(lineIndex int, name string) string {
 	return fmt.Sprintf("lines.%d.%s", lineIndex, name)
 }
-
-// runBatch executes the statements of a generated batch and returns the first error.
-func runBatch(batch interface{ Exec(func(int, error)) }) error {
-	var firstErr error
-	batch.Exec(func(_ int, err error) {
-		if firstErr == nil {
-			firstErr = err
-		}
-	})
-	return firstErr
-}

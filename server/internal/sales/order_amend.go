@@ -104,7 +104,7 @@ func replaceOrderLines(ctx context.Context, tx *database.Tx, order lockedOrder, 
 	if err := removeOrderLines(ctx, tx, order, remainingLines); err != nil {
 		return err
 	}
-	return runBatch(db.New(tx).SaveOrderLine(ctx, rows))
+	return database.RunBatch(db.New(tx).SaveOrderLine(ctx, rows))
 }
 
 func checkLineChange(order lockedOrder, index int, stored db.ListStoredOrderLinesRow, row db.SaveOrderLineParams) error {

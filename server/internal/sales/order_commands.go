@@ -76,7 +76,7 @@ func insertOrder(ctx context.Context, tx *database.Tx, order newOrder) (uuid.UUI
 		return uuid.Nil, err
 	}
 	tx.Publish(commonapi.RecordTypeSalesOrder, event.Created, id, site.ID)
-	return id, runBatch(db.New(tx).SaveOrderLine(ctx, buildOrderLineRows(tx, id, order.promisedDate, order.lines)))
+	return id, database.RunBatch(db.New(tx).SaveOrderLine(ctx, buildOrderLineRows(tx, id, order.promisedDate, order.lines)))
 }
 
 func buildOrderLineRows(tx *database.Tx, orderID uuid.UUID, orderDate calendar.Date, lines []resolvedLine) []db.SaveOrderLineParams {

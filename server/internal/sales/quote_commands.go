@@ -126,7 +126,7 @@ func replaceQuoteLines(ctx context.Context, tx *database.Tx, quoteID uuid.UUID, 
 	if err := queries.DeleteOtherQuoteLines(ctx, db.DeleteOtherQuoteLinesParams{QuoteID: quoteID, CompanyID: tx.Actor.CompanyID, KeptIds: ids}); err != nil {
 		return err
 	}
-	return runBatch(queries.SaveQuoteLine(ctx, rows))
+	return database.RunBatch(queries.SaveQuoteLine(ctx, rows))
 }
 
 func deleteQuote(ctx context.Context, tx *database.Tx, id uuid.UUID) error {

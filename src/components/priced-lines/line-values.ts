@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { allowBlank, nonNegativeDecimal, optionalText, parseDecimal, percent, positiveDecimal } from '@/lib/schemas';
 import type { PricedAmounts } from '@/lib/totals';
 import type { Item } from '@/services/generated';
+import { useSessionStore } from '@/stores/session';
 
 const MAX_LINE_COUNT = 500;
 
@@ -78,7 +79,7 @@ export function buildLineValues(line: StoredLine, date = ''): PricedLineValues {
     id: line.id,
     item: { id, name, sku, unit, has_integer_qty, available_qty, unit_cost },
     qty: line.qty,
-    price: line.price ?? '',
+    price: padPrice(line.price ?? ''),
     discount_pct: Big(line.discount_pct ?? 0).eq(0) ? '' : (line.discount_pct ?? ''),
     tax_rate_pct: line.tax_rate_pct ?? '',
     date,
@@ -93,7 +94,8 @@ export function buildNewLine(item: Item, terms: NewLineTerms, showsMargin: boole
   const unit_cost = showsMargin ? item.cost : undefined;
   return {
     item: { id, name, sku, unit, has_integer_qty, available_qty, unit_cost },
-    ...terms,
+    qty: terms.qty,
+    price: padPrice(terms.price),
     discount_pct: '',
     tax_rate_pct: '',
     date: '',
@@ -111,6 +113,13 @@ export function parseLine(line: PricedLineValues, defaultTaxRatePct = '0'): Pars
 interface ParsedLine {
   amounts?: PricedAmounts;
   issue?: { field: string; message: string };
+}
+
+/** Writes a price with at least the currency's decimal places: 389.00. */
+function padPrice(text: string): string {
+  const digits = useSessionStore.getState().me?.company.currency_digits ?? 0;
+  const price = parseDecimal(text);
+  return price?.round(digits).eq(price) ? price.toFixed(digits) : text;
 }
 
 function isFractionOfAPiece(item: z.infer<typeof itemSchema>, qty: string): boolean {

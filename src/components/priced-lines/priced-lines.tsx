@@ -2,10 +2,14 @@ import { useState } from 'react';
 import { useFieldArray, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { Item } from '@/services/generated';
+import { sizes } from '@/constants/metrics';
+import { useSite } from '@/hooks/use-session';
+import { getItem, type Item } from '@/services/generated';
+import { showErrorToast } from '@/services/use-command';
 import { showToast } from '@/stores/overlays';
 
 import { ItemPicker } from '../item-picker';
+import { ScanButton } from '../scan/scan-button';
 import { Button, FieldMessage, Row } from '../ui';
 import {
   buildNewLine,
@@ -27,6 +31,7 @@ export function PricedLines<Values extends { lines: PricedLineValues[] }>(props:
   const { isSale = false, dateLabel, loadTerms } = props;
   const control = selectLinesControl(props.control);
   const { t } = useTranslation();
+  const site = useSite();
   const [isPicking, setIsPicking] = useState(false);
   const { fields, append, insert, remove } = useFieldArray({ control, name: 'lines', keyName: 'key' });
 
@@ -36,6 +41,11 @@ export function PricedLines<Values extends { lines: PricedLineValues[] }>(props:
       buildNewLine(item, terms?.[index] ?? { qty: '1', price: item.price }, isSale),
     );
     append(lines, { shouldFocus: false });
+  };
+
+  const addScannedItem = async (id: string) => {
+    const { data: item } = await getItem({ path: { id }, query: { site_id: site.id } });
+    await addItems([item]);
   };
 
   const removeLine = (index: number, line: PricedLineValues) => {
@@ -60,10 +70,21 @@ export function PricedLines<Values extends { lines: PricedLineValues[] }>(props:
       ))}
       <Row>
         <Button flex={1} variant="tonal" icon="plus" label={t('sales.lines.add')} onPress={() => setIsPicking(true)} />
+        <ScanButton
+          isTonal
+          size={sizes.control}
+          title={t('sales.lines.scan')}
+          types={['item', 'lot']}
+          onScan={({ id }) => void addScannedItem(id).catch(showErrorToast)}
+        />
       </Row>
       <LinesError control={props.control} />
       {isPicking && (
-        <ItemPicker isMultiple onPick={(items) => void addItems(items)} onClose={() => setIsPicking(false)} />
+        <ItemPicker
+          isMultiple
+          onPick={(items) => void addItems(items).catch(showErrorToast)}
+          onClose={() => setIsPicking(false)}
+        />
       )}
     </>
   );

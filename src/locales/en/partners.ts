@@ -5,7 +5,6 @@ export const partners = {
   edit: 'Edit partner',
   add: 'Add a partner',
   choose: { customer: 'Choose a customer', supplier: 'Choose a supplier' },
-  create: { customer: 'New customer', supplier: 'New supplier' },
   createNamed: 'Add “{{name}}”',
   createHint: 'Type a name above to add it.',
   emptyMessage: 'Add the companies you sell to and buy from.',

@@ -1,0 +1,75 @@
+import { type Control, type FieldValues, useFieldArray } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormTextField } from '@/components/form';
+import { Button, Card, IconButton, Row, Section } from '@/components/ui';
+import { showToast } from '@/stores/overlays';
+
+import { buildContactValues, type PartnerValues } from './partner-form';
+
+interface ContactFieldsProps {
+  control: Control<PartnerValues, unknown, FieldValues>;
+  getValues: () => PartnerValues;
+}
+
+export function ContactFields({ control, getValues }: ContactFieldsProps) {
+  const { t } = useTranslation();
+  const { fields, append, insert, remove } = useFieldArray({ control, name: 'contacts' });
+
+  const removeContact = (index: number) => {
+    const contact = buildContactValues(getValues().contacts[index] ?? {});
+    remove(index);
+    showToast({
+      message: t('partners.contactRemoved'),
+      action: { label: t('common.undo'), onPress: () => insert(index, contact, { shouldFocus: false }) },
+    });
+  };
+
+  return (
+    <Section title={t('partners.contacts')}>
+      {fields.map(({ id }, index) => (
+        <Card key={id}>
+          <Row align="flex-start" gap="xs">
+            <FormTextField
+              flex={1}
+              control={control}
+              name={`contacts.${index}.name`}
+              label={t('partners.contactName')}
+              autoCapitalize="words"
+            />
+            <IconButton
+              icon="delete"
+              color="textSecondary"
+              label={t('partners.removeContact')}
+              onPress={() => removeContact(index)}
+            />
+          </Row>
+          <Row align="flex-start">
+            <FormTextField flex={1} control={control} name={`contacts.${index}.role`} label={t('partners.role')} />
+            <FormTextField
+              flex={1}
+              control={control}
+              name={`contacts.${index}.phone`}
+              label={t('partners.phone')}
+              inputMode="tel"
+            />
+          </Row>
+          <FormTextField
+            control={control}
+            name={`contacts.${index}.email`}
+            label={t('partners.email')}
+            inputMode="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+        </Card>
+      ))}
+      <Button
+        variant="tonal"
+        icon="plus"
+        label={t('partners.addContact')}
+        onPress={() => append(buildContactValues({}))}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,113 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormDateField, FormReferenceField, FormScreen, FormTextField } from '@/components/form';
+import { PartnerPicker } from '@/components/partner-picker';
+import { PricedLines, PricedLinesTotal } from '@/components/priced-lines';
+import { RecordLoader } from '@/components/record-detail';
+import { Card, Notice, Row } from '@/components/ui';
+import { useMe } from '@/hooks/use-session';
+import type { Partner } from '@/services/generated';
+import { usePartner } from '@/services/partners';
+
+import { describeDocumentChanges, type DocumentForm, type DocumentLabels, type DocumentValues } from './document-form';
+
+interface DocumentEditorProps {
+  title: string;
+  form: DocumentForm;
+  storedValues: DocumentValues;
+  draftKey: string;
+  labels: DocumentLabels;
+  hasLineDates?: boolean;
+  isCustomerFixed?: boolean;
+  notice?: string;
+  buttons: ReactNode;
+}
+
+/** The editor of a quote or a sales order. */
+export function DocumentEditor({
+  form,
+  labels,
+  hasLineDates,
+  isCustomerFixed,
+  notice,
+  buttons,
+  ...screenProps
+}: DocumentEditorProps) {
+  const { t } = useTranslation();
+  const { control } = form;
+
+  // Stored lines carry the previous customer's tax rate, so they return to the default.
+  const resetTaxRates = (newCustomerId: string) => {
+    const { customer, lines } = form.getValues();
+    if (!customer || customer.id === newCustomerId) return;
+    lines.forEach((_, index) => form.setValue(`lines.${index}.tax_rate_pct`, '', { shouldDirty: true }));
+  };
+
+  return (
+    <FormScreen
+      {...screenProps}
+      form={form}
+      describeConflict={({ previous, latest }) => describeDocumentChanges(previous, latest, labels)}
+      footer={
+        <>
+          <DocumentTotal form={form} />
+          <Row align="stretch">{buttons}</Row>
+        </>
+      }
+    >
+      {notice ? <Notice tone="blue" message={notice} /> : null}
+      <Card>
+        <Row align="flex-start">
+          <FormReferenceField
+            flex={1.5}
+            control={control}
+            name="customer"
+            label={t('sales.customer')}
+            disabled={isCustomerFixed}
+            renderPicker={({ onPick, onClose }) => (
+              <PartnerPicker
+                kind="customer"
+                onClose={onClose}
+                onPick={(customer) => {
+                  resetTaxRates(customer.id);
+                  onPick(customer);
+                }}
+              />
+            )}
+          />
+          <FormDateField flex={1} control={control} name="date" label={labels.date} />
+        </Row>
+      </Card>
+      <PricedLines isSale control={control} dateLabel={hasLineDates ? labels.date : undefined} />
+      <Card>
+        <FormTextField control={control} name="customer_reference" label={labels.reference} autoCorrect={false} />
+        <FormTextField multiline control={control} name="notes" label={t('sales.notes')} />
+      </Card>
+    </FormScreen>
+  );
+}
+
+function DocumentTotal({ form: { control } }: { form: DocumentForm }) {
+  const companyRate = useMe().company.tax_rate_pct;
+  const customerRate = usePartner(useWatch({ control, name: 'customer' })?.id).data?.tax_rate_pct;
+  return <PricedLinesTotal control={control} defaultTaxRatePct={customerRate ?? companyRate} />;
+}
+
+interface CustomerLoaderProps {
+  title: string;
+  customerId: string | undefined;
+  children: (customer?: Partner) => ReactNode;
+}
+
+/** Loads the customer that a new document starts with, if there is one. */
+export function CustomerLoader({ title, customerId, children }: CustomerLoaderProps) {
+  const query = usePartner(customerId);
+  if (!customerId) return children();
+  return (
+    <RecordLoader title={title} query={query}>
+      {children}
+    </RecordLoader>
+  );
+}

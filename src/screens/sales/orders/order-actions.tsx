@@ -1,0 +1,127 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionMenu } from '@/components/action-menu';
+import { FooterFigure } from '@/components/screen';
+import { SendSheet, useIsMailConfigured } from '@/components/send-sheet';
+import { Button, IconButton, Row } from '@/components/ui';
+import { useConfirmedCommand } from '@/hooks/use-confirmed-command';
+import { formatMoney } from '@/lib/format';
+import { useAppNavigation } from '@/navigation/hooks';
+import {
+  cancelSalesOrder,
+  closeSalesOrder,
+  deleteSalesOrder,
+  getSalesOrderPdf,
+  type SalesOrder,
+  sendSalesOrder,
+  unreserveSalesOrder,
+} from '@/services/generated';
+import { useCommand } from '@/services/use-command';
+
+import { usePdfActions } from '../use-pdf-actions';
+import { useOrderSteps } from './order-steps';
+
+export function OrderFooter({ order }: { order: SalesOrder }) {
+  const { t } = useTranslation();
+  const [nextStep] = useOrderSteps(order);
+  return (
+    <Row>
+      <FooterFigure label={t('sales.orders.total')} value={formatMoney(order.total)} />
+      {nextStep && <Button flex={1} {...nextStep} />}
+    </Row>
+  );
+}
+
+export function OrderActions({ order }: { order: SalesOrder }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [isMailing, setIsMailing] = useState(false);
+  const isMailConfigured = useIsMailConfigured();
+  const [, ...otherSteps] = useOrderSteps(order);
+  const { id, number, allowed_actions: allowed } = order;
+  const path = { id };
+  const pdfActions = usePdfActions(number, (options) => getSalesOrderPdf({ path, ...options }));
+  const release = useCommand((_: void, options) => unreserveSalesOrder({ path, ...options }));
+  const closing = useConfirmedCommand(
+    {
+      title: t('sales.orders.closeTitle'),
+      message: t('sales.orders.closeMessage'),
+      confirmLabel: t('sales.orders.close'),
+      isDestructive: true,
+    },
+    (_, options) => closeSalesOrder({ path, ...options }),
+  );
+  const cancellation = useConfirmedCommand(
+    {
+      title: t('sales.orders.cancelTitle'),
+      message: t('sales.orders.cancelMessage'),
+      confirmLabel: t('sales.orders.cancel'),
+      isDestructive: true,
+    },
+    (_, options) => cancelSalesOrder({ path, ...options }),
+  );
+  const deletion = useConfirmedCommand(
+    {
+      title: t('sales.orders.deleteTitle'),
+      message: t('sales.deleteMessage', { number }),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    },
+    () => deleteSalesOrder({ path }),
+    () => navigation.goBack(),
+  );
+  const canCancel = allowed.includes('cancel');
+
+  return (
+    <>
+      {allowed.includes('edit') && (
+        <IconButton
+          icon="pencil"
+          label={t(order.status === 'draft' ? 'sales.orders.edit' : 'sales.orders.amend')}
+          onPress={() => navigation.navigate('SalesOrderEditor', { id })}
+        />
+      )}
+      <ActionMenu
+        actions={[
+          ...otherSteps,
+          ...pdfActions,
+          allowed.includes('send') &&
+            isMailConfigured && { icon: 'email', label: t('sales.orders.mail'), onPress: () => setIsMailing(true) },
+          allowed.includes('unreserve') && {
+            icon: 'archive-lock-open',
+            label: t('sales.orders.unreserve'),
+            onPress: release.run,
+          },
+          allowed.includes('close') &&
+            !canCancel && {
+              icon: 'flag-checkered',
+              label: t('sales.orders.close'),
+              isDestructive: true,
+              onPress: closing.run,
+            },
+          canCancel && {
+            icon: 'cancel',
+            label: t('sales.orders.cancel'),
+            isDestructive: true,
+            onPress: cancellation.run,
+          },
+          allowed.includes('delete') && {
+            icon: 'delete',
+            label: t('sales.deleteDraft'),
+            isDestructive: true,
+            onPress: deletion.run,
+          },
+        ]}
+      />
+      {isMailing && (
+        <SendSheet
+          title={t('sales.orders.mail')}
+          email={order.customer_email}
+          send={(body, options) => sendSalesOrder({ path, body, ...options })}
+          onClose={() => setIsMailing(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,109 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RecordList } from '@/components/record-list';
+import { ScanButton } from '@/components/scan/scan-button';
+import { Screen } from '@/components/screen';
+import { Button, Counter, CounterRow, IconButton, SummaryCard } from '@/components/ui';
+import { RECORD_ICONS } from '@/constants/icons';
+import { useSearch } from '@/hooks/use-search';
+import { useCan } from '@/hooks/use-session';
+import { formatMoney, formatNumber } from '@/lib/format';
+import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
+import type { SalesOrderStatusFilter, SalesOrderSummary } from '@/services/generated';
+import { zSalesOrderStatusFilter } from '@/services/generated/zod.gen';
+import { useSalesOrders } from '@/services/sales';
+
+import { StatusFilterButton } from '../status-filter';
+import { OrderCard } from './order-card';
+import { describeOrderStatus } from './order-status';
+
+const MAIN_COUNTERS = ['open', 'confirmed', 'in_production', 'ready'] as const;
+/** These show only while they count something. */
+const OTHER_COUNTERS = ['late', 'partially_shipped', 'draft', 'shipped'] as const;
+
+export function OrdersScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canWrite = useCan()('so.write');
+  const [status, setStatus] = useState<SalesOrderStatusFilter | undefined>(
+    useRouteParams<'SalesOrders'>()?.status ?? 'open',
+  );
+  const search = useSearch();
+  // A search from the default filter also finds drafts and finished orders.
+  const appliedStatus = search.query && status === 'open' ? undefined : status;
+  const query = useSalesOrders({ status: appliedStatus, q: search.query });
+  const summary = query.data?.pages[0]?.summary;
+  const openEditor = () => navigation.navigate('SalesOrderEditor');
+  const filterOptions = zSalesOrderStatusFilter.options.map((value) => ({
+    value,
+    label: describeOrderStatus(value).label,
+  }));
+
+  return (
+    <Screen
+      title={t('sales.orders.title')}
+      actions={
+        <>
+          <StatusFilterButton options={filterOptions} value={status} onChange={setStatus} />
+          {canWrite && <IconButton icon="plus" label={t('sales.orders.new')} onPress={openEditor} />}
+        </>
+      }
+    >
+      <RecordList
+        query={query}
+        search={search}
+        searchPlaceholder={t('sales.orders.searchPlaceholder')}
+        searchAccessory={
+          <ScanButton
+            isTonal
+            title={t('sales.dispatch.scanOrder')}
+            types={['sales_order']}
+            onScan={({ id }) => navigation.navigate('SalesOrder', { id })}
+          />
+        }
+        isFiltered={status !== 'open' && status !== undefined}
+        header={summary && <OrdersSummary summary={summary} status={appliedStatus} onChange={setStatus} />}
+        renderRow={(order) => (
+          <OrderCard order={order} onPress={() => navigation.navigate('SalesOrder', { id: order.id })} />
+        )}
+        empty={{
+          icon: RECORD_ICONS.sales_order,
+          title: t('sales.orders.emptyTitle'),
+          message: t('sales.orders.emptyMessage'),
+          actions: canWrite && <Button icon="plus" label={t('sales.orders.new')} onPress={openEditor} />,
+        }}
+      />
+    </Screen>
+  );
+}
+
+interface OrdersSummaryProps {
+  summary: SalesOrderSummary;
+  status: SalesOrderStatusFilter | undefined;
+  onChange: (status: SalesOrderStatusFilter) => void;
+}
+
+function OrdersSummary({ summary, status, onChange }: OrdersSummaryProps) {
+  const { t } = useTranslation();
+  const counters = [...MAIN_COUNTERS, ...OTHER_COUNTERS.filter((counted) => summary[`${counted}_count`] > 0)];
+  return (
+    <SummaryCard
+      icon={RECORD_ICONS.sales_order}
+      overline={t('sales.orders.openValue')}
+      figure={formatMoney(summary.open_value)}
+    >
+      <CounterRow>
+        {counters.map((counted) => (
+          <Counter
+            key={counted}
+            {...describeOrderStatus(counted)}
+            value={formatNumber(summary[`${counted}_count`])}
+            isSelected={status === counted}
+            onPress={() => onChange(counted)}
+          />
+        ))}
+      </CounterRow>
+    </SummaryCard>
+  );
+}

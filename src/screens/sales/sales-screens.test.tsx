@@ -1,0 +1,84 @@
+import { setUpApp } from '@dev/testing/render-app';
+import { buildSalesOrder, buildSalesOrderLine } from '@dev/testing/sales-fixtures';
+import { fireEvent, screen } from '@testing-library/react-native';
+import range from 'lodash/range';
+
+import * as lineCard from '@/components/priced-lines/priced-line-card';
+import type { SalesOrder } from '@/services/generated';
+
+const app = setUpApp();
+
+function serveOrder(overrides: Partial<SalesOrder> = {}): SalesOrder {
+  const order = buildSalesOrder(overrides);
+  app.server.setFixture(`GET /sales-orders/${order.id}`, order);
+  return order;
+}
+
+const findButton = (name: string) => screen.findByRole('button', { name });
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a keystroke in an order of 100 lines renders one line', async () => {
+  const renderLine = jest.spyOn(lineCard, 'PricedLineCard');
+  const { id } = serveOrder({ lines: range(100).map((index) => buildSalesOrderLine({ item_name: `Part ${index}` })) });
+  await app.open('SalesOrderEditor', { id });
+  const field = await screen.findByLabelText('Quantity of Part 10');
+  fireEvent.changeText(field, '2');
+  await screen.findByText('$18.00');
+  renderLine.mockClear();
+
+  fireEvent.changeText(field, '25');
+  await screen.findByText('$225.00');
+
+  expect(new Set(renderLine.mock.calls.map(([{ index }]) => index))).toEqual(new Set([10]));
+});
+
+test('a discount above 100 is marked at once and left out of the total', async () => {
+  await app.open('SalesOrderEditor', { id: serveOrder().id });
+
+  fireEvent.changeText(await screen.findByLabelText('Discount'), '120');
+
+  expect(await screen.findByText('Enter a percentage from 0 to 100.')).toBeOnTheScreen();
+  expect(screen.getByText('Excludes 1 line to fix')).toBeOnTheScreen();
+});
+
+test('Undo restores a removed line with its input', async () => {
+  const lines = [buildSalesOrderLine(), buildSalesOrderLine({ item_name: 'Valve' })];
+  await app.open('SalesOrderEditor', { id: serveOrder({ lines }).id });
+  fireEvent.changeText(await screen.findByLabelText('Quantity of Pump'), '7');
+  fireEvent.press(await findButton('Remove Pump'));
+
+  fireEvent.press(await findButton('Undo'));
+
+  expect(await screen.findByLabelText('Quantity of Pump')).toHaveDisplayValue('7');
+});
+
+test('an order offers only the actions that the server allows', async () => {
+  await app.open('SalesOrder', { id: serveOrder({ allowed_actions: ['reserve'] }).id });
+
+  expect(await findButton('Reserve stock')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Amend order' })).toBeNull();
+});
+
+test('Dispatch posts the reserved quantities with one tap', async () => {
+  const line = buildSalesOrderLine({ qty_reserved: '6' });
+  await app.open('Dispatch', { salesOrderId: serveOrder({ lines: [line, buildSalesOrderLine()] }).id });
+
+  fireEvent.press(await findButton('Dispatch 1 line'));
+  await screen.findByText('Shipment');
+
+  expect(app.server.postedEvents).toMatchObject([
+    { type: 'shipment', payload: { lines: [{ sales_order_line_id: line.id, qty: '6' }] } },
+  ]);
+});
+
+test('Dispatch refuses more than the open quantity without a request', async () => {
+  await app.open('Dispatch', { salesOrderId: serveOrder().id });
+  fireEvent.changeText(await screen.findByLabelText('Quantity of Pump'), '11');
+
+  fireEvent.press(await findButton('Dispatch 1 line'));
+  await screen.findByText('Check the marked fields.');
+
+  expect(screen.getByText(/^Only 10\sea is open/)).toBeOnTheScreen();
+  expect(app.server.listRequests('POST /scan-events')).toEqual([]);
+});
