@@ -1,0 +1,36 @@
+package reporting_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"taktline/server/internal/apptest"
+	"taktline/server/internal/reporting/reportingapi"
+)
+
+func listMatches(client *apptest.Client, text string) []string {
+	var matches []string
+	for _, result := range apptest.Decode[reportingapi.SearchResultPage](client.Get("/search-results?q=" + text)).Data {
+		matches = append(matches, string(result.RecordType)+" "+result.Reference)
+	}
+	return matches
+}
+
+func TestSearch_FindsItemsPartnersAssetsAndLots_ExactMatchFirst(t *testing.T) {
+	company := apptest.NewCompany(t)
+	company.AddStock(company.CreateItem("AX-100").ID, "1", json{"lot": "AX"})
+	company.CreatePartner("Axle Company")
+	company.Post("/assets", json{"site_id": company.SiteID, "name": "Press", "barcode": "AX-P"}).RequireSuccess()
+
+	assert.Equal(t, []string{"item AX", "item AX-100", "partner ", "asset AX-P"}, listMatches(company.Client, "ax"))
+}
+
+func TestSearch_FindsAnOrderOnlyForItsReadersAtItsSite(t *testing.T) {
+	company := apptest.NewCompany(t)
+	order := createOrder(company, company.CreateItem("A").ID, "1")
+
+	assert.Equal(t, []string{"sales_order " + order.Number}, listMatches(company.CreateUser("Sales"), "so-2027"))
+	assert.Empty(t, listMatches(company.CreateUser("Operator"), "so-2027"))
+	assert.Empty(t, listMatches(company.CreateUser("Sales", company.CreateSite("Second").ID), "so-2027"))
+}

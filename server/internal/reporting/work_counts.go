@@ -1,0 +1,44 @@
+package reporting
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"taktline/server/internal/platform/commonapi"
+	"taktline/server/internal/platform/database"
+	"taktline/server/internal/reporting/internal/db"
+	"taktline/server/internal/reporting/reportingapi"
+)
+
+func getWorkCounts(ctx context.Context, tx *database.Tx, siteID *uuid.UUID) (reportingapi.WorkCounts, error) {
+	siteIDs, err := tx.Actor.ResolveSiteFilter(siteID)
+	if err != nil {
+		return reportingapi.WorkCounts{}, err
+	}
+	counts, err := db.New(tx).GetWorkCounts(ctx, db.GetWorkCountsParams{CompanyID: tx.Actor.CompanyID, SiteIds: siteIDs, Now: tx.Now})
+	revealCount := func(permission commonapi.Permission, count int64) *int {
+		if !tx.Actor.Can(permission) {
+			return nil
+		}
+		return new(int(count))
+	}
+	return reportingapi.WorkCounts{
+		OpenQuotes:             revealCount(commonapi.PermissionQuoteRead, counts.OpenQuotes),
+		OpenSalesOrders:        revealCount(commonapi.PermissionSoRead, counts.OpenSalesOrders),
+		ReadySalesOrders:       revealCount(commonapi.PermissionSoRead, counts.ReadySalesOrders),
+		Customers:              revealCount(commonapi.PermissionPartnerRead, counts.Customers),
+		Suppliers:              revealCount(commonapi.PermissionPartnerRead, counts.Suppliers),
+		OpenSuggestions:        revealCount(commonapi.PermissionMrpRead, counts.OpenSuggestions),
+		ReleasedBoms:           revealCount(commonapi.PermissionBomRead, counts.ReleasedBoms),
+		OpenPurchaseOrders:     revealCount(commonapi.PermissionPoRead, counts.OpenPurchaseOrders),
+		DueReceipts:            revealCount(commonapi.PermissionPoRead, counts.DueReceipts),
+		LateWorkOrders:         revealCount(commonapi.PermissionWoRead, counts.LateWorkOrders),
+		RunningOperations:      revealCount(commonapi.PermissionWoRead, counts.RunningOperations),
+		OverdueMaintenanceJobs: revealCount(commonapi.PermissionMaintenanceRead, counts.OverdueMaintenanceJobs),
+		LowStockItems:          revealCount(commonapi.PermissionItemRead, counts.LowStockItems),
+		PendingInspections:     revealCount(commonapi.PermissionQualityRead, counts.PendingInspections),
+		OpenNonConformances:    revealCount(commonapi.PermissionQualityRead, counts.OpenNonConformances),
+		OverdueInvoices:        revealCount(commonapi.PermissionInvoiceRead, counts.OverdueInvoices),
+	}, err
+}

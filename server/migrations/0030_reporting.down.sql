@@ -1,0 +1,2 @@
+DROP INDEX stock_moves_time_index;
+DROP FUNCTION list_low_stock;
