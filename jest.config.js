@@ -1,3 +1,6 @@
+// A phone west of UTC shows a date that passes through UTC one day early.
+process.env.TZ = 'America/Chicago';
+
 const ESM_PACKAGES =
   '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@shopify|@gorhom|standard-navigation';
 
