@@ -769,6 +769,24 @@ paths:
       tags:
         - finance
       x-permission: invoice.write
+  /dashboard:
+    get:
+      operationId: getDashboard
+      parameters:
+        - $ref: '#/components/parameters/SiteFilter'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dashboard'
+          description: The dashboard.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read the figures of Home that the caller's role may see
+      tags:
+        - reporting
+      x-permission: authenticated
   /delivery-estimates:
     post:
       operationId: estimateDelivery
@@ -3712,6 +3730,57 @@ paths:
       tags:
         - purchasing
       x-permission: stock.reverse
+  /reports/{name}:
+    get:
+      description: stock-value and margins also need cost.read.
+      operationId: getReport
+      parameters:
+        - in: path
+          name: name
+          required: true
+          schema:
+            $ref: '#/components/schemas/ReportName'
+        - $ref: '#/components/parameters/SiteFilter'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - description: The first day. The default gives 12 calendar months, and for stock-value a comparison with 30 days before.
+          in: query
+          name: from
+          schema:
+            $ref: '#/components/schemas/Date'
+        - description: The last day. The default is today.
+          in: query
+          name: to
+          schema:
+            $ref: '#/components/schemas/Date'
+        - in: query
+          name: group_by
+          schema:
+            $ref: '#/components/schemas/ReportGrouping'
+        - in: query
+          name: format
+          schema:
+            enum:
+              - json
+              - csv
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+            text/csv:
+              schema:
+                format: binary
+                type: string
+          description: The report with a page of its rows, or all rows as CSV.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Compute a report, or export it as CSV
+      tags:
+        - reporting
+      x-permission: report.read
   /roles:
     get:
       operationId: listRoles
@@ -4288,6 +4357,29 @@ paths:
       tags:
         - planning
       x-permission: wo.write
+  /search-results:
+    get:
+      operationId: listSearchResults
+      parameters:
+        - in: query
+          name: q
+          required: true
+          schema:
+            $ref: '#/components/schemas/Name'
+        - $ref: '#/components/parameters/SiteFilter'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SearchResultPage'
+          description: At most 10 matches of each kind, exact ones first.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Search items, partners, orders, invoices, lots and assets
+      tags:
+        - reporting
+      x-permission: authenticated
   /shipments:
     get:
       operationId: listShipments
@@ -5473,6 +5565,24 @@ paths:
       tags:
         - engineering
       x-permission: bom.write
+  /work-counts:
+    get:
+      operationId: getWorkCounts
+      parameters:
+        - $ref: '#/components/parameters/SiteFilter'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkCounts'
+          description: The counts.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Count the work waiting in each area that the caller's role may see
+      tags:
+        - reporting
+      x-permission: authenticated
   /work-order-operations:
     get:
       operationId: listQueuedOperations
@@ -6196,6 +6306,47 @@ components:
         - due_count
         - down_count
       type: object
+    AttentionEntry:
+      properties:
+        day_count:
+          description: Days late, or days open for a non-conformance.
+          format: int32
+          type: integer
+        kind:
+          $ref: '#/components/schemas/AttentionKind'
+        limit_qty:
+          $ref: '#/components/schemas/Decimal'
+        qty:
+          $ref: '#/components/schemas/Decimal'
+        record_id:
+          format: uuid
+          type: string
+        record_type:
+          $ref: '#/components/schemas/RecordType'
+        reference:
+          type: string
+        title:
+          type: string
+      required:
+        - kind
+        - record_type
+        - record_id
+        - title
+        - reference
+        - day_count
+        - qty
+        - limit_qty
+      type: object
+    AttentionKind:
+      enum:
+        - late_work_order
+        - late_sales_order
+        - material_shortage
+        - low_stock
+        - late_purchase_order
+        - non_conformance
+        - overdue_maintenance
+      type: string
     AuditAction:
       enum:
         - create
@@ -6950,6 +7101,50 @@ components:
       required:
         - data
         - next_cursor
+      type: object
+    DailyOutput:
+      properties:
+        date:
+          $ref: '#/components/schemas/Date'
+        qty:
+          $ref: '#/components/schemas/Decimal'
+      required:
+        - date
+        - qty
+      type: object
+    Dashboard:
+      description: A figure is absent if the caller may not read the list behind it.
+      properties:
+        attention:
+          description: The most urgent entries of each kind.
+          items:
+            $ref: '#/components/schemas/AttentionEntry'
+          type: array
+        attention_count:
+          type: integer
+        below_reorder_point_count:
+          type: integer
+        late_work_order_count:
+          type: integer
+        open_non_conformance_count:
+          type: integer
+        open_order_count:
+          type: integer
+        open_orders_value:
+          $ref: '#/components/schemas/Decimal'
+        output:
+          description: The good output of the last 30 days, oldest first.
+          items:
+            $ref: '#/components/schemas/DailyOutput'
+          type: array
+          x-go-type-skip-optional-pointer: true
+        overdue_maintenance_count:
+          type: integer
+        setup:
+          $ref: '#/components/schemas/SetupProgress'
+      required:
+        - attention
+        - attention_count
       type: object
     Date:
       format: date
@@ -11226,6 +11421,121 @@ components:
       required:
         - refresh_token
       type: object
+    Report:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/ReportRow'
+          type: array
+        from:
+          $ref: '#/components/schemas/Date'
+        name:
+          $ref: '#/components/schemas/ReportName'
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+        points:
+          items:
+            $ref: '#/components/schemas/ReportPoint'
+          type: array
+        previous_total:
+          $ref: '#/components/schemas/ReportFigure'
+        row_count:
+          type: integer
+        to:
+          $ref: '#/components/schemas/Date'
+        total:
+          $ref: '#/components/schemas/ReportFigure'
+        unit:
+          enum:
+            - money
+            - percent
+          type: string
+        work_in_progress_value:
+          $ref: '#/components/schemas/Cost'
+      required:
+        - name
+        - unit
+        - from
+        - to
+        - total
+        - previous_total
+        - points
+        - row_count
+        - data
+        - next_cursor
+      type: object
+    ReportFigure:
+      description: |
+        | Report | amount | base | value |
+        | --- | --- | --- | --- |
+        | sales-by-month | invoiced net less credit notes | 0 | amount |
+        | on-time-delivery, supplier-on-time | lines on time | lines due | amount ÷ base, in percent |
+        | scrap | scrap | final good + scrap | amount ÷ base, in percent |
+        | stock-value | value | quantity | amount |
+        | margins | margin | invoiced net | amount |
+      properties:
+        amount:
+          $ref: '#/components/schemas/Decimal'
+        base:
+          $ref: '#/components/schemas/Decimal'
+        value:
+          $ref: '#/components/schemas/Decimal'
+      required:
+        - amount
+        - base
+      type: object
+    ReportGrouping:
+      description: scrap takes reason (the default), item or work_centre; margins takes customer (the default) or item.
+      enum:
+        - reason
+        - item
+        - work_centre
+        - customer
+      type: string
+    ReportName:
+      enum:
+        - sales-by-month
+        - on-time-delivery
+        - scrap
+        - stock-value
+        - supplier-on-time
+        - margins
+      type: string
+    ReportPoint:
+      properties:
+        figure:
+          $ref: '#/components/schemas/ReportFigure'
+        key:
+          description: The first day of a month, or an item type for stock-value.
+          type: string
+      required:
+        - key
+        - figure
+      type: object
+    ReportRow:
+      properties:
+        date:
+          $ref: '#/components/schemas/Date'
+        figure:
+          $ref: '#/components/schemas/ReportFigure'
+        key:
+          type: string
+        label:
+          description: Empty for scrap without a reason or a work centre.
+          type: string
+        record_id:
+          format: uuid
+          type: string
+        record_type:
+          $ref: '#/components/schemas/RecordType'
+        reference:
+          type: string
+      required:
+        - key
+        - label
+        - reference
+        - figure
+      type: object
     RerouteInput:
       additionalProperties: false
       properties:
@@ -12010,6 +12320,58 @@ components:
         - work_centre_id
         - date
         - operation_ids
+      type: object
+    SearchResult:
+      properties:
+        lot:
+          description: Present for a lot. The record is then its item.
+          type: string
+        record_id:
+          format: uuid
+          type: string
+        record_type:
+          $ref: '#/components/schemas/RecordType'
+        reference:
+          type: string
+        title:
+          type: string
+      required:
+        - record_type
+        - record_id
+        - title
+        - reference
+      type: object
+    SearchResultPage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/SearchResult'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
+      type: object
+    SetupProgress:
+      description: Present for callers with settings.manage.
+      properties:
+        has_bom:
+          type: boolean
+        has_colleague:
+          type: boolean
+        has_item:
+          type: boolean
+        has_partner:
+          type: boolean
+        has_stock:
+          type: boolean
+      required:
+        - has_item
+        - has_partner
+        - has_bom
+        - has_stock
+        - has_colleague
       type: object
     Shipment:
       properties:
@@ -13536,6 +13898,44 @@ components:
         - active
         - archived
       type: string
+    WorkCounts:
+      description: A count is absent if the caller may not read the list behind it.
+      properties:
+        customers:
+          type: integer
+        due_receipts:
+          type: integer
+        late_work_orders:
+          type: integer
+        low_stock_items:
+          type: integer
+        open_non_conformances:
+          type: integer
+        open_purchase_orders:
+          type: integer
+        open_quotes:
+          type: integer
+        open_sales_orders:
+          type: integer
+        open_suggestions:
+          type: integer
+        overdue_invoices:
+          type: integer
+        overdue_maintenance_jobs:
+          type: integer
+        overloaded_days:
+          type: integer
+        pending_inspections:
+          type: integer
+        ready_sales_orders:
+          type: integer
+        released_boms:
+          type: integer
+        running_operations:
+          type: integer
+        suppliers:
+          type: integer
+      type: object
     WorkOrder:
       description: good_qty is the last operation's, and scrap_qty is that of all operations. actual_routing_cost prices the measured time, while output_value uses the routing's minutes.
       properties:

@@ -23,6 +23,8 @@ interface SummaryCardProps {
   subtitle?: string;
   /** Makes the heading a link. */
   onPress?: () => void;
+  /** The Shop Floor size. */
+  isLarge?: boolean;
   children?: ReactNode;
 }
 
@@ -35,9 +37,11 @@ export function SummaryCard({
   figureCaption,
   subtitle,
   onPress,
+  isLarge,
   children,
 }: SummaryCardProps) {
   const { colors } = useTheme();
+  const [shortVariant, longVariant] = isLarge ? (['figure', 'heading'] as const) : (['heading', 'title'] as const);
   const Heading = onPress ? Touchable : View;
   return (
     <Card style={styles.card}>
@@ -50,7 +54,7 @@ export function SummaryCard({
           {overline}
         </Text>
         {title !== undefined && (
-          <Text variant={title.length > LONG_TITLE_LENGTH ? 'title' : 'heading'} weight="bold">
+          <Text variant={title.length > LONG_TITLE_LENGTH ? longVariant : shortVariant} weight="bold">
             {title}
           </Text>
         )}
@@ -65,7 +69,7 @@ export function SummaryCard({
           </Row>
         )}
         {subtitle ? (
-          <Text variant="meta" color="textSecondary">
+          <Text variant={isLarge ? 'title' : 'meta'} weight="regular" color="textSecondary">
             {subtitle}
           </Text>
         ) : null}

@@ -1,4 +1,54 @@
-export const reports = {} as const;
+export const reports = {
+  allSites: 'All sites',
+  atEndOf: 'At the end of {{date}}',
+  down: 'Down {{size}}',
+  emptyMessages: {
+    'sales-by-month': 'Invoices issued in this period show here.',
+    'on-time-delivery': 'Order lines due in this period show here.',
+    scrap: 'Scrap booked in this period shows here.',
+    'stock-value': 'Items in stock on this date show here.',
+    'supplier-on-time': 'Purchase lines due in this period show here.',
+    margins: 'Orders invoiced in this period show here.',
+  },
+  emptyTitle: 'Nothing to show',
+  exportCsv: 'Export as CSV',
+  from: 'From',
+  groupings: { reason: 'By reason', item: 'By item', work_centre: 'By work centre', customer: 'By customer' },
+  lastTwelveMonths: 'Last 12 months',
+  late: 'Late',
+  lineBasis_one: '{{onTime}} of {{count}} line on time',
+  lineBasis_other: '{{onTime}} of {{count}} lines on time',
+  lot: 'Lot {{lot}}',
+  marginBasis: '{{pct}} of {{net}}',
+  names: {
+    'sales-by-month': 'Sales by month',
+    'on-time-delivery': 'On-time delivery',
+    scrap: 'Scrap',
+    'stock-value': 'Stock value',
+    'supplier-on-time': 'Supplier on-time',
+    margins: 'Margins',
+  },
+  notGiven: 'Not given',
+  onHand: '{{qty}} on hand',
+  onTime: 'On time',
+  periods: { month: 'This month', quarter: '3 months', year: '12 months', custom: 'Other' },
+  points: '{{value}} points',
+  previousPeriod: 'Previous period {{value}}',
+  rows: 'Behind this figure',
+  scrapBasis: '{{scrap}} of {{total}} scrapped',
+  searchMessage: 'Find an item, partner, order, invoice, lot or asset by its number, name or code.',
+  searchPlaceholder: 'Number, name or code',
+  searchTitle: 'Search everything',
+  title: 'Reports',
+  to: 'To',
+  unchanged: 'No change',
+  up: 'Up {{size}}',
+  valueAt: 'Value at the end of',
+  valueBefore: '{{value}} before {{date}}',
+  workInProgress: 'Work in progress, on top',
+} as const;
 
 /** The text of the problem codes that this domain's routes return. */
-export const reportsErrors = {} as const;
+export const reportsErrors = {
+  invalid_period: 'Choose a period of up to ten years.',
+} as const;

@@ -5,9 +5,10 @@ import { Screen, ScrollContent } from '@/components/screen';
 import { type IconName, ListRow, RowGroup, Section, SummaryCard } from '@/components/ui';
 import type { Tone } from '@/constants/colors';
 import { useCan, useMe, useSite } from '@/hooks/use-session';
-import { joinParts } from '@/lib/format';
+import { formatNumber, joinParts } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { Permission } from '@/services/generated';
+import { useQueueStore } from '@/stores/queue';
 
 const GROUPS = [
   {
@@ -56,6 +57,7 @@ export function MoreScreen() {
   const me = useMe();
   const site = useSite();
   const can = useCan();
+  const queuedCount = useQueueStore((state) => state.postings.length);
 
   return (
     <Screen isRoot title={t('home.tabs.More')}>
@@ -79,6 +81,8 @@ export function MoreScreen() {
                     icon={icon}
                     tone={tone}
                     title={t(`home.links.${route}`)}
+                    value={route === 'SyncQueue' && queuedCount > 0 ? formatNumber(queuedCount) : undefined}
+                    valueTone="amber"
                     onPress={() => navigation.navigate(route)}
                   />
                 ))}

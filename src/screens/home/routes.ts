@@ -1,6 +1,8 @@
 import type { ScreenTable } from '@/navigation/screen-table';
 
+import { HomeScreen } from './home-screen';
 import { MoreScreen } from './more-screen';
+import { WorkScreen } from './work-screen';
 
 export type HomeRoutes = {
   Home: undefined;
@@ -9,7 +11,7 @@ export type HomeRoutes = {
 };
 
 export const homeScreens: ScreenTable<HomeRoutes> = {
-  Home: { getComponent: () => MoreScreen, hasTabBar: true },
-  Work: { getComponent: () => MoreScreen, hasTabBar: true },
+  Home: { getComponent: () => HomeScreen, hasTabBar: true },
+  Work: { getComponent: () => WorkScreen, hasTabBar: true },
   More: { getComponent: () => MoreScreen, hasTabBar: true },
 };
