@@ -1,9 +1,9 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
-import { createPartner, type ListPartnersData, type PartnerInput, updatePartner } from './generated';
+import { createPartner, listPartnerNotes, type ListPartnersData, type PartnerInput, updatePartner } from './generated';
 import {
   getPartnerOptions,
-  listPartnerNotesInfiniteOptions,
+  listPartnerNotesInfiniteQueryKey,
   listPartnersInfiniteOptions,
 } from './generated/@tanstack/react-query.gen';
 import { usePagedQuery } from './paging';
@@ -21,10 +21,13 @@ export function usePartner(id: string | undefined) {
 }
 
 export function usePartnerNotes(id: string) {
-  return useInfiniteQuery({
-    ...listPartnerNotesInfiniteOptions({ path: { id }, query: { limit: NOTE_PAGE_SIZE } }),
-    initialPageParam: { path: { id } },
-    getNextPageParam: (page) => page.next_cursor,
+  const request = { path: { id }, query: { limit: NOTE_PAGE_SIZE } };
+  return usePagedQuery({
+    queryKey: listPartnerNotesInfiniteQueryKey(request),
+    queryFn: async ({ pageParam, signal }) => {
+      const cursor = typeof pageParam === 'string' ? pageParam : undefined;
+      return (await listPartnerNotes({ ...request, query: { ...request.query, cursor }, signal })).data;
+    },
   });
 }
 
