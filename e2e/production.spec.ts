@@ -137,3 +137,16 @@ test('an operation moves to a new work centre', async ({ phone, admin }) => {
 
   await phone.expectText('Robot cell · 10 min');
 });
+
+test('a booking that lacks material is refused on its sheet and books nothing', async ({ phone, admin }) => {
+  const plant = await createWheelPlant(admin, '20');
+  const order = await plant.releaseOrder('10');
+  await phone.open(admin, 'Operation', { workOrderId: order.id, seq: '20' });
+
+  await phone.tap('Complete');
+  await phone.tap('Increase Good');
+  await phone.tap('Book 11 and finish');
+
+  await expect(phone.page.getByRole('dialog').getByText(/Not enough Rim/)).toBeVisible();
+  expect((await plant.getOrder(order.id)).status).toBe('released');
+});

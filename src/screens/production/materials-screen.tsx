@@ -43,9 +43,13 @@ export function MaterialsScreen() {
 function MaterialsForm({ order, direction }: { order: WorkOrder; direction: Direction }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const initialValues = buildMaterialsValues(order.components, direction);
   const form = useForm({
     resolver: zodResolver(createMaterialsSchema(order.components, direction)),
-    defaultValues: buildMaterialsValues(order.components, direction),
+    defaultValues: initialValues,
+    // The cached order can be older than the stock, so untouched quantities follow its refetch.
+    values: initialValues,
+    resetOptions: { keepDirtyValues: true },
   });
   const send = direction === 'issue' ? issueWorkOrderMaterial : returnWorkOrderMaterial;
   const { submit, isPending } = useSubmit(

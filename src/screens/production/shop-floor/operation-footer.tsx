@@ -1,30 +1,27 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Footer } from '@/components/screen';
 import { Button, Row } from '@/components/ui';
-import { usePosting, useQueuedPosting } from '@/hooks/use-posting';
+import { usePosting } from '@/hooks/use-posting';
 import { useCan } from '@/hooks/use-session';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { WorkOrder, WorkOrderOperation } from '@/services/generated';
 
 import { buildBookingDraft } from './booking-draft';
-import { BookingSheet } from './booking-sheet';
+import type { BookingTarget } from './booking-form';
 
 interface OperationFooterProps {
   order: WorkOrder;
   operation: WorkOrderOperation;
   next: WorkOrderOperation | undefined;
-  /** The refused booking that Fix opened the screen for. */
-  queuedEventId: string | undefined;
+  /** The refused start that Fix opened the screen for. */
+  refusedStartId: string | undefined;
+  onBook: (event: BookingTarget['event']) => void;
 }
 
-export function OperationFooter({ order, operation, next, queuedEventId }: OperationFooterProps) {
+export function OperationFooter({ order, operation, next, refusedStartId, onBook }: OperationFooterProps) {
   const { t } = useTranslation();
-  const refused = useQueuedPosting('operation_log', queuedEventId);
-  const refusedEvent = refused?.payload.event;
-  const [sheetEvent, setSheetEvent] = useState(refusedEvent === 'start' ? undefined : refusedEvent);
-  const start = usePosting({ queuedEventId: refusedEvent === 'start' ? queuedEventId : undefined });
+  const start = usePosting({ queuedEventId: refusedStartId });
   const isRunning = operation.status === 'running';
 
   if (!order.allowed_actions.includes('book') || operation.status === 'done') {
@@ -40,7 +37,7 @@ export function OperationFooter({ order, operation, next, queuedEventId }: Opera
             tone="amber"
             icon="pause"
             label={t('production.shopFloor.pause')}
-            onPress={() => setSheetEvent('pause')}
+            onPress={() => onBook('pause')}
           />
         ) : (
           <Button
@@ -58,18 +55,9 @@ export function OperationFooter({ order, operation, next, queuedEventId }: Opera
           variant={isRunning ? 'primary' : 'tonal'}
           icon="check-bold"
           label={t('production.shopFloor.complete')}
-          onPress={() => setSheetEvent('complete')}
+          onPress={() => onBook('complete')}
         />
       </Row>
-      {sheetEvent && (
-        <BookingSheet
-          order={order}
-          operation={operation}
-          event={sheetEvent}
-          refused={sheetEvent === refusedEvent ? refused : undefined}
-          onClose={() => setSheetEvent(undefined)}
-        />
-      )}
     </Footer>
   );
 }

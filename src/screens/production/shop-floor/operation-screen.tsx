@@ -9,6 +9,7 @@ import { Screen, ScrollContent } from '@/components/screen';
 import { OfflineBanner, StateView } from '@/components/state-view';
 import { Card, Column, Icon, Notice, Row, SummaryCard, Text } from '@/components/ui';
 import { sizes, spacing } from '@/constants/metrics';
+import { useQueuedPosting } from '@/hooks/use-posting';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 import { formatQty, joinParts } from '@/lib/format';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
@@ -16,6 +17,7 @@ import type { WorkOrder, WorkOrderOperation } from '@/services/generated';
 
 import { getOperationName } from '../labels';
 import { useProjectedWorkOrder } from '../use-projected-work-order';
+import { BookingSheet } from './booking-sheet';
 import { OperationFooter } from './operation-footer';
 import { ProgressCard } from './progress-card';
 import { findCurrentOperation } from './quantities';
@@ -47,12 +49,20 @@ interface OperationPageProps {
   refetch: () => Promise<unknown>;
 }
 
-function OperationPage({ order, updatedAt, refetch }: OperationPageProps) {
+function OperationPage({ order: currentOrder, updatedAt, refetch }: OperationPageProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const params = useRouteParams<'Operation'>();
   // The choice is made once, so completing the operation does not replace it under the operator's finger.
-  const [seq] = useState(params.seq ?? String(findCurrentOperation(order)?.seq));
+  const [seq] = useState(params.seq ?? String(findCurrentOperation(currentOrder)?.seq));
+  const refused = useQueuedPosting('operation_log', params.queuedEventId);
+  const refusedEvent = refused?.payload.event;
+  // An open sheet keeps the order that it started from. The current one includes the sheet's own booking
+  // as soon as that is queued, before the server has accepted or refused it.
+  const [sheet, setSheet] = useState(
+    refusedEvent && refusedEvent !== 'start' ? { event: refusedEvent, order: currentOrder } : undefined,
+  );
+  const order = sheet?.order ?? currentOrder;
   const refreshControl = useRefreshControl(refetch);
   const operation = order.operations.find((candidate) => String(candidate.seq) === seq);
   const next = order.operations.find((candidate) => candidate.seq > Number(seq));
@@ -82,7 +92,21 @@ function OperationPage({ order, updatedAt, refetch }: OperationPageProps) {
         )}
       </ScrollContent>
       {operation && (
-        <OperationFooter order={order} operation={operation} next={next} queuedEventId={params.queuedEventId} />
+        <OperationFooter
+          order={order}
+          operation={operation}
+          next={next}
+          refusedStartId={refusedEvent === 'start' ? refused?.id : undefined}
+          onBook={(event) => setSheet({ event, order })}
+        />
+      )}
+      {operation && sheet && (
+        <BookingSheet
+          {...sheet}
+          operation={operation}
+          refused={sheet.event === refusedEvent ? refused : undefined}
+          onClose={() => setSheet(undefined)}
+        />
       )}
     </Screen>
   );
