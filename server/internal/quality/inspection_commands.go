@@ -128,7 +128,12 @@ func rejectStock(ctx context.Context, tx *database.Tx, inspection qualityapi.Ins
 	if err != nil {
 		return err
 	}
-	return inventory.ReassignHolds(ctx, tx, inspection.ID, buildHoldRef(finding.ID), &qty)
+	// A full rejection has no limit, because the inspection of a reworked recall also holds stock that arrived later.
+	var maxQty *decimal.Decimal
+	if qty.LessThan(inspection.Qty) {
+		maxQty = &qty
+	}
+	return inventory.ReassignHolds(ctx, tx, inspection.ID, buildHoldRef(finding.ID), maxQty)
 }
 
 func cancelInspection(ctx context.Context, tx *database.Tx, id uuid.UUID) (qualityapi.Inspection, error) {

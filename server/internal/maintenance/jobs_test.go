@@ -1,0 +1,94 @@
+package maintenance_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"taktline/server/internal/apptest"
+	"taktline/server/internal/maintenance/maintenanceapi"
+)
+
+func TestCompleteJob_ResetsBothBaselinesAndCompletesTheTask(t *testing.T) {
+	company := apptest.NewCompany(t)
+	plan := createOverduePlan(company, JSON{"interval_hours": "500"})
+	postReading(company, plan.AssetID, "120").RequireSuccess()
+
+	runJobCommand(company, *plan.OpenJobID, "complete", JSON{}).RequireSuccess()
+
+	actual := getPlan(company, plan.ID)
+	assert.Equal(t, "120", actual.LastDoneRunHours.String())
+	assert.Equal(t, company.GetDate(30), *actual.NextDueDate)
+	assert.Empty(t, listOpenTasks(company.Client))
+}
+
+func TestCompleteJob_IssuesThePartsOnce(t *testing.T) {
+	company := apptest.NewCompany(t)
+	jobID, filterID := *createOverduePlan(company).OpenJobID, company.CreateItem("FILTER").ID
+	company.AddStock(filterID, "5")
+	body := JSON{"parts": []JSON{{"item_id": filterID, "qty": "2"}}}
+
+	runJobCommand(company, jobID, "complete", body).RequireSuccess()
+	runJobCommand(company, jobID, "complete", body).RequireProblem(http.StatusConflict, "invalid_status")
+
+	assert.Equal(t, "3", company.GetItem(filterID).OnHandQty.String())
+}
+
+func TestCompleteJob_PartShortage_LeavesTheJobOpen(t *testing.T) {
+	company := apptest.NewCompany(t)
+	jobID := *createOverduePlan(company).OpenJobID
+	body := JSON{"parts": []JSON{{"item_id": company.CreateItem("FILTER").ID, "qty": "2"}}}
+
+	runJobCommand(company, jobID, "complete", body).RequireProblem(http.StatusConflict, "insufficient_stock")
+
+	assert.Len(t, listJobs(company, "status=open"), 1)
+}
+
+func TestUpdateJob_ReplacesThePartsWithoutIssuingThem(t *testing.T) {
+	company := apptest.NewCompany(t)
+	path := "/maintenance-jobs/" + createOverduePlan(company).OpenJobID.String()
+	filter, belt := JSON{"item_id": company.CreateItem("FILTER").ID, "qty": "2"}, JSON{"item_id": company.CreateItem("BELT").ID, "qty": "1"}
+	company.Put(path, JSON{"version": 1, "parts": []JSON{filter, belt}}).RequireSuccess()
+
+	job := apptest.Decode[maintenanceapi.MaintenanceJob](company.Put(path, JSON{"version": 2, "parts": []JSON{belt}}))
+
+	require.Len(t, job.Parts, 1)
+	assert.Equal(t, "BELT", job.Parts[0].Sku)
+}
+
+func TestStartJob_StoppingTheAsset_MarksItDown(t *testing.T) {
+	company := apptest.NewCompany(t)
+	plan := createOverduePlan(company)
+
+	runJobCommand(company, *plan.OpenJobID, "start", JSON{"is_down": true}).RequireSuccess()
+
+	assert.Equal(t, maintenanceapi.AssetStatusDown, getAsset(company, plan.AssetID).Status)
+}
+
+func TestCancelJob_OfADuePlan_IsRefused(t *testing.T) {
+	company := apptest.NewCompany(t)
+
+	runJobCommand(company, *createOverduePlan(company).OpenJobID, "cancel", nil).RequireProblem(http.StatusConflict, "plan_is_due")
+}
+
+func TestCreateJob_ForAPlanWithAnOpenJob_IsRefused(t *testing.T) {
+	company := apptest.NewCompany(t)
+	plan := createOverduePlan(company)
+
+	response := company.Post("/maintenance-jobs", JSON{"asset_id": plan.AssetID, "plan_id": plan.ID})
+
+	response.RequireProblem(http.StatusConflict, "has_open_jobs")
+}
+
+func TestListJobs_Overdue_UsesTheSiteTimezone(t *testing.T) {
+	company := apptest.NewCompany(t, JSON{"timezone": "Pacific/Kiritimati"})
+	body := JSON{"asset_id": company.CreateAsset("Lathe").ID, "title": "Align", "due_date": company.GetDate(0)}
+	company.Post("/maintenance-jobs", body).RequireSuccess()
+
+	page := apptest.Decode[maintenanceapi.MaintenanceJobPage](company.Get("/maintenance-jobs?status=overdue"))
+
+	assert.Len(t, page.Data, 1)
+	assert.Equal(t, &maintenanceapi.MaintenanceJobSummary{ActiveCount: 1, OverdueCount: 1}, page.Summary)
+}

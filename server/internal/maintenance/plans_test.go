@@ -1,0 +1,150 @@
+package maintenance_test
+
+import (
+	"net/http"
+	"slices"
+	"sync"
+	"testing"
+	"time"
+
+	"github.com/shopspring/decimal"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"taktline/server/internal/apptest"
+	"taktline/server/internal/maintenance"
+	"taktline/server/internal/maintenance/maintenanceapi"
+	"taktline/server/internal/platform/database"
+)
+
+func TestCreatePlan_Every30DaysLastDone31DaysAgo_OpensAnOverdueJobAndATask(t *testing.T) {
+	company := apptest.NewCompany(t)
+	technician := company.CreateUser("Maintenance technician")
+
+	plan := createOverduePlan(company, JSON{"title": "Grease", "checklist": []string{"Spindle"}})
+
+	overdue := listJobs(company, "status=overdue")
+	require.Len(t, overdue, 1)
+	assert.Equal(t, &plan.ID, overdue[0].PlanID)
+	assert.Equal(t, []maintenanceapi.ChecklistEntry{{Title: "Spindle"}}, overdue[0].Checklist)
+	openTasks := listOpenTasks(technician)
+	require.Len(t, openTasks, 1)
+	assert.Equal(t, "Lathe: Grease", openTasks[0].Title)
+}
+
+func TestCreatePlan_WithAnAssignee_AssignsTheTask(t *testing.T) {
+	company := apptest.NewCompany(t)
+	technician := company.CreateUser("Maintenance technician")
+
+	createOverduePlan(company, JSON{"assignee_id": technician.UserID})
+
+	assert.Equal(t, &technician.UserID, listOpenTasks(technician)[0].AssigneeID)
+}
+
+func TestCreatePlan_NotDue_OpensNoJob(t *testing.T) {
+	company := apptest.NewCompany(t)
+
+	plan := createOverduePlan(company, JSON{"interval_days": 32})
+
+	assert.Empty(t, listJobs(company, ""))
+	assert.Equal(t, company.GetDate(1), *plan.NextDueDate)
+}
+
+func TestCreatePlan_WithoutAnInterval_IsInvalid(t *testing.T) {
+	company := apptest.NewCompany(t)
+
+	company.Post("/maintenance-plans", JSON{"asset_id": company.CreateAsset("Lathe").ID}).RequireInvalidField("interval_days")
+}
+
+func TestUpdatePlan_ShorterInterval_OpensTheJob(t *testing.T) {
+	company := apptest.NewCompany(t)
+	plan := createOverduePlan(company, JSON{"interval_days": 60})
+
+	body := JSON{"asset_id": plan.AssetID, "interval_days": 31, "version": plan.Version}
+	company.Put("/maintenance-plans/"+plan.ID.String(), body).RequireSuccess()
+
+	assert.Len(t, listJobs(company, "status=open"), 1)
+}
+
+func TestArchivePlan_CancelsItsUnstartedJob(t *testing.T) {
+	company := apptest.NewCompany(t)
+	plan := createOverduePlan(company)
+
+	company.Post("/maintenance-plans/"+plan.ID.String()+"/archive", nil).RequireSuccess()
+
+	require.NoError(t, maintenance.EvaluatePlans(t.Context(), company.Server.DB))
+	assert.Empty(t, listJobs(company, "status=active"))
+}
+
+func TestMeterReading_ReachesTheInterval_OpensOneJob(t *testing.T) {
+	company := apptest.NewCompany(t)
+	asset := company.CreateAsset("Compressor", JSON{"run_hours": "1000"})
+	company.CreateMaintenancePlan(asset.ID, JSON{"interval_hours": "250"})
+
+	postReading(company, asset.ID, "1249.9").RequireSuccess()
+	assert.Empty(t, listJobs(company, ""))
+	postReading(company, asset.ID, "1250").RequireSuccess()
+	assert.Len(t, listJobs(company, ""), 1)
+	postReading(company, asset.ID, "1600").RequireSuccess()
+	assert.Len(t, listJobs(company, ""), 1)
+}
+
+func TestMeterReading_BelowRunHours_NeedsConfirmation(t *testing.T) {
+	company := apptest.NewCompany(t)
+	asset := company.CreateAsset("Compressor", JSON{"run_hours": "1000"})
+
+	postReading(company, asset.ID, "100").RequireProblem(http.StatusConflict, "lower_reading")
+}
+
+func TestMeterReading_ConfirmedLower_LowersThePlanBaseline(t *testing.T) {
+	company := apptest.NewCompany(t)
+	asset := company.CreateAsset("Compressor", JSON{"run_hours": "1000"})
+	plan := company.CreateMaintenancePlan(asset.ID, JSON{"interval_hours": "250"})
+
+	postReading(company, asset.ID, "100", JSON{"confirm_lower": true}).RequireSuccess()
+
+	assert.Equal(t, "250", getPlan(company, plan.ID).RemainingHours.String())
+}
+
+func TestAddOperationTime_AdvancesOnlyAssetsThatCountIt(t *testing.T) {
+	company := apptest.NewCompany(t)
+	workCentreID := company.CreateWorkCentre("Turning").ID
+	counting := company.CreateAsset("Lathe", JSON{"work_centre_id": workCentreID})
+	metered := company.CreateAsset("Extractor", JSON{"work_centre_id": workCentreID, "counts_operation_time": false})
+	company.CreateMaintenancePlan(counting.ID, JSON{"interval_hours": "1.5"})
+
+	require.NoError(t, company.Transact(func(tx *database.Tx) error {
+		return maintenance.AddOperationTime(t.Context(), tx, workCentreID, decimal.NewFromInt(90))
+	}))
+
+	assert.Equal(t, "1.5", getAsset(company, counting.ID).RunHours.String())
+	assert.Equal(t, "0", getAsset(company, metered.ID).RunHours.String())
+	assert.Len(t, listJobs(company, ""), 1)
+}
+
+func TestEvaluatePlans_TwoProcessesAtOnce_OpenOneJobAndOneTask(t *testing.T) {
+	company := apptest.NewCompany(t)
+	createOverduePlan(company, JSON{"interval_days": 32})
+	second := apptest.NewServer(t, func(options *apptest.Options) { options.Config.DatabaseURL = company.Server.Config.DatabaseURL })
+	company.Server.Clock.Advance(day)
+	second.Clock.Advance(day)
+
+	var group sync.WaitGroup
+	for _, server := range slices.Repeat([]*apptest.Server{company.Server, second}, 4) {
+		group.Go(func() { assert.NoError(t, maintenance.EvaluatePlans(t.Context(), server.DB)) })
+	}
+	group.Wait()
+
+	assert.Len(t, listJobs(company, ""), 1)
+	assert.Len(t, listOpenTasks(company.Client), 1)
+}
+
+func TestPeriodicEvaluation_OpensTheJobOfAPlanThatBecameDue(t *testing.T) {
+	company := apptest.NewCompany(t)
+	createOverduePlan(company, JSON{"interval_days": 32})
+	company.Server.Clock.Advance(day)
+
+	company.Server.StartBackground()
+
+	assert.Eventually(t, func() bool { return len(listJobs(company, "")) == 1 }, time.Minute, 100*time.Millisecond)
+}
