@@ -5105,6 +5105,33 @@ paths:
       tags:
         - tasks
       x-permission: authenticated
+  /traceable-lots:
+    get:
+      operationId: listTraceableLots
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/SiteFilter'
+        - in: query
+          name: in_stock
+          schema:
+            type: boolean
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TraceableLotPage'
+          description: A page of lots.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the lots that each site has ever held, newest first
+      tags:
+        - quality
+      x-permission:
+        - quality.read
+        - stock.read
   /uninvoiced-orders:
     get:
       operationId: listUninvoicedOrders
@@ -13501,6 +13528,52 @@ components:
         - stock
         - other_site
       type: string
+    TraceableLot:
+      properties:
+        id:
+          format: uuid
+          type: string
+        item_id:
+          format: uuid
+          type: string
+        item_name:
+          type: string
+        lot:
+          type: string
+        on_hand_qty:
+          $ref: '#/components/schemas/Decimal'
+        quarantine_qty:
+          $ref: '#/components/schemas/Decimal'
+        site_id:
+          format: uuid
+          type: string
+        sku:
+          type: string
+        unit:
+          type: string
+      required:
+        - id
+        - site_id
+        - item_id
+        - sku
+        - item_name
+        - unit
+        - lot
+        - on_hand_qty
+        - quarantine_qty
+      type: object
+    TraceableLotPage:
+      properties:
+        data:
+          items:
+            $ref: '#/components/schemas/TraceableLot'
+          type: array
+        next_cursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - data
+        - next_cursor
+      type: object
     UninvoicedOrder:
       properties:
         customer_id:

@@ -217,6 +217,21 @@ paths:
         '200':
           description: The new non-conformance.
           content: { application/json: { schema: { $ref: '#/components/schemas/NonConformance' } } }
+  /traceable-lots:
+    get:
+      operationId: listTraceableLots
+      summary: List the lots that each site has ever held, newest first
+      x-permission: [quality.read, stock.read]
+      parameters:
+        - $ref: './common.yaml#/components/parameters/Limit'
+        - $ref: './common.yaml#/components/parameters/Cursor'
+        - $ref: './common.yaml#/components/parameters/Search'
+        - $ref: './common.yaml#/components/parameters/SiteFilter'
+        - { name: in_stock, in: query, schema: { type: boolean } }
+      responses:
+        '200':
+          description: A page of lots.
+          content: { application/json: { schema: { $ref: '#/components/schemas/TraceableLotPage' } } }
   /lot-traces:
     get:
       operationId: getLotTrace
@@ -482,6 +497,25 @@ components:
         data: { type: array, items: { $ref: '#/components/schemas/NonConformance' } }
         next_cursor: { $ref: './common.yaml#/components/schemas/NextCursor' }
         summary: { $ref: '#/components/schemas/NonConformanceSummary' }
+    TraceableLot:
+      type: object
+      required: [id, site_id, item_id, sku, item_name, unit, lot, on_hand_qty, quarantine_qty]
+      properties:
+        id: { type: string, format: uuid }
+        site_id: { type: string, format: uuid }
+        item_id: { type: string, format: uuid }
+        sku: { type: string }
+        item_name: { type: string }
+        unit: { type: string }
+        lot: { type: string }
+        on_hand_qty: { $ref: './common.yaml#/components/schemas/Decimal' }
+        quarantine_qty: { $ref: './common.yaml#/components/schemas/Decimal' }
+    TraceableLotPage:
+      type: object
+      required: [data, next_cursor]
+      properties:
+        data: { type: array, items: { $ref: '#/components/schemas/TraceableLot' } }
+        next_cursor: { $ref: './common.yaml#/components/schemas/NextCursor' }
     LotBalance:
       description: A lot's quantities at the caller's sites, net of reversals. received + produced + counted + transferred = on hand + consumed + shipped + scrapped + returned.
       type: object

@@ -151,3 +151,8 @@ func (h handlers) readLotTrace(ctx context.Context, itemID uuid.UUID, lot string
 		return getLotTrace(ctx, tx, inventory.LotKey{ItemID: itemID, Lot: strings.TrimSpace(lot)})
 	})
 }
+
+func (h handlers) ListTraceableLots(ctx context.Context, request qualityapi.ListTraceableLotsRequestObject) (qualityapi.ListTraceableLotsResponseObject, error) {
+	page, err := listTraceableLots(ctx, h.DB.Read(ctx), request.Params)
+	return qualityapi.ListTraceableLots200JSONResponse(page), err
+}

@@ -7,8 +7,10 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"taktline/server/internal/apptest"
+	"taktline/server/internal/quality/qualityapi"
 )
 
 // createMixedLots makes F1 10 from L1 6 and L2 4, and ships F1 7 together with 5 of the unrelated F2.
@@ -108,4 +110,16 @@ func TestExportLotTrace_WritesEachStepAndEscapesFormulas(t *testing.T) {
 
 	assert.Contains(t, rows, "backward,0,count,2027-03-10,Main plant,,,,RIM,RIM,L2,4,ea")
 	assert.Contains(t, rows, "forward,2,shipment,2027-03-10,Main plant,DN-2027-0001,SO-2027-0001,'=Cycles,WHEEL,WHEEL,F1,7,ea")
+}
+
+func TestListTraceableLots_ListsAUsedUpLotOnce(t *testing.T) {
+	company := apptest.NewCompany(t)
+	hubID := createStockedItem(company)
+	transferLot(company, hubID, "10", "L1", company.LocationID, company.CreateLocation("A-01").ID)
+	produceLot(company, createProduct(company, "WHEEL", hubID), "30", "F1")
+
+	lots := apptest.Decode[qualityapi.TraceableLotPage](company.Get("/traceable-lots?q=l1")).Data
+
+	require.Len(t, lots, 1)
+	assert.Equal(t, "0", lots[0].OnHandQty.String())
 }

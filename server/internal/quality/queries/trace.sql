@@ -55,3 +55,22 @@ JOIN stock_lots ON stock_lots.item_id = keys.item_id AND stock_lots.lot = keys.l
 JOIN locations ON locations.id = stock_lots.location_id AND locations.company_id = stock_lots.company_id
 WHERE stock_lots.company_id = @company_id AND stock_lots.site_id = ANY (@site_ids::uuid[]) AND stock_lots.qty > 0
 ORDER BY stock_lots.site_id, locations.code;
+
+-- A lot's first stock row at a site stands for all of its rows there.
+-- name: ListTraceableLots :many
+SELECT stock_lots.id, stock_lots.site_id, stock_lots.item_id, items.sku, items.name AS item_name, items.unit, stock_lots.lot,
+       stock.on_hand_qty, stock.quarantine_qty
+FROM stock_lots
+JOIN items ON items.id = stock_lots.item_id AND items.company_id = stock_lots.company_id
+CROSS JOIN LATERAL (
+    SELECT sum(siblings.qty)::numeric AS on_hand_qty, sum(siblings.quarantine_qty)::numeric AS quarantine_qty,
+           bool_and(siblings.id >= stock_lots.id) AS is_first
+    FROM stock_lots AS siblings
+    WHERE siblings.item_id = stock_lots.item_id AND siblings.lot = stock_lots.lot AND siblings.site_id = stock_lots.site_id
+) AS stock
+WHERE stock_lots.company_id = @company_id AND stock_lots.site_id = ANY (@site_ids::uuid[]) AND stock.is_first
+  AND (sqlc.narg(in_stock)::boolean IS NULL OR (stock.on_hand_qty > 0) = sqlc.narg(in_stock))
+  AND (sqlc.narg(pattern)::text IS NULL OR concat_ws(' ', stock_lots.lot, items.search_text) ILIKE sqlc.narg(pattern))
+  AND (sqlc.narg(after_id)::uuid IS NULL OR stock_lots.id < sqlc.narg(after_id))
+ORDER BY stock_lots.id DESC
+LIMIT @row_limit;

@@ -1,0 +1,62 @@
+import {
+  listAssets,
+  listMaintenanceJobs,
+  listMaintenancePlans,
+  type MaintenanceJobStatusFilter,
+  startMaintenanceJob,
+} from '@/services/generated';
+
+import type { Account } from '../support/api';
+import { captureListStates, captureScreen, getFirstRow } from './capture';
+
+const role = 'Maintenance technician';
+
+const findLathe = async ({ client }: Account) => ({
+  id: getFirstRow(await listAssets({ client, query: { q: 'lathe' } })).id,
+});
+
+const findJob =
+  (status: MaintenanceJobStatusFilter) =>
+  async ({ client }: Account) => ({
+    id: getFirstRow(await listMaintenanceJobs({ client, query: { status, q: 'lathe' } })).id,
+  });
+
+async function findPlan({ client }: Account) {
+  const plan = getFirstRow(await listMaintenancePlans({ client, query: { q: 'lathe' } }));
+  return { id: plan.id, assetId: plan.asset_id };
+}
+
+async function startOverdueJob({ client }: Account) {
+  const { id, status } = getFirstRow(await listMaintenanceJobs({ client, query: { status: 'overdue' } }));
+  if (status === 'open') await startMaintenanceJob({ client, path: { id }, body: {} });
+  return { id };
+}
+
+captureScreen('Assets', { role });
+captureListStates('Assets');
+captureScreen('Asset', { role, getParams: findLathe });
+captureScreen('Asset', { role, variant: 'reading', getParams: findLathe, prepare: (phone) => phone.tap('Reading') });
+captureScreen('Asset', {
+  role,
+  variant: 'breakdown',
+  getParams: findLathe,
+  prepare: (phone) => phone.tap('Report a breakdown'),
+});
+captureScreen('AssetEditor', { role, getParams: findLathe });
+captureScreen('MaintenancePlanEditor', { role, getParams: findPlan });
+
+captureScreen('MaintenanceJobs', { role });
+captureListStates('MaintenanceJobs');
+captureScreen('MaintenanceJobEditor', { role });
+captureScreen('MaintenanceJob', { role, variant: 'done', getParams: findJob('done') });
+captureScreen('MaintenanceJob', {
+  role,
+  getParams: startOverdueJob,
+  prepare: async (phone) => {
+    await phone.tapText('Top up way oil');
+    await phone.tap('Add parts');
+    await phone.fill({ Search: 'SP-112' });
+    await phone.tapText('SP-112');
+    await phone.tap('Add 1 item');
+  },
+});

@@ -1,0 +1,139 @@
+import { useTranslation } from 'react-i18next';
+
+import { RecordDetail } from '@/components/record-detail';
+import { RecordLinks } from '@/components/record-links';
+import { Button, Card, FactRow, Icon, ListRow, RowGroup, Section, Text } from '@/components/ui';
+import { useCan } from '@/hooks/use-session';
+import { formatDate, formatDateTime, formatQty } from '@/lib/format';
+import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
+import { linkToRecord } from '@/navigation/open-record';
+import { type MaintenanceJob, startMaintenanceJob } from '@/services/generated';
+import { useMaintenanceJob } from '@/services/maintenance';
+import { useCommand } from '@/services/use-command';
+import { askChoice } from '@/stores/overlays';
+
+import { describeProgress, formatDowntime } from './descriptions';
+import { JobActions, JobHeading } from './job-heading';
+import { WorkEditor } from './work-editor';
+
+export function JobScreen() {
+  const { t } = useTranslation();
+  const query = useMaintenanceJob(useRouteParams<'MaintenanceJob'>().id);
+  if (query.data?.status === 'in_progress' && query.data.allowed_actions.includes('complete'))
+    return <WorkEditor job={query.data} />;
+  return (
+    <RecordDetail
+      title={t('maintenance.job')}
+      query={query}
+      renderActions={(job) => <JobActions job={job} />}
+      renderFooter={(job) => job.allowed_actions.includes('start') && <StartButton job={job} />}
+    >
+      {(job) => (
+        <>
+          <JobHeading job={job} />
+          <JobFacts job={job} />
+          <RecordedWork job={job} />
+          <RecordLinks type="maintenance_job" id={job.id} />
+        </>
+      )}
+    </RecordDetail>
+  );
+}
+
+function JobFacts({ job }: { job: MaintenanceJob }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { completed_at: completedAt, reported_by_name: reporter } = job;
+  return (
+    <RowGroup>
+      <FactRow
+        label={t('maintenance.asset')}
+        value={job.asset_name}
+        onPress={linkToRecord(navigation, 'asset', job.asset_id)}
+      />
+      <FactRow label={t('maintenance.due')} value={formatDate(job.due_date)} />
+      {reporter ? <FactRow label={t('maintenance.reportedBy')} value={reporter} /> : null}
+      <FactRow
+        label={t(job.status === 'done' ? 'maintenance.doneBy' : 'maintenance.assignee')}
+        value={job.assignee_name ?? t('maintenance.anyTechnician')}
+      />
+      {completedAt ? (
+        <FactRow label={t(`maintenance.jobStatuses.${job.status}`)} value={formatDateTime(completedAt)} />
+      ) : null}
+      {job.status === 'done' && <FactRow label={t('maintenance.downtime')} value={formatDowntime(job.downtime_min)} />}
+    </RowGroup>
+  );
+}
+
+function RecordedWork({ job: { notes, checklist, parts } }: { job: MaintenanceJob }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canOpenItem = useCan()('item.read');
+  return (
+    <>
+      {notes ? (
+        <Section title={t('maintenance.notes')}>
+          <Card>
+            <Text>{notes}</Text>
+          </Card>
+        </Section>
+      ) : null}
+      {checklist.length > 0 && (
+        <Section title={t('maintenance.checklist')} aside={describeProgress(checklist)}>
+          <RowGroup>
+            {checklist.map(({ title, done }, index) => (
+              <ListRow
+                key={index}
+                leading={
+                  <Icon name={done ? 'check-circle' : 'circle-outline'} size={24} tone={done ? 'green' : 'slate'} />
+                }
+                title={title}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      {parts.length > 0 && (
+        <Section title={t('maintenance.parts')}>
+          <RowGroup>
+            {parts.map((part, index) => (
+              <ListRow
+                key={index}
+                icon="cog"
+                title={part.item_name}
+                subtitle={part.sku}
+                value={formatQty(part.qty, part.unit)}
+                onPress={canOpenItem ? linkToRecord(navigation, 'item', part.item_id) : undefined}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+    </>
+  );
+}
+
+function StartButton({ job }: { job: MaintenanceJob }) {
+  const { t } = useTranslation();
+  const start = useCommand((isDown: boolean, options) =>
+    startMaintenanceJob({ path: { id: job.id }, body: { is_down: isDown }, ...options }),
+  );
+  const askAndStart = async () => {
+    if (job.down_since) return start.run(true);
+    const choice = await askChoice({
+      title: t('maintenance.stopTitle', { asset: job.asset_name }),
+      message: t('maintenance.stopMessage'),
+      confirmLabel: t('maintenance.stopAndStart'),
+      alternativeLabel: t('maintenance.keepRunning'),
+    });
+    if (choice !== 'cancel') start.run(choice === 'confirm');
+  };
+  return (
+    <Button
+      icon="play"
+      label={t('maintenance.startJob')}
+      isPending={start.isPending}
+      onPress={() => void askAndStart()}
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CounterFilter } from '@/components/counter-filter';
+import { RecordList } from '@/components/record-list';
+import { Screen } from '@/components/screen';
+import { Button, IconButton, ListRow, Pill, RowGroup, SummaryCard } from '@/components/ui';
+import { RECORD_ICONS } from '@/constants/icons';
+import { useSearch } from '@/hooks/use-search';
+import { useCan } from '@/hooks/use-session';
+import { joinParts } from '@/lib/format';
+import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
+import type { MaintenanceJobStatusFilter } from '@/services/generated';
+import { useMaintenanceJobs } from '@/services/maintenance';
+
+import { describeJobState, JOB_ICONS } from './descriptions';
+
+const FILTERS = [
+  { value: 'active', tone: 'blue' },
+  { value: 'overdue', tone: 'red' },
+  { value: 'done', tone: 'green' },
+] as const;
+
+export function JobsScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canWrite = useCan()('maintenance.write');
+  const [status, setStatus] = useState<MaintenanceJobStatusFilter | undefined>(
+    useRouteParams<'MaintenanceJobs'>()?.status ?? 'active',
+  );
+  const search = useSearch();
+  const query = useMaintenanceJobs({ status, q: search.query });
+  const summary = query.data?.pages[0]?.summary;
+  const openEditor = () => navigation.navigate('MaintenanceJobEditor');
+
+  return (
+    <Screen
+      title={t('maintenance.jobs')}
+      actions={canWrite && <IconButton icon="plus" label={t('maintenance.addJob')} onPress={openEditor} />}
+    >
+      <RecordList
+        query={query}
+        search={search}
+        searchPlaceholder={t('maintenance.searchJobs')}
+        isFiltered={status === 'overdue' || status === 'done'}
+        header={
+          summary && (
+            <SummaryCard
+              icon={RECORD_ICONS.maintenance_job}
+              overline={t('maintenance.title')}
+              title={t('maintenance.jobCount', { count: summary.active_count })}
+            >
+              <CounterFilter
+                options={FILTERS.map(({ value, tone }) => ({
+                  value,
+                  tone,
+                  label: t(`maintenance.jobFilters.${value}`),
+                  count: summary[`${value}_count`],
+                }))}
+                value={status}
+                onChange={setStatus}
+              />
+            </SummaryCard>
+          )
+        }
+        renderRow={(job) => (
+          <RowGroup>
+            <ListRow
+              icon={JOB_ICONS[job.kind]}
+              tone={describeJobState(job).tone}
+              title={job.title}
+              subtitle={`${job.asset_name}\n${joinParts(job.number, job.assignee_name)}`}
+              trailing={<Pill {...describeJobState(job)} />}
+              onPress={() => navigation.navigate('MaintenanceJob', { id: job.id })}
+            />
+          </RowGroup>
+        )}
+        empty={{
+          icon: 'check',
+          title: t('maintenance.noJobsTitle'),
+          message: t('maintenance.noJobs'),
+          actions: canWrite && <Button icon="plus" label={t('maintenance.addJob')} onPress={openEditor} />,
+        }}
+      />
+    </Screen>
+  );
+}

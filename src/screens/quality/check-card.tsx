@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card, Column, FieldMessage, Pill, Row, Text } from '@/components/ui';
+import { formatQty } from '@/lib/format';
+import type { InspectionResult } from '@/services/generated';
+
+import type { Judgement } from './tolerance';
+import { ToleranceBar } from './tolerance-bar';
+
+export type Check = Pick<InspectionResult, 'name' | 'unit' | 'min' | 'max'>;
+
+interface CheckCardProps {
+  check: Check;
+  judgement: Judgement | undefined;
+  reading?: string;
+  error?: string;
+  /** The input or the recorded result, beside the name. */
+  children: ReactNode;
+  /** False where the control beside the name already shows the verdict. */
+  hasVerdict?: boolean;
+}
+
+export function CheckCard({ check, judgement, reading, error, children, hasVerdict }: CheckCardProps) {
+  return (
+    <Card tone={judgement?.isPass === false ? 'red' : undefined} style={styles.card}>
+      <Row>
+        <Column gap="xs" flex={1} align="flex-start">
+          <Text weight="semibold">{check.name}</Text>
+          {hasVerdict && <VerdictPill judgement={judgement} unit={check.unit} />}
+        </Column>
+        {children}
+      </Row>
+      <ToleranceBar limits={check} reading={reading} />
+      {error ? <FieldMessage message={error} /> : null}
+    </Card>
+  );
+}
+
+export function VerdictPill({ judgement, unit }: { judgement: Judgement | undefined; unit?: string }) {
+  const { t } = useTranslation();
+  if (!judgement) return <Pill tone="slate" label={t('quality.notChecked')} />;
+  if (judgement.isPass) return <Pill tone="green" icon="check" label={t('quality.pass')} />;
+  const { side, deviation } = judgement;
+  const label =
+    side && deviation ? t(`quality.failBy.${side}`, { amount: formatQty(deviation, unit) }) : t('quality.fail');
+  return <Pill tone="red" icon="close" label={label} />;
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 14 },
+});

@@ -1,0 +1,141 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ActionMenu } from '@/components/action-menu';
+import { CounterFilter } from '@/components/counter-filter';
+import { RecordList } from '@/components/record-list';
+import { Screen } from '@/components/screen';
+import { Button, Card, IconButton, Row, SummaryCard, Text } from '@/components/ui';
+import { RECORD_ICONS } from '@/constants/icons';
+import { spacing } from '@/constants/metrics';
+import { useSearch } from '@/hooks/use-search';
+import { useCan } from '@/hooks/use-session';
+import { getSiteDate } from '@/lib/dates';
+import { formatDate, formatQty, joinParts } from '@/lib/format';
+import { useAppNavigation } from '@/navigation/hooks';
+import type { Inspection, InspectionStatusFilter, TraceableLot } from '@/services/generated';
+import { useInspections } from '@/services/quality';
+
+import { InspectionStatusPill } from './inspection-summary';
+import { StartInspectionSheet } from './start-inspection-sheet';
+import { StockedLotPicker } from './stocked-lot-picker';
+
+const FILTERS = [
+  { value: 'pending', tone: 'blue' },
+  { value: 'passed', tone: 'green' },
+  { value: 'failed', tone: 'red' },
+] as const;
+
+export function InspectionsScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canWrite = useCan()('quality.write');
+  const [status, setStatus] = useState<InspectionStatusFilter | undefined>('pending');
+  const [isPicking, setIsPicking] = useState(false);
+  const [pickedLot, setPickedLot] = useState<TraceableLot>();
+  const search = useSearch();
+  const query = useInspections({ status, q: search.query });
+  const summary = query.data?.pages[0]?.summary;
+  const openPicker = () => setIsPicking(true);
+
+  return (
+    <Screen
+      title={t('quality.inspections')}
+      actions={
+        <>
+          {canWrite && <IconButton icon="plus" label={t('quality.start')} onPress={openPicker} />}
+          <ActionMenu
+            actions={[
+              {
+                icon: 'ruler',
+                label: t('quality.templates'),
+                onPress: () => navigation.navigate('InspectionTemplates'),
+              },
+              {
+                icon: RECORD_ICONS.non_conformance,
+                label: t('quality.findings.title'),
+                onPress: () => navigation.navigate('NonConformances'),
+              },
+              { icon: 'source-branch', label: t('quality.traceAny'), onPress: () => navigation.navigate('LotSearch') },
+            ]}
+          />
+        </>
+      }
+    >
+      <RecordList
+        query={query}
+        search={search}
+        searchPlaceholder={t('quality.searchInspections')}
+        isFiltered={status === 'passed' || status === 'failed'}
+        header={
+          summary && (
+            <SummaryCard
+              icon={RECORD_ICONS.inspection}
+              overline={t('quality.title')}
+              title={t('quality.waitingCount', { count: summary.pending_count })}
+            >
+              <CounterFilter
+                options={FILTERS.map(({ value, tone }) => ({
+                  value,
+                  tone,
+                  label: t(`quality.statuses.${value}`),
+                  count: summary[`${value}_count`],
+                }))}
+                value={status}
+                onChange={setStatus}
+              />
+            </SummaryCard>
+          )
+        }
+        renderRow={(inspection) => <InspectionCard inspection={inspection} />}
+        empty={{
+          icon: 'check',
+          title: t('quality.emptyTitle'),
+          message: t('quality.emptyMessage'),
+          actions: canWrite && <Button icon="plus" label={t('quality.start')} onPress={openPicker} />,
+        }}
+      />
+      {isPicking && <StockedLotPicker onPick={setPickedLot} onClose={() => setIsPicking(false)} />}
+      {pickedLot && (
+        <StartInspectionSheet
+          lot={pickedLot}
+          onStarted={(id) => navigation.push('Inspection', { id })}
+          onClose={() => setPickedLot(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function InspectionCard({ inspection }: { inspection: Inspection }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Card onPress={() => navigation.navigate('Inspection', { id: inspection.id })} style={styles.card}>
+      <Row>
+        <Text weight="semibold" numberOfLines={2} style={styles.fill}>
+          {inspection.item_name}
+        </Text>
+        <Text weight="bold" isNumeric>
+          {formatQty(inspection.qty, inspection.unit)}
+        </Text>
+      </Row>
+      <Row>
+        <Text variant="meta" color="textSecondary" numberOfLines={2} style={styles.fill}>
+          {joinParts(
+            t('quality.lotCode', { lot: inspection.lot }),
+            inspection.ref_label !== inspection.lot && inspection.ref_label,
+            formatDate(getSiteDate(inspection.completed_at ?? inspection.created_at)),
+          )}
+        </Text>
+        <InspectionStatusPill status={inspection.status} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 14, gap: spacing.xs },
+  fill: { flex: 1 },
+});
