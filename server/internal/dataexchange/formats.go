@@ -50,6 +50,8 @@ type format struct {
 	readPermission, writePermission commonapi.Permission
 	needsSite                       bool
 	fields                          []field
+	// tables lists what the import writes, for ANALYZE.
+	tables string
 	// importRecords checks the records against the database, and writes them if the job has no errors.
 	importRecords func(ctx context.Context, tx *database.Tx, job *importJob) error
 	// exportRows returns one cell per field.
@@ -80,7 +82,7 @@ var parentSkuField = field{name: "parent_sku", isRequired: true, isKey: true, al
 var formats = map[dataexchangeapi.ImportType]format{
 	dataexchangeapi.ImportTypePartners: {
 		readPermission: commonapi.PermissionPartnerRead, writePermission: commonapi.PermissionPartnerWrite,
-		importRecords: importPartners, exportRows: exportPartners,
+		importRecords: importPartners, exportRows: exportPartners, tables: "partners",
 		fields: []field{
 			{name: "name", isRequired: true, isKey: true, aliases: "partner, company, company name, customer, supplier, vendor"},
 			{name: "kind", kind: kindChoice, aliases: "type, partner type", choices: buildChoices("customer, client", "supplier, vendor", "both")},
@@ -93,7 +95,7 @@ var formats = map[dataexchangeapi.ImportType]format{
 	},
 	dataexchangeapi.ImportTypeItems: {
 		readPermission: commonapi.PermissionItemRead, writePermission: commonapi.PermissionItemWrite,
-		importRecords: importItems, exportRows: exportItems,
+		importRecords: importItems, exportRows: exportItems, tables: "items",
 		fields: []field{
 			{name: "sku", isRequired: true, isKey: true, aliases: skuAliases},
 			{name: "name", aliases: "item name, product name, part name, description, long name, short name"},
@@ -114,7 +116,7 @@ var formats = map[dataexchangeapi.ImportType]format{
 	},
 	dataexchangeapi.ImportTypeWorkCentres: {
 		readPermission: commonapi.PermissionWoRead, writePermission: commonapi.PermissionBomWrite, needsSite: true,
-		importRecords: importWorkCentres, exportRows: exportWorkCentres,
+		importRecords: importWorkCentres, exportRows: exportWorkCentres, tables: "work_centres",
 		fields: []field{
 			{name: "name", isRequired: true, isKey: true, aliases: "work centre, work center, machine"},
 			{name: "capacity_min_per_day", kind: kindInteger, isRequired: true, maximum: 1_000_000, aliases: "minutes per day, capacity"},
@@ -123,7 +125,7 @@ var formats = map[dataexchangeapi.ImportType]format{
 	},
 	dataexchangeapi.ImportTypeBomLines: {
 		readPermission: commonapi.PermissionBomRead, writePermission: commonapi.PermissionBomWrite,
-		importRecords: importBomLines, exportRows: exportBomLines,
+		importRecords: importBomLines, exportRows: exportBomLines, tables: "boms, bom_lines, bom_operations",
 		fields: []field{
 			parentSkuField,
 			{name: "component_sku", isRequired: true, isKey: true, aliases: "component, child, sku, " + skuAliases},
@@ -133,7 +135,7 @@ var formats = map[dataexchangeapi.ImportType]format{
 	},
 	dataexchangeapi.ImportTypeBomOperations: {
 		readPermission: commonapi.PermissionBomRead, writePermission: commonapi.PermissionBomWrite, needsSite: true,
-		importRecords: importBomOperations, exportRows: exportBomOperations,
+		importRecords: importBomOperations, exportRows: exportBomOperations, tables: "boms, bom_lines, bom_operations",
 		fields: []field{
 			parentSkuField,
 			{name: "seq", kind: kindInteger, isRequired: true, isKey: true, minimum: 1, maximum: 99_999, aliases: "sequence, step, operation number"},
@@ -144,7 +146,7 @@ var formats = map[dataexchangeapi.ImportType]format{
 	},
 	dataexchangeapi.ImportTypeOpeningStock: {
 		readPermission: commonapi.PermissionStockRead, writePermission: commonapi.PermissionStockWrite, needsSite: true,
-		importRecords: importOpeningStock, exportRows: exportStock,
+		importRecords: importOpeningStock, exportRows: exportStock, tables: "locations, stock_totals, stock_lots",
 		fields: []field{
 			{name: "sku", isRequired: true, isKey: true, aliases: skuAliases},
 			{name: "location", isKey: true, aliases: "location code, bin, shelf"},
@@ -154,7 +156,7 @@ var formats = map[dataexchangeapi.ImportType]format{
 	},
 	dataexchangeapi.ImportTypeSalesOrderLines: {
 		readPermission: commonapi.PermissionSoRead, writePermission: commonapi.PermissionSoWrite, needsSite: true,
-		importRecords: importSalesOrders, exportRows: exportSalesOrders,
+		importRecords: importSalesOrders, exportRows: exportSalesOrders, tables: "sales_orders, sales_order_lines",
 		fields: []field{
 			{name: "order_ref", isRequired: true, isKey: true, aliases: "order, order number, order no, order reference, reference"},
 			{name: "customer", isRequired: true, isKey: true, aliases: "customer name, client"},

@@ -48,7 +48,13 @@ func (h handlers) CreateImport(ctx context.Context, request dataexchangeapi.Crea
 	report, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (dataexchangeapi.ImportReport, error) {
 		return ImportFile(ctx, tx, upload)
 	})
-	return dataexchangeapi.CreateImport201JSONResponse(report), err
+	if err != nil {
+		return nil, err
+	}
+	if err := refreshStatistics(ctx, h.DB, upload.Type, report); err != nil {
+		h.Logger.WarnContext(ctx, "the import is committed, but ANALYZE failed", "error", err)
+	}
+	return dataexchangeapi.CreateImport201JSONResponse(report), nil
 }
 
 func readParts(reader *multipart.Reader, upload *Request) error {

@@ -99,7 +99,7 @@ func copyItem(parsed *record, item *catalog.Item, supplierID uuid.UUID) bool {
 	if parsed.hasValue("has_integer_qty") {
 		item.HasIntegerQty = parsed.getText("has_integer_qty") == "yes"
 	} else if isUnitChanged {
-		item.HasIntegerQty = catalog.IsIntegerUnit(item.Unit)
+		item.HasIntegerQty = catalog.IsIntegerUnit(normalizeWord(item.Unit))
 	}
 	if supplierID != uuid.Nil {
 		item.SupplierID = &supplierID
