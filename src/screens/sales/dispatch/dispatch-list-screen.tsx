@@ -12,7 +12,7 @@ import { formatDateTime } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useSalesOrders, useShipments } from '@/services/sales';
 
-import { DocumentCard } from '../document-card';
+import { DocumentCard } from '@/components/document-card';
 import { OrderCard } from '../orders/order-card';
 import { describeShipmentStatus } from './shipment-status';
 
@@ -81,7 +81,7 @@ function Shipments({ header, search }: ListProps) {
       searchPlaceholder={t('sales.shipments.searchPlaceholder')}
       renderRow={(shipment) => (
         <DocumentCard
-          customerName={shipment.customer_name}
+          partnerName={shipment.customer_name}
           number={shipment.number}
           dateText={formatDateTime(shipment.at)}
           status={describeShipmentStatus(shipment)}

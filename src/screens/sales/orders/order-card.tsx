@@ -6,14 +6,14 @@ import { Column, ProgressBar, Row, Text } from '@/components/ui';
 import { describeDueDate, formatDate, formatMoney, formatQty } from '@/lib/format';
 import type { SalesOrderProgress, SalesOrderRow } from '@/services/generated';
 
-import { DocumentCard } from '../document-card';
+import { DocumentCard } from '@/components/document-card';
 import { describeOrderStatus, isOpenOrder, listProgressSegments } from './order-status';
 
 export function OrderCard({ order, onPress }: { order: SalesOrderRow; onPress: () => void }) {
   const hasProgress = isOpenOrder(order.status) && Big(order.progress.qty).gt(0);
   return (
     <DocumentCard
-      customerName={order.customer_name}
+      partnerName={order.customer_name}
       amount={formatMoney(order.total)}
       number={order.number}
       dateText={describeOrderDate(order)}

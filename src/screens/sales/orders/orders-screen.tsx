@@ -14,7 +14,7 @@ import type { SalesOrderStatusFilter, SalesOrderSummary } from '@/services/gener
 import { zSalesOrderStatusFilter } from '@/services/generated/zod.gen';
 import { useSalesOrders } from '@/services/sales';
 
-import { StatusFilterButton } from '../status-filter';
+import { StatusFilterButton } from '@/components/status-filter';
 import { OrderCard } from './order-card';
 import { describeOrderStatus } from './order-status';
 

@@ -12,7 +12,7 @@ import { useAppNavigation } from '@/navigation/hooks';
 import type { QuoteStatus } from '@/services/generated';
 import { useQuotes } from '@/services/sales';
 
-import { DocumentCard } from '../document-card';
+import { DocumentCard } from '@/components/document-card';
 import { describeQuoteStatus, describeValidity } from './quote-status';
 
 const COUNTED_STATUSES = ['draft', 'sent', 'accepted', 'expired', 'rejected'] as const;
@@ -60,7 +60,7 @@ export function QuotesScreen() {
         }
         renderRow={(quote) => (
           <DocumentCard
-            customerName={quote.customer_name}
+            partnerName={quote.customer_name}
             amount={formatMoney(quote.total)}
             number={quote.number}
             dateText={describeValidity(quote)}

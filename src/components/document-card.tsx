@@ -6,7 +6,7 @@ import type { Tone } from '@/constants/colors';
 import { spacing } from '@/constants/metrics';
 
 interface DocumentCardProps {
-  customerName: string;
+  partnerName: string;
   amount?: string;
   number: string;
   dateText: string;
@@ -16,9 +16,9 @@ interface DocumentCardProps {
   children?: ReactNode;
 }
 
-/** A quote, order or shipment in a list. */
+/** A quote, order, shipment or receipt in a list. */
 export function DocumentCard({
-  customerName,
+  partnerName,
   amount,
   number,
   dateText,
@@ -31,7 +31,7 @@ export function DocumentCard({
     <Card onPress={onPress} style={styles.card}>
       <Row align="flex-start">
         <Text weight="semibold" numberOfLines={2} style={styles.fill}>
-          {customerName}
+          {partnerName}
         </Text>
         <Text weight="bold" isNumeric>
           {amount}
