@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { PlatformServices } from '@/platform/services';
 
 import { browserFilePicker, browserFiles } from './browser-files';
+import { FakePushService } from './fake-push-service';
 import { simulatedCamera } from './simulated-camera';
 import { TypedDatePicker } from './typed-date-picker';
 
@@ -13,4 +14,5 @@ export const standInServices: PlatformServices = {
   camera: simulatedCamera,
   filePicker: browserFilePicker,
   files: browserFiles,
+  pushService: new FakePushService(),
 };

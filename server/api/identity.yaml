@@ -169,13 +169,14 @@ paths:
   /colleagues:
     get:
       operationId: listColleagues
-      summary: List the names of the active users of the caller's sites
+      summary: List the names of the users of the caller's sites
       x-permission: authenticated
       parameters:
         - $ref: './common.yaml#/components/parameters/Limit'
         - $ref: './common.yaml#/components/parameters/Cursor'
         - $ref: './common.yaml#/components/parameters/Search'
         - $ref: './common.yaml#/components/parameters/SiteFilter'
+        - { name: includes_deactivated, in: query, schema: { type: boolean } }
       responses:
         '200':
           description: A page of colleagues.

@@ -556,6 +556,10 @@ paths:
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Search'
         - $ref: '#/components/parameters/SiteFilter'
+        - in: query
+          name: includes_deactivated
+          schema:
+            type: boolean
       responses:
         "200":
           content:
@@ -565,7 +569,7 @@ paths:
           description: A page of colleagues.
         default:
           $ref: '#/components/responses/Problem'
-      summary: List the names of the active users of the caller's sites
+      summary: List the names of the users of the caller's sites
       tags:
         - identity
       x-permission: authenticated
@@ -5102,6 +5106,24 @@ paths:
         default:
           $ref: '#/components/responses/Problem'
       summary: Give an open task to another user or department
+      tags:
+        - tasks
+      x-permission: authenticated
+  /tasks/{id}/reopen:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: reopenTask
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: The task.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Undo the completion of a task that a user created
       tags:
         - tasks
       x-permission: authenticated
@@ -13353,6 +13375,7 @@ components:
     TaskAction:
       enum:
         - complete
+        - reopen
         - reassign
         - edit
         - delete

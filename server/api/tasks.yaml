@@ -68,6 +68,17 @@ paths:
         '200':
           description: The task.
           content: { application/json: { schema: { $ref: '#/components/schemas/Task' } } }
+  /tasks/{id}/reopen:
+    parameters:
+      - $ref: './common.yaml#/components/parameters/ID'
+    post:
+      operationId: reopenTask
+      summary: Undo the completion of a task that a user created
+      x-permission: authenticated
+      responses:
+        '200':
+          description: The task.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Task' } } }
   /tasks/{id}/reassign:
     parameters:
       - $ref: './common.yaml#/components/parameters/ID'
@@ -154,7 +165,7 @@ components:
         departments or to a member of one. The default is all that the caller may read.
       type: string
       enum: [mine, department, all]
-    TaskAction: { type: string, enum: [complete, reassign, edit, delete, open_record] }
+    TaskAction: { type: string, enum: [complete, reopen, reassign, edit, delete, open_record] }
     TaskInput:
       description: Without an assignee or a department, the task is assigned to the caller.
       type: object

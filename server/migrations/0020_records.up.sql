@@ -37,6 +37,7 @@ UNION ALL SELECT 'non_conformance', id, company_id, site_id, number FROM non_con
 UNION ALL SELECT 'asset', id, company_id, site_id, name FROM assets
 UNION ALL SELECT 'maintenance_plan', id, company_id, site_id, title FROM maintenance_plans
 UNION ALL SELECT 'maintenance_job', id, company_id, site_id, number FROM maintenance_jobs
+UNION ALL SELECT 'mrp_run', id, company_id, site_id, to_char(run_date, 'YYYY-MM-DD') FROM mrp_runs
 UNION ALL SELECT 'document', id, company_id, site_id, title FROM documents
 -- A webhook is named by its host, because the rest of its URL can hold a token.
 UNION ALL SELECT 'webhook', id, company_id, NULL, substring(url FROM '://([^/?#]+)') FROM webhooks;

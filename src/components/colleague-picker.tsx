@@ -8,8 +8,7 @@ import { useColleagues } from '@/services/users';
 import { PickerList, PickerSheet } from './picker-sheet';
 
 interface ColleaguePickerProps {
-  /** Offers the users of all of the caller's sites instead of the current one. */
-  includesAllSites?: boolean;
+  includesDeactivated?: boolean;
   onPick: (colleague: Colleague) => void;
   onClose: () => void;
 }
@@ -23,12 +22,12 @@ export function ColleaguePicker(props: ColleaguePickerProps) {
   );
 }
 
-function ColleagueChoices({ includesAllSites, onPick, search }: ColleaguePickerProps & { search: Search }) {
+function ColleagueChoices({ includesDeactivated, onPick, search }: ColleaguePickerProps & { search: Search }) {
   const { t } = useTranslation();
   const site = useSite();
   return (
     <PickerList
-      query={useColleagues({ site_id: includesAllSites ? undefined : site.id, q: search.query })}
+      query={useColleagues({ site_id: site.id, includes_deactivated: includesDeactivated, q: search.query })}
       search={search}
       describeRow={({ name, role_name }) => ({ title: name, subtitle: role_name, icon: 'account' })}
       empty={{ icon: 'account', message: t('tasks.noColleagues') }}

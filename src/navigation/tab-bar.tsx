@@ -5,12 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { radii, spacing } from '@/constants/metrics';
 import { useTheme } from '@/hooks/use-theme';
+import { useOpenTaskCount } from '@/services/tasks';
 
 import { TAB_ICONS, TAB_ROOTS, type TabRoot } from './tabs';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { colors } = useTheme();
-  const badgeCounts: Partial<Record<TabRoot, number>> = {};
+  const badgeCounts: Partial<Record<TabRoot, number>> = { Tasks: useOpenTaskCount() };
   return (
     <View
       role="tablist"

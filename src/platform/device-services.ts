@@ -1,3 +1,5 @@
+import { HubPushService } from '@/services/hub-push-service';
+
 import { deviceCamera } from './camera';
 import { SystemDatePicker } from './date-picker';
 import { deviceFilePicker } from './file-picker';
@@ -11,4 +13,5 @@ export const deviceServices: PlatformServices = {
   camera: deviceCamera,
   filePicker: deviceFilePicker,
   files: deviceFiles,
+  pushService: new HubPushService(),
 };

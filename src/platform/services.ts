@@ -4,6 +4,7 @@ import type { Camera } from './camera';
 import type { DatePicker } from './date-picker';
 import type { FilePicker } from './file-picker';
 import type { Files } from './files';
+import type { PushService } from './push-service';
 import type { TokenStorage } from './token-storage';
 
 /** The device capabilities that an entry point hands to the app. */
@@ -13,6 +14,7 @@ export interface PlatformServices {
   camera: Camera;
   filePicker: FilePicker;
   files: Files;
+  pushService: PushService;
 }
 
 export const PlatformContext = createContext<PlatformServices | null>(null);

@@ -5,6 +5,7 @@ import { useSessionStore } from '@/stores/session';
 
 import { useLiveUpdates } from './use-live-updates';
 import { usePrefetch } from './use-prefetch';
+import { usePushNotices } from './use-push-notices';
 import { useQueueSync } from './use-queue-sync';
 
 /** Runs the background work of a signed-in user who has a site. */
@@ -13,6 +14,7 @@ export function SessionEffects(): null {
   useQueueSync();
   useLiveUpdates();
   usePrefetch();
+  usePushNotices();
 
   useEffect(
     () => () => {

@@ -7,6 +7,7 @@ import { useSettingsStore } from '@/stores/settings';
 import { getMe, type Me, signOut as endSignIn, type Tokens } from './generated';
 import { clearTokens, getTokens, initializeHttpClient, saveTokens } from './http-client';
 import { closeQueryCache, openQueryCache } from './query-cache';
+import { listenForSignInLinks } from './sign-in-links';
 
 /** Restores the settings, the session and the cache from storage, without a request. */
 export async function restoreSession(tokenStorage: TokenStorage, defaultServerUrl: string): Promise<void> {
@@ -17,6 +18,7 @@ export async function restoreSession(tokenStorage: TokenStorage, defaultServerUr
   const { isSignedIn, me } = useSessionStore.getState();
   if (isSignedIn && me && getTokens()) await openQueryCache(me.id);
   else await endSession();
+  await listenForSignInLinks(signOut);
 }
 
 /** Signs in with the tokens that request returns. */

@@ -11,6 +11,7 @@ import (
 	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
+	"taktline/server/internal/platform/optional"
 	"taktline/server/internal/platform/paging"
 )
 
@@ -24,9 +25,11 @@ func listUsers(ctx context.Context, tx *database.Tx, filter identityapi.ListUser
 }
 
 func listColleagues(ctx context.Context, tx *database.Tx, filter identityapi.ListColleaguesParams) (identityapi.ColleaguePage, error) {
-	rows, nextCursor, err := listUserRows(ctx, tx, identityapi.ListUsersParams{
-		Limit: filter.Limit, Cursor: filter.Cursor, Q: filter.Q, SiteID: filter.SiteID, Status: new(identityapi.UserStatusActive),
-	}, false)
+	userFilter := identityapi.ListUsersParams{Limit: filter.Limit, Cursor: filter.Cursor, Q: filter.Q, SiteID: filter.SiteID}
+	if !optional.Get(filter.IncludesDeactivated) {
+		userFilter.Status = new(identityapi.UserStatusActive)
+	}
+	rows, nextCursor, err := listUserRows(ctx, tx, userFilter, false)
 	colleagues := make([]identityapi.Colleague, len(rows))
 	for index, row := range rows {
 		colleagues[index] = identityapi.Colleague{ID: row.User.ID, Name: row.User.Name, RoleName: row.RoleName}

@@ -43,6 +43,13 @@ func (h handlers) CompleteTask(ctx context.Context, request tasksapi.CompleteTas
 	return tasksapi.CompleteTask200JSONResponse(task), err
 }
 
+func (h handlers) ReopenTask(ctx context.Context, request tasksapi.ReopenTaskRequestObject) (tasksapi.ReopenTaskResponseObject, error) {
+	task, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (tasksapi.Task, error) {
+		return reopenTask(ctx, tx, request.ID)
+	})
+	return tasksapi.ReopenTask200JSONResponse(task), err
+}
+
 func (h handlers) ReassignTask(ctx context.Context, request tasksapi.ReassignTaskRequestObject) (tasksapi.ReassignTaskResponseObject, error) {
 	task, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (tasksapi.Task, error) {
 		return reassignTask(ctx, tx, request.ID, *request.Body)

@@ -80,6 +80,21 @@ func completeTask(ctx context.Context, tx *database.Tx, id uuid.UUID) (tasksapi.
 	return getTask(ctx, tx, id)
 }
 
+func reopenTask(ctx context.Context, tx *database.Tx, id uuid.UUID) (tasksapi.Task, error) {
+	row, err := getTaskRow(ctx, tx, id, tasksapi.TaskScopeAll)
+	if err != nil {
+		return tasksapi.Task{}, err
+	}
+	if !canReopen(row) {
+		return tasksapi.Task{}, apperror.New(http.StatusForbidden, "forbidden", "the caller may not reopen task %s", id)
+	}
+	if err := db.New(tx).ReopenTask(ctx, db.ReopenTaskParams{ID: id, CompanyID: tx.Actor.CompanyID}); err != nil {
+		return tasksapi.Task{}, err
+	}
+	tx.Publish(commonapi.RecordTypeTask, event.Updated, id, optional.Get(row.Task.SiteID))
+	return getTask(ctx, tx, id)
+}
+
 func deleteTask(ctx context.Context, tx *database.Tx, id uuid.UUID) error {
 	task, err := lockOpenTask(ctx, tx, id, "delete", isEditor)
 	if err != nil {

@@ -141,6 +141,7 @@ func convertTask(tx *database.Tx, row db.ListTasksRow, linked records.Record) ta
 		Version:           task.Version,
 		AllowedActions: access.ListActions(
 			access.AllowIf(tasksapi.TaskActionComplete, isOpen && isParticipant(row)),
+			access.AllowIf(tasksapi.TaskActionReopen, !isOpen && canReopen(row)),
 			access.AllowIf(tasksapi.TaskActionReassign, isOpen && isParticipant(row)),
 			access.AllowIf(tasksapi.TaskActionEdit, isOpen && isEditor(row)),
 			access.AllowIf(tasksapi.TaskActionDelete, isOpen && isEditor(row)),
@@ -156,6 +157,9 @@ func isParticipant(row db.ListTasksRow) bool {
 
 // isEditor reports whether the actor may edit or delete the task.
 func isEditor(row db.ListTasksRow) bool { return row.IsManager && row.Task.CreatedBy != nil }
+
+// canReopen excludes the server's own tasks, whose completion may have started a next step.
+func canReopen(row db.ListTasksRow) bool { return isParticipant(row) && row.Task.CreatedBy != nil }
 
 // getToday returns the date at siteID, which is uuid.Nil for a task without a site.
 func getToday(tx *database.Tx, siteID uuid.UUID) calendar.Date {

@@ -180,3 +180,13 @@ func TestCompleteTasksOf_LeavesUsersOwnTasksOpen(t *testing.T) {
 
 	assert.Equal(t, []string{"Own"}, listTitles(company.Client, "status=open"))
 }
+
+func TestReopenTask_ReturnsItToTheOpenList(t *testing.T) {
+	company := apptest.NewCompany(t)
+	task := createTask(company.Client)
+	completeTask(company.Client, task).RequireSuccess()
+
+	company.Post("/tasks/"+task.ID.String()+"/reopen", nil).RequireSuccess()
+
+	assert.Equal(t, []string{task.Title}, listTitles(company.Client, "status=open"))
+}

@@ -131,3 +131,12 @@ func TestCreateWorkflow_StepWithoutAssignee_NamesTheField(t *testing.T) {
 
 	company.Post("/workflows", buildWorkflow(company).With(apptest.JSON{"steps": steps})).RequireInvalidField("steps.0.assignee_id")
 }
+
+func TestReopenTask_WorkflowStep_IsForbidden(t *testing.T) {
+	company := apptest.NewCompany(t)
+	startWorkflow(company)
+	task := getOpenTask(company)
+	completeTask(company.Client, task).RequireSuccess()
+
+	company.Post("/tasks/"+task.ID.String()+"/reopen", nil).RequireProblem(http.StatusForbidden, "forbidden")
+}

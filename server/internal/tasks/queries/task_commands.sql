@@ -37,6 +37,10 @@ WHERE id = @id AND company_id = @company_id;
 UPDATE tasks SET status = 'done', completed_by = @user_id, completed_at = transaction_time(), version = version + 1
 WHERE id = @id AND company_id = @company_id;
 
+-- name: ReopenTask :exec
+UPDATE tasks SET status = 'open', completed_by = NULL, completed_at = NULL, version = version + 1
+WHERE id = @id AND company_id = @company_id AND status = 'done';
+
 -- name: DeleteTask :exec
 DELETE FROM tasks WHERE id = @id AND company_id = @company_id;
 
