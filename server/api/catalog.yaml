@@ -59,6 +59,19 @@ paths:
       x-permission: item.write
       responses:
         '204': { description: The item is deleted. }
+  /items/{id}/supply:
+    parameters:
+      - $ref: './common.yaml#/components/parameters/ID'
+    get:
+      operationId: getItemSupply
+      summary: Read what is on order or suggested for an item
+      x-permission: item.read
+      parameters:
+        - $ref: './common.yaml#/components/parameters/SiteFilter'
+      responses:
+        '200':
+          description: The supply.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ItemSupply' } } }
   /items/{id}/archive:
     parameters:
       - $ref: './common.yaml#/components/parameters/ID'
@@ -141,6 +154,25 @@ components:
         available_qty: { $ref: './common.yaml#/components/schemas/Decimal' }
         is_below_reorder_point: { description: True if it holds at any one of the sites., type: boolean }
         allowed_actions: { type: array, items: { $ref: '#/components/schemas/ItemAction' } }
+    ItemSupplyType: { type: string, enum: [purchase_order, work_order, buy_suggestion, make_suggestion] }
+    ItemSupply:
+      type: object
+      required: [on_order_qty, entries]
+      properties:
+        on_order_qty: { $ref: './common.yaml#/components/schemas/Decimal' }
+        entries:
+          description: The first 20 sent purchase lines, open work orders and suggestions that the caller may read.
+          type: array
+          items: { $ref: '#/components/schemas/ItemSupplyEntry' }
+    ItemSupplyEntry:
+      type: object
+      required: [type, id, label, date, qty]
+      properties:
+        type: { $ref: '#/components/schemas/ItemSupplyType' }
+        id: { type: string, format: uuid }
+        label: { description: The order's number. Empty for a suggestion., type: string }
+        date: { $ref: './common.yaml#/components/schemas/Date' }
+        qty: { $ref: './common.yaml#/components/schemas/Decimal' }
     ItemPage:
       type: object
       required: [data, next_cursor]

@@ -276,8 +276,18 @@ components:
       type: object
       required: [data, next_cursor]
       properties:
+        summary: { $ref: '#/components/schemas/StockSummary' }
         data: { type: array, items: { $ref: '#/components/schemas/StockLot' } }
         next_cursor: { $ref: './common.yaml#/components/schemas/NextCursor' }
+    StockSummary:
+      description: All stock of the requested sites. Only on the first page, and without item_id and location_id.
+      type: object
+      required: [item_count, reserved_item_count, quarantine_item_count]
+      properties:
+        item_count: { type: integer, format: int32 }
+        reserved_item_count: { type: integer, format: int32 }
+        quarantine_item_count: { type: integer, format: int32 }
+        value: { $ref: './common.yaml#/components/schemas/Cost' }
     StockMove:
       description: A reversal has reversed_move_id, and keeps the reason and reference of that move.
       type: object

@@ -23,7 +23,8 @@ const usage = `usage: go run ./dev [--reset] [command]
 
   --reset           drop the database first
   (no command)      seed the demo factory if it is missing, then serve the API
-  seed              seed the demo factory if it is missing, and exit`
+  seed              seed the demo factory if it is missing, and exit
+  load <directory>  import the directory's seven CSV files into a new company, and exit`
 
 const loginsPath = "../dev/logins.json"
 
@@ -70,6 +71,11 @@ func runCommand(ctx context.Context, arguments []string) error {
 		return serveAPI(ctx, settings)
 	case len(arguments) == 1 && arguments[0] == "seed":
 		return prepareDatabase(ctx, settings, logins)
+	case len(arguments) == 2 && arguments[0] == "load":
+		if err := prepareDatabase(ctx, settings, logins); err != nil {
+			return err
+		}
+		return loadDirectory(ctx, settings, logins.Password, arguments[1])
 	}
 	return errors.New(usage)
 }

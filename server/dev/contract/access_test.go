@@ -46,8 +46,8 @@ func TestEveryOperation_EachDefaultRole_IsForbiddenOnlyWithoutItsPermission(t *t
 
 			response := user.SendJSON(operation.method, company.buildURLs(operation, uuid.New())[0], nil)
 
-			// An operation that is open to all users may still require the permission of the records that it touches.
-			if len(alternatives) == 0 && response.Status == http.StatusForbidden {
+			// An operation may also require the permission of the record type that it touches.
+			if isAllowed && response.Status == http.StatusForbidden {
 				missing := response.RequireProblem(http.StatusForbidden, "forbidden").Values["permission"]
 				isAllowed = slices.Contains(role.Permissions, commonapi.Permission(missing))
 			}

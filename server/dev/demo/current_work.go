@@ -22,6 +22,7 @@ func (f *Factory) SeedCurrentWork() error {
 	f.transferStock(bearing, f.plant.locationIDs[lineLocation], 24)
 	f.createFinanceWork()
 	f.createTasks()
+	f.post(planner, "/mrp-runs", object{"site_id": f.plant.id, "horizon_days": 30})
 	return f.err
 }
 
@@ -48,6 +49,7 @@ func (f *Factory) createOpenSales() {
 
 	f.createConfirmedOrder(f.plant, customers[3], f.day.AddDays(-3), orderLine{largePump, 24})
 	f.createConfirmedOrder(f.plant, customers[7], findWorkingDay(f.day.AddDays(24)), orderLine{boosterSet, 10}, orderLine{smallPump, 40})
+	f.createConfirmedOrder(f.plant, customers[1], findWorkingDay(f.day.AddDays(16)), orderLine{smallPump, 90}, orderLine{boosterSet, 18})
 	f.createOrder(f.plant, customers[4], findWorkingDay(f.day.AddDays(18)), orderLine{smallPump, 6}, orderLine{"IM-110", 4})
 
 	partial := f.createConfirmedOrder(f.plant, customers[1], findWorkingDay(f.day.AddDays(5)), orderLine{seal, 10}, orderLine{largePump, 4})
@@ -79,11 +81,18 @@ func (f *Factory) createOpenProduction() {
 	inspected := releaseOrder(shaft, 20, 0, 1)
 	f.bookOperation(inspected, 0, "complete", 20, object{"request_inspection": true, "location_id": f.plant.locationIDs[findProduct(shaft).location]})
 
-	f.bookOperation(releaseOrder("IM-110", 30, 0, 2), 0, "start", 0, object{})
+	running := releaseOrder(shaft, 36, 0, 2)
+	f.bookOperation(running, 0, "start", 0, object{"occurred_at": f.endTime.Add(-3 * time.Hour)})
+	f.bookOperation(running, 0, "pause", 17, object{
+		"scrap_qty": "1", "scrap_reason": scrapReasons[2], "location_id": f.plant.locationIDs[findProduct(shaft).location],
+	})
+	f.bookOperation(running, 0, "start", 0, object{})
+	releaseOrder("IM-110", 30, 0, 2)
 	releaseOrder("RA-110", 12, 0, 2)
 
 	nextDay := findWorkingDay(f.day.AddDays(1))
 	f.createWorkOrder(f.plant, smallPump, 36, nextDay, findWorkingDay(nextDay.AddDays(4)))
+	f.createWorkOrder(f.plant, largePump, 8, nextDay, findWorkingDay(nextDay.AddDays(4)))
 	f.createWorkOrder(f.plant, "HS-065", 16, nextDay, findWorkingDay(nextDay.AddDays(3)))
 	f.createWorkOrder(f.plant, "FR-200", 8, findWorkingDay(nextDay.AddDays(1)), findWorkingDay(nextDay.AddDays(4)))
 }

@@ -13,7 +13,7 @@ func (f *Factory) replayDay() {
 	f.receiveDeliveries()
 	f.readStock()
 	f.produceForStock()
-	f.setTime(15, 30+f.random.IntN(10))
+	f.setTime(15, 40+f.random.IntN(10))
 	f.shipDueOrders()
 	f.takeOrder()
 	if weekday := f.day.Weekday(); weekday == time.Monday || weekday == time.Thursday {

@@ -27,14 +27,20 @@ func (f *Factory) createMasterData() {
 	f.createAssets()
 }
 
-func (f *Factory) createCompany() {
+// onboardCompany returns the id of the company's site.
+func (f *Factory) onboardCompany(name, currency, siteName, timezone string) string {
 	owner := f.logins.Users[0]
 	f.post("", "/onboarding", object{
-		"company_name": companyName, "currency": "GBP", "site_name": "Leeds plant", "timezone": timezoneName,
+		"company_name": name, "currency": currency, "site_name": siteName, "timezone": timezone,
 		"name": owner.Name, "email": owner.Email, "password": f.logins.Password,
 	})
 	me := f.get(admin, "/me")
-	f.ids[admin], f.plant.id = me.ID, getFirst(me.Sites).ID
+	f.ids[admin] = me.ID
+	return getFirst(me.Sites).ID
+}
+
+func (f *Factory) createCompany() {
+	f.plant.id = f.onboardCompany(companyName, "GBP", "Leeds plant", timezoneName)
 	f.workshop.id = f.post(admin, "/sites", object{"name": "Bristol workshop", "timezone": timezoneName}).ID
 }
 

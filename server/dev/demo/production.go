@@ -3,9 +3,13 @@ package demo
 import (
 	"math"
 	"strconv"
+	"time"
 
 	"taktline/server/internal/platform/calendar"
 )
+
+// timedDayCount is how many days back operations are started before they are completed, which gives them a duration.
+const timedDayCount = 10
 
 var scrapReasons = []string{"Out of tolerance", "Material defect", "Setup piece", "Damaged in handling"}
 
@@ -50,12 +54,15 @@ func (f *Factory) hasMaterial(recipe recipe, qty int) bool {
 
 func (f *Factory) produceBatch(item product, startHour int) {
 	recipe := findRecipe(item.sku)
-	f.setTime(startHour, f.random.IntN(30))
+	f.setTime(startHour, f.random.IntN(15))
 	order := f.createWorkOrder(f.plant, item.sku, item.batchQty, f.day, findWorkingDay(f.day.AddDays(1)))
 	f.post(planner, "/work-orders/"+order.ID+"/release", object{})
-	f.setTime(startHour+2, 30+f.random.IntN(15))
 	goodQty := item.batchQty
 	for index := range recipe.operations {
+		if f.getToday().DaysSince(f.day) <= timedDayCount {
+			f.bookOperation(order, index, "start", 0, object{})
+		}
+		f.clock.Advance(time.Duration(140/len(recipe.operations)+f.random.IntN(10)) * time.Minute)
 		booking := object{"location_id": f.plant.locationIDs[item.location], "lot": f.getLotCode()}
 		if item.batchQty > 10 && f.random.IntN(4) == 0 {
 			goodQty--

@@ -17,6 +17,11 @@ func (h handlers) GetItem(ctx context.Context, request catalogapi.GetItemRequest
 	return catalogapi.GetItem200JSONResponse(item), err
 }
 
+func (h handlers) GetItemSupply(ctx context.Context, request catalogapi.GetItemSupplyRequestObject) (catalogapi.GetItemSupplyResponseObject, error) {
+	supply, err := getItemSupply(ctx, h.DB.Read(ctx), request.ID, request.Params.SiteID)
+	return catalogapi.GetItemSupply200JSONResponse(supply), err
+}
+
 func (h handlers) CreateItem(ctx context.Context, request catalogapi.CreateItemRequestObject) (catalogapi.CreateItemResponseObject, error) {
 	item, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (catalogapi.Item, error) {
 		return CreateItem(ctx, tx, *request.Body)

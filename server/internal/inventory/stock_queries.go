@@ -57,7 +57,19 @@ func listStockLots(ctx context.Context, tx *database.Tx, filter inventoryapi.Lis
 			Lot: row.Lot, Qty: row.Qty, Status: inventoryapi.StockLotStatus(row.Status), ReceivedAt: row.ReceivedAt,
 		}
 	}
-	return inventoryapi.StockLotPage{Data: lots, NextCursor: nextCursor}, err
+	result := inventoryapi.StockLotPage{Data: lots, NextCursor: nextCursor}
+	if err == nil && page.AfterID == nil && filter.ItemID == nil && filter.LocationID == nil {
+		result.Summary, err = summarizeStock(ctx, tx, siteIDs)
+	}
+	return result, err
+}
+
+func summarizeStock(ctx context.Context, tx *database.Tx, siteIDs []uuid.UUID) (*inventoryapi.StockSummary, error) {
+	row, err := db.New(tx).SummarizeStock(ctx, db.SummarizeStockParams{CompanyID: tx.Actor.CompanyID, SiteIds: siteIDs})
+	return &inventoryapi.StockSummary{
+		ItemCount: row.ItemCount, ReservedItemCount: row.ReservedItemCount, QuarantineItemCount: row.QuarantineItemCount,
+		Value: tx.Actor.RevealCost(row.Value),
+	}, err
 }
 
 // listCandidateItemIDs narrows a selective filter to its items, so that ListLots does not visit the whole catalog.

@@ -43,3 +43,11 @@ SELECT reservations.item_id FROM stock_reservations AS reservations
 WHERE reservations.company_id = @company_id AND reservations.site_id = ANY (@site_ids::uuid[])
 UNION
 SELECT holds.item_id FROM stock_holds AS holds WHERE holds.company_id = @company_id AND holds.site_id = ANY (@site_ids::uuid[]);
+
+-- name: SummarizeStock :one
+SELECT count(DISTINCT item_id)::integer AS item_count,
+       (count(DISTINCT item_id) FILTER (WHERE reserved_qty > 0))::integer AS reserved_item_count,
+       (count(DISTINCT item_id) FILTER (WHERE quarantine_qty > 0))::integer AS quarantine_item_count,
+       coalesce(sum(value), 0)::numeric AS value
+FROM stock_totals
+WHERE company_id = @company_id AND site_id = ANY (@site_ids::uuid[]) AND qty > 0;
