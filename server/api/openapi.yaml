@@ -1722,6 +1722,26 @@ paths:
       tags:
         - catalog
       x-permission: item.write
+  /items/{id}/supply:
+    get:
+      operationId: getItemSupply
+      parameters:
+        - $ref: '#/components/parameters/SiteFilter'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ItemSupply'
+          description: The supply.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read what is on order or suggested for an item
+      tags:
+        - catalog
+      x-permission: item.read
+    parameters:
+      - $ref: '#/components/parameters/ID'
   /labels:
     get:
       description: The caller must be allowed to read the labelled records. A PDF holds at most 2,000 labels.
@@ -8510,6 +8530,47 @@ components:
         - below_reorder_point
         - archived
       type: string
+    ItemSupply:
+      properties:
+        entries:
+          description: The first 20 sent purchase lines, open work orders and suggestions that the caller may read.
+          items:
+            $ref: '#/components/schemas/ItemSupplyEntry'
+          type: array
+        on_order_qty:
+          $ref: '#/components/schemas/Decimal'
+      required:
+        - on_order_qty
+        - entries
+      type: object
+    ItemSupplyEntry:
+      properties:
+        date:
+          $ref: '#/components/schemas/Date'
+        id:
+          format: uuid
+          type: string
+        label:
+          description: The order's number. Empty for a suggestion.
+          type: string
+        qty:
+          $ref: '#/components/schemas/Decimal'
+        type:
+          $ref: '#/components/schemas/ItemSupplyType'
+      required:
+        - type
+        - id
+        - label
+        - date
+        - qty
+      type: object
+    ItemSupplyType:
+      enum:
+        - purchase_order
+        - work_order
+        - buy_suggestion
+        - make_suggestion
+      type: string
     ItemType:
       enum:
         - raw
@@ -13018,6 +13079,8 @@ components:
           type: array
         next_cursor:
           $ref: '#/components/schemas/NextCursor'
+        summary:
+          $ref: '#/components/schemas/StockSummary'
       required:
         - data
         - next_cursor
@@ -13139,6 +13202,25 @@ components:
       enum:
         - reverse
       type: string
+    StockSummary:
+      description: All stock of the requested sites. Only on the first page, and without item_id and location_id.
+      properties:
+        item_count:
+          format: int32
+          type: integer
+        quarantine_item_count:
+          format: int32
+          type: integer
+        reserved_item_count:
+          format: int32
+          type: integer
+        value:
+          $ref: '#/components/schemas/Cost'
+      required:
+        - item_count
+        - reserved_item_count
+        - quarantine_item_count
+      type: object
     StockTransfer:
       properties:
         allowed_actions:

@@ -8,6 +8,7 @@ import type { Item } from '@/services/generated';
 import { type ItemFilter, useItems } from '@/services/items';
 
 import { PickerList, type PickerRow, PickerSheet } from './picker-sheet';
+import { ScanButton } from './scan/scan-button';
 
 interface ItemPickerProps {
   filter?: ItemFilter;
@@ -32,6 +33,7 @@ function ItemChoices({ filter, isMultiple, onPick, onClose, search }: ItemPicker
     <PickerList
       query={query}
       search={search}
+      searchAccessory={<ScanButton isTonal types={['item', 'lot']} onScan={({ code }) => search.setText(code)} />}
       isMultiple={isMultiple}
       describeRow={describeItem}
       empty={{ message: t(filter?.has_bom ? 'items.noneWithBom' : 'items.emptyMessage') }}

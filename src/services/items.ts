@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useSite } from '@/hooks/use-session';
 
 import { createItem, type ItemInput, type ListItemsData, updateItem } from './generated';
-import { getItemOptions, listItemsInfiniteOptions } from './generated/@tanstack/react-query.gen';
+import { getItemOptions, getItemSupplyOptions, listItemsInfiniteOptions } from './generated/@tanstack/react-query.gen';
 import { usePagedQuery } from './paging';
 import type { CommandOptions } from './use-command';
 
@@ -17,6 +17,11 @@ export function useItems(filter: ItemFilter) {
 export function useItem(id: string) {
   const site = useSite();
   return useQuery(getItemOptions({ path: { id }, query: { site_id: site.id } }));
+}
+
+export function useItemSupply(id: string) {
+  const site = useSite();
+  return useQuery(getItemSupplyOptions({ path: { id }, query: { site_id: site.id } }));
 }
 
 export function saveItem(id: string | undefined, body: ItemInput, options: CommandOptions) {

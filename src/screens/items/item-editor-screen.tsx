@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { BarcodeField } from '@/components/barcode-field';
 import {
   FormDecimalField,
   FormOptionField,
@@ -65,24 +66,14 @@ function ItemEditor({ item }: { item: Partial<Item> }) {
     >
       <Card>
         <FormTextField control={control} name="name" label={t('common.name')} />
-        <Row align="flex-start">
-          <FormTextField
-            flex={1}
-            control={control}
-            name="sku"
-            label={t('items.sku')}
-            autoCapitalize="characters"
-            autoCorrect={false}
-          />
-          <FormTextField
-            flex={1}
-            control={control}
-            name="barcode"
-            label={t('items.barcode')}
-            autoCapitalize="none"
-            autoCorrect={false}
-          />
-        </Row>
+        <FormTextField
+          control={control}
+          name="sku"
+          label={t('items.sku')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        <BarcodeField control={control} name="barcode" />
         <Row align="flex-start">
           <FormOptionField flex={2} control={control} name="type" label={t('items.type')} options={typeOptions} />
           <FormTextField

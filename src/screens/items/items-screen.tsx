@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RecordList } from '@/components/record-list';
+import { LabelSheet } from '@/components/scan/label-sheet';
 import { Screen } from '@/components/screen';
 import { Button, IconButton, ListRow, Pill, RowGroup, SegmentedControl } from '@/components/ui';
 import { ITEM_TYPE_ICONS } from '@/constants/icons';
@@ -9,6 +10,7 @@ import { useSearch } from '@/hooks/use-search';
 import { useCan } from '@/hooks/use-session';
 import { formatQty, joinParts } from '@/lib/format';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
+import { StockScanButton } from '@/screens/stock/stock-scan-button';
 import type { Item } from '@/services/generated';
 import { useItems } from '@/services/items';
 
@@ -19,6 +21,7 @@ export function ItemsScreen() {
   const navigation = useAppNavigation();
   const canWrite = useCan()('item.write');
   const [status, setStatus] = useState(useRouteParams<'Items'>()?.status ?? 'active');
+  const [isPrinting, setIsPrinting] = useState(false);
   const search = useSearch();
   const query = useItems({ status, q: search.query });
   const openEditor = () => navigation.navigate('ItemEditor');
@@ -26,12 +29,18 @@ export function ItemsScreen() {
   return (
     <Screen
       title={t('items.title')}
-      actions={canWrite && <IconButton icon="plus" label={t('items.add')} onPress={openEditor} />}
+      actions={
+        <>
+          <IconButton icon="printer" label={t('stock.printLabels')} onPress={() => setIsPrinting(true)} />
+          {canWrite && <IconButton icon="plus" label={t('items.add')} onPress={openEditor} />}
+        </>
+      }
     >
       <RecordList
         query={query}
         search={search}
         searchPlaceholder={t('items.searchPlaceholder')}
+        searchAccessory={<StockScanButton />}
         isFiltered={status !== 'active'}
         header={
           <SegmentedControl
@@ -56,6 +65,7 @@ export function ItemsScreen() {
           ),
         }}
       />
+      {isPrinting && <LabelSheet type="item" name={t('items.title')} onClose={() => setIsPrinting(false)} />}
     </Screen>
   );
 }

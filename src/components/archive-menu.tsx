@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAppNavigation } from '@/navigation/hooks';
+import { type Send, useCommand } from '@/services/use-command';
+import { askConfirmation } from '@/stores/overlays';
+
+import { ActionMenu } from './action-menu';
+
+interface ArchiveMenuProps {
+  allowedActions: readonly string[];
+  archive: Send<void, unknown>;
+  restore: Send<void, unknown>;
+  remove: Send<void, unknown>;
+  deleteTitle: string;
+  deleteMessage: string;
+}
+
+/** The menu that archives, restores or deletes a master record. Deleting asks first, and then leaves the screen. */
+export function ArchiveMenu({ allowedActions, deleteTitle, deleteMessage, ...requests }: ArchiveMenuProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const archive = useCommand(requests.archive);
+  const restore = useCommand(requests.restore);
+  const remove = useCommand(requests.remove, { onSuccess: () => navigation.goBack() });
+  const confirmDeletion = async () => {
+    const confirmation = { title: deleteTitle, message: deleteMessage, confirmLabel: t('common.delete') };
+    if (await askConfirmation({ ...confirmation, isDestructive: true })) remove.run();
+  };
+
+  return (
+    <ActionMenu
+      actions={[
+        allowedActions.includes('archive') && {
+          icon: 'archive-arrow-down',
+          label: t('common.archive'),
+          onPress: archive.run,
+        },
+        allowedActions.includes('restore') && {
+          icon: 'archive-arrow-up',
+          label: t('common.restore'),
+          onPress: restore.run,
+        },
+        allowedActions.includes('delete') && {
+          icon: 'delete',
+          label: t('common.delete'),
+          isDestructive: true,
+          onPress: () => void confirmDeletion(),
+        },
+      ]}
+    />
+  );
+}

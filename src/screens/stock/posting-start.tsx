@@ -1,0 +1,105 @@
+import { useQueries } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { useLocationNamer } from '@/components/location-picker';
+import { Screen, ScrollContent } from '@/components/screen';
+import { LoadingState, StateView } from '@/components/state-view';
+import { useCan, useSite } from '@/hooks/use-session';
+import type { ScannedRecord } from '@/lib/scan/scanned-record';
+import type { Reference } from '@/lib/schemas';
+import type { Item, StockLot } from '@/services/generated';
+import { getItemOptions, getLocationOptions } from '@/services/generated/@tanstack/react-query.gen';
+import { listCachedCodes } from '@/services/scan-codes';
+
+/** What a posting needs to know of an item. */
+export const stockItemSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  unit: z.string(),
+  hasIntegerQty: z.boolean(),
+});
+export type StockItem = z.infer<typeof stockItemSchema>;
+
+export const toStockItem = ({
+  id,
+  name,
+  unit = '',
+  has_integer_qty: hasIntegerQty = false,
+}: Item | ScannedRecord): StockItem => ({
+  id,
+  name,
+  unit,
+  hasIntegerQty,
+});
+
+export const getLotItem = (row: StockLot): StockItem => ({
+  id: row.item_id,
+  name: row.item_name,
+  unit: row.unit,
+  hasIntegerQty: row.has_integer_qty,
+});
+
+export interface RecordNames {
+  getItem: (id: string) => StockItem;
+  getLocation: (id: string) => Reference;
+}
+
+interface PostingStartProps {
+  title: string;
+  /** The records that the form starts with. */
+  itemIds: string[];
+  locationIds: string[];
+  isLoading?: boolean;
+  children: (names: RecordNames) => ReactNode;
+}
+
+/**
+ * Names the records that a posting starts with, from the prefetched codes or else from the server, and then shows
+ * the form for good. A record that neither knows keeps a generic name, so that the work can go on offline.
+ */
+export function PostingStart({ title, itemIds, locationIds, isLoading, children }: PostingStartProps) {
+  const { t } = useTranslation();
+  const site = useSite();
+  const canPost = useCan()('stock.write');
+  const nameLocation = useLocationNamer();
+  const [codes] = useState(
+    () => new Map(listCachedCodes(site.id, ['item', 'location']).map((code) => [code.id, code])),
+  );
+  const itemQueries = useQueries({
+    queries: itemIds
+      .filter((id) => !codes.has(id))
+      .map((id) => getItemOptions({ path: { id }, query: { site_id: site.id } })),
+  });
+  const locationQueries = useQueries({
+    queries: locationIds.filter((id) => !codes.has(id)).map((id) => getLocationOptions({ path: { id } })),
+  });
+  const [isStarted, setIsStarted] = useState(false);
+  if (!isStarted && !isLoading && ![...itemQueries, ...locationQueries].some((query) => query.isPending))
+    setIsStarted(true);
+
+  if (!isStarted || !canPost) {
+    return (
+      <Screen title={title}>
+        <ScrollContent>
+          {canPost ? (
+            <LoadingState />
+          ) : (
+            <StateView icon="lock" title={t('states.forbiddenTitle')} message={t('errors.forbidden')} />
+          )}
+        </ScrollContent>
+      </Screen>
+    );
+  }
+  return children({
+    getItem: (id) => {
+      const item = codes.get(id) ?? itemQueries.find(({ data }) => data?.id === id)?.data;
+      return item ? toStockItem(item) : { id, name: t('items.one'), unit: '', hasIntegerQty: false };
+    },
+    getLocation: (id) => {
+      const location = codes.get(id) ?? locationQueries.find(({ data }) => data?.id === id)?.data;
+      return location ? nameLocation(location) : { id, name: t('stock.locations.one') };
+    },
+  });
+}

@@ -1,0 +1,103 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useSite } from '@/hooks/use-session';
+
+import {
+  createLocation,
+  listLocations,
+  type ListLocationsData,
+  type ListStockLotsData,
+  type ListStockMovesData,
+  type LocationInput,
+  type StockLot,
+  updateLocation,
+} from './generated';
+import {
+  getLocationOptions,
+  getStockCountOptions,
+  getStockTransferOptions,
+  listLocationsInfiniteOptions,
+  listStockCountsOptions,
+  listStockLotsInfiniteOptions,
+  listStockMovesInfiniteOptions,
+} from './generated/@tanstack/react-query.gen';
+import { type Page, usePagedQuery } from './paging';
+import { isNetworkError } from './problem';
+import { listCachedCodes } from './scan-codes';
+import type { CommandOptions } from './use-command';
+
+const MAX_PAGE_SIZE = 200;
+const RECENT_COUNT_LIMIT = 3;
+
+export type LotFilter = NonNullable<ListStockLotsData['query']>;
+export type MoveFilter = NonNullable<ListStockMovesData['query']>;
+
+/** A location implies its site, which need not be the current one. */
+function useSiteScope(locationId: string | undefined): { site_id?: string } {
+  const site = useSite();
+  return locationId ? {} : { site_id: site.id };
+}
+
+export function useStockLots(filter: LotFilter, isEnabled = true) {
+  const query = { ...useSiteScope(filter.location_id), ...filter };
+  return usePagedQuery({ ...listStockLotsInfiniteOptions({ query }), enabled: isEnabled });
+}
+
+/** Loads every page. The rows are undefined until all are there, and stay so if they cannot be loaded. */
+export function useAllStockLots(filter: LotFilter, isEnabled = true): { rows?: StockLot[]; isLoading: boolean } {
+  const query = useStockLots({ ...filter, limit: MAX_PAGE_SIZE }, isEnabled);
+  const { hasNextPage, isFetching, isError, isPlaceholderData, fetchNextPage } = query;
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !isError) void fetchNextPage();
+  }, [hasNextPage, isFetching, isError, fetchNextPage]);
+
+  const rows = hasNextPage || isPlaceholderData ? undefined : query.data?.pages.flatMap((page) => page.data);
+  return { rows, isLoading: isEnabled && !rows && !isError };
+}
+
+export function useStockMoves(filter: MoveFilter) {
+  return usePagedQuery(listStockMovesInfiniteOptions({ query: { ...useSiteScope(filter.location_id), ...filter } }));
+}
+
+export function useLocations(filter: NonNullable<ListLocationsData['query']>) {
+  const site = useSite();
+  return usePagedQuery(listLocationsInfiniteOptions({ query: { site_id: site.id, ...filter } }));
+}
+
+export interface LocationChoice {
+  id: string;
+  code: string;
+  item_count?: number;
+}
+
+/** Lists a site's locations, from the prefetched codes while the server cannot be reached. */
+export function useLocationChoices(siteId: string, searchText: string | undefined) {
+  return usePagedQuery({
+    queryKey: ['locationChoices', siteId, searchText],
+    queryFn: async ({ pageParam, signal }): Promise<Page<LocationChoice>> => {
+      const cursor = typeof pageParam === 'string' ? pageParam : undefined;
+      try {
+        return (await listLocations({ query: { site_id: siteId, q: searchText, cursor }, signal })).data;
+      } catch (error) {
+        const cached = listCachedCodes(siteId, ['location']);
+        if (!isNetworkError(error) || cursor || cached.length === 0) throw error;
+        const matches = cached.filter(({ code }) => code.toLowerCase().includes(searchText?.toLowerCase() ?? ''));
+        return { data: matches.sort((first, second) => first.code.localeCompare(second.code)), next_cursor: null };
+      }
+    },
+  });
+}
+
+export const useLocation = (id: string) => useQuery(getLocationOptions({ path: { id } }));
+
+export const useStockTransfer = (id: string) => useQuery(getStockTransferOptions({ path: { id } }));
+
+export const useStockCount = (id: string) => useQuery(getStockCountOptions({ path: { id } }));
+
+export const useRecentCounts = (locationId: string) =>
+  useQuery(listStockCountsOptions({ query: { location_id: locationId, limit: RECENT_COUNT_LIMIT } }));
+
+export function saveLocation(id: string | undefined, body: LocationInput, options: CommandOptions) {
+  return id ? updateLocation({ path: { id }, body }) : createLocation({ body, ...options });
+}
