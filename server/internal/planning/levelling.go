@@ -75,7 +75,7 @@ func storePlacements(ctx context.Context, tx *database.Tx, siteID uuid.UUID, pla
 func (w *workload) describePlan(placements []schedule.Placement) planningapi.LevellingPlan {
 	plan := planningapi.LevellingPlan{
 		OrderCount:    len(placements),
-		OverloadCount: schedule.CountOverloads(w.orders, w.calendar),
+		OverloadCount: len(schedule.ListOverloadDates(w.orders, w.calendar)),
 		Orders:        []planningapi.LevelledOrder{},
 	}
 	var summary []byte

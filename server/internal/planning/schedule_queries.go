@@ -5,6 +5,7 @@ import (
 	"context"
 	"slices"
 
+	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
 
 	"taktline/server/internal/planning/internal/schedule"
@@ -15,7 +16,7 @@ import (
 	"taktline/server/internal/platform/optional"
 )
 
-const defaultDayCount = 7
+const defaultDayCount, overloadDayCount = 7, 14
 
 type workCentreDay struct {
 	workCentre *schedule.WorkCentre
@@ -47,6 +48,21 @@ func getSchedule(ctx context.Context, tx *database.Tx, filter planningapi.GetSch
 		}
 	}
 	return result, nil
+}
+
+// CountOverloads returns the number of overloaded work centre days of a site in the two weeks from today.
+func CountOverloads(ctx context.Context, tx *database.Tx, siteID uuid.UUID) (int, error) {
+	loaded, err := loadWorkload(ctx, tx, siteID)
+	if err != nil {
+		return 0, err
+	}
+	overloadCount := 0
+	for _, date := range schedule.ListOverloadDates(loaded.orders, loaded.calendar) {
+		if dayOffset := date.DaysSince(loaded.today); dayOffset >= 0 && dayOffset < overloadDayCount {
+			overloadCount++
+		}
+	}
+	return overloadCount, nil
 }
 
 // groupWork returns the work of each work centre and day from firstDate to lastDate, in its order within the day.

@@ -118,7 +118,7 @@ func checkEdit(ctx context.Context, tx *database.Tx, row lockedSuggestion, input
 		return err
 	}
 	if row.HasIntegerQty && !input.Qty.IsInteger() {
-		return apperror.Invalid("qty", "integer_qty", "qty is %s, but item %s has integer quantities", input.Qty, row.Sku)
+		return apperror.Invalid("qty", "not_integer", "qty is %s, but item %s has integer quantities", input.Qty, row.Sku)
 	}
 	if input.SupplierID != nil && !isBuy(row.MrpSuggestion) {
 		return apperror.Invalid("supplier_id", "invalid", "a make suggestion has no supplier")

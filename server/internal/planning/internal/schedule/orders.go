@@ -87,8 +87,8 @@ func (o *Order) GetFirstAllocation() Allocation {
 	return o.Operations[0].Allocations[0]
 }
 
-// CountOverloads returns the number of work centre days whose load exceeds their capacity.
-func CountOverloads(orders []*Order, siteCalendar Calendar) int {
+// ListOverloadDates returns a date for each work centre and day whose load exceeds its capacity, in no order.
+func ListOverloadDates(orders []*Order, siteCalendar Calendar) []calendar.Date {
 	type workCentreDay struct {
 		workCentre *WorkCentre
 		date       calendar.Date
@@ -102,11 +102,11 @@ func CountOverloads(orders []*Order, siteCalendar Calendar) int {
 			}
 		}
 	}
-	overloadCount := 0
+	var dates []calendar.Date
 	for key, load := range loads {
 		if load.GreaterThan(decimal.NewFromInt(int64(key.workCentre.GetCapacity(siteCalendar, key.date)))) {
-			overloadCount++
+			dates = append(dates, key.date)
 		}
 	}
-	return overloadCount
+	return dates
 }

@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, Column, Notice, Row, SegmentedControl, SelectField } from '@/components/ui';
+import { formatNumber } from '@/lib/format';
+import { useAppNavigation } from '@/navigation/hooks';
+import type { MrpRun, MrpSuggestionAction } from '@/services/generated';
+
+export type ActionFilter = MrpSuggestionAction | 'all';
+
+const ACTION_FILTERS = ['all', 'buy', 'make'] as const;
+const MAX_NAMED_ITEM_COUNT = 3;
+const HORIZON_WIDTH = 118;
+
+interface MrpHeaderProps {
+  run: MrpRun;
+  /** False while the run's counts would not match the rows. */
+  hasCounts: boolean;
+  actionFilter: ActionFilter;
+  onActionFilterChange: (filter: ActionFilter) => void;
+  onHorizonPress: (() => void) | undefined;
+}
+
+export function countOpenSuggestions({ open_buy_count: buy, open_make_count: make }: MrpRun, filter: ActionFilter) {
+  return { all: buy + make, buy, make }[filter];
+}
+
+export function MrpHeader({ run, hasCounts, actionFilter, onActionFilterChange, onHorizonPress }: MrpHeaderProps) {
+  const { t } = useTranslation();
+  const options = ACTION_FILTERS.map((value) => {
+    const label = t(value === 'all' ? 'common.all' : `planning.actions.${value}`);
+    const total = formatNumber(countOpenSuggestions(run, value));
+    return { value, label: hasCounts ? t('planning.mrp.tabCount', { label, total }) : label };
+  });
+  return (
+    <>
+      <Row>
+        <Column flex={1}>
+          <SegmentedControl options={options} value={actionFilter} onChange={onActionFilterChange} />
+        </Column>
+        <Column style={{ width: HORIZON_WIDTH }}>
+          <SelectField
+            label={t('planning.mrp.horizon')}
+            text={t('common.days', { count: run.horizon_days })}
+            disabled={!onHorizonPress}
+            onPress={() => onHorizonPress?.()}
+          />
+        </Column>
+      </Row>
+      <RunNotices run={run} />
+    </>
+  );
+}
+
+function RunNotices({ run }: { run: MrpRun }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const draftNames = run.draft_bom_items.slice(0, MAX_NAMED_ITEM_COUNT).map(({ label }) => label);
+  if (run.draft_bom_items.length > MAX_NAMED_ITEM_COUNT) draftNames.push('…');
+  const openNotices = () => navigation.navigate('Expedite', { runId: run.id });
+  return (
+    <>
+      {run.expedite_item_count > 0 && (
+        <Notice
+          tone="red"
+          icon="truck-fast"
+          message={t('planning.mrp.expedite', { count: run.expedite_item_count })}
+          action={<Button variant="text" label={t('planning.mrp.view')} onPress={openNotices} />}
+        />
+      )}
+      {draftNames.length > 0 && <Notice message={t('planning.mrp.draftBoms', { names: draftNames.join(', ') })} />}
+      {run.beyond_horizon_line_count > 0 && (
+        <Notice tone="slate" message={t('planning.mrp.beyondHorizon', { count: run.beyond_horizon_line_count })} />
+      )}
+    </>
+  );
+}

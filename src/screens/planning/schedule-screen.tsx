@@ -1,0 +1,179 @@
+import sortBy from 'lodash/sortBy';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ScrollViewContainer } from 'react-native-reorderable-list';
+
+import { ActionMenu } from '@/components/action-menu';
+import { DateSheet } from '@/components/date-sheet';
+import { StaleDataNotice } from '@/components/record-list';
+import { pageStyles, Screen, useBottomPadding } from '@/components/screen';
+import { ErrorState, LoadingState, OfflineBanner, StateView } from '@/components/state-view';
+import { Button, Column, IconButton, Notice, Row, SegmentedControl, Text } from '@/components/ui';
+import { spacing } from '@/constants/metrics';
+import { useRefreshControl } from '@/hooks/use-refresh-control';
+import { useCan } from '@/hooks/use-session';
+import { addDays, getToday } from '@/lib/dates';
+import { useAppNavigation } from '@/navigation/hooks';
+import type { Schedule } from '@/services/generated';
+import { useScheduleWeek } from '@/services/planning';
+
+import { DayLoadCard } from './day-load-card';
+import { DayStrip } from './day-strip';
+import { DAYS_PER_WEEK, formatWeek, getMonday, hasOverload } from './schedule-days';
+import { WeekLoadCards } from './week-load-cards';
+
+const VIEWS = ['day', 'week'] as const;
+
+export function ScheduleScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canWrite = useCan()('wo.write');
+  const paddingBottom = useBottomPadding();
+  const [date, setDate] = useState(getToday);
+  const [view, setView] = useState<(typeof VIEWS)[number]>('day');
+  const [isPickingDate, setIsPickingDate] = useState(false);
+  const query = useScheduleWeek(getMonday(date));
+  const refreshControl = useRefreshControl(query.refetch);
+  const schedule = query.data;
+  const showDay = (newDate: string) => {
+    setDate(newDate);
+    setView('day');
+  };
+
+  const actions = (
+    <>
+      <IconButton icon="calendar" label={t('planning.schedule.goToDate')} onPress={() => setIsPickingDate(true)} />
+      <ActionMenu
+        actions={[
+          canWrite && {
+            icon: 'chart-gantt',
+            label: t('planning.levelling.title'),
+            onPress: () => navigation.navigate('Levelling'),
+          },
+          canWrite && {
+            icon: 'calendar-edit',
+            label: t('planning.calendar.title'),
+            onPress: () => navigation.navigate('WorkingDays'),
+          },
+        ]}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('planning.schedule.title')} actions={actions}>
+      <Row gap="none" style={styles.toolbar}>
+        <IconButton
+          icon="chevron-left"
+          label={t('planning.schedule.previousWeek')}
+          onPress={() => setDate(addDays(date, -DAYS_PER_WEEK))}
+        />
+        <Text weight="bold" align="center" style={styles.week}>
+          {formatWeek(getMonday(date))}
+        </Text>
+        <IconButton
+          icon="chevron-right"
+          label={t('planning.schedule.nextWeek')}
+          onPress={() => setDate(addDays(date, DAYS_PER_WEEK))}
+        />
+        <Column style={styles.views}>
+          <SegmentedControl
+            options={VIEWS.map((value) => ({ value, label: t(`planning.schedule.views.${value}`) }))}
+            value={view}
+            onChange={setView}
+          />
+        </Column>
+      </Row>
+      <ScrollViewContainer
+        refreshControl={refreshControl}
+        contentContainerStyle={[pageStyles.content, { paddingBottom }]}
+      >
+        {query.isPending && <LoadingState />}
+        {query.isLoadingError && <ErrorState error={query.error} onRetry={() => void query.refetch()} />}
+        {schedule && (
+          <>
+            <OfflineBanner updatedAt={query.dataUpdatedAt} />
+            <StaleDataNotice error={query.error} onRetry={() => void query.refetch()} />
+            {view === 'day' && <DayStrip schedule={schedule} selectedDate={date} onSelect={setDate} />}
+            <LoadNotice schedule={schedule} onShowDay={showDay} />
+            {view === 'day' ? (
+              <DayLoads schedule={schedule} date={date} />
+            ) : (
+              <WeekLoadCards days={schedule.days} onShowDay={showDay} />
+            )}
+            {schedule.days.every(({ loads }) => loads.length === 0) && <NoWorkCentres />}
+          </>
+        )}
+      </ScrollViewContainer>
+      {isPickingDate && (
+        <DateSheet
+          title={t('planning.schedule.goToDate')}
+          value={date}
+          onChange={setDate}
+          onClose={() => setIsPickingDate(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function LoadNotice({ schedule, onShowDay }: { schedule: Schedule; onShowDay: (date: string) => void }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { first_backlog_date: backlogDate, backlog_order_count: backlogCount } = schedule;
+  if (schedule.can_edit && schedule.days.some(hasOverload)) {
+    const action = (
+      <Button variant="text" label={t('planning.schedule.level')} onPress={() => navigation.navigate('Levelling')} />
+    );
+    return <Notice icon="chart-gantt" message={t('planning.schedule.overload')} action={action} />;
+  }
+  if (!backlogDate) return null;
+  const action = <Button variant="text" label={t('planning.mrp.view')} onPress={() => onShowDay(backlogDate)} />;
+  return <Notice icon="history" message={t('planning.schedule.backlog', { count: backlogCount })} action={action} />;
+}
+
+function DayLoads({ schedule, date }: { schedule: Schedule; date: string }) {
+  const { t } = useTranslation();
+  const day = schedule.days.find((candidate) => candidate.date === date);
+  if (!day) return null;
+  // Overloaded work centres come first, and idle ones last.
+  const loads = sortBy(day.loads, [({ is_overloaded }) => !is_overloaded, ({ entries }) => entries.length === 0]);
+  return (
+    <>
+      {!day.is_working_day && (
+        <Notice tone="slate" icon="calendar-remove" message={day.holiday_name ?? t('planning.schedule.dayOff')} />
+      )}
+      {loads.map((load) => (
+        <DayLoadCard key={date + load.work_centre_id} date={date} load={load} canEdit={schedule.can_edit} />
+      ))}
+    </>
+  );
+}
+
+function NoWorkCentres() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canAdd = useCan()('bom.write');
+  return (
+    <StateView
+      icon="factory"
+      title={t('planning.schedule.noWorkCentresTitle')}
+      message={t('planning.schedule.noWorkCentresMessage')}
+    >
+      {canAdd && (
+        <Button
+          icon="plus"
+          label={t('planning.schedule.addWorkCentre')}
+          onPress={() => navigation.navigate('WorkCentreEditor')}
+        />
+      )}
+    </StateView>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { paddingLeft: spacing.xs, paddingRight: spacing.lg, paddingBottom: spacing.xs },
+  week: { flex: 1 },
+  views: { width: 136 },
+});
