@@ -51,7 +51,7 @@ export function FormSwitch<Values extends FieldValues>({
   control,
   name,
   ...props
-}: Binding<Values> & { label: string; description?: string }) {
+}: Binding<Values> & { label: string; description?: string; isLarge?: boolean }) {
   const { field } = useController({ control, name });
   return <SwitchRow {...props} value={Boolean(field.value)} onChange={field.onChange} />;
 }

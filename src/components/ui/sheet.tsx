@@ -10,7 +10,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, spacing } from '@/constants/metrics';
+import { radii, sizes, spacing } from '@/constants/metrics';
 import { useTheme } from '@/hooks/use-theme';
 
 import { IconButton } from './button';
@@ -24,6 +24,8 @@ interface SheetProps {
   onClose: () => void;
   /** A tall sheet has a fixed height, and its content scrolls by itself. Any other fits its content. */
   isTall?: boolean;
+  /** The Shop Floor size of the close button. */
+  isLarge?: boolean;
   children: ReactNode;
 }
 
@@ -39,7 +41,7 @@ export function Sheet(props: SheetProps) {
   );
 }
 
-function SheetSurface({ title, onClose, isTall, children }: SheetProps) {
+function SheetSurface({ title, onClose, isTall, isLarge, children }: SheetProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -60,7 +62,13 @@ function SheetSurface({ title, onClose, isTall, children }: SheetProps) {
       <Text role="heading" variant="heading" style={styles.fill}>
         {title}
       </Text>
-      <IconButton icon="close" color="textSecondary" label={t('common.close')} onPress={onClose} />
+      <IconButton
+        icon="close"
+        color="textSecondary"
+        label={t('common.close')}
+        size={isLarge ? sizes.shopFloorTouch : undefined}
+        onPress={onClose}
+      />
     </Row>
   );
 

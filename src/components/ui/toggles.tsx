@@ -41,9 +41,11 @@ interface SwitchRowProps {
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;
+  /** The Shop Floor size. */
+  isLarge?: boolean;
 }
 
-export function SwitchRow({ label, description, icon, value, onChange, disabled }: SwitchRowProps) {
+export function SwitchRow({ label, description, icon, value, onChange, disabled, isLarge }: SwitchRowProps) {
   return (
     <Touchable
       role="switch"
@@ -51,11 +53,13 @@ export function SwitchRow({ label, description, icon, value, onChange, disabled 
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={styles.switchRow}
+      style={[styles.switchRow, isLarge && { minHeight: sizes.shopFloorTouch }]}
     >
       {icon && <Icon name={icon} />}
       <Column gap="none" flex={1}>
-        <Text weight="medium">{label}</Text>
+        <Text variant={isLarge ? 'title' : 'body'} weight="medium">
+          {label}
+        </Text>
         {description ? (
           <Text variant="meta" color="textSecondary">
             {description}

@@ -15,6 +15,7 @@ export const home = {
     Integrations: 'Integrations',
     Items: 'Items',
     Locations: 'Locations',
+    LotSearch: 'Lot trace',
     Partners: 'Partners',
     Reports: 'Reports',
     Roles: 'Roles',

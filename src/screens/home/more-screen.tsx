@@ -29,6 +29,7 @@ const GROUPS = [
       { route: 'Partners', icon: 'account-group', permission: 'partner.read' },
       { route: 'Locations', icon: 'map-marker', permission: 'stock.read' },
       { route: 'WorkCentres', icon: 'factory', permission: 'wo.read' },
+      { route: 'LotSearch', icon: 'source-branch', permission: 'stock.read' },
       { route: 'Assets', icon: 'robot-industrial', permission: 'maintenance.read' },
       { route: 'Imports', icon: 'file-upload', permission: 'item.write' },
     ],
