@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
@@ -52,9 +53,12 @@ export function RecordList<Item extends object>(props: RecordListProps<Item>) {
   const refreshControl = useRefreshControl(query.refetch);
   const rows = query.data?.pages.flatMap((page) => page.data) ?? [];
   const isNarrowed = Boolean(search?.text || search?.query || props.isFiltered);
+  // A covered screen can measure its rows as 0 high. A list that empties then would draw no later row, so it remounts.
+  const isCoveredAndEmpty = !useIsFocused() && rows.length === 0;
 
   return (
     <FlashList
+      key={String(isCoveredAndEmpty)}
       data={rows}
       keyExtractor={getKey}
       renderItem={({ item, index }) => <View style={styles.row}>{renderRow(item, index)}</View>}

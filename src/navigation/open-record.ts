@@ -20,6 +20,8 @@ const DETAIL_ROUTES = {
   receipt: 'Receipt',
   sales_order: 'SalesOrder',
   shipment: 'Shipment',
+  stock_count: 'PostedCount',
+  stock_transfer: 'StockTransfer',
   task: 'Task',
   work_centre: 'WorkCentre',
   work_order: 'WorkOrder',

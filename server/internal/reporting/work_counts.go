@@ -5,6 +5,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"taktline/server/internal/planning"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/reporting/internal/db"
@@ -15,6 +16,14 @@ func getWorkCounts(ctx context.Context, tx *database.Tx, siteID *uuid.UUID) (rep
 	siteIDs, err := tx.Actor.ResolveSiteFilter(siteID)
 	if err != nil {
 		return reportingapi.WorkCounts{}, err
+	}
+	overloadCount := 0
+	for _, id := range siteIDs {
+		siteCount, err := planning.CountOverloads(ctx, tx, id)
+		if err != nil {
+			return reportingapi.WorkCounts{}, err
+		}
+		overloadCount += siteCount
 	}
 	counts, err := db.New(tx).GetWorkCounts(ctx, db.GetWorkCountsParams{CompanyID: tx.Actor.CompanyID, SiteIds: siteIDs, Now: tx.Now})
 	revealCount := func(permission commonapi.Permission, count int64) *int {
@@ -30,6 +39,7 @@ func getWorkCounts(ctx context.Context, tx *database.Tx, siteID *uuid.UUID) (rep
 		Customers:              revealCount(commonapi.PermissionPartnerRead, counts.Customers),
 		Suppliers:              revealCount(commonapi.PermissionPartnerRead, counts.Suppliers),
 		OpenSuggestions:        revealCount(commonapi.PermissionMrpRead, counts.OpenSuggestions),
+		OverloadedDays:         revealCount(commonapi.PermissionWoRead, int64(overloadCount)),
 		ReleasedBoms:           revealCount(commonapi.PermissionBomRead, counts.ReleasedBoms),
 		OpenPurchaseOrders:     revealCount(commonapi.PermissionPoRead, counts.OpenPurchaseOrders),
 		DueReceipts:            revealCount(commonapi.PermissionPoRead, counts.DueReceipts),

@@ -28,7 +28,7 @@ function useTextBinding<Values extends FieldValues>({ control, name, hidesMessag
     ref: field.ref,
     value: String(field.value ?? ''),
     onChange: field.onChange,
-    isInvalid: fieldState.invalid,
+    isInvalid: props.isInvalid || fieldState.invalid,
     error: hidesMessage ? undefined : fieldState.error?.message,
   };
 }

@@ -1,9 +1,9 @@
-import isEqual from 'lodash/isEqual';
 import { useEffect, useState } from 'react';
 import { type DefaultValues, type FieldValues, useFormState } from 'react-hook-form';
 
 import { queryClient } from '@/services/query-cache';
 
+import { mergeValues } from './merge-values';
 import type { AnyForm } from './use-submit';
 
 export interface Conflict<Values> {
@@ -13,7 +13,7 @@ export interface Conflict<Values> {
 }
 
 /**
- * After a version conflict, refetches the record and merges it into the form: each top-level field that this user
+ * After a version conflict, refetches the record and merges it into the form: each field or line that this user
  * changed keeps their input, and every other field, the version included, takes the stored value.
  */
 export function useConflictMerge<Values extends FieldValues, Output>(
@@ -33,12 +33,10 @@ export function useConflictMerge<Values extends FieldValues, Output>(
   useEffect(() => {
     if (!isOutdated || (isDirty && !isRefused)) return;
     const previous = defaultValues as Values;
-    const edits = Object.entries(getValues()).filter(
-      ([name, value]) => name !== 'version' && !isEqual(value, previous[name]),
-    );
+    const merged = mergeValues(previous, storedValues, getValues());
     reset(storedValues as DefaultValues<Values>);
-    if (edits.length === 0) return;
-    reset({ ...storedValues, ...Object.fromEntries(edits) }, { keepDefaultValues: true });
+    if (!isDirty) return;
+    reset(merged, { keepDefaultValues: true });
     // eslint-disable-next-line react-hooks/set-state-in-effect -- The merge is a one-time reaction to refetched data.
     setConflict({ previous, latest: storedValues });
   }, [isOutdated, isDirty, isRefused, storedValues, defaultValues, reset, getValues]);

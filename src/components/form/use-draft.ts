@@ -8,9 +8,16 @@ import type { FieldValues } from 'react-hook-form';
 import { useMe } from '@/hooks/use-session';
 import { showToast } from '@/stores/overlays';
 
+import { mergeValues } from './merge-values';
 import type { AnyForm } from './use-submit';
 
 const WRITE_DELAY_MS = 300;
+
+interface Draft<Values> {
+  /** What the form started from. */
+  base: Values;
+  values: Values;
+}
 
 /** Stores a form's unsaved values under draftKey, and restores them when the form opens again. */
 export function useDraft<Values extends FieldValues, Output>(
@@ -26,18 +33,20 @@ export function useDraft<Values extends FieldValues, Output>(
     const initialValues = getValues();
     void AsyncStorage.getItem(storageKey).then((draft) => {
       if (!draft || !isEqual(getValues(), initialValues)) return;
-      reset({ ...initialValues, ...(JSON.parse(draft) as Values) }, { keepDefaultValues: true });
+      // The record may have changed since, so only the edits are restored.
+      const { base, values } = JSON.parse(draft) as Draft<Values>;
+      reset(mergeValues(base, initialValues, values), { keepDefaultValues: true });
       showToast({ message: t('common.draftRestored'), action: { label: t('common.discard'), onPress: () => reset() } });
     });
 
-    const writeDraft = debounce((isDirty: boolean | undefined) => {
+    const writeDraft = debounce((isDirty: boolean | undefined, base: unknown) => {
       void (isDirty
-        ? AsyncStorage.setItem(storageKey, JSON.stringify(getValues()))
+        ? AsyncStorage.setItem(storageKey, JSON.stringify({ base: base, values: getValues() }))
         : AsyncStorage.removeItem(storageKey));
     }, WRITE_DELAY_MS);
     const unsubscribe = subscribe({
       formState: { values: true, isDirty: true },
-      callback: ({ isDirty }) => writeDraft(isDirty),
+      callback: ({ isDirty, defaultValues }) => writeDraft(isDirty, defaultValues),
     });
     return () => {
       unsubscribe();
