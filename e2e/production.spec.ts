@@ -87,7 +87,6 @@ test('a new order lists its shortage, is released with it, and takes the rest la
   expect(await plant.getStock(plant.rim)).toBe('0');
 
   await plant.countRims('9');
-  await phone.page.reload();
   await phone.tap('Issue material');
   await expect(phone.getField('Quantity of Rim')).toHaveValue('6');
   await phone.tap('Issue material');
@@ -103,6 +102,20 @@ test('returning more than was issued is marked on its field', async ({ phone, ad
 
   await phone.expectText(/^At most 20\sea\.$/);
   expect(await plant.getStock(plant.rim)).toBe('0');
+});
+
+test('returning the unused material puts it back in stock', async ({ phone, admin }) => {
+  const plant = await createWheelPlant(admin, '20');
+  const { id } = await plant.releaseOrder('10');
+  await createOperationLog({ client: admin.client, body: { wo_id: id, seq: 10, event: 'pause', good_qty: '7' } });
+  await phone.open(admin, 'WorkOrder', { id });
+
+  await phone.tap('Return material');
+  await phone.tap('All 6 unused');
+  await phone.tap('Return material');
+
+  await expect(phone.getButton('Open Shop Floor')).toBeVisible();
+  expect(await plant.getStock(plant.rim)).toBe('6');
 });
 
 test('reversing a completion takes the output back and reopens the order', async ({ phone, admin }) => {

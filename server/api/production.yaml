@@ -323,7 +323,7 @@ components:
     WorkOrder:
       description: >-
         good_qty is the last operation's, and scrap_qty is that of all operations. actual_routing_cost prices the
-        measured time, while output_value uses the routing's minutes.
+        measured time where there is any, while output_value always uses the routing's minutes.
       type: object
       required:
         [id, site_id, number, status, item_id, sku, item_name, unit, has_integer_qty, bom_id, bom_revision, qty,

@@ -23,7 +23,9 @@ export function useWorkOrders(filter: ListWorkOrdersData['query']) {
   return usePagedQuery(listWorkOrdersInfiniteOptions({ query: { site_id: site.id, ...filter } }));
 }
 
-export const useWorkOrder = (id: string) => useQuery(getWorkOrderOptions({ path: { id } }));
+export function useWorkOrder(id: string, options?: { refetchOnMount: 'always' }) {
+  return useQuery({ ...getWorkOrderOptions({ path: { id } }), ...options });
+}
 
 export function saveWorkOrder(id: string | undefined, body: WorkOrderInput, options: CommandOptions) {
   return id ? updateWorkOrder({ path: { id }, body }) : createWorkOrder({ body, ...options });

@@ -127,3 +127,12 @@ func TestListQueuedOperations_ReorderedOnTheSchedule_FollowsThatOrder(t *testing
 
 	assert.Equal(t, operationIDs[:2], []uuid.UUID{firstPage.Data[0].Operation.ID, secondPage.Data[0].Operation.ID})
 }
+
+func TestGetWorkOrder_OperationWithoutMeasuredTime_CostsItsRoutingMinutes(t *testing.T) {
+	plant := newPlant(t, "20")
+	released := plant.ReleaseWorkOrder(plant.wheelID, "10")
+
+	plant.BookOperation(released, "pause", "4", firstOperation)
+
+	assert.Equal(t, "8", plant.GetWorkOrder(released.ID).ActualRoutingCost.String())
+}

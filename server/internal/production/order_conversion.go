@@ -5,7 +5,6 @@ import (
 
 	"github.com/shopspring/decimal"
 
-	"taktline/server/internal/engineering"
 	"taktline/server/internal/platform/access"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
@@ -105,9 +104,9 @@ func addCosts(converted *productionapi.WorkOrder, actor *access.Actor, source *o
 		plannedMaterial = plannedMaterial.Add(current.PlannedCost)
 		actualMaterial = actualMaterial.Add(current.IssuedValue)
 	}
-	for _, current := range source.operations {
-		plannedRouting = plannedRouting.Add(current.computeRoutingCost(source.Qty))
-		actualRouting = actualRouting.Add(engineering.ComputeRoutingCost(convertToMinutes(current.WorkedSeconds), current.HourlyRate))
+	for index, processedQty := range listProcessedQtys(source.operations) {
+		plannedRouting = plannedRouting.Add(source.operations[index].computeRoutingCost(source.Qty))
+		actualRouting = actualRouting.Add(source.operations[index].computeActualCost(processedQty))
 	}
 	converted.PlannedMaterialCost = actor.RevealCost(plannedMaterial)
 	converted.PlannedRoutingCost = actor.RevealCost(actor.Currency.Round(plannedRouting))

@@ -102,6 +102,14 @@ func (o operation) computeRoutingCost(qty decimal.Decimal) decimal.Decimal {
 	return engineering.ComputeRoutingCost(qty.Mul(o.MinutesPerUnit), o.HourlyRate)
 }
 
+// computeActualCost prices the measured time, or the routing's time for processedQty if nobody pressed Start.
+func (o operation) computeActualCost(processedQty decimal.Decimal) decimal.Decimal {
+	if o.WorkedSeconds == 0 {
+		return o.computeRoutingCost(processedQty)
+	}
+	return engineering.ComputeRoutingCost(convertToMinutes(o.WorkedSeconds), o.HourlyRate)
+}
+
 func convertToMinutes(seconds int32) decimal.Decimal {
 	return decimal.NewFromInt32(seconds).DivRound(decimal.NewFromInt(60), money.QuantityPlaces)
 }

@@ -78,7 +78,7 @@ export const engineering = {
     scrapPct: 'Scrap',
     seq: 'No.',
     seqRange: 'Enter a number from 1 to 99999.',
-    unitPerProduct: '{{unit}} for one',
+    unit: 'in {{unit}}',
   },
   workCentre: {
     add: 'Add work centre',

@@ -69,7 +69,7 @@ function LineCard({ control, index, item, onRemove }: LineCardProps) {
         <Column gap="none" flex={1}>
           <Text weight="semibold">{item.name}</Text>
           <Text variant="meta" color="textSecondary">
-            {joinParts(item.sku, t('engineering.editor.unitPerProduct', { unit: item.unit }))}
+            {joinParts(item.sku, t('engineering.editor.unit', { unit: item.unit }))}
           </Text>
         </Column>
         <IconButton

@@ -5,10 +5,12 @@ import { StyleSheet } from 'react-native';
 
 import { FormScreen, FormStepper, FormTextField, useSubmit } from '@/components/form';
 import { RecordLoader } from '@/components/record-detail';
+import { ScanButton } from '@/components/scan/scan-button';
 import { FooterFigure } from '@/components/screen';
 import { Button, Card, Column, Row, SummaryCard, Text } from '@/components/ui';
 import { spacing } from '@/constants/metrics';
 import { formatNumber, formatQty } from '@/lib/format';
+import type { ScannedRecord } from '@/lib/scan/scanned-record';
 import { parseDecimal } from '@/lib/schemas';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import {
@@ -34,7 +36,7 @@ export function MaterialsScreen() {
   const { t } = useTranslation();
   const { id, direction } = useRouteParams<'WorkOrderMaterials'>();
   return (
-    <RecordLoader title={t(`production.materials.${direction}`)} query={useWorkOrder(id)}>
+    <RecordLoader title={t(`production.materials.${direction}`)} query={useWorkOrder(id, { refetchOnMount: 'always' })}>
       {(order) => <MaterialsForm order={order} direction={direction} />}
     </RecordLoader>
   );
@@ -64,10 +66,23 @@ function MaterialsForm({ order, direction }: { order: WorkOrder; direction: Dire
   const lineCount = entries.filter(({ qty }) => parseDecimal(qty)?.gt(0)).length;
   const title = t(`production.materials.${direction}`);
 
+  const applyScannedLot = ({ id, lot, qty }: ScannedRecord) => {
+    const index = order.components.findIndex((component) => component.item_id === id);
+    if (index < 0) return t('production.materials.notOnOrder');
+    if (!lot) return t('production.materials.noLotInCode');
+    form.setValue(`entries.${index}.lot`, lot, { shouldDirty: true });
+    if (qty) form.setValue(`entries.${index}.qty`, qty, { shouldDirty: true });
+  };
+
   return (
     <FormScreen
       title={title}
       form={form}
+      actions={
+        direction === 'issue' && (
+          <ScanButton title={t('production.materials.scanLot')} types={['lot', 'item']} onScan={applyScannedLot} />
+        )
+      }
       footer={
         <Row gap="lg">
           <FooterFigure label={t('production.materials.title')} value={formatNumber(lineCount)} />

@@ -120,6 +120,7 @@ function OperationHeading({ order, operation }: { order: WorkOrder; operation: W
   return (
     <>
       <SummaryCard
+        isLarge
         icon="factory"
         overline={joinParts(t('production.operation.unnamed', { seq: operation.seq }), operation.work_centre_name)}
         title={operation.name || order.item_name}
