@@ -14115,7 +14115,7 @@ components:
           type: integer
       type: object
     WorkOrder:
-      description: good_qty is the last operation's, and scrap_qty is that of all operations. actual_routing_cost prices the measured time, while output_value uses the routing's minutes.
+      description: good_qty is the last operation's, and scrap_qty is that of all operations. actual_routing_cost prices the measured time where there is any, while output_value always uses the routing's minutes.
       properties:
         actual_material_cost:
           $ref: '#/components/schemas/Cost'

@@ -5,6 +5,9 @@ import { Column, Text, Touchable } from '@/components/ui';
 import { sizes, spacing } from '@/constants/metrics';
 import { formatMoney } from '@/lib/format';
 
+/** Longer figures go on two lines, so that the name keeps its room. */
+const MAX_INLINE_LENGTH = 17;
+
 interface CostedRowProps {
   title: string;
   subtitle: string;
@@ -21,6 +24,8 @@ interface CostedRowProps {
 /** A compact row of a BOM: a component or an operation. */
 export function CostedRow({ title, subtitle, measure, cost, leading, isMuted, onPress }: CostedRowProps) {
   const Container = onPress ? Touchable : View;
+  const costText = cost === undefined ? '' : formatMoney(cost);
+  const isStacked = measure.length + costText.length > MAX_INLINE_LENGTH;
   return (
     <Container onPress={onPress} style={[styles.row, leading ? styles.withLeading : undefined]}>
       {leading}
@@ -28,25 +33,27 @@ export function CostedRow({ title, subtitle, measure, cost, leading, isMuted, on
         <Text weight={isMuted ? 'medium' : 'semibold'} numberOfLines={2}>
           {title}
         </Text>
-        <Text variant="caption" weight="regular" color="textSecondary">
+        <Text variant="caption" weight="regular" color="textSecondary" numberOfLines={2}>
           {subtitle}
         </Text>
       </Column>
-      <Text variant="meta" color="textSecondary" isNumeric>
-        {measure}
-      </Text>
-      {cost !== undefined && (
-        <Text
-          variant={isMuted ? 'meta' : 'body'}
-          weight={isMuted ? 'regular' : 'bold'}
-          color={isMuted ? 'textSecondary' : 'text'}
-          align="right"
-          isNumeric
-          style={styles.cost}
-        >
-          {formatMoney(cost)}
+      <View style={isStacked ? styles.stackedFigures : styles.figures}>
+        <Text variant="meta" color="textSecondary" isNumeric>
+          {measure}
         </Text>
-      )}
+        {cost !== undefined && (
+          <Text
+            variant={isMuted ? 'meta' : 'body'}
+            weight={isMuted ? 'regular' : 'bold'}
+            color={isMuted ? 'textSecondary' : 'text'}
+            align="right"
+            isNumeric
+            style={styles.cost}
+          >
+            {costText}
+          </Text>
+        )}
+      </View>
     </Container>
   );
 }
@@ -63,5 +70,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   withLeading: { paddingLeft: 7, gap: 7 },
+  figures: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stackedFigures: { flexDirection: 'column-reverse', alignItems: 'flex-end' },
   cost: { minWidth: 58 },
 });

@@ -71,7 +71,7 @@ interface ComparisonRowProps {
 
 function ComparisonRow({ label, planned, actual, format = formatMoney }: ComparisonRowProps) {
   return (
-    <Row style={styles.row}>
+    <Row wrap justify="flex-end" style={styles.row}>
       <Text color="textSecondary" style={styles.label}>
         {label}
       </Text>
@@ -93,7 +93,7 @@ function ComparisonRow({ label, planned, actual, format = formatMoney }: Compari
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: 14, paddingVertical: 8 },
-  row: { minHeight: 44, paddingHorizontal: 14 },
-  label: { flex: 1 },
+  row: { paddingHorizontal: 14, paddingVertical: 12, rowGap: 2 },
+  label: { flexGrow: 1 },
   figure: { minWidth: 96 },
 });

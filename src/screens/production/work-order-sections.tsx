@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SeqBadge } from '@/components/seq-badge';
@@ -7,9 +8,11 @@ import { formatMinutes, formatSeconds } from '@/lib/durations';
 import { formatQty, joinParts } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { WorkOrder, WorkOrderComponent, WorkOrderOperation } from '@/services/generated';
+import { getServerTime } from '@/stores/connection';
 
 import { getOperationName, getWorkCentreName, OPERATION_STATUS_TONES } from './labels';
 import { getUnissuedQty } from './materials';
+import { getWorkedSeconds } from './projection';
 
 export function OperationSection({ order }: { order: WorkOrder }) {
   const { t } = useTranslation();
@@ -32,6 +35,8 @@ function OperationRow({ order, operation }: { order: WorkOrder; operation: WorkO
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const planned = formatMinutes(operation.planned_minutes);
+  const [openedAtMs] = useState(getServerTime);
+  const workedSeconds = getWorkedSeconds(operation, openedAtMs);
   const isStarted = operation.status !== 'waiting';
   const openOperation = () => navigation.push('Operation', { workOrderId: order.id, seq: String(operation.seq) });
   return (
@@ -40,16 +45,12 @@ function OperationRow({ order, operation }: { order: WorkOrder; operation: WorkO
       title={getOperationName(operation)}
       subtitle={joinParts(
         getWorkCentreName(operation),
-        operation.worked_seconds > 0
-          ? t('production.operation.timeOfPlanned', { actual: formatSeconds(operation.worked_seconds), planned })
+        workedSeconds > 0
+          ? t('production.operation.timeOfPlanned', { actual: formatSeconds(workedSeconds), planned })
           : Big(operation.planned_minutes).gt(0) && planned,
         Big(operation.scrap_qty).gt(0) && t('production.bookings.scrap', { qty: formatQty(operation.scrap_qty) }),
       )}
-      value={
-        isStarted
-          ? t('production.operation.progress', { done: formatQty(operation.good_qty), total: formatQty(order.qty) })
-          : undefined
-      }
+      value={isStarted ? t('production.bookings.good', { qty: formatQty(operation.good_qty) }) : undefined}
       valueCaption={t(`production.operation.statuses.${operation.status}`)}
       onPress={order.released_at ? openOperation : undefined}
     />
