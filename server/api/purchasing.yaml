@@ -361,7 +361,7 @@ components:
         location_id: { type: string, format: uuid }
         location_code: { type: string }
         inspection_id: { description: The line's latest inspection., type: string, format: uuid }
-        inspection_status: { type: string }
+        inspection_status: { $ref: './quality.yaml#/components/schemas/InspectionStatus' }
     ReceiptPage:
       type: object
       required: [data, next_cursor]

@@ -3,6 +3,7 @@ package purchasing
 import (
 	"cmp"
 	"context"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -103,9 +104,10 @@ func buildOrderDocument(ctx context.Context, tx *database.Tx, order api.Purchase
 
 func buildOrderRows(currency money.Currency, order api.PurchaseOrder) []pdf.Row {
 	rows := make([]pdf.Row, len(order.Lines))
+	hasOwnDates := slices.ContainsFunc(order.Lines, func(line api.PurchaseOrderLine) bool { return line.ExpectedDate != order.ExpectedDate })
 	for index, line := range order.Lines {
 		var date, price, amount string
-		if line.ExpectedDate != order.ExpectedDate {
+		if hasOwnDates {
 			date = pdf.FormatDate(line.ExpectedDate)
 		}
 		if line.Price != nil {

@@ -73,7 +73,7 @@ func TestReverseReceipt_PendingInspection_CancelsIt(t *testing.T) {
 
 	actual := apptest.Decode[api.Receipt](f.reverseReceipt(receipt))
 
-	assert.Equal(t, new("cancelled"), actual.Lines[0].InspectionStatus)
+	assert.Equal(t, new(qualityapi.InspectionStatusCancelled), actual.Lines[0].InspectionStatus)
 }
 
 func TestReverseReceipt_CancelledOrder_StaysClosed(t *testing.T) {

@@ -13,6 +13,7 @@ import (
 	"taktline/server/internal/platform/paging"
 	"taktline/server/internal/purchasing/internal/db"
 	api "taktline/server/internal/purchasing/purchasingapi"
+	"taktline/server/internal/quality/qualityapi"
 )
 
 func listReceipts(ctx context.Context, tx *database.Tx, filter api.ListReceiptsParams) (api.ReceiptPage, error) {
@@ -116,6 +117,6 @@ func convertReceiptLine(row db.ListReceiptLinesRow) api.ReceiptLine {
 		LocationID:          line.LocationID,
 		LocationCode:        row.LocationCode,
 		InspectionID:        row.InspectionID,
-		InspectionStatus:    row.InspectionStatus,
+		InspectionStatus:    (*qualityapi.InspectionStatus)(row.InspectionStatus),
 	}
 }

@@ -12,6 +12,7 @@ import (
 
 	"taktline/server/internal/apptest"
 	api "taktline/server/internal/purchasing/purchasingapi"
+	"taktline/server/internal/quality/qualityapi"
 )
 
 func TestCreateReceipt_WholeOrder_AddsStockAndCompletesTheOrder(t *testing.T) {
@@ -153,7 +154,7 @@ func TestCreateReceipt_RequestInspection_QuarantinesTheQuantity(t *testing.T) {
 
 	receipt := f.ReceiveLine(f.sendOrder("50"), 0, "30", apptest.JSON{"request_inspection": true})
 
-	assert.Equal(t, new("pending"), receipt.Lines[0].InspectionStatus)
+	assert.Equal(t, new(qualityapi.InspectionStatusPending), receipt.Lines[0].InspectionStatus)
 	assert.Equal(t, "30", f.GetItem(f.itemID).QuarantineQty.String())
 }
 

@@ -1,0 +1,104 @@
+import Big from 'big.js';
+import { useTranslation } from 'react-i18next';
+
+import { FactRow, ListRow, Pill, RowGroup, Section } from '@/components/ui';
+import { RECORD_ICONS } from '@/constants/icons';
+import { useCan } from '@/hooks/use-session';
+import { formatDate, formatMoney, formatPercent, formatPrice, formatQty, joinParts } from '@/lib/format';
+import { useAppNavigation } from '@/navigation/hooks';
+import { linkToRecord } from '@/navigation/open-record';
+import type { Invoice } from '@/services/generated';
+
+import { Totals } from './totals';
+
+export function InvoiceLines({ invoice }: { invoice: Invoice }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const can = useCan();
+  return (
+    <Section title={t('finance.lines')}>
+      <RowGroup>
+        {invoice.lines.map((line) => (
+          <ListRow
+            key={line.id}
+            title={line.item_name}
+            subtitle={joinParts(
+              `${formatQty(line.qty, line.unit)} × ${formatPrice(line.price)}`,
+              Big(line.discount_pct).gt(0) && t('finance.invoices.discount', { pct: formatPercent(line.discount_pct) }),
+              Big(line.qty_credited).gt(0) && t('finance.invoices.qtyCredited', { qty: formatQty(line.qty_credited) }),
+            )}
+            value={formatMoney(line.net_amount)}
+            hasChevron={false}
+            onPress={can('item.read') ? linkToRecord(navigation, 'item', line.item_id) : undefined}
+          />
+        ))}
+        <Totals document={invoice} />
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function InvoiceSettlements({ invoice: { settlements } }: { invoice: Invoice }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  if (settlements.length === 0) return null;
+  return (
+    <Section title={t('finance.invoices.settlements')}>
+      <RowGroup>
+        {settlements.map(({ type, id, reference, date, amount, is_reversed: isReversed }) => (
+          <ListRow
+            key={id}
+            icon={RECORD_ICONS[type]}
+            tone={type === 'payment' && !isReversed ? 'green' : 'slate'}
+            title={t(type === 'payment' ? 'finance.payments.one' : 'finance.creditNotes.one')}
+            subtitle={joinParts(formatDate(date), reference)}
+            trailing={isReversed && <Pill tone="slate" label={t('finance.payments.reversed')} />}
+            value={isReversed ? undefined : formatMoney(amount)}
+            onPress={linkToRecord(navigation, type, id)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function InvoiceFacts({ invoice }: { invoice: Invoice }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const can = useCan();
+  return (
+    <Section title={t('common.details')}>
+      <RowGroup>
+        <FactRow
+          label={t('finance.salesOrder')}
+          value={invoice.so_number}
+          onPress={can('so.read') ? linkToRecord(navigation, 'sales_order', invoice.so_id) : undefined}
+        />
+        {invoice.customer_reference !== '' && (
+          <FactRow label={t('finance.invoices.customerReference')} value={invoice.customer_reference} />
+        )}
+        <FactRow label={t('finance.invoices.dueDate')} value={formatDate(invoice.due_date)} />
+        {invoice.billing_address !== '' && (
+          <FactRow label={t('finance.invoices.billingAddress')} value={invoice.billing_address} />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function InvoiceMargin({ invoice: { order_margin: order } }: { invoice: Invoice }) {
+  const { t } = useTranslation();
+  if (order?.cost === undefined || order.margin === undefined) return null;
+  return (
+    <Section title={t('finance.margins.section', { number: order.so_number })} aside={t('finance.beforeTax')}>
+      <RowGroup>
+        <FactRow label={t('finance.margins.revenue')} value={formatMoney(order.net_amount)} />
+        <FactRow label={t('finance.margins.cost')} value={formatMoney(order.cost)} />
+        <FactRow
+          label={t('finance.margins.margin')}
+          value={joinParts(formatPercent(order.margin_pct), formatMoney(order.margin))}
+        />
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,188 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Big from 'big.js';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  FormDateField,
+  FormDecimalField,
+  FormReferenceField,
+  FormScreen,
+  FormTextField,
+  useSubmit,
+} from '@/components/form';
+import { PartnerPicker } from '@/components/partner-picker';
+import { RecordLoader } from '@/components/record-detail';
+import { ErrorState, LoadingState } from '@/components/state-view';
+import { Button, Card, Checkbox, ListRow, Notice, Row, RowGroup, Section } from '@/components/ui';
+import { useMe, useSite } from '@/hooks/use-session';
+import { getToday } from '@/lib/dates';
+import { describeDueDate, formatMoney } from '@/lib/format';
+import type { Reference } from '@/lib/schemas';
+import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
+import { useInvoice, useUnpaidInvoices } from '@/services/finance';
+import { createPayment, type Invoice } from '@/services/generated';
+import { usePartner } from '@/services/partners';
+import { showToast } from '@/stores/overlays';
+
+import { paymentSchema, type Share, spreadPayment } from './payment-form';
+
+export function PaymentEditorScreen() {
+  const { invoiceId, customerId } = useRouteParams<'PaymentEditor'>() ?? {};
+  if (invoiceId) return <InvoicePaymentEditor id={invoiceId} />;
+  return customerId ? <CustomerPaymentEditor id={customerId} /> : <PaymentEditor customer={null} />;
+}
+
+function InvoicePaymentEditor({ id }: { id: string }) {
+  const { t } = useTranslation();
+  return (
+    <RecordLoader title={t('finance.payments.record')} query={useInvoice(id)}>
+      {(invoice) => (
+        <PaymentEditor customer={{ id: invoice.customer_id, name: invoice.customer_name }} invoice={invoice} />
+      )}
+    </RecordLoader>
+  );
+}
+
+function CustomerPaymentEditor({ id }: { id: string }) {
+  const { t } = useTranslation();
+  return (
+    <RecordLoader title={t('finance.payments.record')} query={usePartner(id)}>
+      {({ name }) => <PaymentEditor customer={{ id, name }} />}
+    </RecordLoader>
+  );
+}
+
+function PaymentEditor({ customer: initialCustomer, invoice }: { customer: Reference | null; invoice?: Invoice }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { company } = useMe();
+  const currentSiteId = useSite().id;
+  const siteId = invoice?.site_id ?? currentSiteId;
+  const form = useForm({
+    resolver: zodResolver(paymentSchema),
+    defaultValues: {
+      customer: initialCustomer,
+      amount: invoice ? Big(invoice.open_amount).toFixed(company.currency_digits) : '',
+      received_date: getToday(),
+      reference: '',
+      invoice_ids: invoice ? [invoice.id] : null,
+    },
+  });
+  const { control } = form;
+  const [customer, amount] = useWatch({ control, name: ['customer', 'amount'] });
+  const { value: selectedIds, onChange: setSelectedIds } = useController({ control, name: 'invoice_ids' }).field;
+  const unpaid = useUnpaidInvoices(siteId, customer?.id);
+  const { shares, credit } = spreadPayment(amount, unpaid.data?.data ?? [], selectedIds);
+  const allocations = shares
+    .filter((share) => share.amount.gt(0))
+    .map((share) => ({ invoice_id: share.invoice.id, amount: share.amount.toFixed() }));
+  const { submit, isPending } = useSubmit(
+    form,
+    ({ customer: payer, invoice_ids: _, ...fields }, options) =>
+      createPayment({ body: { ...fields, customer_id: payer.id, site_id: siteId, allocations }, ...options }),
+    (payment) => {
+      showToast({ message: t('finance.payments.recorded', { amount: formatMoney(payment.amount) }) });
+      if (invoice) navigation.goBack();
+      else navigation.replace('Payment', { id: payment.id });
+    },
+  );
+
+  return (
+    <FormScreen
+      title={t('finance.payments.record')}
+      form={form}
+      footer={
+        <>
+          {unpaid.data && credit.gt(0) && (
+            <Notice tone="cyan" message={t('finance.payments.staysAsCredit', { amount: formatMoney(credit) })} />
+          )}
+          <Button
+            icon="check"
+            label={t('finance.payments.record')}
+            disabled={customer !== null && !unpaid.data}
+            isPending={isPending}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <Card>
+        <FormReferenceField
+          control={control}
+          name="customer"
+          label={t('finance.customer')}
+          renderPicker={({ onPick, onClose }) => (
+            <PartnerPicker
+              kind="customer"
+              onClose={onClose}
+              onPick={(picked) => {
+                setSelectedIds(null);
+                onPick(picked);
+              }}
+            />
+          )}
+        />
+        <Row align="flex-start">
+          <FormDecimalField
+            flex={1}
+            control={control}
+            name="amount"
+            label={t('finance.payments.amount')}
+            suffix={company.currency}
+          />
+          <FormDateField flex={1} control={control} name="received_date" label={t('finance.payments.date')} />
+        </Row>
+        <FormTextField
+          control={control}
+          name="reference"
+          label={t('finance.payments.reference')}
+          placeholder={t('finance.payments.referencePlaceholder')}
+          autoCorrect={false}
+        />
+      </Card>
+      {customer && unpaid.data && <ShareList shares={shares} onChange={setSelectedIds} />}
+      {customer && unpaid.isPending && <LoadingState />}
+      {unpaid.isLoadingError && <ErrorState error={unpaid.error} onRetry={() => void unpaid.refetch()} />}
+    </FormScreen>
+  );
+}
+
+function ShareList({ shares, onChange }: { shares: Share[]; onChange: (selectedIds: string[]) => void }) {
+  const { t } = useTranslation();
+  if (shares.length === 0) return <Notice tone="slate" message={t('finance.payments.noUnpaidInvoices')} />;
+
+  const toggle = (toggled: Share) =>
+    onChange(shares.filter((share) => share.isSelected !== (share === toggled)).map((share) => share.invoice.id));
+
+  return (
+    <Section title={t('finance.payments.settles')}>
+      <RowGroup>
+        {shares.map((share) => {
+          const { id, number, due_date, open_amount } = share.invoice;
+          const left = Big(open_amount).minus(share.amount);
+          const caption = left.eq(0)
+            ? t('finance.payments.settled')
+            : t('finance.payments.leftOpen', { amount: formatMoney(left) });
+          return (
+            <ListRow
+              key={id}
+              leading={
+                <Checkbox
+                  label={t('finance.payments.settleInvoice', { number })}
+                  value={share.isSelected}
+                  onChange={() => toggle(share)}
+                />
+              }
+              title={number}
+              subtitle={describeDueDate(due_date).text}
+              value={share.amount.gt(0) ? formatMoney(share.amount) : '–'}
+              valueTone={left.eq(0) ? 'green' : undefined}
+              valueCaption={caption}
+            />
+          );
+        })}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,85 @@
+import { useTranslation } from 'react-i18next';
+
+import { RecordDetail } from '@/components/record-detail';
+import { RecordLinks } from '@/components/record-links';
+import { ReversalMenu } from '@/components/reversal-menu';
+import { FactRow, ListRow, Notice, Row, RowGroup, Section, SummaryCard } from '@/components/ui';
+import { RECORD_ICONS } from '@/constants/icons';
+import { useCan } from '@/hooks/use-session';
+import { formatDate, formatDateTime, formatMoney } from '@/lib/format';
+import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
+import { linkToRecord } from '@/navigation/open-record';
+import { usePayment } from '@/services/finance';
+import { reversePayment } from '@/services/generated';
+
+import { PaymentStatusPill } from './payment-status';
+
+export function PaymentScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const can = useCan();
+  const query = usePayment(useRouteParams<'Payment'>().id);
+  return (
+    <RecordDetail
+      title={t('finance.payments.one')}
+      query={query}
+      renderActions={({ id, allowed_actions: allowed }) =>
+        allowed.includes('reverse') && (
+          <ReversalMenu
+            label={t('finance.payments.reverse')}
+            message={t('finance.payments.reverseMessage')}
+            send={(body, options) => reversePayment({ path: { id }, body, ...options })}
+          />
+        )
+      }
+    >
+      {(payment) => (
+        <>
+          <SummaryCard
+            icon={RECORD_ICONS.payment}
+            overline={t('finance.payments.received', { date: formatDate(payment.received_date) })}
+            figure={formatMoney(payment.amount)}
+          >
+            <Row>
+              <PaymentStatusPill payment={payment} />
+            </Row>
+          </SummaryCard>
+          {payment.reversed_at ? (
+            <Notice
+              icon="undo"
+              message={t('finance.payments.reversedNotice', {
+                date: formatDateTime(payment.reversed_at),
+                reason: payment.reversal_reason ?? '',
+              })}
+            />
+          ) : null}
+          <RowGroup>
+            <FactRow
+              label={t('finance.customer')}
+              value={payment.customer_name}
+              onPress={can('partner.read') ? linkToRecord(navigation, 'partner', payment.customer_id) : undefined}
+            />
+            {payment.reference !== '' && <FactRow label={t('finance.payments.reference')} value={payment.reference} />}
+          </RowGroup>
+          {payment.allocations.length > 0 && (
+            <Section title={t('finance.payments.settles')}>
+              <RowGroup>
+                {payment.allocations.map(({ invoice_id, invoice_number, amount }) => (
+                  <ListRow
+                    key={invoice_id}
+                    icon={RECORD_ICONS.invoice}
+                    tone={payment.reversed_at ? 'slate' : 'green'}
+                    title={invoice_number}
+                    value={formatMoney(amount)}
+                    onPress={linkToRecord(navigation, 'invoice', invoice_id)}
+                  />
+                ))}
+              </RowGroup>
+            </Section>
+          )}
+          <RecordLinks type="payment" id={payment.id} />
+        </>
+      )}
+    </RecordDetail>
+  );
+}
