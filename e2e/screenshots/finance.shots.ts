@@ -1,0 +1,40 @@
+import { listCreditNotes, listInvoices, listPayments } from '@/services/generated';
+
+import type { Account } from '../support/api';
+import { captureListStates, captureScreen, getFirstRow } from './capture';
+
+const role = 'Finance';
+
+const findInvoiceId = async ({ client }: Account) =>
+  getFirstRow(await listInvoices({ client, query: { status: 'partial' } })).id;
+
+captureScreen('Finance', { role });
+captureScreen('Finance', { role, variant: 'bucket', prepare: (phone) => phone.tap(/^31–60 days overdue/) });
+captureScreen('Finance', {
+  role,
+  variant: 'export',
+  prepare: async (phone) => {
+    await phone.tap('More actions');
+    await phone.tapText('Export for your accountant');
+  },
+});
+captureListStates('Finance');
+captureScreen('UninvoicedOrders', { role });
+captureScreen('OrderMargins', { role });
+captureScreen('Invoice', { role, getParams: async (account) => ({ id: await findInvoiceId(account) }) });
+captureScreen('CreditNotes', { role });
+captureScreen('CreditNote', {
+  role,
+  getParams: async ({ client }) => ({ id: getFirstRow(await listCreditNotes({ client })).id }),
+});
+captureScreen('CreditNoteEditor', {
+  role,
+  getParams: async (account) => ({ invoiceId: await findInvoiceId(account) }),
+});
+captureScreen('Payments', { role });
+captureListStates('Payments');
+captureScreen('Payment', {
+  role,
+  getParams: async ({ client }) => ({ id: getFirstRow(await listPayments({ client })).id }),
+});
+captureScreen('PaymentEditor', { role, getParams: async (account) => ({ invoiceId: await findInvoiceId(account) }) });

@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+
+import { setUpApp } from '@dev/testing/render-app';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { Invoice } from '@/services/generated';
+
+const app = setUpApp();
+
+const invoice: Invoice = {
+  id: randomUUID(),
+  number: 'INV-2027-0001',
+  site_id: randomUUID(),
+  so_id: randomUUID(),
+  so_number: 'SO-2027-0001',
+  customer_id: randomUUID(),
+  customer_name: 'Acme',
+  customer_reference: '',
+  billing_address: '',
+  issue_date: '2027-01-01',
+  due_date: '2027-01-31',
+  days_past_due: 39,
+  status: 'open',
+  net_amount: '100',
+  taxes: [],
+  tax_amount: '0',
+  amount: '100',
+  paid_amount: '0',
+  credited_amount: '0',
+  open_amount: '100',
+  customer_credit: '0',
+  settlements: [],
+  allowed_actions: ['record_payment', 'credit'],
+  lines: [
+    {
+      id: randomUUID(),
+      sales_order_line_id: randomUUID(),
+      item_id: randomUUID(),
+      sku: 'PUMP',
+      item_name: 'Pump',
+      unit: 'ea',
+      has_integer_qty: true,
+      qty: '10',
+      price: '10',
+      discount_pct: '0',
+      tax_rate_pct: '0',
+      net_amount: '100',
+      qty_credited: '0',
+      credited_net_amount: '0',
+    },
+  ],
+};
+
+beforeEach(() => {
+  app.server.setList('GET /invoices', [invoice]);
+  app.server.setFixture(`GET /invoices/${invoice.id}`, invoice);
+});
+
+test('the invoice list says how overdue an invoice is', async () => {
+  await app.open('Finance');
+
+  expect(await screen.findByText('39 days overdue')).toBeOnTheScreen();
+});
+
+test('a credit note above the uncredited quantity is refused beside its field', async () => {
+  await app.open('CreditNoteEditor', { invoiceId: invoice.id });
+  fireEvent.changeText(await screen.findByLabelText('Reason'), 'Damaged');
+  fireEvent.changeText(screen.getByLabelText('Quantity of Pump'), '11');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Issue credit note' }));
+
+  expect(await screen.findByText(/^Enter at most 10\sea\.$/)).toBeOnTheScreen();
+  expect(app.server.listRequests('POST /credit-notes')).toEqual([]);
+});
+
+test('a failed payment shows the error and keeps the amount', async () => {
+  app.server.failRoute('POST /payments');
+  await app.open('PaymentEditor', { invoiceId: invoice.id });
+  await screen.findByRole('checkbox', { name: 'Settle INV-2027-0001' });
+  fireEvent.changeText(screen.getByLabelText('Amount received'), '60');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Record payment' }));
+
+  expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Amount received')).toHaveDisplayValue('60');
+});
