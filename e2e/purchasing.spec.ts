@@ -139,7 +139,7 @@ test('a new order line starts at the supplier’s last price', async ({ phone, a
 
   await phone.open(admin, 'PurchaseOrderEditor', { supplierId: order.supplier_id, itemId: item.id });
 
-  await expect(phone.getField('Unit price')).toHaveValue('4');
+  await expect(phone.getField('Unit price')).toHaveValue('4.00');
 });
 
 test('closing a part received order short completes it', async ({ phone, admin }) => {

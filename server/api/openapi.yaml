@@ -11402,7 +11402,7 @@ components:
           format: uuid
           type: string
         inspection_status:
-          type: string
+          $ref: '#/components/schemas/InspectionStatus'
         item_id:
           format: uuid
           type: string

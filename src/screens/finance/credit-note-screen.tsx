@@ -6,7 +6,7 @@ import { RecordDetail } from '@/components/record-detail';
 import { RecordLinks } from '@/components/record-links';
 import { FactRow, ListRow, Notice, RowGroup, Section, SummaryCard } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
-import { useCan } from '@/hooks/use-session';
+import { useRecordLink } from '@/hooks/use-record-link';
 import { formatDate, formatMoney, formatQty } from '@/lib/format';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import { linkToRecord } from '@/navigation/open-record';
@@ -19,7 +19,8 @@ import { Totals } from './totals';
 export function CreditNoteScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const can = useCan();
+  const linkToPartner = useRecordLink('partner.read', 'partner');
+  const linkToItem = useRecordLink('item.read', 'item');
   const { id } = useRouteParams<'CreditNote'>();
   const query = useCreditNote(id);
 
@@ -43,7 +44,7 @@ export function CreditNoteScreen() {
             overline={t('finance.invoices.issued', { date: formatDate(note.issue_date) })}
             title={note.customer_name}
             subtitle={note.reason}
-            onPress={can('partner.read') ? linkToRecord(navigation, 'partner', note.customer_id) : undefined}
+            onPress={linkToPartner(note.customer_id)}
           />
           {note.reopens_order && <Notice tone="blue" message={t('finance.creditNotes.reopenedOrder')} />}
           <Section title={t('finance.lines')}>
@@ -57,7 +58,7 @@ export function CreditNoteScreen() {
                   }
                   value={formatMoney(line.net_amount)}
                   hasChevron={false}
-                  onPress={can('item.read') ? linkToRecord(navigation, 'item', line.item_id) : undefined}
+                  onPress={linkToItem(line.item_id)}
                 />
               ))}
               <Totals document={note} />

@@ -7,10 +7,9 @@ import { RecordLinks } from '@/components/record-links';
 import { FooterFigure } from '@/components/screen';
 import { Button, Column, Notice, ProgressBar, Row, SummaryCard, Text } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
-import { useCan } from '@/hooks/use-session';
+import { useRecordLink } from '@/hooks/use-record-link';
 import { formatDate, formatMoney, joinParts } from '@/lib/format';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
-import { linkToRecord } from '@/navigation/open-record';
 import { useInvoice } from '@/services/finance';
 import { applyCustomerCredit, getInvoicePdf, type Invoice, sendInvoice } from '@/services/generated';
 import { useCommand } from '@/services/use-command';
@@ -77,15 +76,14 @@ export function InvoiceScreen() {
 
 function InvoiceHeader({ invoice }: { invoice: Invoice }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const canReadPartners = useCan()('partner.read');
+  const linkToPartner = useRecordLink('partner.read', 'partner');
   const { amount, paid_amount: paid, credited_amount: credited } = invoice;
   return (
     <SummaryCard
       icon={RECORD_ICONS.invoice}
       overline={t('finance.invoices.issued', { date: formatDate(invoice.issue_date) })}
       title={invoice.customer_name}
-      onPress={canReadPartners ? linkToRecord(navigation, 'partner', invoice.customer_id) : undefined}
+      onPress={linkToPartner(invoice.customer_id)}
     >
       <Column>
         <Row wrap justify="space-between">

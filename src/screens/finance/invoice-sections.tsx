@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FactRow, ListRow, Pill, RowGroup, Section } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
-import { useCan } from '@/hooks/use-session';
+import { useRecordLink } from '@/hooks/use-record-link';
 import { formatDate, formatMoney, formatPercent, formatPrice, formatQty, joinParts } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import { linkToRecord } from '@/navigation/open-record';
@@ -13,8 +13,7 @@ import { Totals } from './totals';
 
 export function InvoiceLines({ invoice }: { invoice: Invoice }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const can = useCan();
+  const linkToItem = useRecordLink('item.read', 'item');
   return (
     <Section title={t('finance.lines')}>
       <RowGroup>
@@ -29,7 +28,7 @@ export function InvoiceLines({ invoice }: { invoice: Invoice }) {
             )}
             value={formatMoney(line.net_amount)}
             hasChevron={false}
-            onPress={can('item.read') ? linkToRecord(navigation, 'item', line.item_id) : undefined}
+            onPress={linkToItem(line.item_id)}
           />
         ))}
         <Totals document={invoice} />
@@ -64,16 +63,11 @@ export function InvoiceSettlements({ invoice: { settlements } }: { invoice: Invo
 
 export function InvoiceFacts({ invoice }: { invoice: Invoice }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const can = useCan();
+  const linkToSalesOrder = useRecordLink('so.read', 'sales_order');
   return (
     <Section title={t('common.details')}>
       <RowGroup>
-        <FactRow
-          label={t('finance.salesOrder')}
-          value={invoice.so_number}
-          onPress={can('so.read') ? linkToRecord(navigation, 'sales_order', invoice.so_id) : undefined}
-        />
+        <FactRow label={t('finance.salesOrder')} value={invoice.so_number} onPress={linkToSalesOrder(invoice.so_id)} />
         {invoice.customer_reference !== '' && (
           <FactRow label={t('finance.invoices.customerReference')} value={invoice.customer_reference} />
         )}

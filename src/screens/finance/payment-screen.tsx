@@ -5,7 +5,7 @@ import { RecordLinks } from '@/components/record-links';
 import { ReversalMenu } from '@/components/reversal-menu';
 import { FactRow, ListRow, Notice, Row, RowGroup, Section, SummaryCard } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
-import { useCan } from '@/hooks/use-session';
+import { useRecordLink } from '@/hooks/use-record-link';
 import { formatDate, formatDateTime, formatMoney } from '@/lib/format';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import { linkToRecord } from '@/navigation/open-record';
@@ -17,7 +17,7 @@ import { PaymentStatusPill } from './payment-status';
 export function PaymentScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const can = useCan();
+  const linkToPartner = useRecordLink('partner.read', 'partner');
   const query = usePayment(useRouteParams<'Payment'>().id);
   return (
     <RecordDetail
@@ -57,7 +57,7 @@ export function PaymentScreen() {
             <FactRow
               label={t('finance.customer')}
               value={payment.customer_name}
-              onPress={can('partner.read') ? linkToRecord(navigation, 'partner', payment.customer_id) : undefined}
+              onPress={linkToPartner(payment.customer_id)}
             />
             {payment.reference !== '' && <FactRow label={t('finance.payments.reference')} value={payment.reference} />}
           </RowGroup>

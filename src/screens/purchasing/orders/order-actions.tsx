@@ -6,6 +6,7 @@ import { FooterFigure } from '@/components/screen';
 import { SendSheet, useIsMailConfigured } from '@/components/send-sheet';
 import { Button, IconButton, Row } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
+import { useConfirmedCommand } from '@/hooks/use-confirmed-command';
 import { formatMoney } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import {
@@ -15,8 +16,6 @@ import {
   type PurchaseOrder,
   sendPurchaseOrder,
 } from '@/services/generated';
-
-import { useConfirmedCommand } from './use-confirmed-command';
 
 export function OrderActions({ order }: { order: PurchaseOrder }) {
   const { t } = useTranslation();

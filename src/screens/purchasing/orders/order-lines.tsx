@@ -18,13 +18,13 @@ import {
 } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
 import { spacing } from '@/constants/metrics';
+import { useConfirmedCommand } from '@/hooks/use-confirmed-command';
 import { useCan } from '@/hooks/use-session';
 import { describeDueDate, formatDateTime, formatMoney, formatPrice, formatQty, joinParts } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import { closePurchaseOrderShort, type PurchaseOrder, type PurchaseOrderLine } from '@/services/generated';
 
 import { isAwaitingGoods } from '../order-status';
-import { useConfirmedCommand } from './use-confirmed-command';
 
 interface LineProps {
   order: PurchaseOrder;

@@ -7,10 +7,9 @@ import { RecordDetail } from '@/components/record-detail';
 import { RecordLinks } from '@/components/record-links';
 import { Pill, Row, RowGroup, Section, SummaryCard } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
-import { useCan } from '@/hooks/use-session';
+import { useRecordLink } from '@/hooks/use-record-link';
 import { formatDate, formatDateTime } from '@/lib/format';
-import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
-import { linkToRecord } from '@/navigation/open-record';
+import { useRouteParams } from '@/navigation/hooks';
 import { getPurchaseOrderPdf, type PurchaseOrder } from '@/services/generated';
 import { usePurchaseOrder } from '@/services/purchasing';
 
@@ -66,15 +65,14 @@ export function OrderScreen() {
 
 function OrderHeader({ order }: { order: PurchaseOrder }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const canReadPartners = useCan()('partner.read');
+  const linkToPartner = useRecordLink('partner.read', 'partner');
   const date = describeOrderDate(order);
   return (
     <SummaryCard
       icon={RECORD_ICONS.purchase_order}
       overline={date.isLate ? t('purchasing.expectedOn', { date: formatDate(order.next_expected_date) }) : date.text}
       title={order.supplier_name}
-      onPress={canReadPartners ? linkToRecord(navigation, 'partner', order.supplier_id) : undefined}
+      onPress={linkToPartner(order.supplier_id)}
     >
       <Row wrap>
         <Pill {...describeStatus(order.status)} />

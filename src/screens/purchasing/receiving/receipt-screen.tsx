@@ -8,6 +8,7 @@ import { ReversalMenu } from '@/components/reversal-menu';
 import { Button, ListRow, Notice, Pill, Row, RowGroup, Section, SummaryCard } from '@/components/ui';
 import type { Tone } from '@/constants/colors';
 import { RECORD_ICONS } from '@/constants/icons';
+import { useRecordLink } from '@/hooks/use-record-link';
 import { useCan } from '@/hooks/use-session';
 import { formatDateTime, formatQty } from '@/lib/format';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
@@ -78,15 +79,14 @@ export function ReceiptScreen() {
 
 function ReceiptHeader({ receipt }: { receipt: Receipt }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const canReadPartners = useCan()('partner.read');
+  const linkToPartner = useRecordLink('partner.read', 'partner');
   const { reversed_at: reversedAt, reversal_reason: reason = '' } = receipt;
   return (
     <SummaryCard
       icon={RECORD_ICONS.receipt}
       overline={formatDateTime(receipt.at)}
       title={receipt.supplier_name}
-      onPress={canReadPartners ? linkToRecord(navigation, 'partner', receipt.supplier_id) : undefined}
+      onPress={linkToPartner(receipt.supplier_id)}
     >
       {reversedAt ? (
         <Notice
@@ -105,6 +105,8 @@ function ReceiptHeader({ receipt }: { receipt: Receipt }) {
 function LineRows({ line }: { line: ReceiptLine }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const linkToItem = useRecordLink('item.read', 'item');
+  const linkToInspection = useRecordLink('quality.read', 'inspection');
   const can = useCan();
   const { item_id: itemId, lot, inspection_id: inspectionId, inspection_status: status, qty_returned: returned } = line;
   const openLot = lot && can('stock.read') ? () => navigation.push('Lot', { itemId, lot }) : undefined;
@@ -115,7 +117,7 @@ function LineRows({ line }: { line: ReceiptLine }) {
         subtitle={lot ? t('purchasing.receipts.lotAt', { lot, location: line.location_code }) : line.sku}
         value={formatQty(line.qty, line.unit)}
         valueCaption={Big(returned).gt(0) ? t('purchasing.receipts.returned', { qty: formatQty(returned) }) : ''}
-        onPress={openLot ?? (can('item.read') ? linkToRecord(navigation, 'item', itemId) : undefined)}
+        onPress={openLot ?? linkToItem(itemId)}
       />
       {inspectionId && status && (
         <ListRow
@@ -125,7 +127,7 @@ function LineRows({ line }: { line: ReceiptLine }) {
           trailing={
             <Pill tone={INSPECTION_TONES[status]} label={t(`purchasing.receipts.inspectionStatuses.${status}`)} />
           }
-          onPress={can('quality.read') ? linkToRecord(navigation, 'inspection', inspectionId) : undefined}
+          onPress={linkToInspection(inspectionId)}
         />
       )}
     </RowGroup>
