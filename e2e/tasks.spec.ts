@@ -18,7 +18,8 @@ test('a task that is added to a record reaches the assignee’s list', async ({ 
   await phone.open(admin, 'RecordTasks', { refType: 'item', refId: item.id });
   await phone.tap('Add a task');
   await phone.fill({ 'What needs doing': 'Check the thread' });
-  await phone.choose('Assigned to', 'Operator');
+  await phone.tap('Assigned to: Admin');
+  await phone.tapText('Operator');
   await phone.tap('Save');
 
   await expect

@@ -50,7 +50,7 @@ captureScreen('ApiKeyEditor', {
 });
 captureScreen('ApiKeys');
 captureListStates('ApiKeys');
-captureScreen('AuditLog', { prepare: (phone) => phone.fill({ 'Number, name or SKU': 'WO-' }) });
+captureScreen('AuditLog', { prepare: (phone) => phone.page.getByRole('searchbox').last().fill('WO-') });
 captureScreen('AuditLog', { variant: 'filters', prepare: (phone) => phone.tap('Filter by user and date') });
 captureScreen('RecordHistory', {
   getParams: async ({ client }) => ({

@@ -9,6 +9,9 @@ CREATE TABLE companies (
     phone text NOT NULL DEFAULT '',
     payment_instructions text NOT NULL DEFAULT '',
     scrap_reasons text[] NOT NULL DEFAULT '{}',
+    -- These two put an admin's changes to the unaudited tables company_logos and number_counters in the audit trail.
+    logo_changed_at timestamptz,
+    last_set_number text,
     version integer NOT NULL DEFAULT 1,
     created_at timestamptz NOT NULL DEFAULT transaction_time()
 );

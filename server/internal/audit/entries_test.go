@@ -165,3 +165,11 @@ func TestListEntries_Cursor_ContinuesWithOlderEntries(t *testing.T) {
 
 	assert.Equal(t, listEntries(company.Client, "")[3:], listEntries(company.Client, "cursor="+*firstPage.NextCursor))
 }
+
+func TestListEntries_NextDocumentNumberIsSet_ShowsInTheCompanysHistory(t *testing.T) {
+	company := apptest.NewCompany(t)
+
+	company.Put("/number-sequences/INV", apptest.JSON{"next_sequence": 500}).RequireSuccess()
+
+	assert.Equal(t, "INV-2027-0500", *listHistory(company.Client, company.ID)[0].Diff["last_set_number"].To)
+}

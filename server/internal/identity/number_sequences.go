@@ -77,7 +77,8 @@ func updateNumberSequence(ctx context.Context, tx *database.Tx, prefix identitya
 			WithValue("number", highestNumber)
 	}
 	tx.Publish(commonapi.RecordTypeCompany, event.Updated, tx.Actor.CompanyID, uuid.Nil)
-	return buildNumberSequence(kind, year, nextSequence), nil
+	sequence := buildNumberSequence(kind, year, nextSequence)
+	return sequence, db.New(tx).RecordSetNumber(ctx, db.RecordSetNumberParams{ID: tx.Actor.CompanyID, Number: sequence.NextNumber})
 }
 
 func getHighestSequence(ctx context.Context, tx *database.Tx, kind documentKind, year int) (int32, error) {

@@ -1,6 +1,7 @@
 package tasks_test
 
 import (
+	"net/http"
 	"sync"
 	"testing"
 	"time"

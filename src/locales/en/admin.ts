@@ -53,6 +53,8 @@ const users = {
   sendInvitation: 'Send invitation',
   setPassword: 'Set a password for them',
   setPasswordHint: 'For staff who don’t read email. No invitation is sent.',
+  siteCount_one: '{{count}} site',
+  siteCount_other: '{{count}} sites',
   statuses: { active: 'Active', deactivated: 'Deactivated' },
   title: 'Users',
 } as const;

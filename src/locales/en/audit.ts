@@ -1,5 +1,5 @@
 export const audit = {
-  actions: { create: 'Created', delete: 'Deleted', update: 'Changed' },
+  actions: { create: '{{record}} created', delete: '{{record}} deleted', update: '{{record}} changed' },
   added: 'Added: {{list}}',
   anyDay: 'Any day',
   anyone: 'Anyone',
@@ -35,8 +35,9 @@ export const audit = {
     is_recall: 'Recall',
     issued_qty: 'Issued',
     last_done_run_hours: 'Run-hours when last done',
-    last_status: 'Last answer',
+    last_set_number: 'Next number set to',
     lead_time_days: 'Lead time in days',
+    logo_changed_at: 'Logo changed',
     min_order_qty: 'Minimum order',
     net_amount: 'Net',
     open_amount: 'Open',

@@ -60,7 +60,7 @@ export const tasks = {
     all: 'Tasks from colleagues, workflows and maintenance show up here.',
     department: 'Tasks of the people in your departments show up here.',
     done: 'Completed tasks show up here.',
-    mine: 'Tasks for you show up here, the most urgent first.',
+    mine: 'Your tasks show up here, most urgent first.',
   },
   emptyTitle: 'All caught up',
   events,

@@ -14,10 +14,15 @@ WHERE id = @id;
 SELECT png FROM company_logos WHERE company_id = @company_id;
 
 -- name: UpsertLogo :exec
+WITH stamp AS (UPDATE companies SET logo_changed_at = transaction_time() WHERE id = @company_id)
 INSERT INTO company_logos (company_id, png) VALUES (@company_id, @png) ON CONFLICT (company_id) DO UPDATE SET png = excluded.png;
 
 -- name: DeleteLogo :exec
+WITH stamp AS (UPDATE companies SET logo_changed_at = transaction_time() WHERE id = @company_id)
 DELETE FROM company_logos WHERE company_id = @company_id;
+
+-- name: RecordSetNumber :exec
+UPDATE companies SET last_set_number = @number::text WHERE id = @id;
 
 -- name: ListSites :many
 SELECT * FROM sites WHERE company_id = @company_id AND id = ANY (@ids::uuid[]) ORDER BY lower(name);

@@ -25,9 +25,10 @@ const translateKey = (key: string, fallback: string): string => i18next.t(key, {
 const formatIdentifier = (identifier: string): string =>
   upperFirst(identifier.replace(/_ids?$/, '').replaceAll('_', ' '));
 
-/** Returns "Changed" for a record, or "Line changed: Hex bolt" for a part of one. */
+/** Returns "Quote changed" for a record, or "Line changed: Hex bolt" for a part of one. */
 export function describeAction(entry: AuditEntry): string {
-  if (!entry.is_part) return t(`admin.audit.actions.${entry.action}`);
+  if (!entry.is_part)
+    return t(`admin.audit.actions.${entry.action}`, { record: t(`admin.audit.records.${entry.record_type}`) });
   const part = translateKey(`admin.audit.parts.${entry.table}`, t('admin.audit.line'));
   const action = t(`admin.audit.partActions.${entry.action}`, { part });
   return entry.part_label ? `${action}: ${entry.part_label}` : action;
@@ -67,7 +68,8 @@ function describeChange(column: string, { kind, from, to }: AuditChange, isUpdat
     );
     return { to: parts || t('admin.audit.reordered') };
   }
-  const format = (value: string | undefined) => (value === undefined ? '–' : formatValue(column, kind, value));
+  const format = (value: string | undefined) =>
+    value === undefined ? t('common.none') : formatValue(column, kind, value);
   return isUpdate ? { from: format(from), to: format(to) } : { to: format(to ?? from) };
 }
 

@@ -54,6 +54,8 @@ export function describePermissions(permissions: Permission[]): string {
   const areas = PERMISSION_GROUP_NAMES.filter(
     (name) => intersection<Permission>(PERMISSION_GROUPS[name], changing).length > 0,
   );
-  if (areas.length > 0) return areas.map((name) => t(`admin.roles.groups.${name}`)).join(', ');
+  // Nearly every role can change some shared records, so that area is named only when it is the only one.
+  const mainAreas = areas.length > 1 ? areas.filter((name) => name !== 'records') : areas;
+  if (mainAreas.length > 0) return mainAreas.map((name) => t(`admin.roles.groups.${name}`)).join(', ');
   return t(permissions.length > 0 ? 'admin.roles.viewOnly' : 'admin.roles.nothing');
 }

@@ -45,13 +45,15 @@ export function UsersScreen() {
 
 function UserCard({ user, onPress }: { user: User; onPress: () => void }) {
   const { t } = useTranslation();
+  const siteCount = user.site_names.length;
+  const sites = siteCount > 1 ? t('admin.users.siteCount', { count: siteCount }) : user.site_names[0];
   const hasAccess = user.role_name !== undefined && user.site_ids.length > 0;
   return (
     <RowGroup>
       <ListRow
         leading={<Avatar name={user.name} isMuted={!user.active} />}
         title={user.name}
-        subtitle={joinParts(user.role_name, user.site_names.join(', ')) || user.email}
+        subtitle={joinParts(user.role_name, sites) || user.email}
         trailing={
           user.active &&
           (hasAccess ? (

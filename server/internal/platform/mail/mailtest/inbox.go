@@ -24,6 +24,8 @@ const (
 
 // Inbox accepts every message that its Mailer sends.
 type Inbox struct {
+	// URL is the inbox's address as an SMTP_URL.
+	URL      string
 	Mailer   *mail.SMTP
 	messages chan []byte
 	t        testing.TB
@@ -40,9 +42,10 @@ func NewInbox(t testing.TB) *Inbox {
 	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, listener.Close()) })
-	mailer, err := mail.NewSMTP("smtp://"+listener.Addr().String(), "Taktline <taktline@test.example>")
+	smtpURL := "smtp://" + listener.Addr().String()
+	mailer, err := mail.NewSMTP(smtpURL, "Taktline <taktline@test.example>")
 	require.NoError(t, err)
-	inbox := &Inbox{Mailer: mailer, messages: make(chan []byte, inboxCapacity), t: t}
+	inbox := &Inbox{URL: smtpURL, Mailer: mailer, messages: make(chan []byte, inboxCapacity), t: t}
 	go func() {
 		for {
 			connection, err := listener.Accept()
