@@ -98,9 +98,7 @@ func PostCounts(ctx context.Context, tx *database.Tx, siteID uuid.UUID, at time.
 func (s *workingSet) postVariance(origin ledger.Origin, position *ledger.Position, lot *ledger.Lot, varianceQty decimal.Decimal) error {
 	item := s.itemsByID[position.ItemID]
 	if later := lot.LaterCount; later != nil {
-		countedAt := later.Origin.At.UTC().Format(time.RFC3339)
-		return apperror.Conflict("superseded_by_count", "lot %s of item %s was counted again at %s", lot.Code, item.Sku, countedAt).
-			WithValue("sku", item.Sku).WithValue("lot", lot.Code).WithValue("counted_at", countedAt).WithValue("count_id", later.Origin.RefID)
+		return buildSupersededError(item.Sku, lot.Code, later.Origin.RefID, later.Origin.At)
 	}
 	// More has left the lot since the count than the count found in it.
 	if err := checkShortage(item, lot.Code, origin.RefLabel, varianceQty.Neg(), lot.Qty); err != nil {
@@ -108,6 +106,12 @@ func (s *workingSet) postVariance(origin ledger.Origin, position *ledger.Positio
 	}
 	s.Adjust(origin, position, lot, varianceQty)
 	return nil
+}
+
+func buildSupersededError(sku, lot string, laterCountID uuid.UUID, at time.Time) error {
+	countedAt := at.UTC().Format(time.RFC3339)
+	return apperror.Conflict("superseded_by_count", "lot %s of item %s was counted again at %s", lot, sku, countedAt).
+		WithValue("sku", sku).WithValue("lot", lot).WithValue("counted_at", countedAt).WithValue("count_id", laterCountID)
 }
 
 func buildCountOrigin(countID, lineID uuid.UUID, locationCode string, at time.Time) ledger.Origin {

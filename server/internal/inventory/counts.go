@@ -55,7 +55,20 @@ func reverseStockCount(ctx context.Context, tx *database.Tx, id uuid.UUID, reaso
 	if err := reverseRecord(ctx, tx, commonapi.RecordTypeStockCount, id, count.SiteID, rowCount); err != nil {
 		return count, err
 	}
+	if err := checkNotSuperseded(ctx, tx, id); err != nil {
+		return count, err
+	}
 	return getStockCount(ctx, tx, id)
+}
+
+// checkNotSuperseded refuses to reverse a count whose lot was counted again, because the later balance must stand.
+// Call it with the stock locked.
+func checkNotSuperseded(ctx context.Context, tx *database.Tx, id uuid.UUID) error {
+	later, err := db.New(tx).FindSupersedingCount(ctx, db.FindSupersedingCountParams{ID: id, CompanyID: tx.Actor.CompanyID})
+	if err != nil || len(later) == 0 {
+		return err
+	}
+	return buildSupersededError(later[0].Sku, later[0].Lot, later[0].ID, later[0].At)
 }
 
 func getStockCount(ctx context.Context, tx *database.Tx, id uuid.UUID) (inventoryapi.StockCount, error) {

@@ -168,3 +168,14 @@ func TestCreateStockTransfer_SyncsAfterCountOfSource_FillsOnlyTheTarget(t *testi
 
 	assert.ElementsMatch(t, []string{"DEFAULT L1 available 40", "SHELF L1 available 10"}, plant.describeStock())
 }
+
+func TestReverseStockCount_LotCountedAgain_IsSuperseded(t *testing.T) {
+	plant := newPlant(t)
+	plant.receive("L1", "50", "1")
+	wrongCount := plant.count("L1", "5")
+	plant.count("L1", "50")
+
+	response := plant.Post("/stock-counts/"+wrongCount.ID.String()+"/reverse", JSON{"reason": "Typo"})
+
+	response.RequireProblem(http.StatusConflict, "superseded_by_count")
+}

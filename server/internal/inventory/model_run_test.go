@@ -208,13 +208,15 @@ func (r *modelRun) count() {
 	count := r.send(true, "/stock-counts", JSON{
 		"location_id": lot.locationID, "lines": []JSON{{"item_id": lot.itemID, "lot": lot.code, "counted_qty": strconv.Itoa(countedQty)}},
 	})
-	from, to, qty := modelLot{}, lot, countedQty-r.model.qtys[lot]
-	if qty < 0 {
-		from, to, qty = to, from, -qty
-	}
+	var from, to modelLot
+	qty := countedQty - r.model.qtys[lot]
 	if qty > 0 {
-		r.model.post(from, to, qty, r.model.computeAverageValue(lot, qty)).reversalPath = fmt.Sprintf("/stock-counts/%s/reverse", count.ID)
+		to = lot
+	} else if qty < 0 {
+		from, qty = lot, -qty
 	}
+	posting := r.model.post(from, to, qty, r.model.computeAverageValue(lot, qty))
+	posting.countedLot, posting.reversalPath = lot, fmt.Sprintf("/stock-counts/%s/reverse", count.ID)
 }
 
 func (r *modelRun) reverse() {

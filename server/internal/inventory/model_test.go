@@ -45,7 +45,9 @@ type modelPosting struct {
 	// order is a shipment's order, and reservedQty what the shipment took from its reservation.
 	order       *modelOrder
 	reservedQty int
-	isReversed  bool
+	// countedLot is set for a count, whose qty may be 0.
+	countedLot modelLot
+	isReversed bool
 }
 
 func (m *stockModel) getTotal(lot modelLot) modelTotal {
@@ -143,12 +145,19 @@ func (m *stockModel) issueOldest(total modelTotal, qty int) (value int) {
 }
 
 func (m *stockModel) canReverse(posting *modelPosting) bool {
-	if posting.isReversed || posting.to == (modelLot{}) {
-		return !posting.isReversed
-	}
-	hasMovedOut := slices.ContainsFunc(m.postings[slices.Index(m.postings, posting)+1:], func(later *modelPosting) bool {
-		return later.from == posting.to && !later.isReversed
+	laterPostings := slices.DeleteFunc(slices.Clone(m.postings[slices.Index(m.postings, posting)+1:]), func(later *modelPosting) bool {
+		return later.isReversed
 	})
+	isSuperseded := posting.countedLot != (modelLot{}) && slices.ContainsFunc(laterPostings, func(later *modelPosting) bool {
+		return later.countedLot == posting.countedLot
+	})
+	if posting.isReversed || isSuperseded {
+		return false
+	}
+	if posting.to == (modelLot{}) {
+		return true
+	}
+	hasMovedOut := slices.ContainsFunc(laterPostings, func(later *modelPosting) bool { return later.from == posting.to })
 	if posting.from == (modelLot{}) {
 		return !hasMovedOut && posting.qty <= m.qtys[posting.to]
 	}

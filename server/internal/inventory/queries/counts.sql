@@ -32,3 +32,15 @@ ORDER BY lines.id;
 -- name: MarkCountReversed :execrows
 UPDATE stock_counts SET reversed_at = transaction_time(), reversal_reason = @reason
 WHERE id = @id AND company_id = @company_id AND reversed_at IS NULL;
+
+-- FindSupersedingCount finds a later count of a lot that the count @id lists.
+-- name: FindSupersedingCount :many
+SELECT later_counts.id, later_counts.at, items.sku, lines.lot
+FROM stock_counts AS counts
+JOIN stock_count_lines AS lines ON lines.stock_count_id = counts.id
+JOIN stock_count_lines AS later ON later.item_id = lines.item_id AND later.lot = lines.lot AND later.at > lines.at
+JOIN stock_counts AS later_counts ON later_counts.id = later.stock_count_id AND later_counts.location_id = counts.location_id
+JOIN items ON items.id = lines.item_id
+WHERE counts.id = @id AND counts.company_id = @company_id AND later_counts.reversed_at IS NULL
+ORDER BY later_counts.at
+LIMIT 1;
