@@ -56,7 +56,7 @@ test('counting a whole location posts the variance and can write off what was no
 test('each scan of an item counts one more', async ({ phone, admin }) => {
   await arrangeStock(admin, { L1: '3' });
   await phone.open(admin, 'StockCount');
-  await phone.expectText('Not counted');
+  await phone.expectText('Expected');
 
   await scanCode(phone, 'bolt');
   await scanCode(phone, 'bolt');

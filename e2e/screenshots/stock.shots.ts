@@ -35,7 +35,7 @@ captureScreen('StockCount', {
   role: 'Storekeeper',
   getParams: async (account) => ({ locationId: await findLocationId(account, 'C-01-01') }),
   prepare: async (phone) => {
-    await phone.tapText('Not counted');
+    await phone.tapText('Expected');
     await phone.tap(/^Decrease Counted/);
   },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormStepper, FormTextField } from '@/components/form';
 import { ItemPicker } from '@/components/item-picker';
-import { Button, Card, Column, IconButton, ListRow, Pill, Row, RowGroup, Text } from '@/components/ui';
+import { Button, Card, Column, Icon, IconButton, ListRow, Row, RowGroup, Section, Text } from '@/components/ui';
 import { formatQty, joinParts } from '@/lib/format';
 import { parseDecimal } from '@/lib/schemas';
 import { showToast } from '@/stores/overlays';
@@ -57,12 +57,11 @@ export function CountLines({ control, book, bookLots }: { control: CountControl;
       <RowGroup key={getLotKey(lot)}>
         <ListRow
           title={lot.item.name}
-          subtitle={joinParts(
-            t('stock.lotCode', { lot: lot.lot }),
-            t('stock.count.book', { qty: formatQty(qty, lot.item.unit) }),
-          )}
-          trailing={<Pill tone="slate" label={t('stock.count.notCounted')} />}
-          hasChevron
+          leading={<Icon name="circle-outline" size={24} color="controlOutline" />}
+          subtitle={t('stock.lotCode', { lot: lot.lot })}
+          value={formatQty(qty, lot.item.unit)}
+          valueCaption={t('stock.count.expected')}
+          hasChevron={false}
           onPress={() => append({ ...lot, counted_qty: qty, origin: 'listed' }, { shouldFocus: false })}
         />
       </RowGroup>
@@ -71,6 +70,7 @@ export function CountLines({ control, book, bookLots }: { control: CountControl;
 
   return (
     <>
+      {bookLots.length > 0 && <Section title={t('stock.count.tapToCount')} />}
       {fields.filter((field) => !isInList(field)).map(renderLine)}
       {visibleLots.map(renderBookLot)}
       {bookLots.length > visibleCount && (

@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import { t } from 'i18next';
 import { z } from 'zod';
 
@@ -30,6 +31,25 @@ export const moveSchema = z
 export type MoveValues = z.input<typeof moveSchema>;
 export type Move = z.output<typeof moveSchema>;
 
+/** A lot at a location that can be moved as one: its usable stock, or its quarantined stock. */
+export interface MoveSource extends StockLot {
+  reservedQty?: string;
+}
+
+/** Joins each lot's available and reserved rows, because a reservation does not tie stock to a location. */
+export function listSources(rows: readonly StockLot[]): MoveSource[] {
+  const sources = new Map<string, MoveSource>();
+  for (const row of rows) {
+    const key = [row.item_id, row.location_id, row.status === 'quarantine', row.lot].join();
+    const joined = sources.get(key);
+    const qty = Big(row.qty)
+      .plus(joined?.qty ?? 0)
+      .toFixed();
+    sources.set(key, { ...row, qty, reservedQty: row.status === 'reserved' ? row.qty : joined?.reservedQty });
+  }
+  return [...sources.values()];
+}
+
 /** Returns the values that move all of a stock row. */
 export const selectSource = (row: StockLot): Omit<MoveValues, 'to_location'> => ({
   item: getLotItem(row),
@@ -38,6 +58,12 @@ export const selectSource = (row: StockLot): Omit<MoveValues, 'to_location'> => 
   qty: row.qty,
   quarantine_first: row.status === 'quarantine',
 });
+
+export function getNextStep({ item, from_location: from, to_location: to }: MoveValues) {
+  if (!item) return 'item';
+  if (!from) return 'from';
+  return to ? 'qty' : 'to';
+}
 
 export function buildMoveDraft({ item, from_location: from, to_location: to, ...fields }: Move): PostingDraft {
   return {

@@ -5,7 +5,8 @@ import { type IconName, ListRow, RowGroup, Section } from '@/components/ui';
 import type { Tone } from '@/constants/colors';
 import { RECORD_ICONS } from '@/constants/icons';
 import { useCan, useSite } from '@/hooks/use-session';
-import { formatDateTime, formatQty, joinParts } from '@/lib/format';
+import { getSiteDate, getToday } from '@/lib/dates';
+import { formatDate, formatQty, formatTime, joinParts } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import { linkToRecord } from '@/navigation/open-record';
 import type { Permission, RecordType, StockMove, StockMoveReason } from '@/services/generated';
@@ -60,6 +61,7 @@ export function MoveRow({ move, scope }: { move: StockMove; scope: MoveScope }) 
   const badge = move.reversed_move_id ? ({ icon: 'undo', tone: 'slate' } as const) : BADGES[move.reason];
   const reason = move.reversed_move_id ? t('stock.reversal') : t(`stock.reasons.${move.reason}`);
   const event = joinParts(reason, move.ref_label);
+  const date = getSiteDate(move.at);
   const lot = t('stock.lotCode', { lot: move.lot });
 
   const openRecord = () => {
@@ -75,10 +77,13 @@ export function MoveRow({ move, scope }: { move: StockMove; scope: MoveScope }) 
     <ListRow
       {...badge}
       title={scope.itemId ? event : move.item_name}
-      subtitle={`${scope.itemId ? joinParts(lot, move.user_name) : event}\n${formatDateTime(move.at)}`}
+      subtitle={joinParts(
+        move.is_reversed && t('stock.reversed'),
+        scope.itemId ? joinParts(lot, move.user_name) : event,
+      )}
       value={isInbound && isOutbound ? formatQty(move.qty, move.unit) : formatChange(change, move.unit)}
       valueTone={isInbound && !isOutbound ? 'green' : undefined}
-      valueCaption={move.is_reversed ? t('stock.reversed') : undefined}
+      valueCaption={date === getToday() ? formatTime(move.at) : formatDate(date)}
       hasChevron={false}
       onPress={openRecord}
     />

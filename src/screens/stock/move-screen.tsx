@@ -19,7 +19,7 @@ import { describeProblem } from '@/services/problem';
 import { useAllStockLots } from '@/services/stock';
 
 import { sumQty } from './lot-rows';
-import { buildMoveDraft, moveSchema, type MoveValues, selectSource } from './move-form';
+import { buildMoveDraft, getNextStep, listSources, moveSchema, type MoveValues, selectSource } from './move-form';
 import { MoveSources } from './move-sources';
 import { PostingStart, toStockItem } from './posting-start';
 import { useStockPosting } from './use-stock-posting';
@@ -31,8 +31,9 @@ export function MoveScreen() {
   const payload = queued?.payload;
   const { itemId = payload?.item_id, locationId = payload?.from_location_id, lot = payload?.lot } = params;
   const { rows, isLoading } = useAllStockLots({ item_id: itemId }, Boolean(itemId) && !queued);
-  const [onlyRow, ...otherRows] =
-    rows?.filter((row) => (!lot || row.lot === lot) && (!locationId || row.location_id === locationId)) ?? [];
+  const [onlyRow, ...otherRows] = listSources(rows ?? []).filter(
+    (row) => (!lot || row.lot === lot) && (!locationId || row.location_id === locationId),
+  );
 
   return (
     <PostingStart
@@ -104,8 +105,8 @@ function MoveForm({ defaultValues, queuedEventId, refusal }: MoveFormProps) {
     item && from && sourceRows
       ? t('stock.move.here', { qty: formatQty(sumQty(sourceRows), item.unit), location: from.name })
       : undefined;
-  const locationStep = from ? t('stock.move.scanTo') : t('stock.move.scanFrom');
-  const nextStep = item ? locationStep : t('stock.move.scanItem');
+  const isLastScan = [item, from, values.to_location].filter((value) => !value).length <= 1;
+  const nextStep = t(`stock.move.steps.${getNextStep(values)}`);
 
   return (
     <FormScreen
@@ -122,7 +123,7 @@ function MoveForm({ defaultValues, queuedEventId, refusal }: MoveFormProps) {
     >
       {refusal && <Notice tone="red" message={describeProblem(refusal)} />}
       <Section title={nextStep}>
-        <ScanBar isContinuous title={nextStep} types={['item', 'lot', 'location']} onScan={applyScan} />
+        <ScanBar isContinuous={!isLastScan} title={nextStep} types={['item', 'lot', 'location']} onScan={applyScan} />
       </Section>
       <Card>
         <SelectField

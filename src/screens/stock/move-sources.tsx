@@ -5,7 +5,7 @@ import { formatQty, joinParts } from '@/lib/format';
 import type { StockLot } from '@/services/generated';
 
 import { StatusPill } from './lot-rows';
-import type { MoveValues } from './move-form';
+import { listSources, type MoveValues } from './move-form';
 
 const MAX_SOURCE_COUNT = 30;
 
@@ -28,24 +28,27 @@ export function MoveSources({ rows, values, onSelect }: MoveSourcesProps) {
     <Section title={t(values.item ? 'stock.move.pickSource' : 'stock.inStock')}>
       <RowGroup>
         {rows.length === 0 && <ListRow icon="archive-off" title={t('stock.noStock')} />}
-        {rows.slice(0, MAX_SOURCE_COUNT).map((row) => (
-          <ListRow
-            key={row.id}
-            leading={
-              isSelected(row) ? (
-                <Icon name="check-circle" size={24} color="primary" />
-              ) : (
-                <Icon name="circle-outline" size={24} color="controlOutline" />
-              )
-            }
-            title={values.item ? row.location_code : row.item_name}
-            subtitle={joinParts(!values.item && row.sku, t('stock.lotCode', { lot: row.lot }))}
-            trailing={row.status !== 'available' && <StatusPill status={row.status} />}
-            value={formatQty(row.qty, row.unit)}
-            hasChevron={false}
-            onPress={() => onSelect(row)}
-          />
-        ))}
+        {listSources(rows)
+          .slice(0, MAX_SOURCE_COUNT)
+          .map((row) => (
+            <ListRow
+              key={row.id}
+              leading={
+                isSelected(row) ? (
+                  <Icon name="check-circle" size={24} color="primary" />
+                ) : (
+                  <Icon name="circle-outline" size={24} color="controlOutline" />
+                )
+              }
+              title={values.item ? row.location_code : row.item_name}
+              subtitle={joinParts(!values.item && row.sku, t('stock.lotCode', { lot: row.lot }))}
+              trailing={row.status === 'quarantine' && <StatusPill status={row.status} />}
+              value={formatQty(row.qty, row.unit)}
+              valueCaption={row.reservedQty && t('stock.move.reserved', { qty: formatQty(row.reservedQty) })}
+              hasChevron={false}
+              onPress={() => onSelect(row)}
+            />
+          ))}
       </RowGroup>
     </Section>
   );

@@ -1,0 +1,96 @@
+import { setUpApp } from '@dev/testing/render-app';
+import { buildLocation, buildStockLot } from '@dev/testing/stock-fixtures';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import type { ScannedRecord } from '@/lib/scan/scanned-record';
+import type { StockLot } from '@/services/generated';
+
+import { addScan, buildBook } from './count-form';
+import { listSources } from './move-form';
+
+const { item_id: itemId, location_id: locationId } = buildStockLot();
+const BOLT_SCAN: ScannedRecord = { type: 'item', id: itemId, code: 'BOLT', name: 'Bolt', unit: 'ea' };
+
+describe('addScan', () => {
+  const listBookLots = (...lots: string[]) => buildBook(lots.map((lot) => buildStockLot({ lot }))).values();
+
+  test('an item with one lot is counted on that lot', () => {
+    expect(addScan([], listBookLots('L1'), BOLT_SCAN)).toMatchObject([{ lot: 'L1', counted_qty: '1' }]);
+  });
+
+  test('an item with two lots is not counted without a lot', () => {
+    expect(addScan([], listBookLots('L1', 'L2'), BOLT_SCAN)).toBeUndefined();
+  });
+
+  test('two labels of one lot add their quantities exactly', () => {
+    const lines = addScan([], [], { ...BOLT_SCAN, lot: 'L9', qty: '0.1' }) ?? [];
+
+    expect(addScan(lines, [], { ...BOLT_SCAN, lot: 'L9', qty: '0.2' })).toMatchObject([{ counted_qty: '0.3' }]);
+  });
+});
+
+test('listSources joins available and reserved stock, and keeps quarantined stock apart', () => {
+  const rows = [
+    buildStockLot(),
+    buildStockLot({ status: 'quarantine', qty: '2' }),
+    buildStockLot({ status: 'reserved', qty: '5' }),
+  ];
+
+  expect(listSources(rows)).toMatchObject([{ qty: '15', reservedQty: '5' }, { qty: '2' }]);
+});
+
+describe('Count', () => {
+  const app = setUpApp();
+
+  async function openCount(rows: StockLot[]) {
+    app.server.setFixture('GET /locations/{id}', buildLocation({ id: locationId }));
+    app.server.setList('GET /stock-lots', rows);
+    await app.open('StockCount', { locationId });
+    fireEvent.press(await screen.findByText('Lot L1'));
+    return screen.findByLabelText('Counted Bolt, L1');
+  }
+
+  const postCount = () => fireEvent.press(screen.getByRole('button', { name: 'Post count' }));
+
+  test('a lot starts at its quantity in all statuses', async () => {
+    const field = await openCount([buildStockLot(), buildStockLot({ status: 'quarantine', qty: '2' })]);
+
+    expect(field).toHaveDisplayValue('12');
+  });
+
+  test('a blank quantity is refused instead of posted as 0', async () => {
+    fireEvent.changeText(await openCount([buildStockLot()]), '');
+
+    postCount();
+
+    expect(await screen.findByText(/^Enter 0 or more/)).toBeOnTheScreen();
+    expect(app.server.postedEvents).toEqual([]);
+  });
+
+  test('a lot that is kept uncounted is left out of the posting', async () => {
+    await openCount([buildStockLot(), buildStockLot({ lot: 'L2' })]);
+
+    postCount();
+    fireEvent.press(await screen.findByRole('button', { name: 'Post and keep them as they are' }));
+
+    const expected = { location_id: locationId, lines: [{ item_id: itemId, lot: 'L1', counted_qty: '10' }] };
+    await waitFor(() => expect(app.server.postedEvents.map(({ payload }) => payload)).toEqual([expected]));
+  });
+
+  test('a superseded count stays on the form with the reason', async () => {
+    app.server.refuseRoute('POST /scan-events', { code: 'superseded_by_count', values: { sku: 'BOLT', lot: 'L1' } });
+    await openCount([buildStockLot()]);
+
+    postCount();
+
+    expect(await screen.findByText(/^Lot L1 of BOLT has been counted again/)).toBeOnTheScreen();
+  });
+
+  test('a role without stock.write gets the permission message', async () => {
+    app.server.updateMe({ permissions: ['stock.read'] });
+
+    await app.open('StockCount');
+
+    expect(await screen.findByText('No access')).toBeOnTheScreen();
+  });
+});
