@@ -1,0 +1,2 @@
+// Package faults tests the production binary under crashes, lost connections, concurrency and a restore.
+package faults
