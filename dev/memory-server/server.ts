@@ -44,6 +44,8 @@ export class MemoryServer {
   readonly requests: RecordedRequest[] = [];
   /** The events that /scan-events accepted, in order and without duplicates. */
   readonly postedEvents: PostedEvent[] = [];
+  /** While this is false, /hub refuses connections. */
+  isHubAvailable = true;
 
   private readonly fixtures: { route: Route; respond: Responder<unknown> }[] = [];
   private controls: Control[] = [];
@@ -51,7 +53,11 @@ export class MemoryServer {
   private readonly http = createServer((message, response) => {
     this.handleRequest(message, response).catch((error: Error) => response.destroy(error));
   });
-  private readonly hub = new WebSocketServer({ server: this.http, path: '/hub' });
+  private readonly hub = new WebSocketServer({
+    server: this.http,
+    path: '/hub',
+    verifyClient: () => this.isHubAvailable,
+  });
 
   get url(): string {
     return `http://127.0.0.1:${(this.http.address() as AddressInfo).port}`;
