@@ -74,7 +74,9 @@ test('50 events survive a restart, lost responses and a conflict, and each posts
     }
     await phone.tap('Back');
   }
-  const body = { wo_id: conflicted.id, seq: 20, event: 'complete', good_qty: '10' } as const;
+  // Another phone had finished this order before the offline work began.
+  const occurredAt = conflicted.released_at;
+  const body = { wo_id: conflicted.id, seq: 20, event: 'complete', good_qty: '10', occurred_at: occurredAt } as const;
   const completion = (await createOperationLog({ client: admin.client, body })).data;
 
   await page.goto('/sync-queue');

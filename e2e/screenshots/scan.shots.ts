@@ -52,7 +52,7 @@ test('sync-queue', async ({ phone, page, admin }) => {
   await phone.tap('Pause now');
   await createOperationLog({
     client: admin.client,
-    body: { wo_id: refused.id, seq: 20, event: 'complete', good_qty: '40' },
+    body: { wo_id: refused.id, seq: 20, event: 'complete', good_qty: '40', occurred_at: refused.released_at },
   });
   await reconnectServer(phone);
   await phone.expectText(/needs a fix/);
