@@ -76,3 +76,13 @@ test('a traveller downloads as a PDF named after its work order', async ({ phone
 
   expect((await download).suggestedFilename()).toBe(`Traveller ${order.number}.pdf`);
 });
+
+test('a keyboard-wedge scanner works on the Scan tab without a tap', async ({ phone, page, admin }) => {
+  const { id } = (await createItem({ client: admin.client, body: RIM })).data;
+  await phone.open(admin, 'Scan');
+  await expect(phone.getField('Type a code')).toBeFocused();
+
+  await page.keyboard.type('RM-R800\n');
+
+  await expect(page).toHaveURL(new RegExp(`/item\\?id=${id}`));
+});

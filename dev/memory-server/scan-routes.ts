@@ -10,7 +10,7 @@ export interface PostedEvent {
 
 export function addScanRoutes(server: MemoryServer): void {
   server.setFixture('GET /scan-results', { matches: [] });
-  server.setFixture('GET /scan-codes', { data: [], next_cursor: null });
+  server.setList('GET /scan-codes', []);
 
   server.setFixture('POST /scan-events', ({ body }) => {
     const event = body as PostedEvent;

@@ -5,7 +5,7 @@ import { useMe, useSite } from '@/hooks/use-session';
 import type { HubMessage, ScanType } from '@/services/generated';
 import { subscribeToHub } from '@/services/hub';
 import { prefetchType } from '@/services/prefetch';
-import { CODE_TYPES } from '@/services/scan-codes';
+import { CODE_TYPES, getCodesAgeMs } from '@/services/scan-codes';
 import { useIsOnline } from '@/stores/connection';
 
 /** The first screen's own requests go first. */
@@ -45,7 +45,11 @@ export function usePrefetch(): void {
     };
 
     const startTimer = setTimeout(() => {
-      markStale(CODE_TYPES);
+      // A network that drops every few minutes must not download the whole catalogue each time.
+      markStale([
+        ...ORDER_TYPES,
+        ...CODE_TYPES.filter((type) => getCodesAgeMs(siteId, type) > FULL_REFRESH_INTERVAL_MS),
+      ]);
       scheduleFetch.flush();
     }, START_DELAY_MS);
     const refreshTimer = setInterval(() => markStale(CODE_TYPES), FULL_REFRESH_INTERVAL_MS);

@@ -1,15 +1,29 @@
 import type { Page } from './paging';
+import { queryClient } from './query-cache';
 
-/** Follows next_cursor to the end of a list. */
-export async function fetchAllPages<Row>(
-  fetchPage: (cursor?: string) => Promise<{ data: Page<Row> }>,
-): Promise<Page<Row>[]> {
+type FetchPage<Row> = (cursor?: string) => Promise<{ data: Page<Row> }>;
+
+/** Follows next_cursor to the end of a list, or for `maxPageCount` pages. */
+export async function fetchAllPages<Row>(fetchPage: FetchPage<Row>, maxPageCount = Infinity): Promise<Page<Row>[]> {
   const pages: Page<Row>[] = [];
   let cursor: string | undefined;
   do {
     const { data: page } = await fetchPage(cursor);
     pages.push(page);
     cursor = page.next_cursor ?? undefined;
-  } while (cursor);
+  } while (cursor && pages.length < maxPageCount);
   return pages;
+}
+
+/** Caches each page as its own query, which keeps it below the size limit of a stored entry. */
+export function cachePages<Row>(key: string[], pages: Page<Row>[]): void {
+  pages.forEach((page, index) => queryClient.setQueryData([...key, index], page));
+}
+
+/** Returns the rows that cachePages stored, and whether they reach the end of the list. */
+export function readCachedPages<Row>(key: string[]): { rows: Row[]; isComplete: boolean } {
+  const pages: (Page<Row> | undefined)[] = [];
+  do pages.push(queryClient.getQueryData<Page<Row>>([...key, pages.length]));
+  while (pages[pages.length - 1]?.next_cursor);
+  return { rows: pages.flatMap((page) => page?.data ?? []), isComplete: pages.every(Boolean) };
 }

@@ -18,7 +18,7 @@ import {
 import { fetchAllPages } from './all-pages';
 import type { Page } from './paging';
 import { queryClient } from './query-cache';
-import { prefetchCodes } from './scan-codes';
+import { prefetchCodes, prefetchStock } from './scan-codes';
 
 interface RecordSource {
   permission: Permission;
@@ -53,7 +53,7 @@ interface PrefetchScope {
   signal: AbortSignal;
 }
 
-/** Caches a site's codes of one type and, for orders and locations, each record's detail. */
+/** Caches a site's codes of one type and, with them what work on those records needs. */
 export async function prefetchType(type: ScanType, { siteId, permissions, signal }: PrefetchScope): Promise<void> {
   const source = RECORD_SOURCES[type];
   if (source && permissions.includes(source.permission)) {
@@ -65,6 +65,7 @@ export async function prefetchType(type: ScanType, { siteId, permissions, signal
       seedQuery(source.getQueryKey({ path: { id: record.id } }), record, startedAt);
     }
   }
+  if (type === 'lot' && permissions.includes('stock.write')) await prefetchStock(siteId, signal);
   await prefetchCodes(siteId, type, signal);
 }
 

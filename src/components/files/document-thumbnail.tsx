@@ -6,8 +6,11 @@ import { radii } from '@/constants/metrics';
 import { useTheme } from '@/hooks/use-theme';
 import { type DocumentFile, isImage, isPdf, useDocumentFile } from '@/services/documents';
 
+/** A larger image is downloaded only when the user opens it. */
+const MAX_IMAGE_BYTES = 4 * 1024 * 1024;
+
 interface DocumentThumbnailProps {
-  document: DocumentFile;
+  document: DocumentFile & { size_bytes?: number };
   iconSize?: number;
   /** The default is a square of 48. */
   style?: StyleProp<ViewStyle>;
@@ -16,7 +19,7 @@ interface DocumentThumbnailProps {
 /** Shows an image document itself, and an icon for any other. */
 export function DocumentThumbnail({ document, iconSize = 26, style }: DocumentThumbnailProps) {
   const { colors } = useTheme();
-  const { data: file } = useDocumentFile(document, isImage(document));
+  const { data: file } = useDocumentFile(document, isImage(document) && (document.size_bytes ?? 0) <= MAX_IMAGE_BYTES);
   const otherIcon = isPdf(document) ? 'file-pdf-box' : 'file-document';
   return (
     <View aria-hidden style={[styles.frame, { backgroundColor: colors.primaryContainer }, style ?? styles.square]}>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
@@ -22,19 +22,32 @@ interface CodeInputProps {
   isBusy: boolean;
   /** The default is "Type a code". */
   label?: string;
-  autoFocus?: boolean;
+  /** While true, the field takes the focus without the on-screen keyboard, ready for a wedge scanner. */
+  isListening?: boolean;
   /** Over the camera's picture, the field is dark in both themes. */
   isOverCamera?: boolean;
 }
 
 /** A field for typed codes that is empty again after each one. */
-export function CodeInput({ onSubmit, isBusy, label, autoFocus, isOverCamera }: CodeInputProps) {
+export function CodeInput({ onSubmit, isBusy, label, isListening, isOverCamera }: CodeInputProps) {
   const { t } = useTranslation();
   const theme = useTheme();
   const { colors, isDark } = isOverCamera ? darkTheme : theme;
   const [text, setText] = useState('');
+  const [isTyping, setIsTyping] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+
+  // The keyboard appears only when the field gains the focus, so a tap on a listening field must renew it.
+  useEffect(() => {
+    const input = inputRef.current;
+    if (!isListening) return;
+    input?.focus();
+    return () => input?.blur();
+  }, [isListening, isTyping]);
+
   const submitCode = (code: string) => {
     setText('');
+    setIsTyping(false);
     onSubmit(code);
   };
   return (
@@ -46,7 +59,9 @@ export function CodeInput({ onSubmit, isBusy, label, autoFocus, isOverCamera }: 
         placeholder={label ?? t('scan.typeCode')}
         placeholderTextColor={colors.textSecondary}
         keyboardAppearance={isDark ? 'dark' : 'light'}
-        autoFocus={autoFocus}
+        ref={inputRef}
+        showSoftInputOnFocus={!isListening || isTyping}
+        onPressIn={() => setIsTyping(true)}
         value={text}
         onChangeText={setText}
         // A scanner can press Enter before the state holds its last characters.

@@ -37,19 +37,14 @@ export function ScanField({ types, onScan, onUnmatched, ...field }: ScanHandlers
 }
 
 /** A field that takes code after code from a keyboard or a wedge scanner, with a camera button beside it. */
-export function ScanBar({ autoFocus, ...options }: ScanOptions & { autoFocus?: boolean }) {
+export function ScanBar(options: ScanOptions) {
   const { t } = useTranslation();
   const scan = useScan(options);
   return (
     <Column>
       <Row>
         <Column flex={1}>
-          <CodeInput
-            label={t('scan.scanOrType')}
-            autoFocus={autoFocus}
-            isBusy={scan.state.status === 'resolving'}
-            onSubmit={scan.submit}
-          />
+          <CodeInput label={t('scan.scanOrType')} isBusy={scan.state.status === 'resolving'} onSubmit={scan.submit} />
         </Column>
         <ScanButton isTonal size={52} {...options} />
       </Row>

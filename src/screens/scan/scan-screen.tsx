@@ -76,7 +76,12 @@ export function ScanScreen() {
             )}
             {isGranted === false && <CameraDeniedMessage />}
           </Pressable>
-          <CodeInput isOverCamera isBusy={isBusy} onSubmit={scan.submit} />
+          <CodeInput
+            isOverCamera
+            isListening={isFocused && state.status !== 'choosing'}
+            isBusy={isBusy}
+            onSubmit={scan.submit}
+          />
           {state.status === 'accepted' && state.record && <ResultCard record={state.record} />}
           {'message' in state && <UnmatchedCard {...state} isQueued={state.status === 'queued'} />}
         </ScrollView>
