@@ -43,4 +43,6 @@ export const simulatedCamera: Camera = {
   Preview: SimulatedPreview,
 };
 
-const styles = StyleSheet.create({ scene: { flex: 1, alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  scene: { flex: 1, alignItems: 'center', justifyContent: 'center', maxHeight: 600 },
+});

@@ -21,7 +21,7 @@ const (
 
 	exchangeTimeout = 10 * time.Second
 	pingInterval    = 30 * time.Second
-	// maxPendingCount is the number of transactions that a client may fall behind.
+	// maxPendingCount is the number of batches that a client may fall behind.
 	maxPendingCount = 256
 )
 

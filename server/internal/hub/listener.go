@@ -63,20 +63,23 @@ func (h *hub) relayNextNotification(ctx context.Context, connection *pgx.Conn) e
 	if err := json.Unmarshal([]byte(received.Payload), &decoded); err != nil {
 		return err
 	}
+	h.coalescer.addNotification(decoded)
+	return nil
+}
 
+func (h *hub) relayChanges(companyID uuid.UUID, changes []change) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
-	clients := h.clientsByCompany[decoded.CompanyID]
+	clients := h.clientsByCompany[companyID]
 	for recipient := range clients {
 		select {
-		case recipient.pending <- decoded.Changes:
+		case recipient.pending <- changes:
 		default:
 			// A slow client must not delay the others. It refreshes everything when it reconnects.
 			close(recipient.dropped)
 			delete(clients, recipient)
 		}
 	}
-	return nil
 }
 
 func (h *hub) startAccepting() {

@@ -61,11 +61,11 @@ func encodeNotification(companyID uuid.UUID, events []event.Event) ([]byte, erro
 	return nil, fmt.Errorf("the record types of %d events exceed %d bytes", len(events), maxPayloadBytes)
 }
 
-func listDistinctChanges(events []event.Event, convert func(event.Event) change) []change {
+func listDistinctChanges[Source any](sources []Source, convert func(Source) change) []change {
 	var changes []change
 	isSeen := map[change]bool{}
-	for _, published := range events {
-		if converted := convert(published); !isSeen[converted] {
+	for _, source := range sources {
+		if converted := convert(source); !isSeen[converted] {
 			isSeen[converted] = true
 			changes = append(changes, converted)
 		}

@@ -55,7 +55,7 @@ export function ScanSheet({
                 isTorchOn={isTorchOn}
                 onRead={(code) => (isContinuous || !isBusy) && scan.submit(code)}
               />
-              <Reticle />
+              <Reticle maxSize={190} />
               <View style={styles.torch}>
                 <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />
               </View>

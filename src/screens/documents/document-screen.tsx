@@ -59,7 +59,7 @@ export function DocumentScreen() {
     >
       {({ shown, current, revisions }) => (
         <>
-          {shown !== current && (
+          {shown.status === 'superseded' && (
             <Notice
               message={t('documents.supersededNotice')}
               action={
@@ -82,13 +82,13 @@ export function DocumentScreen() {
               {revisions.map((revision) => (
                 <ListRow
                   key={revision.id}
-                  icon={revision === shown ? 'eye' : 'history'}
-                  tone={revision === shown ? 'blue' : 'slate'}
+                  icon={revision.id === shown.id ? 'eye' : 'history'}
+                  tone={revision.id === shown.id ? 'blue' : 'slate'}
                   title={t('documents.revision', { revision: revision.revision })}
                   subtitle={joinParts(revision.uploaded_by_name, formatDateTime(revision.uploaded_at))}
                   trailing={
                     <Pill
-                      tone={revision === current ? 'green' : 'slate'}
+                      tone={revision.status === 'current' ? 'green' : 'slate'}
                       label={t(`documents.statuses.${revision.status}`)}
                     />
                   }
@@ -118,7 +118,7 @@ function DocumentSummary({ document }: { document: Document }) {
       subtitle={joinParts(document.file_name, formatFileSize(document.size_bytes))}
     >
       <Touchable aria-label={t('documents.preview')} onPress={open}>
-        <DocumentThumbnail document={document} iconSize={56} style={isImage(document) ? styles.image : styles.icon} />
+        <DocumentThumbnail document={document} isLarge style={isImage(document) ? styles.image : styles.icon} />
       </Touchable>
     </SummaryCard>
   );
@@ -136,4 +136,4 @@ function ShareButton({ document }: { document: Document }) {
   return <IconButton icon="export-variant" label={t('common.share')} disabled={isSharing} onPress={share} />;
 }
 
-const styles = StyleSheet.create({ image: { aspectRatio: 4 / 3 }, icon: { height: 120 } });
+const styles = StyleSheet.create({ image: { aspectRatio: 3 / 2 }, icon: { height: 120 } });

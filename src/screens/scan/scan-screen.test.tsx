@@ -135,6 +135,7 @@ describe('live updates', () => {
   it('polls the dashboard after 60 seconds without the hub', async () => {
     const setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
     app.server.isHubAvailable = false;
+    app.server.failRoute('GET /dashboard');
     await app.open('Home');
     await screen.findByRole('button', { name: 'Retry' });
     const requestCount = app.server.listRequests('GET /dashboard').length;

@@ -63,7 +63,7 @@ export function ScanScreen() {
         </Row>
         <ScrollView keyboardShouldPersistTaps="handled" bounces={false} contentContainerStyle={styles.content}>
           <Pressable accessible={false} tabIndex={-1} onPress={() => Keyboard.dismiss()} style={styles.target}>
-            {isGranted && <Reticle />}
+            {isGranted && <Reticle maxSize={264} />}
             {isGranted && state.status === 'idle' && (
               <Text
                 variant="meta"
