@@ -55,7 +55,7 @@ captureScreen('MaintenanceJob', {
   prepare: async (phone) => {
     await phone.tapText('Top up way oil');
     await phone.tap('Add parts');
-    await phone.fill({ Search: 'SP-112' });
+    await phone.page.getByRole('searchbox').fill('SP-112');
     await phone.tapText('SP-112');
     await phone.tap('Add 1 item');
   },

@@ -7,9 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"taktline/server/internal/apptest"
-	"taktline/server/internal/production/productionapi"
 	"taktline/server/internal/quality/qualityapi"
-	"taktline/server/internal/sales/salesapi"
 )
 
 type JSON = apptest.JSON
@@ -68,8 +66,9 @@ func getTrace(client *apptest.Client, itemID uuid.UUID, lot string) qualityapi.L
 	return apptest.Decode[qualityapi.LotTrace](client.Get("/lot-traces" + formatLotQuery(itemID, lot)))
 }
 
-func recallLot(client *apptest.Client, itemID uuid.UUID, lot string) qualityapi.Recall {
-	return apptest.Decode[qualityapi.Recall](client.Post("/recalls", JSON{"item_id": itemID, "lot": lot, "reason": "Cracks"}))
+// recallFirstLot recalls lot L1.
+func recallFirstLot(client *apptest.Client, itemID uuid.UUID) qualityapi.Recall {
+	return apptest.Decode[qualityapi.Recall](client.Post("/recalls", JSON{"item_id": itemID, "lot": "L1", "reason": "Cracks"}))
 }
 
 // createProduct returns an item that takes one of componentID.
@@ -80,13 +79,13 @@ func createProduct(company *apptest.Company, sku string, componentID uuid.UUID) 
 }
 
 // produceLot runs a whole work order, whose output is lot.
-func produceLot(company *apptest.Company, itemID uuid.UUID, qty, lot string, overrides ...JSON) productionapi.OperationLog {
-	return company.BookOperation(company.ReleaseWorkOrder(itemID, qty, overrides...), "complete", qty, JSON{"lot": lot})
+func produceLot(company *apptest.Company, itemID uuid.UUID, qty, lot string, overrides ...JSON) {
+	company.BookOperation(company.ReleaseWorkOrder(itemID, qty, overrides...), "complete", qty, JSON{"lot": lot})
 }
 
-func shipLot(company *apptest.Company, customerID, itemID uuid.UUID, qty, lot string, overrides ...JSON) salesapi.Shipment {
+func shipLot(company *apptest.Company, customerID, itemID uuid.UUID, qty, lot string, overrides ...JSON) {
 	order := company.CreateConfirmedSalesOrder(customerID, []JSON{apptest.BuildSalesLine(itemID, qty, "5")}, overrides...)
-	return company.ShipLine(order, 0, qty, JSON{"lot": lot})
+	company.ShipLine(order, 0, qty, JSON{"lot": lot})
 }
 
 func transferLot(company *apptest.Company, itemID uuid.UUID, qty, lot string, fromLocationID, toLocationID uuid.UUID) {

@@ -71,7 +71,7 @@ func TestDisposition_StockAtAnInaccessibleSite_IsRefused(t *testing.T) {
 	itemID := createStockedItem(company)
 	transferLot(company, itemID, "10", "L1", company.LocationID, company.CreateSite("North").DefaultLocationID)
 	inspector := company.CreateUser("Inspector")
-	recall := recallLot(inspector, itemID, "L1")
+	recall := recallFirstLot(inspector, itemID)
 
 	runDisposition(inspector, recall.ID, "scrap").RequireProblem(http.StatusConflict, "stock_at_other_site")
 }

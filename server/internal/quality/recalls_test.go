@@ -49,7 +49,7 @@ func releaseWheelOrder(company *apptest.Company) (hubID uuid.UUID, workOrder pro
 func TestRecall_RawLot_HoldsTwoLevelsAtBothSites(t *testing.T) {
 	plant := createTwoLevelPlant(t)
 
-	recall := recallLot(plant.Client, plant.hubID, "L1")
+	recall := recallFirstLot(plant.Client, plant.hubID)
 
 	var actual []string
 	for _, held := range *plant.GetNonConformance(recall.ID).HeldLots {
@@ -62,7 +62,7 @@ func TestRecall_RawLot_HoldsTwoLevelsAtBothSites(t *testing.T) {
 func TestRecall_RawLot_ListsTheCustomersAndQuantities(t *testing.T) {
 	plant := createTwoLevelPlant(t)
 
-	recall := recallLot(plant.Client, plant.hubID, "L1")
+	recall := recallFirstLot(plant.Client, plant.hubID)
 
 	var actual []string
 	for _, shipment := range recall.Scope.Shipments {
@@ -75,13 +75,13 @@ func TestRecall_MatchesItsPreview(t *testing.T) {
 	plant := createTwoLevelPlant(t)
 	expected := getTrace(plant.Client, plant.hubID, "L1").RecallScope
 
-	assert.Equal(t, expected, recallLot(plant.Client, plant.hubID, "L1").Scope)
+	assert.Equal(t, expected, recallFirstLot(plant.Client, plant.hubID).Scope)
 }
 
 func TestRecall_ByAUserOfOneSite_AlsoHoldsTheOtherSite(t *testing.T) {
 	plant := createTwoLevelPlant(t)
 
-	recall := recallLot(plant.CreateUser("Inspector"), plant.hubID, "L1")
+	recall := recallFirstLot(plant.CreateUser("Inspector"), plant.hubID)
 
 	assert.Equal(t, []string{"10", "7", "5"}, plant.listQuarantineQtys())
 	assert.Len(t, recall.Scope.Shipments, 1)
@@ -89,7 +89,7 @@ func TestRecall_ByAUserOfOneSite_AlsoHoldsTheOtherSite(t *testing.T) {
 
 func TestRecall_LotOfAnOpenRecall_IsRefused(t *testing.T) {
 	plant := createTwoLevelPlant(t)
-	recallLot(plant.Client, plant.hubID, "L1")
+	recallFirstLot(plant.Client, plant.hubID)
 
 	response := plant.Post("/recalls", JSON{"item_id": plant.wheelID, "lot": "W1", "reason": "Again"})
 
@@ -99,7 +99,7 @@ func TestRecall_LotOfAnOpenRecall_IsRefused(t *testing.T) {
 func TestRecall_PendingInspectionPasses_KeepsTheLotHeld(t *testing.T) {
 	company := apptest.NewCompany(t)
 	inspection := startDiameterInspection(company)
-	recallLot(company.Client, inspection.ItemID, "L1")
+	recallFirstLot(company.Client, inspection.ItemID)
 
 	completeInspection(company, inspection.ID, buildDiameterResult("10")).RequireSuccess()
 
@@ -109,7 +109,7 @@ func TestRecall_PendingInspectionPasses_KeepsTheLotHeld(t *testing.T) {
 func TestRecall_LaterOutputOfAnAffectedOrder_IsQuarantined(t *testing.T) {
 	company := apptest.NewCompany(t)
 	hubID, workOrder := releaseWheelOrder(company)
-	recallLot(company.Client, hubID, "L1")
+	recallFirstLot(company.Client, hubID)
 
 	company.BookOperation(workOrder, "pause", "4")
 	company.BookOperation(workOrder, "complete", "6", JSON{"lot": "SECOND"})
@@ -121,7 +121,7 @@ func TestRecall_LaterOutputOfAnAffectedOrder_IsQuarantined(t *testing.T) {
 func TestRecall_OutputAfterScrapping_OpensOneFollowUp(t *testing.T) {
 	company := apptest.NewCompany(t)
 	hubID, workOrder := releaseWheelOrder(company)
-	runDisposition(company.Client, recallLot(company.Client, hubID, "L1").ID, "scrap").RequireSuccess()
+	runDisposition(company.Client, recallFirstLot(company.Client, hubID).ID, "scrap").RequireSuccess()
 
 	company.BookOperation(workOrder, "pause", "4")
 	company.BookOperation(workOrder, "complete", "6")
@@ -133,7 +133,7 @@ func TestRecall_OutputAfterScrapping_OpensOneFollowUp(t *testing.T) {
 func TestRecall_MaterialReturnedAfterScrapping_IsQuarantined(t *testing.T) {
 	company := apptest.NewCompany(t)
 	hubID, workOrder := releaseWheelOrder(company)
-	runDisposition(company.Client, recallLot(company.Client, hubID, "L1").ID, "scrap").RequireSuccess()
+	runDisposition(company.Client, recallFirstLot(company.Client, hubID).ID, "scrap").RequireSuccess()
 
 	company.Post("/work-orders/"+workOrder.ID.String()+"/cancel", nil).RequireSuccess()
 
@@ -143,7 +143,7 @@ func TestRecall_MaterialReturnedAfterScrapping_IsQuarantined(t *testing.T) {
 func TestRecall_OutputAfterUseAsIs_IsAvailable(t *testing.T) {
 	company := apptest.NewCompany(t)
 	hubID, workOrder := releaseWheelOrder(company)
-	runDisposition(company.Client, recallLot(company.Client, hubID, "L1").ID, "use-as-is").RequireSuccess()
+	runDisposition(company.Client, recallFirstLot(company.Client, hubID).ID, "use-as-is").RequireSuccess()
 
 	company.BookOperation(workOrder, "complete", "10")
 
@@ -155,7 +155,7 @@ func TestRecall_DuringABooking_QuarantinesItsOutput(t *testing.T) {
 	hubID, workOrder := releaseWheelOrder(company)
 
 	var group sync.WaitGroup
-	group.Go(func() { recallLot(company.Client, hubID, "L1") })
+	group.Go(func() { recallFirstLot(company.Client, hubID) })
 	group.Go(func() { company.BookOperation(workOrder, "complete", "10") })
 	group.Wait()
 
@@ -164,7 +164,7 @@ func TestRecall_DuringABooking_QuarantinesItsOutput(t *testing.T) {
 
 func TestSeparateLot_GivesTheLotItsOwnDisposition(t *testing.T) {
 	plant := createTwoLevelPlant(t)
-	recall := recallLot(plant.Client, plant.hubID, "L1")
+	recall := recallFirstLot(plant.Client, plant.hubID)
 
 	separated := apptest.Decode[qualityapi.NonConformance](
 		plant.Post("/non-conformances/"+recall.ID.String()+"/separate-lot", JSON{"item_id": plant.wheelID, "lot": "W1"}))

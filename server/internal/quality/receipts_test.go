@@ -42,7 +42,7 @@ func TestReturn_MoreThanTheSupplierDelivered_IsRefused(t *testing.T) {
 	_, inspection := receiveForInspection(company)
 	company.AddStock(inspection.ItemID, "1")
 
-	returnToSupplier(company, recallLot(company.Client, inspection.ItemID, "L1").ID).RequireProblem(http.StatusConflict, "not_returnable")
+	returnToSupplier(company, recallFirstLot(company.Client, inspection.ItemID).ID).RequireProblem(http.StatusConflict, "not_returnable")
 }
 
 func TestCancelInspection_RequestedByAReceipt_IsRefused(t *testing.T) {

@@ -14,7 +14,6 @@ export const maintenance = {
   assignee: 'Assigned to',
   automatic: 'Automatic',
   available: '{{qty}} available',
-  barcode: 'Barcode or asset tag',
   barcodeHint: 'Only if it already has one. You can print a QR label after saving.',
   breakdownHint: 'Something wrong with it? Report it, and the technicians get a task at once.',
   cancelJob: 'Cancel job',

@@ -3,6 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { BarcodeField } from '@/components/barcode-field';
 import {
   FormDecimalField,
   FormReferenceField,
@@ -79,14 +80,7 @@ function AssetEditor({ asset }: { asset?: Asset }) {
     >
       <Card>
         <FormTextField control={control} name="name" label={t('common.name')} />
-        <FormTextField
-          control={control}
-          name="barcode"
-          label={t('maintenance.barcode')}
-          hint={t('maintenance.barcodeHint')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
+        <BarcodeField control={control} name="barcode" hint={t('maintenance.barcodeHint')} />
         <FormReferenceField
           isOptional
           control={control}

@@ -5,7 +5,7 @@ import { type ListQuery, StaleDataNotice } from '@/components/record-list';
 import { Button, ListRow, Pill, RowGroup, Section } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
 import { getSiteDate } from '@/lib/dates';
-import { formatDate, formatDateTime, joinParts } from '@/lib/format';
+import { formatDate, formatDateTime } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import { linkToRecord } from '@/navigation/open-record';
 import type { Asset } from '@/services/generated';
@@ -112,7 +112,7 @@ export function JobHistory({ asset }: { asset: Asset }) {
           icon={JOB_ICONS[job.kind]}
           tone="green"
           title={job.title}
-          subtitle={joinParts(job.completed_at && formatDate(getSiteDate(job.completed_at)), job.assignee_name)}
+          subtitle={job.completed_at && formatDate(getSiteDate(job.completed_at))}
           value={job.downtime_min > 0 ? formatDowntime(job.downtime_min) : undefined}
           valueCaption={t('maintenance.downtimeCaption')}
           onPress={linkToRecord(navigation, 'maintenance_job', job.id)}

@@ -69,7 +69,7 @@ export function JobsScreen() {
               icon={JOB_ICONS[job.kind]}
               tone={describeJobState(job).tone}
               title={job.title}
-              subtitle={`${job.asset_name}\n${joinParts(job.number, job.assignee_name)}`}
+              subtitle={joinParts(job.asset_name, job.assignee_name)}
               trailing={<Pill {...describeJobState(job)} />}
               onPress={() => navigation.navigate('MaintenanceJob', { id: job.id })}
             />

@@ -5,30 +5,20 @@ import { StyleSheet } from 'react-native';
 
 import { RecordDetail } from '@/components/record-detail';
 import { RecordLinks } from '@/components/record-links';
-import {
-  Button,
-  Column,
-  FactRow,
-  IconButton,
-  ListRow,
-  Row,
-  RowGroup,
-  Section,
-  SummaryCard,
-  Text,
-} from '@/components/ui';
+import { Button, Column, FactRow, ListRow, Row, RowGroup, SummaryCard, Text } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
 import { spacing } from '@/constants/metrics';
 import { formatDateTime, formatQty, joinParts } from '@/lib/format';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import { linkToRecord } from '@/navigation/open-record';
-import { completeRework, type HeldLot, type NonConformance, separateRecalledLot } from '@/services/generated';
+import { completeRework, type NonConformance } from '@/services/generated';
 import { useNonConformance } from '@/services/quality';
 import { useCommand } from '@/services/use-command';
-import { askConfirmation } from '@/stores/overlays';
 
+import { RecalledShipments } from './affected-shipments';
 import { DispositionPill } from './disposition-pill';
 import { DispositionSheet } from './disposition-sheet';
+import { HeldLots } from './held-lots';
 import { PhotoStrip } from './photo-strip';
 
 export function NonConformanceScreen() {
@@ -46,6 +36,9 @@ export function NonConformanceScreen() {
         <>
           <FindingSummary finding={finding} />
           <HeldLots finding={finding} />
+          {finding.is_recall && finding.item_id && finding.lot ? (
+            <RecalledShipments itemId={finding.item_id} lot={finding.lot} />
+          ) : null}
           <PhotoStrip refType="non_conformance" refId={finding.id} canAdd={Boolean(finding.allowed_actions?.length)} />
           <RelatedRecords finding={finding} />
           <RecordLinks type="non_conformance" id={finding.id} />
@@ -86,56 +79,6 @@ function FindingSummary({ finding }: { finding: NonConformance }) {
   );
 }
 
-function HeldLots({ finding }: { finding: NonConformance }) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const separate = useCommand(
-    ({ item_id: itemId, lot }: HeldLot, options) =>
-      separateRecalledLot({ path: { id: finding.id }, body: { item_id: itemId, lot }, ...options }),
-    { onSuccess: ({ id }) => navigation.push('NonConformance', { id }) },
-  );
-  const heldLots = finding.held_lots ?? [];
-  if (heldLots.length === 0) return null;
-
-  const confirmSeparation = async (held: HeldLot) => {
-    const confirmation = {
-      title: t('quality.findings.separateTitle', { lot: held.lot }),
-      message: t('quality.findings.separateMessage'),
-      confirmLabel: t('quality.findings.separate'),
-    };
-    if (await askConfirmation(confirmation)) separate.run(held);
-  };
-
-  return (
-    <Section title={t('quality.inQuarantine')}>
-      <RowGroup>
-        {heldLots.map((held) => (
-          <Row key={`${held.item_id} ${held.lot} ${held.site_id}`} gap="none">
-            <Column flex={1}>
-              <ListRow
-                icon="hand-back-right"
-                tone="red"
-                title={held.item_name}
-                subtitle={joinParts(t('quality.lotCode', { lot: held.lot }), held.site_name)}
-                value={formatQty(held.qty, held.unit)}
-                hasChevron={false}
-                onPress={() => navigation.push('LotTrace', { itemId: held.item_id, lot: held.lot })}
-              />
-            </Column>
-            {finding.allowed_actions?.includes('separate_lot') && (
-              <IconButton
-                icon="call-split"
-                label={t('quality.findings.separateTitle', { lot: held.lot })}
-                onPress={() => void confirmSeparation(held)}
-              />
-            )}
-          </Row>
-        ))}
-      </RowGroup>
-    </Section>
-  );
-}
-
 function RelatedRecords({ finding }: { finding: NonConformance }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -146,7 +89,7 @@ function RelatedRecords({ finding }: { finding: NonConformance }) {
         <ListRow
           icon="source-branch"
           tone="blue"
-          title={t(finding.is_recall ? 'quality.recall.traceAndCustomers' : 'quality.traceLot')}
+          title={t('quality.traceLot')}
           onPress={() => navigation.push('LotTrace', { itemId, lot })}
         />
       ) : null}

@@ -4,16 +4,17 @@ import compact from 'lodash/compact';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { z } from 'zod';
 
 import { FormError, FormTextField, useSubmit } from '@/components/form';
-import { Button, ListRow, Notice, RowGroup, Section, Sheet } from '@/components/ui';
-import { RECORD_ICONS } from '@/constants/icons';
-import { formatQty, joinParts } from '@/lib/format';
+import { Button, Column, ListRow, Notice, RowGroup, Section, Sheet } from '@/components/ui';
+import { formatQty } from '@/lib/format';
 import { requiredText } from '@/lib/schemas';
 import { useAppNavigation } from '@/navigation/hooks';
 import { createRecall, type LotTrace } from '@/services/generated';
 
+import { AffectedShipments } from './affected-shipments';
 import { describeHeld, describeShipped } from './descriptions';
 
 export function RecallFooter({ trace }: { trace: LotTrace }) {
@@ -66,44 +67,35 @@ function RecallSheet({ trace, onClose }: { trace: LotTrace; onClose: () => void 
     onClose,
   );
   return (
-    <Sheet title={t('quality.recall.title', { lot: trace.lot })} onClose={onClose}>
-      {stockedLots.length > 0 && (
-        <Section title={t('quality.recall.goesToQuarantine')}>
-          <RowGroup>
-            {stockedLots.map((lot) => (
-              <ListRow
-                key={`${lot.item_id} ${lot.lot}`}
-                icon="hand-back-right"
-                tone="red"
-                title={lot.item_name}
-                subtitle={t('quality.lotCode', { lot: lot.lot })}
-                value={formatQty(lot.on_hand_qty, lot.unit)}
-              />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
-      {shipments.length > 0 && (
-        <Section title={t('quality.recall.alreadyShipped')}>
-          <RowGroup>
-            {shipments.map((shipment) => (
-              <ListRow
-                key={`${shipment.shipment_id} ${shipment.item_id} ${shipment.lot}`}
-                icon={RECORD_ICONS.shipment}
-                tone="green"
-                title={shipment.customer_name ?? shipment.shipment_number}
-                subtitle={joinParts(shipment.item_name, shipment.shipment_number)}
-                value={formatQty(shipment.qty, shipment.unit)}
-              />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
-      {workOrders.length > 0 && (
-        <Notice
-          message={t('quality.recall.laterOutput', { numbers: workOrders.map(({ label }) => label).join(', ') })}
-        />
-      )}
+    <Sheet isTall title={t('quality.recall.title', { lot: trace.lot })} onClose={onClose}>
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <Column>
+          {workOrders.length > 0 && (
+            <Notice
+              message={t('quality.recall.laterOutput', { numbers: workOrders.map(({ label }) => label).join(', ') })}
+            />
+          )}
+          {stockedLots.length === 0 && <Notice tone="blue" message={t('quality.recall.holdsNothing')} />}
+
+          {stockedLots.length > 0 && (
+            <Section title={t('quality.recall.goesToQuarantine')}>
+              <RowGroup>
+                {stockedLots.map((lot) => (
+                  <ListRow
+                    key={`${lot.item_id} ${lot.lot}`}
+                    icon="hand-back-right"
+                    tone="red"
+                    title={lot.item_name}
+                    subtitle={t('quality.lotCode', { lot: lot.lot })}
+                    value={formatQty(lot.on_hand_qty, lot.unit)}
+                  />
+                ))}
+              </RowGroup>
+            </Section>
+          )}
+          <AffectedShipments shipments={shipments} />
+        </Column>
+      </ScrollView>
       <FormTextField control={form.control} name="reason" label={t('common.reason')} hint={t('quality.recall.hint')} />
       <FormError form={form} />
       <Button

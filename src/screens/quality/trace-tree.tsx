@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, Column, Icon, IconBadge, type IconName, Text, Touchable } from '@/components/ui';
+import { Button, Card, Column, Icon, IconBadge, type IconName, Row, Text, Touchable } from '@/components/ui';
 import type { Tone } from '@/constants/colors';
 import { RECORD_ICONS } from '@/constants/icons';
 import { sizes, spacing } from '@/constants/metrics';
@@ -84,19 +84,23 @@ function StepRow({ row, indentWidth }: { row: TraceRow; indentWidth: number }) {
             {overline}
           </Text>
         ) : null}
-        <Text weight="semibold" numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="meta" color="textSecondary" numberOfLines={2}>
-            {subtitle}
+        <Row>
+          <Column gap="none" flex={1}>
+            <Text weight="semibold" numberOfLines={2}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="meta" color="textSecondary" numberOfLines={2}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </Column>
+          <Text weight="bold" isNumeric>
+            {formatQty(step.qty)}
           </Text>
-        ) : null}
+          <View style={styles.chevron}>{onPress && <Icon name="chevron-right" color="controlOutline" />}</View>
+        </Row>
       </Column>
-      <Text weight="bold" isNumeric>
-        {formatQty(step.qty)}
-      </Text>
-      <View style={styles.chevron}>{onPress && <Icon name="chevron-right" color="controlOutline" />}</View>
     </Container>
   );
 }
@@ -124,7 +128,7 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: spacing.sm, paddingLeft: 14, paddingRight: spacing.sm },
   row: { minHeight: 58, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { paddingVertical: spacing.sm },
-  chevron: { width: 20, marginLeft: -6 },
+  chevron: { width: 20, marginLeft: -2 },
   line: { position: 'absolute', top: 0, bottom: 0, width: LINE_WIDTH, borderLeftWidth: LINE_WIDTH },
   branch: { bottom: '50%', borderBottomWidth: LINE_WIDTH, borderBottomLeftRadius: 10 },
   above: { bottom: '50%', marginBottom: LINE_CLEARANCE },

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+
+import { StaleDataNotice } from '@/components/record-list';
+import { ListRow, RowGroup, Section } from '@/components/ui';
+import { RECORD_ICONS } from '@/constants/icons';
+import { useCan } from '@/hooks/use-session';
+import { getSiteDate } from '@/lib/dates';
+import { formatDate, formatQty, joinParts } from '@/lib/format';
+import { useAppNavigation } from '@/navigation/hooks';
+import type { AffectedShipment } from '@/services/generated';
+import { useLotTrace } from '@/services/quality';
+
+/** Lists what customers already have of a lot and of the lots made from it. */
+export function AffectedShipments({
+  shipments,
+  onOpen,
+}: {
+  shipments: AffectedShipment[];
+  onOpen?: (shipmentId: string) => void;
+}) {
+  const { t } = useTranslation();
+  if (shipments.length === 0) return null;
+  return (
+    <Section title={t('quality.recall.alreadyShipped')}>
+      <RowGroup>
+        {shipments.map((shipment) => (
+          <ListRow
+            key={`${shipment.shipment_id} ${shipment.item_id} ${shipment.lot}`}
+            icon={RECORD_ICONS.shipment}
+            tone="green"
+            title={shipment.customer_name ?? shipment.shipment_number}
+            subtitle={`${shipment.item_name}\n${joinParts(t('quality.lotCode', { lot: shipment.lot }), formatDate(getSiteDate(shipment.at)))}`}
+            value={formatQty(shipment.qty, shipment.unit)}
+            onPress={onOpen && (() => onOpen(shipment.shipment_id))}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function RecalledShipments({ itemId, lot }: { itemId: string; lot: string }) {
+  const navigation = useAppNavigation();
+  const canOpen = useCan()('so.read');
+  const query = useLotTrace(itemId, lot);
+  return (
+    <>
+      <StaleDataNotice error={query.error} onRetry={() => void query.refetch()} />
+      <AffectedShipments
+        shipments={query.data?.recall_scope.shipments ?? []}
+        onOpen={canOpen ? (id) => navigation.push('Shipment', { id }) : undefined}
+      />
+    </>
+  );
+}

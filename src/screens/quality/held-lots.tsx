@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+
+import { Column, IconButton, ListRow, Row, RowGroup, Section } from '@/components/ui';
+import { formatQty, joinParts } from '@/lib/format';
+import { useAppNavigation } from '@/navigation/hooks';
+import { type HeldLot, type NonConformance, separateRecalledLot } from '@/services/generated';
+import { useCommand } from '@/services/use-command';
+import { askConfirmation } from '@/stores/overlays';
+
+export function HeldLots({ finding }: { finding: NonConformance }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const separate = useCommand(
+    ({ item_id: itemId, lot }: HeldLot, options) =>
+      separateRecalledLot({ path: { id: finding.id }, body: { item_id: itemId, lot }, ...options }),
+    { onSuccess: ({ id }) => navigation.push('NonConformance', { id }) },
+  );
+  const heldLots = finding.held_lots ?? [];
+  if (heldLots.length === 0) return null;
+
+  const confirmSeparation = async (held: HeldLot) => {
+    const confirmation = {
+      title: t('quality.findings.separateTitle', { lot: held.lot }),
+      message: t('quality.findings.separateMessage'),
+      confirmLabel: t('quality.findings.separate'),
+    };
+    if (await askConfirmation(confirmation)) separate.run(held);
+  };
+
+  return (
+    <Section title={t('quality.inQuarantine')}>
+      <RowGroup>
+        {heldLots.map((held) => (
+          <Row key={`${held.item_id} ${held.lot} ${held.site_id}`} gap="none">
+            <Column flex={1}>
+              <ListRow
+                icon="hand-back-right"
+                tone="red"
+                title={held.item_name}
+                subtitle={joinParts(t('quality.lotCode', { lot: held.lot }), held.site_name)}
+                value={formatQty(held.qty, held.unit)}
+                hasChevron={false}
+                onPress={() => navigation.push('LotTrace', { itemId: held.item_id, lot: held.lot })}
+              />
+            </Column>
+            {finding.allowed_actions?.includes('separate_lot') && (
+              <IconButton
+                icon="call-split"
+                label={t('quality.findings.separateTitle', { lot: held.lot })}
+                onPress={() => void confirmSeparation(held)}
+              />
+            )}
+          </Row>
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
