@@ -11,6 +11,7 @@ import { computeLineNet } from '@/lib/totals';
 
 import { FormDateField, FormDecimalField, FormStepper } from '../form';
 import { Card, Column, FieldMessage, Icon, IconButton, Row, Text, Touchable } from '../ui';
+import { FieldSlot } from './field-slot';
 import { type LinesControl, parseLine, type PricedLineValues } from './line-values';
 
 const FIELD_NAMES = ['item', 'qty', 'price', 'discount_pct', 'tax_rate_pct'] as const;
@@ -85,19 +86,26 @@ export function PricedLineCard(props: PricedLineCardProps) {
           onPress={() => onRemove(index, line)}
         />
       </Row>
-      <Row align="flex-start" style={styles.fields}>
-        <FormStepper {...bindField('qty')} flex={1.45} label={t('sales.lines.qtyOf', { item: item.name })} />
-        <FormDecimalField {...bindField('price')} flex={1.15} isRightAligned label={t('sales.lines.price')} />
-        {isSale && (
-          <FormDecimalField
-            {...bindField('discount_pct')}
-            flex={0.9}
-            isRightAligned
-            label={t('sales.lines.discount')}
-            placeholder="0"
-            suffix="%"
-          />
-        )}
+      <Row wrap align="flex-start" style={styles.fields}>
+        <FieldSlot frameWidth={90} digitCount={Math.max(line.qty.length, 2)}>
+          <FormStepper {...bindField('qty')} label={t('sales.lines.qtyOf', { item: item.name })} />
+        </FieldSlot>
+        <Row align="flex-start" style={[styles.fields, styles.priceFields]}>
+          <FieldSlot frameWidth={24} digitCount={Math.max(line.price.length, 6)}>
+            <FormDecimalField {...bindField('price')} isRightAligned label={t('sales.lines.price')} />
+          </FieldSlot>
+          {isSale && (
+            <FieldSlot frameWidth={30} digitCount={5}>
+              <FormDecimalField
+                {...bindField('discount_pct')}
+                isRightAligned
+                label={t('sales.lines.discount')}
+                placeholder="0"
+                suffix="%"
+              />
+            </FieldSlot>
+          )}
+        </Row>
       </Row>
       {(isExpanded || errors?.tax_rate_pct) && (
         <Row align="flex-start" style={styles.fields}>
@@ -145,4 +153,5 @@ const styles = StyleSheet.create({
   header: { marginRight: -spacing.sm },
   title: { flex: 1, minHeight: sizes.touch, justifyContent: 'center', paddingLeft: spacing.xs },
   fields: { gap: 6 },
+  priceFields: { flexGrow: 1, flexShrink: 1 },
 });

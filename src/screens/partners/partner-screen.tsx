@@ -1,18 +1,16 @@
 import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 
-import { ActionMenu } from '@/components/action-menu';
+import { ArchiveMenu } from '@/components/archive-menu';
 import { PARTNER_KIND_ICONS } from '@/components/partner-picker';
 import { RecordDetail } from '@/components/record-detail';
 import { RecordLinks } from '@/components/record-links';
 import { Button, Counter, CounterRow, IconButton, Row, SummaryCard } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
-import { useConfirmedCommand } from '@/hooks/use-confirmed-command';
 import { formatMoney, joinParts } from '@/lib/format';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import { archivePartner, deletePartner, type Partner, restorePartner } from '@/services/generated';
 import { usePartner } from '@/services/partners';
-import { useCommand } from '@/services/use-command';
 
 import { PartnerNotes } from './partner-notes';
 import { PartnerContacts, PartnerFacts, PartnerOrders } from './partner-sections';
@@ -26,7 +24,7 @@ export function PartnerScreen() {
       query={query}
       renderActions={(partner) => <PartnerActions partner={partner} />}
       renderFooter={(partner) =>
-        partner.allowed_actions.some((action) => action === 'create_quote' || action === 'create_sales_order') && (
+        partner.allowed_actions.some((action) => action.startsWith('create_')) && (
           <NewDocumentButtons partner={partner} />
         )
       }
@@ -48,6 +46,7 @@ export function PartnerScreen() {
 function PartnerSummary({ partner }: { partner: Partner }) {
   const { t } = useTranslation();
   const { balance, overdue_balance: overdueBalance = '0', terms_days: termsDays } = partner;
+  const navigation = useAppNavigation();
   const isInCredit = Big(balance ?? 0).lt(0);
   return (
     <SummaryCard
@@ -61,6 +60,7 @@ function PartnerSummary({ partner }: { partner: Partner }) {
             tone={isInCredit ? 'green' : 'blue'}
             label={t(isInCredit ? 'partners.credit' : 'partners.balance')}
             value={formatMoney(Big(balance).abs())}
+            onPress={() => navigation.push('Finance', { customerId: partner.id })}
           />
         )}
         {Big(overdueBalance).gt(0) && (
@@ -82,6 +82,14 @@ function NewDocumentButtons({ partner: { id, allowed_actions: allowed } }: { par
   const canSell = allowed.includes('create_quote') || allowed.includes('create_sales_order');
   return (
     <>
+      {allowed.includes('create_purchase_order') && (
+        <Button
+          variant={canSell ? 'text' : 'primary'}
+          icon={RECORD_ICONS.purchase_order}
+          label={t('partners.newPurchaseOrder')}
+          onPress={() => navigation.navigate('PurchaseOrderEditor', { supplierId: id })}
+        />
+      )}
       {canSell && (
         <Row align="stretch">
           {allowed.includes('create_quote') && (
@@ -110,19 +118,7 @@ function NewDocumentButtons({ partner: { id, allowed_actions: allowed } }: { par
 function PartnerActions({ partner: { id, name, allowed_actions: allowed } }: { partner: Partner }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const archiving = useCommand((_: void, options) => archivePartner({ path: { id }, ...options }));
-  const restoring = useCommand((_: void, options) => restorePartner({ path: { id }, ...options }));
-  const deletion = useConfirmedCommand(
-    {
-      title: t('partners.deleteTitle'),
-      message: t('partners.deleteMessage', { name }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    },
-    () => deletePartner({ path: { id } }),
-    () => navigation.goBack(),
-  );
-
+  const path = { id };
   return (
     <>
       {allowed.includes('edit') && (
@@ -132,25 +128,13 @@ function PartnerActions({ partner: { id, name, allowed_actions: allowed } }: { p
           onPress={() => navigation.navigate('PartnerEditor', { id })}
         />
       )}
-      <ActionMenu
-        actions={[
-          allowed.includes('archive') && {
-            icon: 'archive-arrow-down',
-            label: t('common.archive'),
-            onPress: archiving.run,
-          },
-          allowed.includes('restore') && {
-            icon: 'archive-arrow-up',
-            label: t('common.restore'),
-            onPress: restoring.run,
-          },
-          allowed.includes('delete') && {
-            icon: 'delete',
-            label: t('common.delete'),
-            isDestructive: true,
-            onPress: deletion.run,
-          },
-        ]}
+      <ArchiveMenu
+        allowedActions={allowed}
+        archive={(_, options) => archivePartner({ path, ...options })}
+        restore={(_, options) => restorePartner({ path, ...options })}
+        remove={() => deletePartner({ path })}
+        deleteTitle={t('partners.deleteTitle')}
+        deleteMessage={t('partners.deleteMessage', { name })}
       />
     </>
   );

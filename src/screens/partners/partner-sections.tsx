@@ -30,8 +30,8 @@ function ContactRow({ contact: { name, role, email, phone } }: { contact: Partne
     void openURL(url).catch(() => showToast({ message: t('partners.noAppForLink'), isError: true }));
   return (
     <ListRow
-      title={name}
-      subtitle={[joinParts(role, phone), email].filter(Boolean).join('\n')}
+      title={joinParts(name, role)}
+      subtitle={[phone, email].filter(Boolean).join('\n')}
       trailing={
         <Row>
           {phone ? (

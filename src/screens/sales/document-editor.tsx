@@ -8,6 +8,7 @@ import { PricedLines, PricedLinesTotal } from '@/components/priced-lines';
 import { RecordLoader } from '@/components/record-detail';
 import { Card, Notice, Row } from '@/components/ui';
 import { useMe } from '@/hooks/use-session';
+import { getToday } from '@/lib/dates';
 import type { Partner } from '@/services/generated';
 import { usePartner } from '@/services/partners';
 
@@ -19,6 +20,8 @@ interface DocumentEditorProps {
   storedValues: DocumentValues;
   draftKey: string;
   labels: DocumentLabels;
+  /** Stands under the lines. */
+  estimate: ReactNode;
   hasLineDates?: boolean;
   isCustomerFixed?: boolean;
   notice?: string;
@@ -29,6 +32,7 @@ interface DocumentEditorProps {
 export function DocumentEditor({
   form,
   labels,
+  estimate,
   hasLineDates,
   isCustomerFixed,
   notice,
@@ -37,6 +41,7 @@ export function DocumentEditor({
 }: DocumentEditorProps) {
   const { t } = useTranslation();
   const { control } = form;
+  const isInAnotherYear = useWatch({ control, name: 'date' }).slice(0, 4) !== getToday().slice(0, 4);
 
   // Stored lines carry the previous customer's tax rate, so they return to the default.
   const resetTaxRates = (newCustomerId: string) => {
@@ -77,10 +82,11 @@ export function DocumentEditor({
               />
             )}
           />
-          <FormDateField flex={1} control={control} name="date" label={labels.date} />
+          <FormDateField flex={isInAnotherYear ? 1.4 : 1} control={control} name="date" label={labels.date} />
         </Row>
       </Card>
       <PricedLines isSale control={control} dateLabel={hasLineDates ? labels.date : undefined} />
+      {estimate}
       <Card>
         <FormTextField control={control} name="customer_reference" label={labels.reference} autoCorrect={false} />
         <FormTextField multiline control={control} name="notes" label={t('sales.notes')} />

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionMenu } from '@/components/action-menu';
-import { FooterFigure } from '@/components/screen';
 import { SendSheet, useIsMailConfigured } from '@/components/send-sheet';
-import { Button, IconButton, Row } from '@/components/ui';
+import { TotalFooter } from '@/components/total-footer';
+import { Button, IconButton } from '@/components/ui';
 import { useConfirmedCommand } from '@/hooks/use-confirmed-command';
 import { formatMoney } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
@@ -26,10 +26,9 @@ export function OrderFooter({ order }: { order: SalesOrder }) {
   const { t } = useTranslation();
   const [nextStep] = useOrderSteps(order);
   return (
-    <Row>
-      <FooterFigure label={t('sales.orders.total')} value={formatMoney(order.total)} />
-      {nextStep && <Button flex={1} {...nextStep} />}
-    </Row>
+    <TotalFooter label={t('sales.orders.total')} value={formatMoney(order.total)}>
+      {nextStep && <Button {...nextStep} />}
+    </TotalFooter>
   );
 }
 

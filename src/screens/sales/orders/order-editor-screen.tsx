@@ -19,6 +19,7 @@ import {
   type DocumentOutput,
   documentSchema,
 } from '../document-form';
+import { FormEstimate } from '../form-estimate';
 
 const DEFAULT_PROMISE_DAYS = 14;
 
@@ -46,13 +47,14 @@ function StoredOrderEditor({ id }: { id: string }) {
 function OrderEditor({ order, customer }: { order?: SalesOrder; customer?: Partner }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const site = useSite();
+  const currentSiteId = useSite().id;
+  const siteId = order?.site_id ?? currentSiteId;
   const isDraft = !order || order.status === 'draft';
   const storedValues = order ? buildOrderValues(order) : buildNewValues(customer, DEFAULT_PROMISE_DAYS);
   const form = useForm({ resolver: zodResolver(documentSchema), defaultValues: storedValues });
 
   const save: Send<DocumentOutput, SalesOrder> = (values, options) =>
-    saveSalesOrder(order?.id, buildOrderInput(values, order?.site_id ?? site.id), options);
+    saveSalesOrder(order?.id, buildOrderInput(values, siteId), options);
   // Once the draft is saved the form is done. If confirming fails, the order's screen offers it again.
   const saveAndConfirm: typeof save = async (values, options) => {
     const saved = await save(values, options);
@@ -73,6 +75,7 @@ function OrderEditor({ order, customer }: { order?: SalesOrder; customer?: Partn
       storedValues={storedValues}
       draftKey={`sales-order.${order?.id ?? customer?.id ?? 'new'}`}
       labels={{ date: t('sales.orders.promisedDate'), reference: t('sales.orders.reference') }}
+      estimate={<FormEstimate isPromise form={form} siteId={siteId} order={order} />}
       buttons={
         <>
           <Button

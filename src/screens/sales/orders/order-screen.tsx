@@ -9,6 +9,7 @@ import { RECORD_ICONS } from '@/constants/icons';
 import { useRecordLink } from '@/hooks/use-record-link';
 import { formatDate } from '@/lib/format';
 import { useRouteParams } from '@/navigation/hooks';
+import { EarliestDate } from '@/screens/planning/earliest-date';
 import type { SalesOrder } from '@/services/generated';
 import { useSalesOrder } from '@/services/sales';
 
@@ -38,6 +39,14 @@ export function OrderScreen() {
           <PendingPostings recordId={order.id} />
           <OrderLines order={order} />
           <OrderLinks links={order.linked_records} />
+          {order.status !== 'ready' && (
+            <EarliestDate
+              siteId={order.site_id}
+              salesOrderId={order.id}
+              lines={order.lines.map(({ item_id, qty_open }) => ({ item_id, qty: qty_open }))}
+              promisedDate={order.promised_date}
+            />
+          )}
           <DocumentAmounts document={order} />
           <FactSection
             facts={[

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -9,6 +9,7 @@ import { RECORD_ICONS } from '@/constants/icons';
 import { addDays, getToday } from '@/lib/dates';
 import { requiredText } from '@/lib/schemas';
 import { useAppNavigation } from '@/navigation/hooks';
+import { EarliestDate } from '@/screens/planning/earliest-date';
 import { acceptQuote, type Quote } from '@/services/generated';
 
 const acceptanceSchema = z.object({ promised_date: requiredText, customer_reference: z.string() });
@@ -23,6 +24,7 @@ export function AcceptSheet({ quote, onClose }: { quote: Quote; onClose: () => v
       customer_reference: quote.customer_reference,
     },
   });
+  const promisedDate = useWatch({ control: form.control, name: 'promised_date' });
   const { submit, isPending } = useSubmit(
     form,
     (body, options) => acceptQuote({ path: { id: quote.id }, body, ...options }),
@@ -35,6 +37,12 @@ export function AcceptSheet({ quote, onClose }: { quote: Quote; onClose: () => v
     <Sheet title={t('sales.quotes.acceptTitle')} onClose={onClose}>
       <Text color="textSecondary">{t('sales.quotes.acceptMessage')}</Text>
       <FormDateField control={form.control} name="promised_date" label={t('sales.orders.promisedDate')} />
+      <EarliestDate
+        siteId={quote.site_id}
+        lines={quote.lines}
+        promisedDate={promisedDate}
+        onUseDate={(date) => form.setValue('promised_date', date)}
+      />
       <FormTextField
         control={form.control}
         name="customer_reference"

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { ActionMenu } from '@/components/action-menu';
-import { FooterFigure } from '@/components/screen';
-import { Button, IconButton, Row } from '@/components/ui';
+import { TotalFooter } from '@/components/total-footer';
+import { Button, IconButton } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
 import { useConfirmedCommand } from '@/hooks/use-confirmed-command';
 import { useCan } from '@/hooks/use-session';
@@ -96,10 +96,9 @@ export function QuoteActions({ quote, onOpenSheet }: QuoteActionsProps) {
 export function QuoteFooter(props: QuoteActionsProps) {
   const { t } = useTranslation();
   return (
-    <Row>
-      <FooterFigure label={t('sales.quotes.total')} value={formatMoney(props.quote.total)} />
+    <TotalFooter label={t('sales.quotes.total')} value={formatMoney(props.quote.total)}>
       <NextStepButton {...props} />
-    </Row>
+    </TotalFooter>
   );
 }
 
@@ -111,19 +110,17 @@ function NextStepButton({ quote, onOpenSheet }: QuoteActionsProps) {
 
   if (orderId && canReadOrders) {
     const openOrder = () => navigation.push('SalesOrder', { id: orderId });
-    return (
-      <Button flex={1} icon={RECORD_ICONS.sales_order} label={t('sales.dispatch.openOrder')} onPress={openOrder} />
-    );
+    return <Button icon={RECORD_ICONS.sales_order} label={t('sales.dispatch.openOrder')} onPress={openOrder} />;
   }
   if (status === 'draft' && allowed.includes('send')) {
-    return <Button flex={1} icon="send" label={t('sales.quotes.send')} onPress={() => onOpenSheet('send')} />;
+    return <Button icon="send" label={t('sales.quotes.send')} onPress={() => onOpenSheet('send')} />;
   }
   if (allowed.includes('accept')) {
-    return <Button flex={1} icon="check" label={t('sales.quotes.accept')} onPress={() => onOpenSheet('accept')} />;
+    return <Button icon="check" label={t('sales.quotes.accept')} onPress={() => onOpenSheet('accept')} />;
   }
   if (status === 'expired' && allowed.includes('edit')) {
     const openEditor = () => navigation.navigate('QuoteEditor', { id });
-    return <Button flex={1} icon="calendar" label={t('sales.quotes.extend')} onPress={openEditor} />;
+    return <Button icon="calendar" label={t('sales.quotes.extend')} onPress={openEditor} />;
   }
   return null;
 }

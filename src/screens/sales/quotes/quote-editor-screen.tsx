@@ -19,6 +19,7 @@ import {
   type DocumentOutput,
   documentSchema,
 } from '../document-form';
+import { FormEstimate } from '../form-estimate';
 
 const DEFAULT_VALIDITY_DAYS = 30;
 
@@ -45,11 +46,12 @@ function StoredQuoteEditor({ id }: { id: string }) {
 function QuoteEditor({ quote, customer }: { quote?: Quote; customer?: Partner }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const site = useSite();
+  const currentSiteId = useSite().id;
+  const siteId = quote?.site_id ?? currentSiteId;
   const storedValues = quote ? buildQuoteValues(quote) : buildNewValues(customer, DEFAULT_VALIDITY_DAYS);
   const form = useForm({ resolver: zodResolver(documentSchema), defaultValues: storedValues });
   const save: Send<DocumentOutput, Quote> = (values, options) =>
-    saveQuote(quote?.id, buildQuoteInput(values, quote?.site_id ?? site.id), options);
+    saveQuote(quote?.id, buildQuoteInput(values, siteId), options);
   const openQuote = (id: string, sheet?: 'send') =>
     quote ? navigation.popTo('Quote', { id, sheet }) : navigation.replace('Quote', { id, sheet });
   const saving = useSubmit(form, save, ({ id }) => openQuote(id));
@@ -62,6 +64,7 @@ function QuoteEditor({ quote, customer }: { quote?: Quote; customer?: Partner })
       storedValues={storedValues}
       draftKey={`quote.${quote?.id ?? customer?.id ?? 'new'}`}
       labels={{ date: t('sales.quotes.validUntil'), reference: t('sales.quotes.reference') }}
+      estimate={<FormEstimate form={form} siteId={siteId} />}
       notice={quote?.status === 'sent' ? t('sales.quotes.resendNotice') : undefined}
       buttons={
         <>
