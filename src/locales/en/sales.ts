@@ -123,8 +123,6 @@ export const sales = {
     dispatch: 'Dispatch',
     dispatchReserved: 'Dispatch {{qty}} reserved',
     invoice: 'Create invoice',
-    invoiceTitle: 'Invoice what has shipped?',
-    invoiceMessage: 'An invoice can’t be changed afterwards; only a credit note corrects it.',
     mail: 'Email confirmation',
     close: 'Close short',
     closeTitle: 'Close this order short?',

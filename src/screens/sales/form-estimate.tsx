@@ -1,10 +1,13 @@
 import { useWatch } from 'react-hook-form';
 
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { parseDecimal } from '@/lib/schemas';
 import { EarliestDate } from '@/screens/planning/earliest-date';
 import type { SalesOrder } from '@/services/generated';
 
 import type { DocumentForm } from './document-form';
+
+const ESTIMATE_DELAY_MS = 400;
 
 interface FormEstimateProps {
   form: DocumentForm;
@@ -17,7 +20,8 @@ interface FormEstimateProps {
 
 /** Shows the earliest delivery date of the lines being edited. */
 export function FormEstimate({ form, siteId, isPromise, order }: FormEstimateProps) {
-  const [lines, date] = useWatch({ control: form.control, name: ['lines', 'date'] });
+  const date = useWatch({ control: form.control, name: 'date' });
+  const lines = useDebouncedValue(useWatch({ control: form.control, name: 'lines' }), ESTIMATE_DELAY_MS);
   const openLines = lines.map(({ id, item, qty }) => {
     const stored = order?.lines.find((line) => line.id === id);
     const openQty = stored && parseDecimal(qty)?.minus(stored.qty).plus(stored.qty_open).toFixed();

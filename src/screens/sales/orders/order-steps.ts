@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { MenuAction } from '@/components/action-menu';
 import { RECORD_ICONS } from '@/constants/icons';
-import { useConfirmedCommand } from '@/hooks/use-confirmed-command';
 import { formatQty } from '@/lib/format';
 import { sumDecimals } from '@/lib/totals';
 import { useAppNavigation } from '@/navigation/hooks';
+import { useInvoiceCreation } from '@/screens/finance/use-invoice-creation';
 import {
   confirmSalesOrder,
-  createInvoice,
   createShortageWorkOrders,
   reserveSalesOrder,
   type SalesOrder,
@@ -46,15 +45,7 @@ export function useOrderSteps(order: SalesOrder): OrderStep[] {
   const planning = useCommand((_: void, options) => createShortageWorkOrders({ path, ...options }), {
     onSuccess: announceWorkOrders,
   });
-  const invoicing = useConfirmedCommand(
-    {
-      title: t('sales.orders.invoiceTitle'),
-      message: t('sales.orders.invoiceMessage'),
-      confirmLabel: t('sales.orders.invoice'),
-    },
-    (_, options) => createInvoice({ body: { so_id: order.id }, ...options }),
-    ({ id }) => navigation.push('Invoice', { id }),
-  );
+  const invoicing = useInvoiceCreation();
 
   const reservedQty = sumDecimals(order.lines.map((line) => line.qty_reserved));
   const hasReservation = reservedQty.gt(0);
@@ -80,7 +71,7 @@ export function useOrderSteps(order: SalesOrder): OrderStep[] {
     invoice: {
       icon: RECORD_ICONS.invoice,
       label: t('sales.orders.invoice'),
-      onPress: invoicing.run,
+      onPress: () => invoicing.run(order),
       isPending: invoicing.isPending,
     },
     dispatch: {
