@@ -2,7 +2,6 @@ export const sales = {
   customer: 'Customer',
   notes: 'Notes for the customer',
   saveDraft: 'Save draft',
-  deleteDraft: 'Delete draft',
   deleteMessage: '{{number}} will be gone for good.',
   filter: 'Filter by status',
   printPdf: 'Print PDF',

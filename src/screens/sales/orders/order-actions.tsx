@@ -6,6 +6,7 @@ import { SendSheet, useIsMailConfigured } from '@/components/send-sheet';
 import { TotalFooter } from '@/components/total-footer';
 import { Button, IconButton } from '@/components/ui';
 import { useConfirmedCommand } from '@/hooks/use-confirmed-command';
+import { useDeletion } from '@/hooks/use-deletion';
 import { formatMoney } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import {
@@ -60,16 +61,10 @@ export function OrderActions({ order }: { order: SalesOrder }) {
     },
     (_, options) => cancelSalesOrder({ path, ...options }),
   );
-  const deletion = useConfirmedCommand(
-    {
-      title: t('sales.orders.deleteTitle'),
-      message: t('sales.deleteMessage', { number }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    },
-    () => deleteSalesOrder({ path }),
-    () => navigation.goBack(),
-  );
+  const deletion = useDeletion(() => deleteSalesOrder({ path }), {
+    title: t('sales.orders.deleteTitle'),
+    message: t('sales.deleteMessage', { number }),
+  });
   const canCancel = allowed.includes('cancel');
 
   return (
@@ -105,12 +100,7 @@ export function OrderActions({ order }: { order: SalesOrder }) {
             isDestructive: true,
             onPress: cancellation.run,
           },
-          allowed.includes('delete') && {
-            icon: 'delete',
-            label: t('sales.deleteDraft'),
-            isDestructive: true,
-            onPress: deletion.run,
-          },
+          allowed.includes('delete') && deletion,
         ]}
       />
       {isMailing && (

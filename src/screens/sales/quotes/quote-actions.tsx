@@ -5,6 +5,7 @@ import { TotalFooter } from '@/components/total-footer';
 import { Button, IconButton } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
 import { useConfirmedCommand } from '@/hooks/use-confirmed-command';
+import { useDeletion } from '@/hooks/use-deletion';
 import { useCan } from '@/hooks/use-session';
 import { formatMoney } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
@@ -35,16 +36,10 @@ export function QuoteActions({ quote, onOpenSheet }: QuoteActionsProps) {
     },
     (_, options) => rejectQuote({ path: { id }, ...options }),
   );
-  const deletion = useConfirmedCommand(
-    {
-      title: t('sales.quotes.deleteTitle'),
-      message: t('sales.deleteMessage', { number }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    },
-    () => deleteQuote({ path: { id } }),
-    () => navigation.goBack(),
-  );
+  const deletion = useDeletion(() => deleteQuote({ path: { id } }), {
+    title: t('sales.quotes.deleteTitle'),
+    message: t('sales.deleteMessage', { number }),
+  });
 
   return (
     <>
@@ -81,12 +76,7 @@ export function QuoteActions({ quote, onOpenSheet }: QuoteActionsProps) {
             isDestructive: true,
             onPress: rejection.run,
           },
-          allowed.includes('delete') && {
-            icon: 'delete',
-            label: t('sales.deleteDraft'),
-            isDestructive: true,
-            onPress: deletion.run,
-          },
+          allowed.includes('delete') && deletion,
         ]}
       />
     </>
