@@ -34,3 +34,6 @@ SELECT partners.id, partners.company_id, partners.name,
        coalesce(jsonb_path_query_first(partners.contacts, '$[*].email') #>> '{}', '')::text AS email,
        coalesce(nullif(partners.shipping_address, ''), partners.billing_address)::text AS delivery_address
 FROM partners;
+
+-- The order list leaves services out of its progress bars.
+CREATE INDEX items_service_index ON items (company_id) INCLUDE (id) WHERE type = 'service';

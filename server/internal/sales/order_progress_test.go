@@ -36,6 +36,20 @@ func TestGetSalesOrder_OpenLinkedWorkOrder_IsInProduction(t *testing.T) {
 	assert.Equal(t, commonapi.RecordTypeWorkOrder, actual.LinkedRecords[0].Type)
 }
 
+func TestListSalesOrders_Progress_CapsProductionAndLeavesOutServices(t *testing.T) {
+	f := newFixture(t)
+	f.AddStock(f.itemID, "4")
+	service := f.CreateItem("FITTING", apptest.JSON{"type": "service"})
+	order := f.CreateConfirmedSalesOrder(f.customerID, append(f.buildLines("10"), apptest.BuildSalesLine(service.ID, "3", "30")))
+	f.RunSalesOrderCommand(order.ID, "reserve")
+	f.createLinkedWorkOrder(order, "20")
+
+	actual := f.listOrders("").Data[0].Progress
+
+	assert.Equal(t, "10", actual.Qty.String())
+	assert.Equal(t, "6", actual.QtyInProduction.String())
+}
+
 func TestGetSalesOrder_ReservedAndInProduction_IsReady(t *testing.T) {
 	f := newFixture(t)
 	order := f.reserveOrder("10")

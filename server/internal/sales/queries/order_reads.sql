@@ -41,20 +41,25 @@ LIMIT @row_limit;
 
 -- name: ListOrderRows :many
 SELECT sqlc.embed(orders), customers.name AS customer_name, statuses.status,
-       totals.qty, totals.qty_shipped, totals.qty_reserved, totals.qty_in_production, totals.earliest_open_date
+       totals.qty, totals.qty_shipped, totals.earliest_open_date,
+       (SELECT coalesce(sum(reserved.qty), 0) FROM stock_reservations AS reserved WHERE reserved.sales_order_id = orders.id)::numeric AS qty_reserved,
+       (SELECT coalesce(sum((
+            SELECT progress.qty_in_production FROM sales_order_line_progress AS progress WHERE progress.id = linked.line_id)), 0)
+        FROM (SELECT DISTINCT sales_order_line_id AS line_id FROM work_orders WHERE so_id = orders.id AND is_open) AS linked
+       )::numeric AS qty_in_production
 FROM unnest(@ids::uuid[]) WITH ORDINALITY AS page (id, position)
 JOIN sales_orders AS orders ON orders.id = page.id AND orders.company_id = @company_id
 JOIN sales_order_statuses AS statuses ON statuses.id = orders.id AND statuses.company_id = orders.company_id
 JOIN partners AS customers ON customers.id = orders.customer_id AND customers.company_id = orders.company_id
 CROSS JOIN LATERAL (
-    SELECT coalesce(sum(lines.qty_shipped + lines.qty_open) FILTER (WHERE items.type <> 'service'), 0)::numeric AS qty,
-           coalesce(sum(lines.qty_shipped) FILTER (WHERE items.type <> 'service'), 0)::numeric AS qty_shipped,
-           sum(progress.qty_reserved)::numeric AS qty_reserved, sum(progress.qty_in_production)::numeric AS qty_in_production,
+    SELECT coalesce(sum(lines.qty_shipped + lines.qty_open) FILTER (WHERE NOT lines.is_service), 0)::numeric AS qty,
+           coalesce(sum(lines.qty_shipped) FILTER (WHERE NOT lines.is_service), 0)::numeric AS qty_shipped,
            coalesce(min(lines.promised_date) FILTER (WHERE lines.qty_open > 0), orders.promised_date)::date AS earliest_open_date
-    FROM sales_order_lines AS lines
-    JOIN sales_order_line_progress AS progress ON progress.id = lines.id AND progress.company_id = lines.company_id
-    JOIN items ON items.id = lines.item_id AND items.company_id = lines.company_id
-    WHERE lines.sales_order_id = orders.id
+    FROM (
+        SELECT qty_shipped, qty_open, promised_date,
+               item_id IN (SELECT items.id FROM items WHERE items.company_id = @company_id AND items.type = 'service') AS is_service
+        FROM sales_order_lines WHERE sales_order_id = orders.id
+    ) AS lines
 ) AS totals
 ORDER BY page.position;
 
