@@ -11,7 +11,11 @@ async function dispatchPumps(phone: Phone, reservedQty: string, qty: string): Pr
   await phone.tap('Back');
 }
 
-test('a quote is accepted, reserved, shipped and invoiced in two parts, and overpaid', async ({ phone, admin }) => {
+test('a quote is accepted, reserved, shipped and invoiced in two parts, and overpaid', async ({
+  phone,
+  page,
+  admin,
+}) => {
   const { client } = admin;
   const customerId = await createCustomer(admin);
   await createStockedItem(admin, 'Pump', { L1: '12' });
@@ -48,6 +52,7 @@ test('a quote is accepted, reserved, shipped and invoiced in two parts, and over
 
   await test.step('receive 1,250 for the 1,200 that is due', async () => {
     await phone.tap('Record payment');
+    await page.getByRole('checkbox', { name: /INV-\d+-0001/ }).click();
     await phone.fill({ 'Amount received': '1250' });
     await phone.expectText('$50.00 stays as customer credit.');
     await phone.tap('Record payment');

@@ -63,15 +63,18 @@ export function PricedLineCard(props: PricedLineCardProps) {
           style={styles.title}
         >
           <Text weight="semibold" numberOfLines={2}>
-            {item.name} <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} color="primary" />
+            {item.name}
           </Text>
-          <Text variant="meta" color="textSecondary" numberOfLines={2}>
-            {joinParts(
-              item.sku,
-              item.available_qty && t('sales.lines.available', { qty: formatQty(item.available_qty, item.unit) }),
-              line.date && formatDate(line.date),
-            )}
-          </Text>
+          <Row gap="xs">
+            <Text variant="meta" color="textSecondary" numberOfLines={2} style={styles.detail}>
+              {joinParts(
+                item.sku,
+                item.available_qty && t('sales.lines.available', { qty: formatQty(item.available_qty, item.unit) }),
+                line.date && formatDate(line.date),
+              )}
+            </Text>
+            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} color="primary" />
+          </Row>
         </Touchable>
         <Column gap="none" align="flex-end">
           <Text weight="bold" isNumeric>
@@ -152,6 +155,7 @@ const styles = StyleSheet.create({
   card: { paddingTop: spacing.xs + 2, gap: 6 },
   header: { marginRight: -spacing.sm },
   title: { flex: 1, minHeight: sizes.touch, justifyContent: 'center', paddingLeft: spacing.xs },
+  detail: { flexShrink: 1 },
   fields: { gap: 6 },
   priceFields: { flexGrow: 1, flexShrink: 1 },
 });

@@ -61,14 +61,16 @@ export function DispatchLineCard({ control, line, siteId }: DispatchLineCardProp
             )}
           </Text>
         </Column>
-        {isComplete && <Icon name="check-circle" tone="green" />}
         <Text weight="bold" isNumeric>
           {t('sales.orders.progress.open', { qty: formatQty(line.qty_open, line.unit) })}
         </Text>
       </Row>
-      <Column style={styles.header}>
-        <ProgressBar segments={[{ value: pickedQty, tone: isComplete ? 'green' : 'blue' }]} total={line.qty_open} />
-      </Column>
+      <Row style={styles.header}>
+        <Column flex={1}>
+          <ProgressBar segments={[{ value: pickedQty, tone: isComplete ? 'green' : 'blue' }]} total={line.qty_open} />
+        </Column>
+        <Icon name={isComplete ? 'check-circle' : 'circle-outline'} size={16} tone={isComplete ? 'green' : 'slate'} />
+      </Row>
       {picks.map((pick, index) => (
         <Row key={index} align="flex-start" style={styles.pick}>
           <Stepper
