@@ -22,8 +22,6 @@ export const engineering = {
     obsoleteNotice: 'A newer release has replaced this revision.',
     one: 'Bill of materials',
     openReleased: 'Open',
-    operationCount_one: '{{count}} operation',
-    operationCount_other: '{{count}} operations',
     release: 'Release',
     releaseFirstMessage: 'New work orders and MRP will use it. A released revision can’t be edited.',
     releaseMessage: 'It replaces the released revision for new work orders and MRP. Existing work orders don’t change.',

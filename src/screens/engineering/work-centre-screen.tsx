@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ActionMenu } from '@/components/action-menu';
+import { ArchiveMenu } from '@/components/archive-menu';
 import { RecordDetail } from '@/components/record-detail';
 import { RecordLinks } from '@/components/record-links';
 import { Button, Counter, CounterRow, FactRow, IconButton, RowGroup, Section, SummaryCard } from '@/components/ui';
@@ -11,8 +11,6 @@ import { formatNumber, formatPrice, joinParts } from '@/lib/format';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import { useBoms, useWorkCentre } from '@/services/engineering';
 import { archiveWorkCentre, deleteWorkCentre, restoreWorkCentre, type WorkCentre } from '@/services/generated';
-import { useCommand } from '@/services/use-command';
-import { askConfirmation } from '@/stores/overlays';
 
 import { BomListRow } from './bom-list-row';
 
@@ -116,23 +114,8 @@ function RoutedProducts({ workCentreId }: { workCentreId: string }) {
 function WorkCentreActions({ workCentre: { id, name, allowed_actions: allowed } }: { workCentre: WorkCentre }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const setArchived = useCommand((isArchived: boolean, options) =>
-    (isArchived ? archiveWorkCentre : restoreWorkCentre)({ path: { id }, ...options }),
-  );
-  const remove = useCommand(() => deleteWorkCentre({ path: { id } }), { onSuccess: () => navigation.goBack() });
-
-  const confirmDeletion = async () => {
-    const isConfirmed = await askConfirmation({
-      title: t('engineering.workCentre.deleteTitle'),
-      message: t('engineering.workCentre.deleteMessage', { name }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) remove.run();
-  };
-
+  const path = { id };
   if (!allowed.includes('edit')) return null;
-  const canArchive = allowed.includes('archive');
   return (
     <>
       <IconButton
@@ -140,20 +123,13 @@ function WorkCentreActions({ workCentre: { id, name, allowed_actions: allowed } 
         label={t('engineering.workCentre.edit')}
         onPress={() => navigation.navigate('WorkCentreEditor', { id })}
       />
-      <ActionMenu
-        actions={[
-          {
-            icon: canArchive ? 'archive-arrow-down' : 'archive-arrow-up',
-            label: t(canArchive ? 'common.archive' : 'common.restore'),
-            onPress: () => setArchived.run(canArchive),
-          },
-          allowed.includes('delete') && {
-            icon: 'delete',
-            label: t('common.delete'),
-            isDestructive: true,
-            onPress: () => void confirmDeletion(),
-          },
-        ]}
+      <ArchiveMenu
+        allowedActions={allowed}
+        archive={(_, options) => archiveWorkCentre({ path, ...options })}
+        restore={(_, options) => restoreWorkCentre({ path, ...options })}
+        remove={() => deleteWorkCentre({ path })}
+        deleteTitle={t('engineering.workCentre.deleteTitle')}
+        deleteMessage={t('engineering.workCentre.deleteMessage', { name })}
       />
     </>
   );

@@ -36,6 +36,7 @@ export function BookingSheet(props: BookingSheetProps) {
   const { t } = useTranslation();
   return (
     <Sheet
+      isLarge
       title={t(`production.shopFloor.eventTitles.${props.event}`, { seq: props.operation.seq })}
       onClose={props.onClose}
     >
@@ -97,6 +98,7 @@ function BookingFields({ refused, onClose, ...target }: BookingSheetProps) {
       {scrapQty.gt(0) && <ScrapReasonField control={form.control} reasons={order.scrap_reasons} />}
       {isLastOperation(order, operation) && goodQty.gt(0) && (
         <FormSwitch
+          isLarge
           control={form.control}
           name="request_inspection"
           label={t('production.shopFloor.requestInspection')}
