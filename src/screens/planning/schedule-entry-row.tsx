@@ -14,14 +14,17 @@ export const LONG_PRESS_MS = 250;
 
 interface ScheduleEntryRowProps {
   entry: ScheduleEntry;
+  /** The last row closes its work centre's card, whose outline is red if isOverloaded. */
+  isLast: boolean;
+  isOverloaded: boolean;
   isDraggable: boolean;
   onPress: () => void;
 }
 
 /** A row of a reorderable list. Holding it starts a drag, and tapping it offers the same moves as buttons. */
-export function ScheduleEntryRow({ entry, isDraggable, onPress }: ScheduleEntryRowProps) {
+export function ScheduleEntryRow({ entry, isLast, isOverloaded, isDraggable, onPress }: ScheduleEntryRowProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, tones } = useTheme();
   const startDrag = useReorderableDrag();
   const isDragged = useIsActive();
   return (
@@ -32,7 +35,11 @@ export function ScheduleEntryRow({ entry, isDraggable, onPress }: ScheduleEntryR
       onPress={onPress}
       style={({ pressed }) => [
         styles.row,
-        { backgroundColor: pressed && !isDragged ? colors.input : colors.card, borderColor: colors.outline },
+        {
+          backgroundColor: pressed && !isDragged ? colors.input : colors.card,
+          borderColor: isOverloaded ? tones.red.outline : colors.outline,
+        },
+        isLast && styles.last,
         isDragged && [
           styles.dragged,
           { outlineColor: colors.primary, boxShadow: `0 4px 12px ${colors.primaryCircle}` },
@@ -79,7 +86,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    borderTopWidth: 1,
+    borderWidth: 1,
+    borderTopWidth: 0,
   },
+  last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
   dragged: { borderRadius: radii.tile, outlineWidth: 2, outlineStyle: 'solid', outlineOffset: -2 },
 });

@@ -1,13 +1,11 @@
-import sortBy from 'lodash/sortBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ScrollViewContainer } from 'react-native-reorderable-list';
 
 import { ActionMenu } from '@/components/action-menu';
 import { DateSheet } from '@/components/date-sheet';
 import { StaleDataNotice } from '@/components/record-list';
-import { pageStyles, Screen, useBottomPadding } from '@/components/screen';
+import { Screen, ScrollContent } from '@/components/screen';
 import { ErrorState, LoadingState, OfflineBanner, StateView } from '@/components/state-view';
 import { Button, Column, IconButton, Notice, Row, SegmentedControl, Text } from '@/components/ui';
 import { spacing } from '@/constants/metrics';
@@ -18,7 +16,7 @@ import { useAppNavigation } from '@/navigation/hooks';
 import type { Schedule } from '@/services/generated';
 import { useScheduleWeek } from '@/services/planning';
 
-import { DayLoadCard } from './day-load-card';
+import { DayList } from './day-list';
 import { DayStrip } from './day-strip';
 import { DAYS_PER_WEEK, formatWeek, getMonday, hasOverload } from './schedule-days';
 import { WeekLoadCards } from './week-load-cards';
@@ -29,18 +27,25 @@ export function ScheduleScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canWrite = useCan()('wo.write');
-  const paddingBottom = useBottomPadding();
   const [date, setDate] = useState(getToday);
   const [view, setView] = useState<(typeof VIEWS)[number]>('day');
   const [isPickingDate, setIsPickingDate] = useState(false);
   const query = useScheduleWeek(getMonday(date));
   const refreshControl = useRefreshControl(query.refetch);
   const schedule = query.data;
+  const day = schedule?.days.find((candidate) => candidate.date === date);
+  const hasWorkCentres = schedule?.days.some(({ loads }) => loads.length > 0);
   const showDay = (newDate: string) => {
     setDate(newDate);
     setView('day');
   };
 
+  const connectionNotices = (
+    <>
+      <OfflineBanner updatedAt={query.dataUpdatedAt} />
+      <StaleDataNotice error={query.error} onRetry={() => void query.refetch()} />
+    </>
+  );
   const actions = (
     <>
       <IconButton icon="calendar" label={t('planning.schedule.goToDate')} onPress={() => setIsPickingDate(true)} />
@@ -85,27 +90,39 @@ export function ScheduleScreen() {
           />
         </Column>
       </Row>
-      <ScrollViewContainer
-        refreshControl={refreshControl}
-        contentContainerStyle={[pageStyles.content, { paddingBottom }]}
-      >
-        {query.isPending && <LoadingState />}
-        {query.isLoadingError && <ErrorState error={query.error} onRetry={() => void query.refetch()} />}
-        {schedule && (
-          <>
-            <OfflineBanner updatedAt={query.dataUpdatedAt} />
-            <StaleDataNotice error={query.error} onRetry={() => void query.refetch()} />
-            {view === 'day' && <DayStrip schedule={schedule} selectedDate={date} onSelect={setDate} />}
-            <LoadNotice schedule={schedule} onShowDay={showDay} />
-            {view === 'day' ? (
-              <DayLoads schedule={schedule} date={date} />
-            ) : (
-              <WeekLoadCards days={schedule.days} onShowDay={showDay} />
-            )}
-            {schedule.days.every(({ loads }) => loads.length === 0) && <NoWorkCentres />}
-          </>
-        )}
-      </ScrollViewContainer>
+      {schedule && day && view === 'day' && hasWorkCentres ? (
+        <DayList
+          day={day}
+          canEdit={schedule.can_edit}
+          refreshControl={refreshControl}
+          header={
+            <Column>
+              {connectionNotices}
+              <DayStrip schedule={schedule} selectedDate={date} onSelect={setDate} />
+              <LoadNotice schedule={schedule} onShowDay={showDay} />
+              {!day.is_working_day && (
+                <Notice
+                  tone="slate"
+                  icon="calendar-remove"
+                  message={day.holiday_name ?? t('planning.schedule.dayOff')}
+                />
+              )}
+            </Column>
+          }
+        />
+      ) : (
+        <ScrollContent refreshControl={refreshControl}>
+          {query.isPending && <LoadingState />}
+          {query.isLoadingError && <ErrorState error={query.error} onRetry={() => void query.refetch()} />}
+          {schedule && (
+            <>
+              {connectionNotices}
+              <LoadNotice schedule={schedule} onShowDay={showDay} />
+              {hasWorkCentres ? <WeekLoadCards days={schedule.days} onShowDay={showDay} /> : <NoWorkCentres />}
+            </>
+          )}
+        </ScrollContent>
+      )}
       {isPickingDate && (
         <DateSheet
           title={t('planning.schedule.goToDate')}
@@ -131,24 +148,6 @@ function LoadNotice({ schedule, onShowDay }: { schedule: Schedule; onShowDay: (d
   if (!backlogDate) return null;
   const action = <Button variant="text" label={t('planning.mrp.view')} onPress={() => onShowDay(backlogDate)} />;
   return <Notice icon="history" message={t('planning.schedule.backlog', { count: backlogCount })} action={action} />;
-}
-
-function DayLoads({ schedule, date }: { schedule: Schedule; date: string }) {
-  const { t } = useTranslation();
-  const day = schedule.days.find((candidate) => candidate.date === date);
-  if (!day) return null;
-  // Overloaded work centres come first, and idle ones last.
-  const loads = sortBy(day.loads, [({ is_overloaded }) => !is_overloaded, ({ entries }) => entries.length === 0]);
-  return (
-    <>
-      {!day.is_working_day && (
-        <Notice tone="slate" icon="calendar-remove" message={day.holiday_name ?? t('planning.schedule.dayOff')} />
-      )}
-      {loads.map((load) => (
-        <DayLoadCard key={date + load.work_centre_id} date={date} load={load} canEdit={schedule.can_edit} />
-      ))}
-    </>
-  );
 }
 
 function NoWorkCentres() {

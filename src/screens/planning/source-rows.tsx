@@ -1,10 +1,9 @@
-import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, type IconName, ListRow, RowGroup } from '@/components/ui';
+import { type IconName, ListRow } from '@/components/ui';
 import type { Tone } from '@/constants/colors';
 import { RECORD_ICONS } from '@/constants/icons';
-import { formatDate, formatNumber, formatQty, joinParts } from '@/lib/format';
+import { formatDate, formatQty, joinParts } from '@/lib/format';
 import type { MrpCustomerOrder, MrpSource, MrpSourceType } from '@/services/generated';
 
 import { useRecordLink } from './use-record-link';
@@ -16,33 +15,6 @@ export const SOURCE_BADGES: Record<MrpSourceType, { icon: IconName; tone: Tone }
   suggestion: { icon: RECORD_ICONS.mrp_run, tone: 'amber' },
   inspection: { icon: RECORD_ICONS.inspection, tone: 'red' },
 };
-
-interface CollapsedRowsProps<Item> {
-  rows: Item[];
-  renderRow: (row: Item, index: number) => ReactElement;
-  collapsedCount?: number;
-  heading?: ReactElement;
-}
-
-/** A card of rows that shows only the first few until the user asks for all. */
-export function CollapsedRows<Item>({ rows, renderRow, collapsedCount = 5, heading }: CollapsedRowsProps<Item>) {
-  const { t } = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const isCollapsed = !isExpanded && rows.length > collapsedCount;
-  return (
-    <RowGroup>
-      {heading}
-      {(isCollapsed ? rows.slice(0, collapsedCount) : rows).map(renderRow)}
-      {isCollapsed && (
-        <Button
-          variant="text"
-          label={t('planning.suggestion.showAll', { total: formatNumber(rows.length) })}
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
-    </RowGroup>
-  );
-}
 
 export function SourceRow({ source: { type, id, label, description, date, qty } }: { source: MrpSource }) {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CollapsedRows } from '@/components/collapsed-rows';
 import { RecordDetail } from '@/components/record-detail';
 import { Button, FactRow, IconButton, ListRow, Notice, Row, RowGroup, Section, SummaryCard } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
@@ -11,7 +12,7 @@ import { useExplanation } from '@/services/planning';
 
 import { NettingEquation } from './netting-equation';
 import { ProjectionChart } from './projection-chart';
-import { CollapsedRows, CustomerOrderRow, SourceRow } from './source-rows';
+import { CustomerOrderRow, SourceRow } from './source-rows';
 import { SuggestionEditSheet } from './suggestion-edit-sheet';
 import { describeRounding, describeTiming } from './suggestions';
 import { useAcceptance, useDismissal } from './use-acceptance';

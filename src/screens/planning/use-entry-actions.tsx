@@ -10,6 +10,8 @@ import { moveScheduledOrder, type ScheduleEntry } from '@/services/generated';
 import { useCommand } from '@/services/use-command';
 import { showToast } from '@/stores/overlays';
 
+import type { DayRow } from './day-rows';
+
 interface DateChange {
   entry: ScheduleEntry;
   date: string;
@@ -17,9 +19,9 @@ interface DateChange {
 
 /** Opens a tapped entry: its actions for a user who may edit, and otherwise its work order. The caller renders sheet. */
 export function useEntryActions(
-  entries: ScheduleEntry[],
+  rows: DayRow[],
   canEdit: boolean,
-  onMove: (fromIndex: number, toIndex: number) => void,
+  onMove: (row: DayRow, offset: number) => void,
 ): { open: (entry: ScheduleEntry) => void; sheet: ReactNode } {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -40,10 +42,10 @@ export function useEntryActions(
     action();
   };
 
-  const index = entries.findIndex(({ operation_id }) => operation_id === opened?.operationId);
-  const entry = entries[index];
-  if (!entry) return { open, sheet: null };
-  if (opened?.isPickingDate) {
+  const row = opened && rows.find(({ entry }) => entry?.operation_id === opened.operationId);
+  if (!opened || !row?.entry) return { open, sheet: null };
+  const { entry, load } = row;
+  if (opened.isPickingDate) {
     const onChange = (date: string) => dateChange.run({ entry, date });
     return {
       open,
@@ -71,22 +73,22 @@ export function useEntryActions(
           subtitle={t('planning.schedule.starts', { date: formatDate(entry.start_date) })}
           onPress={() => setOpened({ operationId: entry.operation_id, isPickingDate: true })}
         />
-        {index > 0 && (
+        {entry !== load.entries[0] && (
           <ListRow
             icon="arrow-up"
             tone="blue"
             title={t('planning.schedule.moveUp')}
             hasChevron={false}
-            onPress={closeThen(() => onMove(index, index - 1))}
+            onPress={closeThen(() => onMove(row, -1))}
           />
         )}
-        {index < entries.length - 1 && (
+        {entry !== load.entries.at(-1) && (
           <ListRow
             icon="arrow-down"
             tone="blue"
             title={t('planning.schedule.moveDown')}
             hasChevron={false}
-            onPress={closeThen(() => onMove(index, index + 1))}
+            onPress={closeThen(() => onMove(row, 1))}
           />
         )}
         <ListRow

@@ -5,6 +5,7 @@ import uniqBy from 'lodash/uniqBy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CollapsedRows } from '@/components/collapsed-rows';
 import { Column, ListRow, Row, Text, Touchable } from '@/components/ui';
 import { spacing } from '@/constants/metrics';
 import { useTheme } from '@/hooks/use-theme';
@@ -14,7 +15,6 @@ import type { ScheduleDay, ScheduleLoad } from '@/services/generated';
 import { LoadHeading } from './load-heading';
 import { formatLongDay } from './schedule-days';
 import { EntryDetails } from './schedule-entry-row';
-import { CollapsedRows } from './source-rows';
 
 const BAR_HEIGHT = 44;
 

@@ -1,0 +1,32 @@
+import maxBy from 'lodash/maxBy';
+
+import { listMrpRuns, listMrpSuggestions } from '@/services/generated';
+
+import type { Account } from '../support/api';
+import { captureListStates, captureScreen, getFirstRow } from './capture';
+
+async function findBuyWithMostDemand({ client, siteId }: Account) {
+  const buys = (await listMrpSuggestions({ client, query: { site_id: siteId, action: 'buy' } })).data.data;
+  return { id: maxBy(buys, ({ gross_qty }) => Number(gross_qty))?.id ?? '' };
+}
+
+captureScreen('Mrp');
+captureListStates('Mrp');
+captureScreen('Mrp', { variant: 'selection', prepare: (phone) => phone.page.getByRole('checkbox').first().click() });
+captureScreen('Mrp', { variant: 'horizon', prepare: (phone) => phone.tap(/^Horizon/) });
+captureScreen('MrpSuggestion', { getParams: findBuyWithMostDemand });
+captureScreen('MrpSuggestion', {
+  variant: 'edit',
+  getParams: findBuyWithMostDemand,
+  prepare: (phone) => phone.tap('Edit suggestion'),
+});
+captureScreen('Expedite', {
+  getParams: async ({ client, siteId }) => ({
+    runId: getFirstRow(await listMrpRuns({ client, query: { site_id: siteId } })).id,
+  }),
+});
+captureScreen('Schedule');
+captureListStates('Schedule');
+captureScreen('Schedule', { variant: 'week', prepare: (phone) => phone.tapTab('Week') });
+captureScreen('Levelling');
+captureScreen('WorkingDays');
