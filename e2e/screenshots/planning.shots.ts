@@ -27,6 +27,7 @@ captureScreen('Expedite', {
 });
 captureScreen('Schedule');
 captureListStates('Schedule');
+captureScreen('Schedule', { variant: 'entry', prepare: (phone) => phone.tap(/WO-\d/) });
 captureScreen('Schedule', { variant: 'week', prepare: (phone) => phone.tapTab('Week') });
 captureScreen('Levelling');
 captureScreen('WorkingDays');

@@ -15,7 +15,8 @@ interface CollapsedRowsProps<Item> {
 export function CollapsedRows<Item>({ rows, renderRow, collapsedCount = 5, heading }: CollapsedRowsProps<Item>) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const isCollapsed = !isExpanded && rows.length > collapsedCount;
+  // The button takes the room of one row.
+  const isCollapsed = !isExpanded && rows.length > collapsedCount + 1;
   return (
     <RowGroup>
       {heading}

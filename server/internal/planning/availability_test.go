@@ -2,6 +2,7 @@ package planning_test
 
 import (
 	"net/http"
+	"strconv"
 	"testing"
 
 	"github.com/google/uuid"
@@ -122,4 +123,18 @@ func TestEstimateDelivery_WorkCentreIsBookedUntilFriday_NamesItAndEndsOnMonday(t
 
 	assert.Equal(t, plant.GetDate(5), *actual.Date)
 	assert.Equal(t, "Saw", *actual.WorkCentreName)
+}
+
+func TestEstimateDelivery_ComponentTwiceOnEachOfFortyLevels_AddsEachLeadTimeOnce(t *testing.T) {
+	plant := newPlant(t)
+	childID := plant.componentID
+	for level := range 40 {
+		parentID := plant.CreateItem(strconv.Itoa(level), JSON{"lead_time_days": 1, "unit": "kg"}).ID
+		plant.ReleaseBom(parentID, []JSON{apptest.BuildBomLine(childID, "0.5"), apptest.BuildBomLine(childID, "0.5")})
+		childID = parentID
+	}
+
+	actual := plant.estimateProduct("1", JSON{"lines": []JSON{{"item_id": childID, "qty": "1"}}})
+
+	assert.Equal(t, plant.GetDate(40), *actual.Date)
 }

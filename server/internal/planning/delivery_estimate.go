@@ -9,6 +9,7 @@ import (
 	"github.com/shopspring/decimal"
 
 	"taktline/server/internal/planning/internal/db"
+	"taktline/server/internal/planning/internal/mrp"
 	"taktline/server/internal/planning/internal/schedule"
 	"taktline/server/internal/planning/planningapi"
 	"taktline/server/internal/platform/apperror"
@@ -62,7 +63,8 @@ func estimateDelivery(ctx context.Context, tx *database.Tx, input planningapi.De
 		}
 	}
 	ownLines := source.addCommitments(optional.Get(input.SalesOrderID), promisedDate)
-	return convertAvailability(source.estimateLines(input.Lines, ownLines)), nil
+	result, err := source.estimateLines(input.Lines, ownLines)
+	return convertAvailability(result), err
 }
 
 func loadEstimator(ctx context.Context, tx *database.Tx, input planningapi.DeliveryEstimateInput) (*estimator, error) {
@@ -110,26 +112,63 @@ func listAffectedItems(ctx context.Context, tx *database.Tx, lines []planningapi
 
 func (p *plant) getHorizonDate() calendar.Date { return p.today.AddDays(schedule.HorizonDays) }
 
-func (e *estimator) estimateLines(lines []planningapi.DeliveryEstimateLineInput, ownLines []lineCoverage) availability {
-	result := availability{date: e.today, constraint: planningapi.DeliveryConstraintTypeStock}
+func (e *estimator) estimateLines(lines []planningapi.DeliveryEstimateLineInput, ownLines []lineCoverage) (availability, error) {
+	result := e.describeSupply(nil, nil)
+	requiredQtys := map[uuid.UUID]decimal.Decimal{}
 	for _, line := range lines {
-		item, qty := e.items[line.ItemID], line.Qty
-		if item == nil {
-			continue
-		}
-		for index, own := range ownLines {
-			takenQty := decimal.Min(qty, own.coveredQty)
-			if own.line.ItemID != item.ID || takenQty.IsZero() {
-				continue
-			}
-			qty, ownLines[index].coveredQty = qty.Sub(takenQty), own.coveredQty.Sub(takenQty)
-			result = chooseLater(result, e.describeSupply(item, own.coveredDate))
-		}
-		if qty.IsPositive() {
-			result = chooseLater(result, e.estimateItem(item, qty))
+		requiredQtys[line.ItemID] = requiredQtys[line.ItemID].Add(line.Qty)
+	}
+	for _, own := range ownLines {
+		itemID := own.line.ItemID
+		if takenQty := decimal.Min(requiredQtys[itemID], own.coveredQty); takenQty.IsPositive() {
+			requiredQtys[itemID] = requiredQtys[itemID].Sub(takenQty)
+			result = chooseLater(result, e.describeSupply(e.items[itemID], own.coveredDate))
 		}
 	}
-	return result
+	availabilities, err := e.estimateItems(requiredQtys)
+	for _, line := range lines {
+		result = chooseLater(result, availabilities[line.ItemID])
+	}
+	return result, err
+}
+
+// estimateItems nets each item once from the top of the BOMs down, and then dates each once from the bottom up.
+// It adds the components of the short items to requiredQtys.
+func (e *estimator) estimateItems(requiredQtys map[uuid.UUID]decimal.Decimal) (map[uuid.UUID]availability, error) {
+	items := e.listItems()
+	slices.SortFunc(items, func(first, second *mrp.Item) int { return slices.Compare(first.ID[:], second.ID[:]) })
+	items, err := mrp.SortParentsFirst(items)
+	if err != nil {
+		return nil, err
+	}
+	availabilities, orderQtys := map[uuid.UUID]availability{}, map[uuid.UUID]decimal.Decimal{}
+	for _, item := range items {
+		if !requiredQtys[item.ID].IsPositive() {
+			continue
+		}
+		shortQty, supplyDate := item.TakeUncommitted(requiredQtys[item.ID], e.getLatestSupplyDate(item))
+		availabilities[item.ID] = e.describeSupply(e.items[item.ID], supplyDate)
+		if shortQty.IsPositive() {
+			orderQtys[item.ID] = item.RoundOrderQty(shortQty)
+			for _, component := range item.Components {
+				requiredQtys[component.Item.ID] = requiredQtys[component.Item.ID].Add(component.ComputeRequiredQty(orderQtys[item.ID]))
+			}
+		}
+	}
+	for _, item := range slices.Backward(items) {
+		if qty, isShort := orderQtys[item.ID]; isShort {
+			availabilities[item.ID] = chooseLater(e.estimateNewOrder(e.items[item.ID], qty, availabilities), availabilities[item.ID])
+		}
+	}
+	return availabilities, nil
+}
+
+// getLatestSupplyDate returns how long an open order is worth waiting for: a purchase, only until a new one would arrive.
+func (e *estimator) getLatestSupplyDate(item *mrp.Item) calendar.Date {
+	if item.HasBom {
+		return e.getHorizonDate()
+	}
+	return e.today.AddDays(item.LeadTimeDays)
 }
 
 func (e *estimator) describeSupply(item *plantItem, supplyDate *calendar.Date) availability {
@@ -139,30 +178,12 @@ func (e *estimator) describeSupply(item *plantItem, supplyDate *calendar.Date) a
 	return availability{date: *supplyDate, constraint: planningapi.DeliveryConstraintTypeOpenOrder, item: item}
 }
 
-func (e *estimator) estimateItem(item *plantItem, qty decimal.Decimal) availability {
-	// A purchase order is worth waiting for only if it arrives before a new one would.
-	newOrder := availability{date: e.today.AddDays(item.LeadTimeDays), constraint: planningapi.DeliveryConstraintTypeLeadTime, item: item}
-	latestSupplyDate := newOrder.date
-	if item.HasBom {
-		latestSupplyDate = e.getHorizonDate()
-	}
-	shortQty, supplyDate := item.TakeUncommitted(qty, latestSupplyDate)
-	supply := e.describeSupply(item, supplyDate)
-	if shortQty.IsZero() {
-		return supply
-	}
-	if item.HasBom {
-		newOrder = e.estimateProduction(item, item.RoundOrderQty(shortQty))
-	}
-	return chooseLater(newOrder, supply)
-}
-
-// estimateProduction starts when the last component is there, and takes the lead time or the time that the routing
-// needs in the free capacity, whichever is longer.
-func (e *estimator) estimateProduction(item *plantItem, qty decimal.Decimal) availability {
+// estimateNewOrder starts when the last component is there, and takes the lead time or the time that the routing
+// needs in the free capacity, whichever is longer. A bought item has neither components nor a routing.
+func (e *estimator) estimateNewOrder(item *plantItem, qty decimal.Decimal, availabilities map[uuid.UUID]availability) availability {
 	material := availability{date: e.today, constraint: planningapi.DeliveryConstraintTypeLeadTime, item: item}
 	for _, component := range item.Components {
-		material = chooseLater(material, e.estimateItem(e.items[component.Item.ID], component.ComputeRequiredQty(qty)))
+		material = chooseLater(material, availabilities[component.Item.ID])
 	}
 	if material.isBlocked {
 		return material

@@ -110,6 +110,15 @@ func (p *plant) loadSupplies(ctx context.Context, queries *db.Queries, filter pl
 	return err
 }
 
+// listItems returns the items in no order.
+func (p *plant) listItems() []*mrp.Item {
+	items := make([]*mrp.Item, 0, len(p.items))
+	for _, item := range p.items {
+		items = append(items, &item.Item)
+	}
+	return items
+}
+
 func (p *plant) addDemand(itemID uuid.UUID, demand mrp.Entry) {
 	if item := p.items[itemID]; item != nil {
 		item.Demands = append(item.Demands, demand)

@@ -85,10 +85,7 @@ func computeRun(ctx context.Context, tx *database.Tx, input planningapi.MrpRunIn
 		BeyondHorizonLineCount: loaded.addSalesDemands(int(input.HorizonDays)),
 		Version:                version,
 	}}
-	items := make([]*mrp.Item, 0, len(loaded.items))
-	for _, item := range loaded.items {
-		items = append(items, &item.Item)
-	}
+	items := loaded.listItems()
 	suggestions, err := mrp.ComputeSuggestions(items, loaded.today)
 	if err != nil {
 		return runResult{}, err

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RecordLoader } from '@/components/record-detail';
@@ -9,6 +9,7 @@ import { OfflineBanner, StateView } from '@/components/state-view';
 import { Button, Column, Counter, CounterRow, ListRow, Pill, RowGroup, SummaryCard, Text } from '@/components/ui';
 import { spacing } from '@/constants/metrics';
 import { useCan, useSite } from '@/hooks/use-session';
+import { getToday } from '@/lib/dates';
 import { formatDate, formatNumber } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import { applyLevelling, type LevelledOrder, type LevellingPlan } from '@/services/generated';
@@ -23,7 +24,6 @@ const FILTERS = [
 ] as const;
 
 export function LevellingScreen() {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const site = useSite();
   const canWrite = useCan()('wo.write');
@@ -63,7 +63,6 @@ export function LevellingScreen() {
 }
 
 function PlanList({ plan, updatedAt }: { plan: LevellingPlan; updatedAt: number }) {
-  const { t } = useTranslation();
   const [selected, setSelected] = useState<(typeof FILTERS)[number]>();
   const heading =
     plan.blocked_count > 0
@@ -115,18 +114,15 @@ function PlanList({ plan, updatedAt }: { plan: LevellingPlan; updatedAt: number 
   );
 }
 
+function describeStart({ start_date, previous_start_date, blocking_work_centre_name: name }: LevelledOrder): string {
+  const dates = { start: formatDate(start_date), previous: formatDate(previous_start_date) };
+  if (name) return t('planning.levelling.blocked', { name });
+  if (start_date !== previous_start_date) return t('planning.levelling.movedDates', dates);
+  return t(start_date < getToday() ? 'planning.levelling.started' : 'planning.levelling.sameStart', dates);
+}
+
 function OrderCard({ order }: { order: LevelledOrder }) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const dates = { start: formatDate(order.start_date), previous: formatDate(order.previous_start_date) };
-  const timing = order.blocking_work_centre_name
-    ? t('planning.levelling.blocked', { name: order.blocking_work_centre_name })
-    : t(
-        order.start_date === order.previous_start_date
-          ? 'planning.levelling.sameStart'
-          : 'planning.levelling.movedDates',
-        dates,
-      );
   const outcome = (
     <Column gap="xs" align="flex-end">
       {order.late_days > 0 ? (
@@ -144,7 +140,7 @@ function OrderCard({ order }: { order: LevelledOrder }) {
       <RowGroup>
         <ListRow
           title={order.item_name}
-          subtitle={`${order.number}\n${timing}`}
+          subtitle={`${order.number}\n${describeStart(order)}`}
           trailing={!order.blocking_work_centre_name && outcome}
           onPress={() => navigation.navigate('WorkOrder', { id: order.wo_id })}
         />

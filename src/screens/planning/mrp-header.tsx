@@ -29,7 +29,7 @@ export function MrpHeader({ run, hasCounts, actionFilter, onActionFilterChange, 
   const options = ACTION_FILTERS.map((value) => {
     const label = t(value === 'all' ? 'common.all' : `planning.actions.${value}`);
     const total = formatNumber(countOpenSuggestions(run, value));
-    return { value, label: hasCounts ? t('planning.mrp.tabCount', { label, total }) : label };
+    return { value, label: hasCounts && value !== 'all' ? t('planning.mrp.tabCount', { label, total }) : label };
   });
   return (
     <>

@@ -106,13 +106,20 @@ export function MrpScreen() {
           icon: run ? 'check' : 'lightbulb-on',
           title: t(run ? 'planning.mrp.coveredTitle' : 'planning.mrp.noRunTitle'),
           message: t(run ? 'planning.mrp.coveredMessage' : 'planning.mrp.noRunMessage'),
-          actions: canWrite && (
-            <Button
-              icon="play"
-              label={t('planning.mrp.run')}
-              isPending={planner.isPending}
-              onPress={() => setOpenSheet('horizon')}
-            />
+          actions: (
+            <>
+              {canWrite && (
+                <Button
+                  icon="play"
+                  label={t('planning.mrp.run')}
+                  isPending={planner.isPending}
+                  onPress={() => setOpenSheet('horizon')}
+                />
+              )}
+              {run && run.suggestion_count > 0 && (
+                <Button variant="text" label={t('planning.mrp.showAccepted')} onPress={() => setView('accepted')} />
+              )}
+            </>
           ),
         }}
       />

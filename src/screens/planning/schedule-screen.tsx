@@ -99,7 +99,7 @@ export function ScheduleScreen() {
             <Column>
               {connectionNotices}
               <DayStrip schedule={schedule} selectedDate={date} onSelect={setDate} />
-              <LoadNotice schedule={schedule} onShowDay={showDay} />
+              <LoadNotice isOverloaded={hasOverload(day)} schedule={schedule} onShowDay={showDay} />
               {!day.is_working_day && (
                 <Notice
                   tone="slate"
@@ -117,7 +117,7 @@ export function ScheduleScreen() {
           {schedule && (
             <>
               {connectionNotices}
-              <LoadNotice schedule={schedule} onShowDay={showDay} />
+              <LoadNotice isOverloaded={schedule.days.some(hasOverload)} schedule={schedule} onShowDay={showDay} />
               {hasWorkCentres ? <WeekLoadCards days={schedule.days} onShowDay={showDay} /> : <NoWorkCentres />}
             </>
           )}
@@ -135,11 +135,17 @@ export function ScheduleScreen() {
   );
 }
 
-function LoadNotice({ schedule, onShowDay }: { schedule: Schedule; onShowDay: (date: string) => void }) {
+interface LoadNoticeProps {
+  schedule: Schedule;
+  isOverloaded: boolean;
+  onShowDay: (date: string) => void;
+}
+
+function LoadNotice({ schedule, isOverloaded, onShowDay }: LoadNoticeProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { first_backlog_date: backlogDate, backlog_order_count: backlogCount } = schedule;
-  if (schedule.can_edit && schedule.days.some(hasOverload)) {
+  if (schedule.can_edit && isOverloaded) {
     const action = (
       <Button variant="text" label={t('planning.schedule.level')} onPress={() => navigation.navigate('Levelling')} />
     );

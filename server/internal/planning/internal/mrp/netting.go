@@ -89,7 +89,7 @@ var ErrCycle = errors.New("the released BOMs contain a cycle")
 // ComputeSuggestions nets each item once, after all of its parents, and returns at most one suggestion per item.
 // It appends the demand of each make suggestion to the Demands of the components, which must all be in items.
 func ComputeSuggestions(items []*Item, today calendar.Date) ([]Suggestion, error) {
-	sortedItems, err := sortParentsFirst(items)
+	sortedItems, err := SortParentsFirst(items)
 	if err != nil {
 		return nil, err
 	}
@@ -110,7 +110,8 @@ func ComputeSuggestions(items []*Item, today calendar.Date) ([]Suggestion, error
 	return suggestions, nil
 }
 
-func sortParentsFirst(items []*Item) ([]*Item, error) {
+// SortParentsFirst returns items so that each comes after all of its parents, or ErrCycle.
+func SortParentsFirst(items []*Item) ([]*Item, error) {
 	parentCounts := make(map[*Item]int, len(items))
 	for _, item := range items {
 		for _, component := range item.Components {
