@@ -37,17 +37,29 @@ CREATE TABLE audit_entries (
 CREATE INDEX audit_entries_record_index ON audit_entries (record_id, id);
 
 -- write_audit_entry takes two trigger arguments: the record type and the column with the record's id.
+-- It runs once per INSERT statement, which keeps imports fast, and once per updated or deleted row.
 CREATE FUNCTION write_audit_entry() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
     ignored_columns CONSTANT text[] := '{id, company_id, version, created_at, search_text}';
     secret_columns CONSTANT text[] := '{password_hash, secret, secret_hash}';
-    audited_row jsonb := to_jsonb(coalesce(NEW, OLD));
+    actor_id CONSTANT uuid := nullif(current_setting('taktline.user_id', true), '');
+    recorded_at CONSTANT timestamptz := transaction_time();
+    audited_row jsonb;
     old_values jsonb;
     new_values jsonb;
 BEGIN
     IF TG_OP = 'INSERT' THEN
-        new_values := audited_row - ignored_columns - secret_columns;
-    ELSIF TG_OP = 'DELETE' THEN
+        WITH audited AS MATERIALIZED (SELECT to_jsonb(inserted) AS content FROM inserted_rows AS inserted)
+        INSERT INTO audit_entries (company_id, site_id, user_id, table_name, row_id, record_type, record_id, action, new_values, at)
+        SELECT coalesce(content ->> 'company_id', content ->> 'id')::uuid, (content ->> 'site_id')::uuid, actor_id, TG_TABLE_NAME,
+               (content ->> 'id')::uuid, TG_ARGV[0], (content ->> TG_ARGV[1])::uuid, 'create',
+               content - (ignored_columns || secret_columns), recorded_at
+        FROM audited;
+        RETURN NULL;
+    END IF;
+
+    audited_row := to_jsonb(coalesce(NEW, OLD));
+    IF TG_OP = 'DELETE' THEN
         old_values := audited_row - ignored_columns - secret_columns;
     ELSE
         SELECT jsonb_object_agg(key, CASE WHEN key = ANY (secret_columns) THEN '"redacted"' ELSE value END),
@@ -65,15 +77,15 @@ BEGIN
     VALUES (
         coalesce(audited_row ->> 'company_id', audited_row ->> 'id')::uuid,
         (audited_row ->> 'site_id')::uuid,
-        nullif(current_setting('taktline.user_id', true), '')::uuid,
+        actor_id,
         TG_TABLE_NAME,
         (audited_row ->> 'id')::uuid,
         TG_ARGV[0],
         (audited_row ->> TG_ARGV[1])::uuid,
-        CASE TG_OP WHEN 'INSERT' THEN 'create' WHEN 'UPDATE' THEN 'update' ELSE 'delete' END,
+        lower(TG_OP),
         old_values,
         new_values,
-        transaction_time());
+        recorded_at);
     RETURN NULL;
 END $$;
 
@@ -81,7 +93,11 @@ CREATE PROCEDURE enable_audit(audited_table regclass, record_type text, record_i
 LANGUAGE plpgsql AS $$
 BEGIN
     EXECUTE format(
-        'CREATE TRIGGER audit AFTER INSERT OR UPDATE OR DELETE ON %s FOR EACH ROW EXECUTE FUNCTION write_audit_entry(%L, %L)',
+        'CREATE TRIGGER audit_insert AFTER INSERT ON %s REFERENCING NEW TABLE AS inserted_rows
+         FOR EACH STATEMENT EXECUTE FUNCTION write_audit_entry(%L, %L)',
+        audited_table, record_type, record_id_column);
+    EXECUTE format(
+        'CREATE TRIGGER audit AFTER UPDATE OR DELETE ON %s FOR EACH ROW EXECUTE FUNCTION write_audit_entry(%L, %L)',
         audited_table, record_type, record_id_column);
 END $$;
 

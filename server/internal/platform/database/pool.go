@@ -13,6 +13,9 @@ import (
 	"taktline/server/internal/platform/clock"
 )
 
+// minPoolSize leaves connections for postings while an import, an MRP run and a few jobs hold theirs.
+const minPoolSize = 8
+
 // DB is a connection pool with the clock and the event subscribers of its transactions.
 type DB struct {
 	Pool        *pgxpool.Pool
@@ -26,6 +29,7 @@ func Open(ctx context.Context, databaseURL string, source clock.Clock) (*DB, err
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
+	poolConfig.MaxConns = max(poolConfig.MaxConns, minPoolSize)
 	// JIT compilation takes longer than any of this server's queries.
 	poolConfig.ConnConfig.RuntimeParams["jit"] = "off"
 	poolConfig.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
