@@ -11,7 +11,7 @@ UNION ALL
 SELECT 'location', id, company_id, site_id, code, '', barcode, '', '', false, lower(code), NOT archived
 FROM locations
 UNION ALL
-SELECT 'lot', items.id, lots.company_id, lots.site_id, items.sku, items.name, NULL, lots.lot, items.unit,
+SELECT 'lot', lots.item_id, lots.company_id, lots.site_id, items.sku, items.name, NULL, lots.lot, items.unit,
        items.has_integer_qty, lower(lots.lot), lots.qty > 0
 FROM (SELECT company_id, site_id, item_id, lot, sum(qty) AS qty FROM stock_lots GROUP BY company_id, site_id, item_id, lot) AS lots
 JOIN items ON items.id = lots.item_id AND items.company_id = lots.company_id

@@ -122,7 +122,7 @@ type bodyReader struct{ io.Reader }
 
 func (r bodyReader) Read(buffer []byte) (int, error) {
 	count, err := r.Reader.Read(buffer)
-	if err != nil && err != io.EOF { //nolint:errorlint // io.Reader returns EOF unwrapped.
+	if err != nil && err != io.EOF {
 		return count, convertReadError(err)
 	}
 	return count, err
