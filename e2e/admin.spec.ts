@@ -1,12 +1,4 @@
-import {
-  createInvoice,
-  createItem,
-  deactivateUser,
-  getCompanyLogo,
-  getMe,
-  type Password,
-  updateItem,
-} from '@/services/generated';
+import { createInvoice, createItem, deactivateUser, getCompanyLogo, getMe, updateItem } from '@/services/generated';
 
 import { anonymousClient, createColleague, generateEmail, PASSWORD, signInAccount } from './support/api';
 import { serverUrl } from './support/environment';

@@ -7469,6 +7469,7 @@ components:
         - quote.rejected
         - sales_order.created
         - sales_order.confirmed
+        - sales_order.shipped
         - sales_order.cancelled
         - shipment.created
         - shipment.reversed

@@ -152,7 +152,7 @@ components:
       type: string
       enum:
         [quote.created, quote.sent, quote.accepted, quote.rejected, sales_order.created, sales_order.confirmed,
-         sales_order.cancelled, shipment.created, shipment.reversed, purchase_order.created, purchase_order.sent,
+         sales_order.shipped, sales_order.cancelled, shipment.created, shipment.reversed, purchase_order.created, purchase_order.sent,
          purchase_order.cancelled, receipt.created, receipt.reversed, stock_transfer.created, stock_count.created,
          bom.released, work_order.created, work_order.released, work_order.completed, inspection.created,
          inspection.passed, inspection.failed, non_conformance.created, non_conformance.closed, asset.broke_down,

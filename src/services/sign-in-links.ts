@@ -1,5 +1,5 @@
+import { addEventListener, getInitialURL } from 'expo-linking';
 import { t } from 'i18next';
-import { addEventListener, getInitialURL, parse } from 'expo-linking';
 import { z } from 'zod';
 import { create } from 'zustand';
 
@@ -8,7 +8,8 @@ import { useSessionStore } from '@/stores/session';
 
 import { zLinkPurpose } from './generated/zod.gen';
 
-const LINK_ROUTE = 'sign-in-link';
+/** Matches taktline://sign-in-link?… and the same route on a development URL. */
+const LINK_PATTERN = /\/sign-in-link\/?\?([^#]*)/;
 
 const linkSchema = z.object({
   code: z.string().min(1),
@@ -35,9 +36,8 @@ export async function listenForSignInLinks(signOut: () => Promise<void>): Promis
 }
 
 function parseSignInLink(url: string): SignInLink | undefined {
-  // The route is the host of a taktline:// URL, and the path of a development URL.
-  const { hostname, path, queryParams } = parse(url);
-  return [hostname, path].includes(LINK_ROUTE) ? linkSchema.safeParse(queryParams).data : undefined;
+  const query = LINK_PATTERN.exec(url)?.[1];
+  return query ? linkSchema.safeParse(Object.fromEntries(new URLSearchParams(query))).data : undefined;
 }
 
 async function receiveUrl(url: string, signOut: () => Promise<void>): Promise<void> {

@@ -28,9 +28,9 @@ func updateItem(company *apptest.Company, item catalogapi.Item, overrides apptes
 	company.Put("/items/"+item.ID.String(), apptest.BuildItem(item.Sku).With(apptest.JSON{"version": item.Version}, overrides)).RequireSuccess()
 }
 
-func createPurchaseOrder(company *apptest.Company, overrides ...apptest.JSON) purchasingapi.PurchaseOrder {
+func createPurchaseOrder(company *apptest.Company) purchasingapi.PurchaseOrder {
 	lines := []apptest.JSON{{"item_id": company.CreateItem("BOLT").ID, "qty": "10", "price": "7.31"}}
-	return company.CreatePurchaseOrder(company.CreatePartner("Acme").ID, lines, overrides...)
+	return company.CreatePurchaseOrder(company.CreatePartner("Acme").ID, lines)
 }
 
 func TestListEntries_Update_ShowsFromAndToOfEachChangedField(t *testing.T) {

@@ -26,6 +26,7 @@ const events = {
     cancelled: 'A sales order is cancelled',
     confirmed: 'A sales order is confirmed',
     created: 'A sales order is created',
+    shipped: 'A sales order is fully shipped',
   },
   shipment: { created: 'Goods are dispatched', reversed: 'A shipment is reversed' },
   stock_count: { created: 'Stock is counted' },

@@ -8,25 +8,26 @@ import { useSessionStore } from '@/stores/session';
 import { useSettingsStore } from '@/stores/settings';
 
 const app = setUpApp();
+const mockedLinking = jest.mocked(Linking);
 
 const buildUrl = (purpose: string) =>
   `taktline://sign-in-link?${new URLSearchParams({ code: 'CODE', purpose, server: app.server.url })}`;
 
 /** Delivers a URL as the operating system does to a running app. */
 function openUrl(url: string): void {
-  act(() => jest.mocked(Linking.addEventListener).mock.calls.forEach(([, listener]) => listener({ url })));
+  act(() => mockedLinking.addEventListener.mock.calls.forEach(([, listener]) => listener({ url })));
 }
 
 beforeEach(() => {
   clearPendingLink();
-  jest.mocked(Linking.addEventListener).mockClear();
-  jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
+  mockedLinking.addEventListener.mockClear();
+  mockedLinking.getInitialURL.mockResolvedValue(null);
   app.server.setFixture('GET /healthz', { is_onboarding_open: false, is_mail_configured: true });
   app.server.setFixture('POST /auth/magic/verify', () => new Reply(200, app.server.account.issueTokens()));
 });
 
 test('a link that starts a new installation signs in at the link’s server', async () => {
-  jest.mocked(Linking.getInitialURL).mockResolvedValue(buildUrl('sign_in'));
+  mockedLinking.getInitialURL.mockResolvedValue(buildUrl('sign_in'));
   app.start({ defaultServerUrl: '' });
   await screen.findByText('Your link is ready to use.');
 

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useFieldArray, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { ActionMenu } from '@/components/action-menu';
 import { FormOptionField, FormScreen, FormSwitch, FormTextField, useSubmit } from '@/components/form';

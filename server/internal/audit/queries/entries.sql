@@ -1,14 +1,10 @@
--- ListEntries has one branch for given records and one for the whole log, so that each uses its index.
--- A line has no site of its own; it takes the site from the entry that created its record.
+-- In ListEntries, a line, which has no site of its own, takes the site from the entry that created its record.
 -- name: ListEntries :many
 SELECT entries.id, entries.user_id, entries.table_name, entries.row_id, entries.record_type, entries.record_id,
        entries.action, entries.old_values, entries.new_values, entries.at
-FROM (
-    SELECT * FROM audit_entries WHERE audit_entries.record_id = ANY (@record_ids::uuid[]) AND audit_entries.company_id = @company_id
-    UNION ALL
-    SELECT * FROM audit_entries WHERE @includes_all_records::boolean AND audit_entries.company_id = @company_id
-) AS entries
-WHERE entries.id < @before_id::bigint
+FROM audit_entries AS entries
+WHERE entries.company_id = @company_id AND entries.id < @before_id::bigint
+  AND (@includes_all_records::boolean OR entries.record_id = ANY (@record_ids::uuid[]))
   AND entries.record_type = ANY (@record_types::text[])
   AND (sqlc.narg(user_id)::uuid IS NULL OR entries.user_id = sqlc.narg(user_id))
   AND (sqlc.narg(from_time)::timestamptz IS NULL OR entries.at >= sqlc.narg(from_time))

@@ -1,3 +1,4 @@
+// Package tasksapi holds the API types of tasks and workflows.
 package tasksapi
 
 import (

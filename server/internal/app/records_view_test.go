@@ -1,4 +1,4 @@
-package records_test
+package app_test
 
 import (
 	"testing"
