@@ -45,12 +45,15 @@ CREATE TABLE stock_lots (
     quarantine_qty numeric NOT NULL DEFAULT 0 CHECK (quarantine_qty BETWEEN 0 AND qty),
     -- When the lot first entered stock; the oldest lot is proposed first.
     received_at timestamptz NOT NULL,
+    -- Indexed instead of qty, so that most quantity updates change no index.
+    is_stocked boolean NOT NULL GENERATED ALWAYS AS (qty > 0) STORED,
+    search_text text NOT NULL GENERATED ALWAYS AS (lower(lot)) STORED,
     PRIMARY KEY (id, company_id),
     UNIQUE (item_id, lot, location_id),
     FOREIGN KEY (item_id, company_id) REFERENCES items,
     FOREIGN KEY (location_id, company_id) REFERENCES locations
 ) WITH (fillfactor = 80);
-CREATE INDEX stock_lots_location_index ON stock_lots (location_id);
+CREATE INDEX stock_lots_location_index ON stock_lots (location_id, is_stocked, item_id);
 COMMENT ON TABLE stock_lots IS 'unaudited: derived from stock_moves and stock_holds';
 
 -- The append-only ledger. qty and value enter to_location and leave from_location.
@@ -89,6 +92,10 @@ CREATE INDEX stock_moves_item_index ON stock_moves (item_id, lot, at);
 CREATE INDEX stock_moves_ref_index ON stock_moves (ref_id);
 CREATE INDEX stock_moves_from_index ON stock_moves (from_location) WHERE from_location IS NOT NULL;
 CREATE INDEX stock_moves_to_index ON stock_moves (to_location) WHERE to_location IS NOT NULL;
+-- These three serve the history of a small site or a rare reason.
+CREATE INDEX stock_moves_from_site_index ON stock_moves (from_site_id) WHERE from_site_id IS NOT NULL;
+CREATE INDEX stock_moves_to_site_index ON stock_moves (to_site_id) WHERE to_site_id IS NOT NULL;
+CREATE INDEX stock_moves_reason_index ON stock_moves (reason) WHERE reason IN ('transfer', 'count', 'scrap', 'return');
 CREATE UNIQUE INDEX stock_moves_reversed_move_id_key ON stock_moves (reversed_move_id) WHERE reversed_move_id IS NOT NULL;
 CALL enable_audit('stock_moves', 'stock_move');
 

@@ -5,6 +5,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"taktline/server/internal/apptest"
 	"taktline/server/internal/inventory/inventoryapi"
@@ -83,4 +84,26 @@ func TestListStockLots_EmptyLocation_ReturnsNoRows(t *testing.T) {
 	page := apptest.Decode[inventoryapi.StockLotPage](plant.Get("/stock-lots?location_id=" + plant.CreateLocation("A-01").ID.String()))
 
 	assert.Empty(t, page.Data)
+}
+
+func TestListStockLots_Search_MatchesLotOrLocation(t *testing.T) {
+	plant := newPlant(t)
+	plant.receive("Batch-7", "10", "1")
+	plant.AddStock(plant.CreateItem("B").ID, "7", JSON{"location_id": plant.CreateLocation("Yard").ID})
+
+	for query, expectedLot := range map[string]string{"batch": "Batch-7", "yard": "L1"} {
+		rows := apptest.Decode[inventoryapi.StockLotPage](plant.Get("/stock-lots?q=" + query)).Data
+
+		require.Len(t, rows, 1, query)
+		assert.Equal(t, expectedLot, rows[0].Lot)
+	}
+}
+
+func TestListStockMoves_SearchForUsedUpLot_FindsItsMoves(t *testing.T) {
+	plant := newPlant(t)
+	plant.receive("Batch-7", "10", "1")
+	plant.receive("L2", "10", "1")
+	plant.dispatch("Batch-7", "10")
+
+	assert.Len(t, apptest.Decode[inventoryapi.StockMovePage](plant.Get("/stock-moves?q=batch")).Data, 2)
 }

@@ -15,6 +15,9 @@ import (
 	"taktline/server/internal/platform/paging"
 )
 
+// maxCandidateCount is the most items that a list looks up by id. With more, a scan in list order fills a page sooner.
+const maxCandidateCount = 300
+
 func parseListFilter[Value any](tx *database.Tx, siteID *uuid.UUID, limit *int, cursor *string) ([]uuid.UUID, paging.Page[Value], error) {
 	page, err := paging.ParsePage[Value](limit, cursor)
 	if err != nil {
@@ -80,10 +83,32 @@ func listCandidateItemIDs(ctx context.Context, tx *database.Tx, siteIDs []uuid.U
 		return []uuid.UUID{*filter.ItemID}, nil
 	case filter.LocationID != nil:
 		return db.New(tx).ListItemIDsAtLocation(ctx, db.ListItemIDsAtLocationParams{CompanyID: tx.Actor.CompanyID, LocationID: *filter.LocationID})
+	case paging.BuildSearchPattern(filter.Q) != nil:
+		return listMatchingItemIDs(ctx, tx, filter.Q)
 	case filter.Status != nil && *filter.Status != inventoryapi.StockLotStatusAvailable:
 		return db.New(tx).ListItemIDsWithClaims(ctx, db.ListItemIDsWithClaimsParams{CompanyID: tx.Actor.CompanyID, SiteIds: siteIDs})
 	}
-	return nil, nil
+	return keepIfSelective(db.New(tx).ListStockedItemIDs(ctx, db.ListStockedItemIDsParams{
+		CompanyID: tx.Actor.CompanyID, SiteIds: siteIDs, RowLimit: maxCandidateCount + 1,
+	}))
+}
+
+// listMatchingItemIDs returns the items that a search can match, or nil for all items.
+func listMatchingItemIDs(ctx context.Context, tx *database.Tx, query *string) ([]uuid.UUID, error) {
+	pattern := paging.BuildSearchPattern(query)
+	if pattern == nil {
+		return nil, nil
+	}
+	return keepIfSelective(db.New(tx).ListMatchingItemIDs(ctx, db.ListMatchingItemIDsParams{
+		CompanyID: tx.Actor.CompanyID, Pattern: *pattern, RowLimit: maxCandidateCount + 1,
+	}))
+}
+
+func keepIfSelective(itemIDs []uuid.UUID, err error) ([]uuid.UUID, error) {
+	if len(itemIDs) > maxCandidateCount {
+		return nil, err
+	}
+	return itemIDs, err
 }
 
 // getSiteName returns the name of one of the actor's sites.
@@ -97,8 +122,14 @@ func listStockMoves(ctx context.Context, tx *database.Tx, filter inventoryapi.Li
 	if err != nil {
 		return inventoryapi.StockMovePage{}, err
 	}
+	itemIDs := []uuid.UUID{optional.Get(filter.ItemID)}
+	if filter.ItemID == nil {
+		if itemIDs, err = listMatchingItemIDs(ctx, tx, filter.Q); err != nil {
+			return inventoryapi.StockMovePage{}, err
+		}
+	}
 	rows, err := db.New(tx).ListMoves(ctx, db.ListMovesParams{
-		CompanyID: tx.Actor.CompanyID, SiteIds: siteIDs, ItemID: filter.ItemID, LocationID: filter.LocationID, RefID: filter.RefID,
+		CompanyID: tx.Actor.CompanyID, SiteIds: siteIDs, ItemIds: itemIDs, LocationID: filter.LocationID, RefID: filter.RefID,
 		Lot: filter.Lot, Reason: (*string)(filter.Reason), Pattern: paging.BuildSearchPattern(filter.Q),
 		AfterID: page.AfterID, RowLimit: page.RowLimit,
 	})
@@ -130,11 +161,13 @@ func convertMove(actor *access.Actor, row db.ListMovesRow) inventoryapi.StockMov
 	move := row.StockMove
 	return inventoryapi.StockMove{
 		ID: move.ID, ItemID: move.ItemID, Sku: row.Sku, ItemName: row.ItemName, Unit: row.Unit, Lot: move.Lot, Qty: move.Qty,
-		FromLocation: move.FromLocation, FromLocationCode: row.FromLocationCode, FromSiteID: move.FromSiteID, FromSiteName: row.FromSiteName,
-		ToLocation: move.ToLocation, ToLocationCode: row.ToLocationCode, ToSiteID: move.ToSiteID, ToSiteName: row.ToSiteName,
+		FromLocation: move.FromLocation, FromLocationCode: optional.OmitZero(row.FromLocationCode),
+		FromSiteID: move.FromSiteID, FromSiteName: optional.OmitZero(row.FromSiteName),
+		ToLocation: move.ToLocation, ToLocationCode: optional.OmitZero(row.ToLocationCode),
+		ToSiteID: move.ToSiteID, ToSiteName: optional.OmitZero(row.ToSiteName),
 		Value: actor.RevealCost(move.Value), ValuationVariance: actor.RevealCost(move.ValuationVariance),
 		Reason: inventoryapi.StockMoveReason(move.Reason), RefType: commonapi.RecordType(move.RefType), RefID: move.RefID, RefLabel: move.RefLabel,
 		ReversedMoveID: move.ReversedMoveID, IsReversed: row.IsReversed,
-		At: move.At, RecordedAt: move.RecordedAt, UserID: move.UserID, UserName: row.UserName,
+		At: move.At, RecordedAt: move.RecordedAt, UserID: move.UserID, UserName: optional.OmitZero(row.UserName),
 	}
 }

@@ -8,7 +8,7 @@ SELECT sqlc.embed(locations), lower(locations.code)::text AS sort_code, stock.it
 FROM locations
 CROSS JOIN LATERAL (
     SELECT count(DISTINCT lots.item_id)::integer AS item_count, count(*)::integer AS lot_count
-    FROM stock_lots AS lots WHERE lots.location_id = locations.id AND lots.qty > 0
+    FROM stock_lots AS lots WHERE lots.location_id = locations.id AND lots.is_stocked
 ) AS stock
 LEFT JOIN stock_counts AS last_count ON last_count.id = (
     SELECT counts.id FROM stock_counts AS counts

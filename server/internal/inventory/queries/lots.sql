@@ -7,7 +7,7 @@ SELECT items.id AS item_id, items.sku, items.name AS item_name, lower(items.name
 FROM items
 CROSS JOIN LATERAL (
     SELECT lots.id, lots.site_id, lots.location_id, locations.code AS location_code, lots.lot, lots.received_at,
-           lots.qty, lots.quarantine_qty,
+           lots.qty, lots.quarantine_qty, lots.search_text,
            concat_ws(' ', to_char(lots.received_at AT TIME ZONE 'UTC', 'YYYYMMDDHH24MISSUS'), lots.lot, lots.id) AS sort_prefix,
            least(lots.qty - lots.quarantine_qty, greatest(0,
                totals.reserved_qty + lots.qty - lots.quarantine_qty - sum(lots.qty - lots.quarantine_qty) OVER (
@@ -28,7 +28,7 @@ WHERE items.company_id = @company_id AND parts.qty > 0
   AND (sqlc.narg(lot)::text IS NULL OR stock.lot = sqlc.narg(lot))
   AND (sqlc.narg(status)::text IS NULL OR parts.status = sqlc.narg(status))
   AND (sqlc.narg(pattern)::text IS NULL OR items.search_text LIKE lower(sqlc.narg(pattern))
-       OR stock.lot ILIKE sqlc.narg(pattern) OR stock.location_code ILIKE sqlc.narg(pattern))
+       OR stock.search_text LIKE lower(sqlc.narg(pattern)) OR stock.location_code ILIKE sqlc.narg(pattern))
   AND (sqlc.narg(after_id)::uuid IS NULL OR (
        (lower(items.name), items.id) >= (@after_name::text, sqlc.narg(after_id)::uuid)
        AND (items.id <> sqlc.narg(after_id) OR stock.sort_prefix || parts.status > @after_key::text)))
@@ -36,7 +36,21 @@ ORDER BY lower(items.name), items.id, stock.sort_prefix || parts.status
 LIMIT @row_limit;
 
 -- name: ListItemIDsAtLocation :many
-SELECT DISTINCT item_id FROM stock_lots WHERE company_id = @company_id AND location_id = @location_id AND qty > 0;
+SELECT DISTINCT item_id FROM stock_lots WHERE company_id = @company_id AND location_id = @location_id AND is_stocked;
+
+-- name: ListStockedItemIDs :many
+SELECT item_id FROM stock_totals WHERE company_id = @company_id AND site_id = ANY (@site_ids::uuid[]) AND qty > 0 LIMIT @row_limit;
+
+-- ListMatchingItemIDs returns, with repeats, the items that match by themselves, by a lot or by a location of their stock.
+-- name: ListMatchingItemIDs :many
+SELECT items.id FROM items WHERE items.company_id = @company_id AND items.search_text LIKE lower(@pattern::text)
+UNION ALL
+SELECT lots.item_id FROM stock_lots AS lots WHERE lots.company_id = @company_id AND lots.search_text LIKE lower(@pattern::text)
+UNION ALL
+SELECT lots.item_id FROM locations
+JOIN stock_lots AS lots ON lots.location_id = locations.id AND lots.is_stocked
+WHERE locations.company_id = @company_id AND locations.code ILIKE @pattern::text
+LIMIT @row_limit;
 
 -- name: ListItemIDsWithClaims :many
 SELECT reservations.item_id FROM stock_reservations AS reservations

@@ -40,29 +40,28 @@ WHERE moves.company_id = @company_id AND moves.item_id = ANY (@item_ids::uuid[])
   AND coalesce(originals.at, moves.at) > @at
 GROUP BY 1, 2, 3, 4;
 
+-- ListMoves reads names through scalar subqueries, because planning as many joins takes longer than running the query.
 -- name: ListMoves :many
-SELECT sqlc.embed(moves), items.sku, items.name AS item_name, items.unit, users.name AS user_name,
-       sources.code AS from_location_code, source_sites.name AS from_site_name,
-       targets.code AS to_location_code, target_sites.name AS to_site_name,
+SELECT sqlc.embed(moves), items.sku, items.name AS item_name, items.unit,
+       coalesce((SELECT users.name FROM users WHERE users.id = moves.user_id), '')::text AS user_name,
+       coalesce((SELECT locations.code FROM locations WHERE locations.id = moves.from_location), '')::text AS from_location_code,
+       coalesce((SELECT locations.code FROM locations WHERE locations.id = moves.to_location), '')::text AS to_location_code,
+       coalesce((SELECT sites.name FROM sites WHERE sites.id = moves.from_site_id), '')::text AS from_site_name,
+       coalesce((SELECT sites.name FROM sites WHERE sites.id = moves.to_site_id), '')::text AS to_site_name,
        EXISTS (SELECT FROM stock_moves AS reversals WHERE reversals.reversed_move_id = moves.id) AS is_reversed
 FROM stock_moves AS moves
 JOIN items ON items.id = moves.item_id AND items.company_id = moves.company_id
-LEFT JOIN locations AS sources ON sources.id = moves.from_location
-LEFT JOIN sites AS source_sites ON source_sites.id = moves.from_site_id
-LEFT JOIN locations AS targets ON targets.id = moves.to_location
-LEFT JOIN sites AS target_sites ON target_sites.id = moves.to_site_id
-LEFT JOIN users ON users.id = moves.user_id
 WHERE moves.company_id = @company_id
   AND (moves.from_site_id = ANY (@site_ids::uuid[]) OR moves.to_site_id = ANY (@site_ids::uuid[]))
   AND (sqlc.narg(id)::uuid IS NULL OR moves.id = sqlc.narg(id))
-  AND (sqlc.narg(item_id)::uuid IS NULL OR moves.item_id = sqlc.narg(item_id))
+  AND (sqlc.narg(item_ids)::uuid[] IS NULL OR moves.item_id = ANY (sqlc.narg(item_ids)::uuid[]))
   AND (sqlc.narg(ref_id)::uuid IS NULL OR moves.ref_id = sqlc.narg(ref_id))
   AND (sqlc.narg(lot)::text IS NULL OR moves.lot = sqlc.narg(lot))
   AND (sqlc.narg(reason)::text IS NULL OR moves.reason = sqlc.narg(reason))
   AND (sqlc.narg(location_id)::uuid IS NULL
        OR moves.from_location = sqlc.narg(location_id) OR moves.to_location = sqlc.narg(location_id))
   AND (sqlc.narg(pattern)::text IS NULL OR items.search_text LIKE lower(sqlc.narg(pattern))
-       OR moves.lot ILIKE sqlc.narg(pattern) OR moves.ref_label ILIKE sqlc.narg(pattern))
+       OR moves.lot ILIKE sqlc.narg(pattern))
   AND (sqlc.narg(after_id)::uuid IS NULL OR moves.id < sqlc.narg(after_id))
 ORDER BY moves.id DESC
 LIMIT @row_limit;
