@@ -158,3 +158,17 @@ test('a new location opens and joins the list', async ({ phone, admin }) => {
   await phone.tap('Back');
   await phone.expectText('A-01');
 });
+
+test('offline, a location that was never opened shows its lots for counting', async ({ phone, page, admin }) => {
+  const { shelfId } = await arrangeStock(admin, { L1: '10' });
+  await phone.open(admin, 'Location', { id: shelfId });
+  await page.waitForFunction(() =>
+    Object.values(localStorage).some((value) => /"lot":"L1".*"status":"available"/.test(`${value}`)),
+  );
+  await page.context().setOffline(true);
+  await phone.tap('Count');
+
+  await scanCode(phone, 'DEFAULT');
+
+  await phone.expectText('Lot L1');
+});

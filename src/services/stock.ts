@@ -24,7 +24,7 @@ import {
 } from './generated/@tanstack/react-query.gen';
 import { type Page, usePagedQuery } from './paging';
 import { isNetworkError } from './problem';
-import { listCachedCodes } from './scan-codes';
+import { listCachedCodes, listCachedStock } from './scan-codes';
 import type { CommandOptions } from './use-command';
 
 const MAX_PAGE_SIZE = 200;
@@ -44,16 +44,30 @@ export function useStockLots(filter: LotFilter, isEnabled = true) {
   return usePagedQuery({ ...listStockLotsInfiniteOptions({ query }), enabled: isEnabled });
 }
 
-/** Loads every page. The rows are undefined until all are there, and stay so if they cannot be loaded. */
+/**
+ * Loads every page. The rows are undefined until all are there. If the server cannot be reached they come from the
+ * site's prefetched stock, which may be some minutes old.
+ */
 export function useAllStockLots(filter: LotFilter, isEnabled = true): { rows?: StockLot[]; isLoading: boolean } {
+  const site = useSite();
   const query = useStockLots({ ...filter, limit: MAX_PAGE_SIZE }, isEnabled);
   const { hasNextPage, isFetching, isError, isPlaceholderData, fetchNextPage } = query;
   useEffect(() => {
     if (hasNextPage && !isFetching && !isError) void fetchNextPage();
   }, [hasNextPage, isFetching, isError, fetchNextPage]);
 
-  const rows = hasNextPage || isPlaceholderData ? undefined : query.data?.pages.flatMap((page) => page.data);
+  const loadedRows = hasNextPage || isPlaceholderData ? undefined : query.data?.pages.flatMap((page) => page.data);
+  const rows = loadedRows ?? (isNetworkError(query.error) ? listPrefetchedLots(site.id, filter) : undefined);
   return { rows, isLoading: isEnabled && !rows && !isError };
+}
+
+function listPrefetchedLots(siteId: string, { item_id: itemId, location_id: locationId, lot }: LotFilter) {
+  return listCachedStock(siteId)?.filter(
+    (row) =>
+      (!itemId || row.item_id === itemId) &&
+      (!locationId || row.location_id === locationId) &&
+      (!lot || row.lot === lot),
+  );
 }
 
 export function useStockMoves(filter: MoveFilter) {

@@ -102,7 +102,7 @@ export const stock = {
   },
   moves: 'Stock moves',
   movesEmptyMessage: 'Receipts, issues, dispatches and counts appear here.',
-  movesSearchPlaceholder: 'Item, lot or document number',
+  movesSearchPlaceholder: 'Item or lot',
   noStock: 'No stock here',
   printLabels: 'Print labels',
   reasons: {
