@@ -60,9 +60,7 @@ func (c *client) post(role, path string, body object) record {
 	return c.sendJSON(role, http.MethodPost, path, body)
 }
 
-func (c *client) put(role, path string, body object) record {
-	return c.sendJSON(role, http.MethodPut, path, body)
-}
+func (c *client) put(role, path string, body object) { c.sendJSON(role, http.MethodPut, path, body) }
 
 func (c *client) sendJSON(role, method, path string, body object) record {
 	var encoded []byte

@@ -113,3 +113,14 @@ func TestCreateStockCount_LossInQuarantineLocation_LeavesOtherLocationsUsable(t 
 
 	assert.ElementsMatch(t, []string{"DEFAULT L1 quarantine 7", "SHELF L1 available 5"}, plant.describeStock())
 }
+
+func TestPostStockOut_OldestLotQuarantined_TakesTheNextLot(t *testing.T) {
+	plant := newPlant(t)
+	plant.receive("OLD", "5", "1")
+	plant.receive("NEW", "5", "1")
+	plant.hold("OLD", "5")
+
+	plant.dispatch("", "5")
+
+	assert.Equal(t, []string{"DEFAULT OLD quarantine 5"}, plant.describeStock())
+}
