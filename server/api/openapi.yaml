@@ -9546,8 +9546,6 @@ components:
           type: integer
         open_overdue_count:
           type: integer
-        open_supplier_count:
-          type: integer
         run_date:
           $ref: '#/components/schemas/Date'
         site_id:
@@ -9566,7 +9564,6 @@ components:
         - open_buy_count
         - open_make_count
         - open_overdue_count
-        - open_supplier_count
         - missing_supplier_count
         - beyond_horizon_line_count
         - expedite_item_count

@@ -252,7 +252,7 @@ components:
       type: object
       required:
         [id, site_id, horizon_days, run_date, created_at, is_current, suggestion_count, open_buy_count, open_make_count,
-         open_overdue_count, open_supplier_count, missing_supplier_count, beyond_horizon_line_count,
+         open_overdue_count, missing_supplier_count, beyond_horizon_line_count,
          expedite_item_count, draft_bom_items]
       properties:
         id: { type: string, format: uuid }
@@ -266,7 +266,6 @@ components:
         open_make_count: { type: integer }
         open_overdue_count: { type: integer }
         open_buy_cost: { $ref: './common.yaml#/components/schemas/Cost' }
-        open_supplier_count: { type: integer }
         missing_supplier_count: { description: Open buys without a supplier., type: integer }
         beyond_horizon_line_count: { description: Order lines promised after the horizon., type: integer }
         expedite_item_count: { description: Items with an expedite notice., type: integer }

@@ -39,14 +39,31 @@ CREATE TABLE mrp_suggestions (
     need_by date NOT NULL,
     supplier_id uuid,
     unit_cost numeric NOT NULL,
+    -- The list's order: the action and the supplier's name, then the rank by need_by within the run.
+    group_key text COLLATE "C" NOT NULL,
+    position integer NOT NULL,
     -- The purchase order or work order that acceptance created.
     order_id uuid,
     version integer NOT NULL DEFAULT 1,
     PRIMARY KEY (id, company_id)
 );
-CREATE INDEX mrp_suggestions_run_index ON mrp_suggestions (run_id, item_id);
+CREATE INDEX mrp_suggestions_run_index ON mrp_suggestions (run_id, group_key, position);
+CREATE INDEX mrp_suggestions_item_index ON mrp_suggestions (item_id, run_id);
 -- The run's own entry stands for the creation of its suggestions.
 CREATE TRIGGER audit AFTER UPDATE ON mrp_suggestions FOR EACH ROW EXECUTE FUNCTION write_audit_entry('mrp_run', 'run_id');
+
+CREATE TABLE mrp_run_totals (
+    run_id uuid PRIMARY KEY,
+    company_id uuid NOT NULL,
+    suggestion_count integer NOT NULL,
+    open_buy_count integer NOT NULL,
+    open_make_count integer NOT NULL,
+    open_overdue_count integer NOT NULL,
+    missing_supplier_count integer NOT NULL,
+    open_buy_cost numeric NOT NULL,
+    FOREIGN KEY (run_id, company_id) REFERENCES mrp_runs ON DELETE CASCADE
+);
+COMMENT ON TABLE mrp_run_totals IS 'unaudited: derived from mrp_suggestions';
 
 -- The dated demand and supply of each item that has demand or a suggestion.
 CREATE TABLE mrp_requirements (

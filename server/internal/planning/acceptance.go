@@ -38,7 +38,8 @@ func acceptSuggestions(ctx context.Context, tx *database.Tx, input planningapi.M
 	if err != nil {
 		return planningapi.MrpAcceptance{}, err
 	}
-	if err := checkSupplier(ctx, tx, input.SupplierID); err != nil {
+	supplierName, err := loadSupplierName(ctx, tx, input.SupplierID)
+	if err != nil {
 		return planningapi.MrpAcceptance{}, err
 	}
 	openBySite, err := groupOpenSuggestions(rows, input.SupplierID)
@@ -46,13 +47,17 @@ func acceptSuggestions(ctx context.Context, tx *database.Tx, input planningapi.M
 		return planningapi.MrpAcceptance{}, err
 	}
 	acceptance := planningapi.MrpAcceptance{PurchaseOrders: []commonapi.RecordLink{}, WorkOrders: []commonapi.RecordLink{}}
+	accepted := db.MarkSuggestionsAcceptedParams{CompanyID: tx.Actor.CompanyID, SupplierID: input.SupplierID, GroupKey: buildBuyGroupKey(supplierName)}
 	for _, site := range tx.Actor.Sites {
 		if suggestions := openBySite[site.ID]; len(suggestions) > 0 {
-			if err := createOrders(ctx, tx, suggestions, site.GetDate(tx.Now), input.SupplierID); err != nil {
+			if err := createOrders(ctx, tx, suggestions, site.GetDate(tx.Now), accepted); err != nil {
 				return planningapi.MrpAcceptance{}, err
 			}
 			acceptance.AcceptedCount += len(suggestions)
 		}
+	}
+	if err := refreshRunTotals(ctx, tx, listRunIDs(rows)...); err != nil {
+		return planningapi.MrpAcceptance{}, err
 	}
 	orders, err := db.New(tx).ListAcceptedOrders(ctx, db.ListAcceptedOrdersParams{CompanyID: tx.Actor.CompanyID, Ids: input.Ids})
 	for _, order := range orders {
@@ -93,7 +98,8 @@ func groupOpenSuggestions(rows []lockedSuggestion, defaultSupplierID *uuid.UUID)
 }
 
 // createOrders creates the orders of open suggestions of one site, and marks them accepted.
-func createOrders(ctx context.Context, tx *database.Tx, suggestions []db.MrpSuggestion, today calendar.Date, defaultSupplierID *uuid.UUID) error {
+// accepted holds the default supplier and no ids yet.
+func createOrders(ctx context.Context, tx *database.Tx, suggestions []db.MrpSuggestion, today calendar.Date, accepted db.MarkSuggestionsAcceptedParams) error {
 	siteID := suggestions[0].SiteID
 	var buys, makes []db.MrpSuggestion
 	for _, suggestion := range suggestions {
@@ -103,7 +109,6 @@ func createOrders(ctx context.Context, tx *database.Tx, suggestions []db.MrpSugg
 			makes = append(makes, suggestion)
 		}
 	}
-	accepted := db.MarkSuggestionsAcceptedParams{CompanyID: tx.Actor.CompanyID, SupplierID: defaultSupplierID}
 	if err := createPurchaseOrders(ctx, tx, buys, today, &accepted); err != nil {
 		return err
 	}

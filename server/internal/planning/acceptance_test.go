@@ -1,6 +1,7 @@
 package planning_test
 
 import (
+	"fmt"
 	"net/http"
 	"sync"
 	"testing"
@@ -115,4 +116,30 @@ func TestUpdateMrpSuggestion_FractionOfAPiece_NamesTheField(t *testing.T) {
 	suggestion := plant.runMrp().Data[0]
 
 	plant.Put("/mrp-suggestions/"+suggestion.ID.String(), JSON{"qty": "1.5", "version": suggestion.Version}).RequireInvalidField("qty")
+}
+
+func TestGetMrpRun_AfterEachCommand_CountsTheOpenSuggestions(t *testing.T) {
+	plant := newPlant(t, JSON{"cost": "2"})
+	plant.sellItem(plant.productID, "5", 10)
+	page := plant.runMrp()
+	buy := page.Data[0]
+	describeRun := func() string {
+		run := apptest.Decode[planningapi.MrpRun](plant.Get("/mrp-runs/" + page.Run.ID.String()))
+		return fmt.Sprintf("%d buy for %s, %d make", run.OpenBuyCount, run.OpenBuyCost, run.OpenMakeCount)
+	}
+
+	plant.Put("/mrp-suggestions/"+buy.ID.String(), JSON{"qty": "12", "version": buy.Version}).RequireSuccess()
+	assert.Equal(t, "1 buy for 24, 1 make", describeRun())
+	plant.Post("/mrp-suggestions/dismiss", JSON{"ids": listIDs(page.Data[1:])}).RequireSuccess()
+	assert.Equal(t, "1 buy for 24, 0 make", describeRun())
+	plant.acceptSuggestions(buy).RequireSuccess()
+	assert.Equal(t, "0 buy for 0, 0 make", describeRun())
+}
+
+func TestGetMrpRun_Superseded_HasNoOpenSuggestions(t *testing.T) {
+	plant := newPlant(t, JSON{"safety_stock": "5"})
+	supersededID := plant.runMrp().Run.ID
+	plant.runMrp()
+
+	assert.Zero(t, apptest.Decode[planningapi.MrpRun](plant.Get("/mrp-runs/"+supersededID.String())).OpenBuyCount)
 }

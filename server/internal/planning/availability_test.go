@@ -138,3 +138,11 @@ func TestEstimateDelivery_ComponentTwiceOnEachOfFortyLevels_AddsEachLeadTimeOnce
 
 	assert.Equal(t, plant.GetDate(40), *actual.Date)
 }
+
+func TestEstimateDelivery_ShortItemWithoutALeadTime_IsNamedAlthoughTheDateIsToday(t *testing.T) {
+	plant := newPlant(t)
+
+	actual := plant.estimateProduct("1", JSON{"lines": []JSON{{"item_id": plant.componentID, "qty": "1"}}})
+
+	assert.Equal(t, plant.buildComponentEstimate(planningapi.DeliveryConstraintTypeLeadTime, 0), actual)
+}

@@ -29,8 +29,10 @@ type availability struct {
 	isBlocked bool
 }
 
+// chooseLater keeps first on the same date, unless it says that stock is enough.
 func chooseLater(first, second availability) availability {
-	if !first.isBlocked && (second.isBlocked || second.date.After(first.date)) {
+	replacesStock := first.constraint == planningapi.DeliveryConstraintTypeStock && second.date == first.date
+	if !first.isBlocked && (second.isBlocked || second.date.After(first.date) || replacesStock) {
 		return second
 	}
 	return first
@@ -172,10 +174,10 @@ func (e *estimator) getLatestSupplyDate(item *mrp.Item) calendar.Date {
 }
 
 func (e *estimator) describeSupply(item *plantItem, supplyDate *calendar.Date) availability {
-	if supplyDate == nil || !supplyDate.After(e.today) {
+	if supplyDate == nil {
 		return availability{date: e.today, constraint: planningapi.DeliveryConstraintTypeStock}
 	}
-	return availability{date: *supplyDate, constraint: planningapi.DeliveryConstraintTypeOpenOrder, item: item}
+	return availability{date: calendar.Later(e.today, *supplyDate), constraint: planningapi.DeliveryConstraintTypeOpenOrder, item: item}
 }
 
 // estimateNewOrder starts when the last component is there, and takes the lead time or the time that the routing

@@ -1,11 +1,13 @@
 package planning
 
 import (
+	"cmp"
 	"context"
 	"encoding/json"
 	"errors"
 	"fmt"
 	"net/http"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -17,6 +19,7 @@ import (
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/event"
 	"taktline/server/internal/platform/idempotency"
+	"taktline/server/internal/platform/optional"
 )
 
 const (
@@ -90,6 +93,12 @@ func computeRun(ctx context.Context, tx *database.Tx, input planningapi.MrpRunIn
 	if err != nil {
 		return runResult{}, err
 	}
+	slices.SortFunc(suggestions, func(first, second mrp.Suggestion) int {
+		if first.NeedBy != second.NeedBy {
+			return first.NeedBy.Compare(second.NeedBy)
+		}
+		return cmp.Compare(loaded.items[first.Item.ID].name, loaded.items[second.Item.ID].name)
+	})
 	if result.suggestions, err = buildSuggestionRows(ctx, tx, result.run, suggestions); err != nil {
 		return runResult{}, err
 	}
@@ -147,6 +156,8 @@ func buildSuggestionRows(ctx context.Context, tx *database.Tx, run db.InsertRunP
 			SafetyStock:  item.SafetyStock,
 			DemandDate:   suggestion.DemandDate,
 			NeedBy:       suggestion.NeedBy,
+			GroupKey:     makeGroupKey,
+			Position:     int32(index),
 		}
 		if !item.HasBom {
 			rows[index].Action = string(planningapi.MrpSuggestionActionBuy)
@@ -156,7 +167,8 @@ func buildSuggestionRows(ctx context.Context, tx *database.Tx, run db.InsertRunP
 	}
 	sources, err := db.New(tx).ListItemSourcing(ctx, db.ListItemSourcingParams{CompanyID: run.CompanyID, SiteIds: tx.Actor.GetSiteIDs(), ItemIds: boughtItemIDs})
 	for _, source := range sources {
-		buysByItem[source.ID].SupplierID, buysByItem[source.ID].UnitCost = source.SupplierID, source.UnitCost
+		buy := buysByItem[source.ID]
+		buy.SupplierID, buy.UnitCost, buy.GroupKey = source.SupplierID, source.UnitCost, buildBuyGroupKey(optional.Get(source.SupplierName))
 	}
 	return rows, err
 }
@@ -209,8 +221,18 @@ func storeRun(ctx context.Context, tx *database.Tx, result runResult) (planninga
 	if _, err := queries.CopyRequirements(ctx, result.requirements); err != nil {
 		return planningapi.MrpRun{}, err
 	}
+	if err := refreshRunTotals(ctx, tx, result.run.ID); err != nil {
+		return planningapi.MrpRun{}, err
+	}
 	tx.Publish(commonapi.RecordTypeMrpRun, event.Created, result.run.ID, result.run.SiteID)
 	return getRun(ctx, tx, result.run.ID)
+}
+
+// refreshRunTotals must follow every change of the suggestions of runIDs, under the lock of their sites.
+func refreshRunTotals(ctx context.Context, tx *database.Tx, runIDs ...uuid.UUID) error {
+	return db.New(tx).RefreshRunTotals(ctx, db.RefreshRunTotalsParams{
+		CompanyID: tx.Actor.CompanyID, RunIds: runIDs, CurrencyDigits: tx.Actor.Currency.Digits,
+	})
 }
 
 func replaceCurrentRun(ctx context.Context, tx *database.Tx, run db.InsertRunParams) error {

@@ -50,7 +50,7 @@ func getRunHeader(ctx context.Context, tx *database.Tx, id uuid.UUID) (db.GetRun
 }
 
 func queryRuns(ctx context.Context, tx *database.Tx, filter db.ListRunsParams) ([]planningapi.MrpRun, error) {
-	filter.CompanyID, filter.CurrencyDigits = tx.Actor.CompanyID, tx.Actor.Currency.Digits
+	filter.CompanyID = tx.Actor.CompanyID
 	rows, err := db.New(tx).ListRuns(ctx, filter)
 	if err != nil {
 		return nil, err
@@ -70,7 +70,6 @@ func queryRuns(ctx context.Context, tx *database.Tx, filter db.ListRunsParams) (
 			OpenMakeCount:          int(row.OpenMakeCount),
 			OpenOverdueCount:       int(row.OpenOverdueCount),
 			OpenBuyCost:            tx.Actor.RevealCost(row.OpenBuyCost),
-			OpenSupplierCount:      int(row.OpenSupplierCount),
 			MissingSupplierCount:   int(row.MissingSupplierCount),
 			ExpediteItemCount:      int(row.ExpediteItemCount),
 		}

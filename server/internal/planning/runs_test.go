@@ -166,3 +166,21 @@ func TestGetMrpSuggestion_ComponentOfAnUnlinkedWorkOrder_TracesToTheCustomerOrde
 	expected := planningapi.MrpCustomerOrder{ID: order.ID, Number: order.Number, CustomerName: "Acme", PromisedDate: plant.GetDate(10), Path: []string{"PRODUCT"}}
 	assert.Equal(t, []planningapi.MrpCustomerOrder{expected}, actual)
 }
+
+func TestListMrpSuggestions_Filters_SelectTheMatchingRows(t *testing.T) {
+	plant := newPlant(t, JSON{"lead_time_days": 20})
+	plant.sellItem(plant.productID, "5", 10)
+	plant.runMrp()
+	expectedByQuery := map[string][]string{
+		"action=make":      {"make 5 PRODUCT"},
+		"is_overdue=true":  {"buy 10 A"},
+		"q=acme":           {"buy 10 A"},
+		"q=prod":           {"make 5 PRODUCT"},
+		"status=open":      {"buy 10 A", "make 5 PRODUCT"},
+		"status=dismissed": nil,
+	}
+
+	for query, expected := range expectedByQuery {
+		assert.Equal(t, expected, describeSuggestions(apptest.Decode[planningapi.MrpSuggestionPage](plant.Get("/mrp-suggestions?"+query))), query)
+	}
+}

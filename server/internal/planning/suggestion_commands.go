@@ -2,6 +2,7 @@ package planning
 
 import (
 	"context"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -13,6 +14,7 @@ import (
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/event"
+	"taktline/server/internal/platform/optional"
 )
 
 type lockedSuggestion = db.ListSuggestionsByIDRow
@@ -63,12 +65,23 @@ func newSupersededError(runID uuid.UUID) error {
 	return apperror.Conflict("run_superseded", "a newer run has superseded run %s", runID)
 }
 
-func checkSupplier(ctx context.Context, tx *database.Tx, supplierID *uuid.UUID) error {
+// loadSupplierName refuses an id of no active supplier, and returns "" for nil.
+func loadSupplierName(ctx context.Context, tx *database.Tx, supplierID *uuid.UUID) (string, error) {
 	if supplierID == nil {
-		return nil
+		return "", nil
 	}
-	_, err := partners.LoadActivePartner(ctx, tx, *supplierID, partnersapi.PartnerKindSupplier)
-	return err
+	supplier, err := partners.LoadActivePartner(ctx, tx, *supplierID, partnersapi.PartnerKindSupplier)
+	return supplier.Name, err
+}
+
+func listRunIDs(rows []lockedSuggestion) []uuid.UUID {
+	var runIDs []uuid.UUID
+	for _, row := range rows {
+		if !slices.Contains(runIDs, row.MrpSuggestion.RunID) {
+			runIDs = append(runIDs, row.MrpSuggestion.RunID)
+		}
+	}
+	return runIDs
 }
 
 func dismissSuggestions(ctx context.Context, tx *database.Tx, ids []uuid.UUID) (planningapi.MrpDismissal, error) {
@@ -82,7 +95,10 @@ func dismissSuggestions(ctx context.Context, tx *database.Tx, ids []uuid.UUID) (
 		}
 	}
 	rowCount, err := db.New(tx).DismissSuggestions(ctx, db.DismissSuggestionsParams{CompanyID: tx.Actor.CompanyID, Ids: ids})
-	return planningapi.MrpDismissal{DismissedCount: int(rowCount)}, err
+	if err != nil {
+		return planningapi.MrpDismissal{}, err
+	}
+	return planningapi.MrpDismissal{DismissedCount: int(rowCount)}, refreshRunTotals(ctx, tx, listRunIDs(rows)...)
 }
 
 func updateSuggestion(ctx context.Context, tx *database.Tx, id uuid.UUID, input planningapi.MrpSuggestionInput) (planningapi.MrpExplanation, error) {
@@ -94,7 +110,7 @@ func updateSuggestion(ctx context.Context, tx *database.Tx, id uuid.UUID, input 
 		return planningapi.MrpExplanation{}, err
 	}
 	queries, stored := db.New(tx), rows[0].MrpSuggestion
-	update := db.UpdateSuggestionParams{ID: id, CompanyID: tx.Actor.CompanyID, Qty: input.Qty}
+	update := db.UpdateSuggestionParams{ID: id, CompanyID: tx.Actor.CompanyID, Qty: input.Qty, GroupKey: stored.GroupKey}
 	if isBuy(stored) {
 		sources, err := queries.ListItemSourcing(ctx, db.ListItemSourcingParams{
 			CompanyID: tx.Actor.CompanyID, SiteIds: tx.Actor.GetSiteIDs(), ItemIds: []uuid.UUID{stored.ItemID}, SupplierID: input.SupplierID,
@@ -103,8 +119,12 @@ func updateSuggestion(ctx context.Context, tx *database.Tx, id uuid.UUID, input 
 			return planningapi.MrpExplanation{}, err
 		}
 		update.SupplierID, update.UnitCost = sources[0].SupplierID, sources[0].UnitCost
+		update.GroupKey = buildBuyGroupKey(optional.Get(sources[0].SupplierName))
 	}
 	if err := queries.UpdateSuggestion(ctx, update); err != nil {
+		return planningapi.MrpExplanation{}, err
+	}
+	if err := refreshRunTotals(ctx, tx, stored.RunID); err != nil {
 		return planningapi.MrpExplanation{}, err
 	}
 	return explainSuggestion(ctx, tx, id)
@@ -123,5 +143,6 @@ func checkEdit(ctx context.Context, tx *database.Tx, row lockedSuggestion, input
 	if input.SupplierID != nil && !isBuy(row.MrpSuggestion) {
 		return apperror.Invalid("supplier_id", "invalid", "a make suggestion has no supplier")
 	}
-	return checkSupplier(ctx, tx, input.SupplierID)
+	_, err := loadSupplierName(ctx, tx, input.SupplierID)
+	return err
 }

@@ -2,6 +2,7 @@ package planning
 
 import (
 	"context"
+	"strings"
 
 	"github.com/google/uuid"
 
@@ -12,37 +13,49 @@ import (
 	"taktline/server/internal/platform/calendar"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
+	"taktline/server/internal/platform/optional"
 	"taktline/server/internal/platform/paging"
 )
 
 // suggestionRecordType names a suggestion in errors. Events and audit entries are filed under its run.
 const suggestionRecordType commonapi.RecordType = "mrp_suggestion"
 
+// The group keys sort buys without a supplier first, then each supplier's buys, then the makes.
+const makeGroupKey = "make"
+
+func buildBuyGroupKey(supplierName string) string { return "buy " + strings.ToLower(supplierName) }
+
+// suggestionKey is the position of a suggestion in the list.
+type suggestionKey = db.GetSuggestionKeyRow
+
 func listSuggestions(ctx context.Context, tx *database.Tx, filter planningapi.ListMrpSuggestionsParams) (planningapi.MrpSuggestionPage, error) {
 	runIDs, err := resolveRunFilter(ctx, tx, filter)
 	if err != nil {
 		return planningapi.MrpSuggestionPage{}, err
 	}
-	page, err := paging.ParsePage[string](filter.Limit, filter.Cursor)
+	page, err := paging.ParsePage[suggestionKey](filter.Limit, filter.Cursor)
 	if err != nil {
 		return planningapi.MrpSuggestionPage{}, err
 	}
+	after := optional.Get(page.AfterValue)
 	rows, err := db.New(tx).ListSuggestions(ctx, db.ListSuggestionsParams{
-		CompanyID: tx.Actor.CompanyID,
-		RunIds:    runIDs,
-		Action:    (*string)(filter.Action),
-		State:     (*string)(filter.Status),
-		IsOverdue: filter.IsOverdue,
-		Pattern:   paging.BuildSearchPattern(filter.Q),
-		AfterKey:  page.AfterValue,
-		AfterID:   page.AfterID,
-		RowLimit:  page.RowLimit,
+		CompanyID:     tx.Actor.CompanyID,
+		RunIds:        runIDs,
+		Action:        (*string)(filter.Action),
+		State:         (*string)(filter.Status),
+		IsOverdue:     filter.IsOverdue,
+		Pattern:       paging.BuildSearchPattern(filter.Q),
+		AfterRunID:    after.RunID,
+		AfterGroupKey: after.GroupKey,
+		AfterPosition: after.Position,
+		RowLimit:      page.RowLimit,
 	})
 	if err != nil {
 		return planningapi.MrpSuggestionPage{}, err
 	}
-	rows, nextCursor, err := paging.CutPage(page, rows, func(row db.ListSuggestionsRow) paging.Key[string] {
-		return paging.Key[string]{Value: row.SortKey, ID: row.MrpSuggestion.ID}
+	rows, nextCursor, err := paging.CutPage(page, rows, func(row db.ListSuggestionsRow) paging.Key[suggestionKey] {
+		last := row.MrpSuggestion
+		return paging.Key[suggestionKey]{Value: suggestionKey{RunID: last.RunID, GroupKey: last.GroupKey, Position: last.Position}, ID: last.ID}
 	})
 	if err != nil {
 		return planningapi.MrpSuggestionPage{}, err
@@ -80,12 +93,14 @@ func getSuggestionRow(ctx context.Context, tx *database.Tx, id uuid.UUID) (db.Li
 		return db.ListSuggestionsRow{}, database.MapNoRows(err, suggestionRecordType, id)
 	}
 	rows, err := queries.ListSuggestions(ctx, db.ListSuggestionsParams{
-		CompanyID: tx.Actor.CompanyID, RunIds: []uuid.UUID{key.RunID}, ItemID: &key.ItemID, RowLimit: 1,
+		CompanyID: tx.Actor.CompanyID, RunIds: []uuid.UUID{key.RunID}, RowLimit: 1,
+		AfterRunID: key.RunID, AfterGroupKey: key.GroupKey, AfterPosition: key.Position - 1,
 	})
 	if err != nil {
 		return db.ListSuggestionsRow{}, err
 	}
-	if len(rows) == 0 {
+	// The list leaves out a suggestion whose item has been deleted.
+	if len(rows) == 0 || rows[0].MrpSuggestion.ID != id {
 		return db.ListSuggestionsRow{}, apperror.NotFound(suggestionRecordType, id)
 	}
 	return rows[0], nil

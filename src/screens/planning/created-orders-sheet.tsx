@@ -7,7 +7,7 @@ import { useCan } from '@/hooks/use-session';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { MrpAcceptance } from '@/services/generated';
 
-import { useRecordLink } from './use-record-link';
+import { useSourceLink } from './use-source-link';
 
 /** More orders of one kind are shown as one row that opens their list. */
 const MAX_LISTED_COUNT = 3;
@@ -29,7 +29,7 @@ export function CreatedOrdersSheet({ orders, onClose }: { orders: MrpAcceptance;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const can = useCan();
-  const getLink = useRecordLink();
+  const getLink = useSourceLink();
 
   const rows = ORDER_KINDS.flatMap(({ field, text, route, permission, tone }) => {
     const links = orders[field];

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, ListRow, RowGroup } from '@/components/ui';
-import { getToday } from '@/lib/dates';
 import { formatDate } from '@/lib/format';
 import { parseDecimal } from '@/lib/schemas';
 import type { DeliveryEstimateLineInput } from '@/services/generated';
@@ -47,7 +46,7 @@ export function EarliestDate({ siteId, lines, salesOrderId, promisedDate, onUseD
   const isTooLate = !date || date > (promisedDate || date);
   const datedTitle =
     date &&
-    (date === getToday() ? t('planning.earliest.today') : t('planning.earliest.date', { date: formatDate(date) }));
+    (constraint === 'stock' ? t('planning.earliest.today') : t('planning.earliest.date', { date: formatDate(date) }));
   return (
     <RowGroup tone={isTooLate ? 'red' : undefined}>
       <ListRow

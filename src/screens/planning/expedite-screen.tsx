@@ -12,7 +12,7 @@ import type { ExpediteNotice } from '@/services/generated';
 import { useExpediteNotices } from '@/services/planning';
 
 import { SOURCE_BADGES } from './source-rows';
-import { useRecordLink } from './use-record-link';
+import { useSourceLink } from './use-source-link';
 
 const MAX_NAMED_ORDER_COUNT = 3;
 
@@ -37,7 +37,7 @@ export function ExpediteScreen() {
 
 function NoticeCard({ notice }: { notice: ExpediteNotice }) {
   const { t } = useTranslation();
-  const getLink = useRecordLink();
+  const getLink = useSourceLink();
   const { supply, customer_orders: orders } = notice;
   const otherNumbers = orders.slice(MAX_NAMED_ORDER_COUNT).map(({ number }) => number);
   return (

@@ -6,7 +6,7 @@ import { RECORD_ICONS } from '@/constants/icons';
 import { formatDate, formatQty, joinParts } from '@/lib/format';
 import type { MrpCustomerOrder, MrpSource, MrpSourceType } from '@/services/generated';
 
-import { useRecordLink } from './use-record-link';
+import { useSourceLink } from './use-source-link';
 
 export const SOURCE_BADGES: Record<MrpSourceType, { icon: IconName; tone: Tone }> = {
   sales_order: { icon: RECORD_ICONS.sales_order, tone: 'blue' },
@@ -18,7 +18,7 @@ export const SOURCE_BADGES: Record<MrpSourceType, { icon: IconName; tone: Tone }
 
 export function SourceRow({ source: { type, id, label, description, date, qty } }: { source: MrpSource }) {
   const { t } = useTranslation();
-  const getLink = useRecordLink();
+  const getLink = useSourceLink();
   const unlabelled = t(`planning.suggestion.${type === 'inspection' ? 'awaitingInspection' : 'deletedOrder'}`);
   const isSuggestion = type === 'suggestion';
   return (
@@ -34,7 +34,7 @@ export function SourceRow({ source: { type, id, label, description, date, qty } 
 
 export function CustomerOrderRow({ order }: { order: MrpCustomerOrder }) {
   const { t } = useTranslation();
-  const getLink = useRecordLink();
+  const getLink = useSourceLink();
   return (
     <ListRow
       {...SOURCE_BADGES.sales_order}

@@ -16,7 +16,7 @@ import { CustomerOrderRow, SourceRow } from './source-rows';
 import { SuggestionEditSheet } from './suggestion-edit-sheet';
 import { describeRounding, describeTiming } from './suggestions';
 import { useAcceptance, useDismissal } from './use-acceptance';
-import { useRecordLink } from './use-record-link';
+import { useSourceLink } from './use-source-link';
 
 export function SuggestionScreen() {
   const { t } = useTranslation();
@@ -82,7 +82,7 @@ function Commands({ suggestion: { id, total_cost } }: { suggestion: MrpSuggestio
 
 function Outcome({ suggestion: { state, order } }: { suggestion: MrpSuggestion }) {
   const { t } = useTranslation();
-  const getLink = useRecordLink();
+  const getLink = useSourceLink();
   if (state === 'superseded' || state === 'dismissed')
     return <Notice tone="slate" message={t(`planning.suggestion.${state}`)} />;
   if (!order) return null;
@@ -100,7 +100,7 @@ function Outcome({ suggestion: { state, order } }: { suggestion: MrpSuggestion }
 
 function Arithmetic({ suggestion }: { suggestion: MrpSuggestion }) {
   const { t } = useTranslation();
-  const getLink = useRecordLink();
+  const getLink = useSourceLink();
   const rounding = describeRounding(suggestion);
   return (
     <SummaryCard
@@ -122,7 +122,7 @@ function Arithmetic({ suggestion }: { suggestion: MrpSuggestion }) {
 
 function Sources({ suggestion, demands, supplies, customer_orders }: MrpExplanation) {
   const { t } = useTranslation();
-  const getLink = useRecordLink();
+  const getLink = useSourceLink();
   const { unit } = suggestion;
   const hasIndirectOrders = customer_orders.some(({ path }) => path.length > 0);
   return (

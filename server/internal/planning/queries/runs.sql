@@ -13,7 +13,7 @@ SELECT DISTINCT item_id FROM boms WHERE company_id = @company_id AND status = 'd
 
 -- name: ListItemSourcing :many
 -- The cost is the supplier's last price, or else the item's cost. NULL supplier_id selects each item's own supplier.
-SELECT items.id, suppliers.id AS supplier_id,
+SELECT items.id, suppliers.id AS supplier_id, suppliers.name AS supplier_name,
        coalesce((
            SELECT lines.price
            FROM purchase_order_lines AS lines
@@ -29,7 +29,13 @@ LEFT JOIN partners AS suppliers
 WHERE items.company_id = @company_id AND items.id = ANY (@item_ids::uuid[]);
 
 -- name: SupersedeRun :exec
-UPDATE mrp_runs SET is_current = false WHERE company_id = @company_id AND site_id = @site_id AND is_current;
+WITH superseded AS (
+    UPDATE mrp_runs SET is_current = false WHERE mrp_runs.company_id = @company_id AND site_id = @site_id AND is_current
+    RETURNING mrp_runs.id
+)
+UPDATE mrp_run_totals
+SET open_buy_count = 0, open_make_count = 0, open_overdue_count = 0, missing_supplier_count = 0, open_buy_cost = 0
+WHERE run_id IN (SELECT id FROM superseded);
 
 -- name: DeleteOldRuns :exec
 WITH deleted_runs AS (
@@ -49,8 +55,8 @@ VALUES (@id, @company_id, @site_id, @horizon_days, @run_date, @beyond_horizon_li
 -- name: CopySuggestions :copyfrom
 INSERT INTO mrp_suggestions (
     id, company_id, site_id, run_id, item_id, action, qty, suggested_qty, gross_qty, stock_qty, supply_qty, safety_stock,
-    demand_date, need_by, supplier_id, unit_cost)
-VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16);
+    demand_date, need_by, supplier_id, unit_cost, group_key, position)
+VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18);
 
 -- name: CopyRequirements :copyfrom
 INSERT INTO mrp_requirements (company_id, run_id, item_id, has_late_supply, requirement) VALUES ($1, $2, $3, $4, $5);
@@ -62,27 +68,32 @@ WHERE id = @id AND company_id = @company_id AND site_id = ANY (@site_ids::uuid[]
 -- name: ListCurrentRunIDs :many
 SELECT id FROM mrp_runs WHERE company_id = @company_id AND site_id = ANY (@site_ids::uuid[]) AND is_current;
 
+-- name: RefreshRunTotals :exec
+INSERT INTO mrp_run_totals (
+    run_id, company_id, suggestion_count, open_buy_count, open_make_count, open_overdue_count, missing_supplier_count, open_buy_cost)
+SELECT runs.id, runs.company_id, count(suggestions.id),
+       count(*) FILTER (WHERE state = 'open' AND action = 'buy'),
+       count(*) FILTER (WHERE state = 'open' AND action = 'make'),
+       count(*) FILTER (WHERE state = 'open' AND need_by < runs.run_date),
+       count(*) FILTER (WHERE state = 'open' AND action = 'buy' AND supplier_id IS NULL),
+       coalesce(sum(round(qty * unit_cost, @currency_digits::integer)) FILTER (WHERE state = 'open' AND action = 'buy'), 0)
+FROM mrp_runs AS runs
+LEFT JOIN mrp_suggestions AS suggestions ON suggestions.run_id = runs.id
+WHERE runs.company_id = @company_id AND runs.id = ANY (@run_ids::uuid[]) AND runs.is_current
+GROUP BY runs.id, runs.company_id
+ON CONFLICT (run_id) DO UPDATE
+SET open_buy_count = excluded.open_buy_count, open_make_count = excluded.open_make_count,
+    open_overdue_count = excluded.open_overdue_count, missing_supplier_count = excluded.missing_supplier_count,
+    open_buy_cost = excluded.open_buy_cost;
+
 -- name: ListRuns :many
 SELECT sqlc.embed(runs), totals.suggestion_count, totals.open_buy_count, totals.open_make_count,
-       totals.open_overdue_count, totals.open_supplier_count, totals.missing_supplier_count, totals.open_buy_cost,
-       (SELECT count(*) FROM mrp_requirements WHERE run_id = runs.id AND has_late_supply) AS expedite_item_count,
+       totals.open_overdue_count, totals.missing_supplier_count, totals.open_buy_cost,
+       (SELECT count(*) FROM mrp_requirements WHERE mrp_requirements.run_id = runs.id AND has_late_supply) AS expedite_item_count,
        (SELECT coalesce(jsonb_agg(jsonb_build_object('type', 'item', 'id', items.id, 'label', items.name) ORDER BY items.name), '[]')
         FROM items WHERE items.id = ANY (runs.draft_bom_item_ids))::jsonb AS draft_bom_items
 FROM mrp_runs AS runs
-CROSS JOIN LATERAL (
-    SELECT count(*) AS suggestion_count,
-           count(*) FILTER (WHERE is_open AND action = 'buy') AS open_buy_count,
-           count(*) FILTER (WHERE is_open AND action = 'make') AS open_make_count,
-           count(*) FILTER (WHERE is_open AND need_by < runs.run_date) AS open_overdue_count,
-           count(DISTINCT supplier_id) FILTER (WHERE is_open) AS open_supplier_count,
-           count(*) FILTER (WHERE is_open AND action = 'buy' AND supplier_id IS NULL) AS missing_supplier_count,
-           coalesce(sum(round(qty * unit_cost, @currency_digits::integer)) FILTER (WHERE is_open AND action = 'buy'), 0)::numeric
-               AS open_buy_cost
-    FROM (
-        SELECT suggestions.action, suggestions.need_by, suggestions.supplier_id, suggestions.qty, suggestions.unit_cost,
-               suggestions.state = 'open' AND runs.is_current AS is_open
-        FROM mrp_suggestions AS suggestions WHERE suggestions.run_id = runs.id) AS run_suggestions
-) AS totals
+JOIN mrp_run_totals AS totals ON totals.run_id = runs.id
 WHERE runs.company_id = @company_id AND runs.site_id = ANY (@site_ids::uuid[])
   AND (sqlc.narg(id)::uuid IS NULL OR runs.id = sqlc.narg(id)::uuid)
   AND (sqlc.narg(after_id)::uuid IS NULL OR runs.id < sqlc.narg(after_id)::uuid)

@@ -1,33 +1,44 @@
 -- name: ListSuggestions :many
--- sort_key puts buys without a supplier first, then each supplier's buys, then the makes, each by need_by.
+-- The page is selected before any join. A new run is not in the table's statistics yet, and with the joins the
+-- planner would read and sort all of its rows.
+WITH page AS (
+    SELECT candidates.id
+    FROM mrp_suggestions AS candidates
+    WHERE candidates.company_id = @company_id AND candidates.run_id = ANY (@run_ids::uuid[])
+      AND (sqlc.narg(action)::text IS NULL OR candidates.action = sqlc.narg(action)::text)
+      AND (sqlc.narg(state)::text IS NULL OR (
+          SELECT sqlc.narg(state)::text =
+              CASE WHEN candidates.state = 'open' AND NOT mrp_runs.is_current THEN 'superseded' ELSE candidates.state END
+          FROM mrp_runs WHERE mrp_runs.id = candidates.run_id))
+      AND (sqlc.narg(is_overdue)::boolean IS NULL OR (
+          SELECT (candidates.need_by < mrp_runs.run_date) = sqlc.narg(is_overdue)::boolean
+          FROM mrp_runs WHERE mrp_runs.id = candidates.run_id))
+      AND (sqlc.narg(pattern)::text IS NULL
+          OR candidates.item_id IN (
+              SELECT items.id FROM items WHERE items.company_id = @company_id AND items.search_text ILIKE sqlc.narg(pattern)::text)
+          OR candidates.supplier_id IN (
+              SELECT partners.id FROM partners WHERE partners.company_id = @company_id AND partners.name ILIKE sqlc.narg(pattern)::text))
+      AND (SELECT true FROM items WHERE items.id = candidates.item_id)
+      AND (candidates.run_id, candidates.group_key, candidates.position)
+          > (@after_run_id::uuid, @after_group_key::text, @after_position::integer)
+    ORDER BY candidates.run_id, candidates.group_key, candidates.position
+    LIMIT @row_limit
+)
 SELECT sqlc.embed(suggestions), runs.is_current, runs.run_date, items.sku, items.name AS item_name, items.unit,
        items.has_integer_qty, items.min_order_qty, items.order_multiple, suppliers.name AS supplier_name,
        coalesce(
            (SELECT number FROM purchase_orders WHERE purchase_orders.id = suggestions.order_id),
-           (SELECT number FROM work_orders WHERE work_orders.id = suggestions.order_id), '')::text AS order_number,
-       keys.sort_key::text AS sort_key
-FROM mrp_suggestions AS suggestions
+           (SELECT number FROM work_orders WHERE work_orders.id = suggestions.order_id), '')::text AS order_number
+FROM page
+JOIN mrp_suggestions AS suggestions ON suggestions.id = page.id
 JOIN mrp_runs AS runs ON runs.id = suggestions.run_id
 JOIN items ON items.id = suggestions.item_id
 LEFT JOIN partners AS suppliers ON suppliers.id = suggestions.supplier_id
-CROSS JOIN LATERAL (
-    SELECT concat_ws(chr(1), suggestions.action, coalesce(lower(suppliers.name), ''), suggestions.need_by, lower(items.name))
-        COLLATE "C" AS sort_key) AS keys
-WHERE suggestions.company_id = @company_id AND suggestions.run_id = ANY (@run_ids::uuid[])
-  AND (sqlc.narg(item_id)::uuid IS NULL OR suggestions.item_id = sqlc.narg(item_id)::uuid)
-  AND (sqlc.narg(action)::text IS NULL OR suggestions.action = sqlc.narg(action)::text)
-  AND (sqlc.narg(state)::text IS NULL OR sqlc.narg(state)::text =
-       CASE WHEN suggestions.state = 'open' AND NOT runs.is_current THEN 'superseded' ELSE suggestions.state END)
-  AND (sqlc.narg(is_overdue)::boolean IS NULL OR (suggestions.need_by < runs.run_date) = sqlc.narg(is_overdue)::boolean)
-  AND (sqlc.narg(pattern)::text IS NULL OR items.search_text ILIKE sqlc.narg(pattern)::text
-       OR suppliers.name ILIKE sqlc.narg(pattern)::text)
-  AND (sqlc.narg(after_id)::uuid IS NULL
-       OR (keys.sort_key, suggestions.id) > (sqlc.narg(after_key)::text, sqlc.narg(after_id)::uuid))
-ORDER BY keys.sort_key, suggestions.id
-LIMIT @row_limit;
+ORDER BY suggestions.run_id, suggestions.group_key, suggestions.position;
 
 -- name: GetSuggestionKey :one
-SELECT run_id, item_id FROM mrp_suggestions WHERE id = @id AND company_id = @company_id AND site_id = ANY (@site_ids::uuid[]);
+SELECT run_id, group_key, position FROM mrp_suggestions
+WHERE id = @id AND company_id = @company_id AND site_id = ANY (@site_ids::uuid[]);
 
 -- name: ListSuggestionSiteIDs :many
 SELECT DISTINCT site_id FROM mrp_suggestions
@@ -51,7 +62,8 @@ WHERE suggestions.company_id = @company_id AND suggestions.run_id = @run_id AND 
   AND (sqlc.narg(action)::text IS NULL OR suggestions.action = sqlc.narg(action)::text);
 
 -- name: UpdateSuggestion :exec
-UPDATE mrp_suggestions SET qty = @qty, supplier_id = @supplier_id, unit_cost = @unit_cost, version = version + 1
+UPDATE mrp_suggestions SET qty = @qty, supplier_id = @supplier_id, unit_cost = @unit_cost, group_key = @group_key,
+    version = version + 1
 WHERE id = @id AND company_id = @company_id;
 
 -- name: DismissSuggestions :execrows
@@ -61,7 +73,8 @@ WHERE company_id = @company_id AND id = ANY (@ids::uuid[]) AND state = 'open';
 -- name: MarkSuggestionsAccepted :exec
 UPDATE mrp_suggestions
 SET state = 'accepted', order_id = accepted.order_id, version = version + 1,
-    supplier_id = CASE WHEN action = 'buy' THEN coalesce(supplier_id, sqlc.narg(supplier_id)::uuid) END
+    supplier_id = CASE WHEN action = 'buy' THEN coalesce(supplier_id, sqlc.narg(supplier_id)::uuid) END,
+    group_key = CASE WHEN action = 'buy' AND supplier_id IS NULL THEN @group_key::text ELSE group_key END
 FROM (SELECT unnest(@ids::uuid[]) AS id, unnest(@order_ids::uuid[]) AS order_id) AS accepted
 WHERE mrp_suggestions.id = accepted.id AND mrp_suggestions.company_id = @company_id;
 

@@ -13,8 +13,8 @@ const READ_PERMISSIONS: Partial<Record<LinkType, Permission>> = {
   work_order: 'wo.read',
 };
 
-/** Returns a function that gives the onPress of a record, or undefined if the user may not open it. */
-export function useRecordLink(): (type: LinkType, id: string | undefined) => (() => void) | undefined {
+/** Returns a function that gives the onPress of a record or a suggestion, or undefined if the user may not open it. */
+export function useSourceLink(): (type: LinkType, id: string | undefined) => (() => void) | undefined {
   const navigation = useAppNavigation();
   const can = useCan();
   return (type, id) => {
