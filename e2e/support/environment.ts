@@ -8,7 +8,7 @@ export const serverUrl = `http://${serverAddress}`;
 
 /** Returns the browser in CHROMIUM_PATH, or else the first Chromium on PATH. */
 export function findChromium(): string {
-  const directories: string[] = process.env.PATH?.split(path.delimiter) ?? [];
+  const directories = process.env.PATH?.split(path.delimiter) ?? [];
   const candidates = ['chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   );

@@ -23,7 +23,7 @@ export class Phone {
       'taktline.access-token': account.tokens.access_token,
       'taktline.refresh-token': account.tokens.refresh_token,
     });
-    await this.page.goto(`/${kebabCase(route)}?${new URLSearchParams(params as Record<string, string> | undefined)}`);
+    await this.page.goto(`/${kebabCase(route)}?${new URLSearchParams(params)}`);
   }
 
   getButton(name: string | RegExp): Locator {

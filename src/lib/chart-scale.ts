@@ -1,5 +1,5 @@
 /** Returns the smallest round number (1, 2, 4, 6, 8 or 10 times a power of ten) that is at least value. */
-export function roundUpForAxis(value: number): number {
+function roundUpForAxis(value: number): number {
   if (value <= 0) return 0;
   const magnitude = 10 ** Math.floor(Math.log10(value));
   return ([1, 2, 4, 6, 8].find((step) => step * magnitude >= value) ?? 10) * magnitude;

@@ -11,7 +11,7 @@ export function getProblem(error: unknown): Problem | undefined {
   return isAxiosError(error) ? zProblem.safeParse(error.response?.data).data : undefined;
 }
 
-/** Returns whether a request got no response. */
+/** Returns whether a request received no response. */
 export const isNetworkError = (error: unknown): boolean => isAxiosError(error) && !error.response;
 
 /** Words any error for the user. */

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { type DefaultValues, type FieldValues, useFormState } from 'react-hook-form';
+import { type FieldValues, useFormState } from 'react-hook-form';
 
 import { queryClient } from '@/services/query-cache';
 
@@ -34,7 +34,7 @@ export function useConflictMerge<Values extends FieldValues, Output>(
     if (!isOutdated || (isDirty && !isRefused)) return;
     const previous = defaultValues as Values;
     const merged = mergeValues(previous, storedValues, getValues());
-    reset(storedValues as DefaultValues<Values>);
+    reset(storedValues);
     if (!isDirty) return;
     reset(merged, { keepDefaultValues: true });
     // eslint-disable-next-line react-hooks/set-state-in-effect -- The merge is a one-time reaction to refetched data.

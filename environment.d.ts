@@ -1,0 +1,8 @@
+declare namespace NodeJS {
+  interface ProcessEnv {
+    EXPO_PUBLIC_SERVER_URL?: string;
+    DATABASE_URL?: string;
+    CHROMIUM_PATH?: string;
+    PATH?: string;
+  }
+}
