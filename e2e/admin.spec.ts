@@ -119,14 +119,14 @@ test('a chosen logo is stored', async ({ phone, page, admin }) => {
 test('a new API key is shown and has its role', async ({ phone, admin }) => {
   await phone.open(admin, 'ApiKeyEditor');
   await phone.fill({ Name: 'Web shop' });
-  await phone.choose('Role', 'Sales');
+  await phone.choose('Role', 'Buyer');
   await phone.tap('Create key');
 
   const secret = await phone.getText(/^tkl_/).innerText();
 
   expect((await getMe({ client: anonymousClient, auth: secret })).data).toMatchObject({
     name: 'Web shop',
-    role_name: 'Sales',
+    role_name: 'Buyer',
   });
 });
 

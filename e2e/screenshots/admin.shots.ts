@@ -43,7 +43,7 @@ captureScreen('ApiKeyEditor', {
   variant: 'created',
   prepare: async (phone) => {
     await phone.fill({ Name: 'Web shop' });
-    await phone.choose('Role', 'Sales');
+    await phone.choose('Role', 'Buyer');
     await phone.tap('Create key');
     await phone.expectText(/^tkl_/);
   },
