@@ -125,7 +125,8 @@ func TestListQueuedOperations_ReorderedOnTheSchedule_FollowsThatOrder(t *testing
 	firstPage := apptest.Decode[productionapi.QueuedOperationPage](plant.Get("/work-order-operations?limit=1"))
 	secondPage := apptest.Decode[productionapi.QueuedOperationPage](plant.Get("/work-order-operations?limit=1&cursor=" + *firstPage.NextCursor))
 
-	assert.Equal(t, operationIDs[:2], []uuid.UUID{firstPage.Data[0].Operation.ID, secondPage.Data[0].Operation.ID})
+	actual := []uuid.UUID{firstPage.Data[0].Operation.ID, secondPage.Data[0].Operation.ID}
+	assert.Equal(t, operationIDs[:2], actual)
 }
 
 func TestGetWorkOrder_OperationWithoutMeasuredTime_CostsItsRoutingMinutes(t *testing.T) {
