@@ -14,7 +14,11 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   experiments: { reactCompiler: true },
-  ios: { bundleIdentifier: 'app.taktline', config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: 'app.taktline',
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { NSLocalNetworkUsageDescription: 'Taktline connects to your company’s server on this network.' },
+  },
   android: {
     package: 'app.taktline',
     allowBackup: false,
