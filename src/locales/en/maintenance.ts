@@ -79,7 +79,7 @@ export const maintenance = {
   partQty: 'Quantity of {{name}}',
   partRemoved: '{{name}} removed.',
   parts: 'Parts used',
-  partsHint: 'Leave stock on completion',
+  partsHint: 'Issued on completion',
   plans: 'Plans',
   printLabels: 'Print all labels',
   progress: '{{doneCount}} of {{totalCount}}',

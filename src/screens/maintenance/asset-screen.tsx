@@ -121,16 +121,10 @@ function AssetFooter({ asset }: { asset: Asset }) {
   return (
     <Row>
       {asset.allowed_actions.includes('add_reading') && (
-        <Button
-          flex={2}
-          variant="outlined"
-          icon="gauge"
-          label={t('maintenance.addReading')}
-          onPress={() => setSheet('reading')}
-        />
+        <Button flex={1} variant="outlined" label={t('maintenance.addReading')} onPress={() => setSheet('reading')} />
       )}
       <Button
-        flex={3}
+        flex={2.4}
         variant="danger"
         icon="alert-octagon"
         label={t('maintenance.reportBreakdown')}

@@ -172,7 +172,7 @@ function PartsField({ control }: { control: WorkControl }) {
               </Text>
             </Column>
             <FormStepper
-              flex={1}
+              flex={1.3}
               control={control}
               name={`parts.${index}.qty`}
               label={t('maintenance.partQty', { name: part.item_name })}

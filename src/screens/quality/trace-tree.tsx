@@ -48,7 +48,7 @@ export function TraceTree({ rows }: { rows: TraceRow[] }) {
   return (
     <Card style={styles.card}>
       {shownRows.map((row, index) => (
-        <StepRow key={index} row={row} indentWidth={indentWidth} />
+        <StepRow key={index} row={row} indentWidth={indentWidth} hasUnit={row.step.unit !== rows[0]?.step.unit} />
       ))}
       {rows.length > shownCount && (
         <Button
@@ -61,7 +61,7 @@ export function TraceTree({ rows }: { rows: TraceRow[] }) {
   );
 }
 
-function StepRow({ row, indentWidth }: { row: TraceRow; indentWidth: number }) {
+function StepRow({ row, indentWidth, hasUnit }: { row: TraceRow; indentWidth: number; hasUnit: boolean }) {
   const navigation = useAppNavigation();
   const can = useCan();
   const { step } = row;
@@ -96,7 +96,7 @@ function StepRow({ row, indentWidth }: { row: TraceRow; indentWidth: number }) {
             ) : null}
           </Column>
           <Text weight="bold" isNumeric>
-            {formatQty(step.qty)}
+            {formatQty(step.qty, hasUnit ? step.unit : undefined)}
           </Text>
           <View style={styles.chevron}>{onPress && <Icon name="chevron-right" color="controlOutline" />}</View>
         </Row>
