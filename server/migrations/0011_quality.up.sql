@@ -39,6 +39,7 @@ CREATE TABLE inspections (
 );
 CREATE INDEX inspections_site_index ON inspections (site_id, status);
 CREATE INDEX inspections_company_index ON inspections (company_id, id);
+CREATE INDEX inspections_item_index ON inspections (item_id);
 CREATE INDEX inspections_ref_index ON inspections (ref_id);
 CREATE INDEX inspections_ref_line_index ON inspections (ref_line_id) WHERE ref_line_id IS NOT NULL;
 CALL enable_audit('inspections', 'inspection');
@@ -71,6 +72,7 @@ CREATE TABLE non_conformances (
 );
 CREATE INDEX non_conformances_open_index ON non_conformances (site_id) WHERE closed_at IS NULL;
 CREATE INDEX non_conformances_company_index ON non_conformances (company_id, id);
+CREATE INDEX non_conformances_item_index ON non_conformances (item_id);
 CREATE INDEX non_conformances_inspection_index ON non_conformances (inspection_id);
 CALL enable_audit('non_conformances', 'non_conformance');
 

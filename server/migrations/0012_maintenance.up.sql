@@ -106,6 +106,7 @@ CREATE TABLE maintenance_job_parts (
     FOREIGN KEY (job_id, company_id) REFERENCES maintenance_jobs,
     FOREIGN KEY (item_id, company_id) REFERENCES items
 );
+CREATE INDEX maintenance_job_parts_item_index ON maintenance_job_parts (item_id);
 CALL enable_audit('maintenance_job_parts', 'maintenance_job', 'job_id');
 
 -- The periods in which an asset of a work centre stood still. ends_at is NULL while the asset is down.
