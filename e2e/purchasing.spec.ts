@@ -76,6 +76,20 @@ test('scanning two GS1 labels and a location receives each lot there', async ({ 
   ]);
 });
 
+test('a line can be split into two typed lots', async ({ phone, admin }) => {
+  const { order } = await sendTireOrder(admin, '100');
+  await phone.open(admin, 'Receive', { purchaseOrderId: order.id });
+
+  await phone.fill({ 'Quantity of Tire': '40', Lot: 'L1' });
+  await phone.tap('Add another lot');
+  await phone.fill({ Lot: 'L2' });
+  await phone.tap('Receive all 100');
+  await phone.tap('Post receipt');
+
+  await phone.expectText('Lot L2 · DEFAULT');
+  await phone.expectText(/^60\sea$/);
+});
+
 test('scanning an item in the Receive list opens the order that expects it', async ({ phone, admin }) => {
   await sendTireOrder(admin, '100');
   await phone.open(admin, 'ReceiveList');

@@ -35,7 +35,10 @@ captureListStates('ReceiveList');
 captureScreen('Receive', {
   role: 'Storekeeper',
   getParams: findDelivery,
-  prepare: (phone) => phone.tap(/^Decrease Quantity of/),
+  prepare: async (phone) => {
+    await phone.tap(/^Decrease Quantity of/);
+    await phone.fill({ Lot: 'L-270112A' });
+  },
 });
 captureScreen('Receive', {
   variant: 'over',

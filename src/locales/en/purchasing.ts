@@ -87,7 +87,7 @@ export const purchasing = {
     location: 'Location',
     defaultLocation: 'Default',
     requestInspection: 'Request inspection',
-    addLot: 'Add another lot of {{item}}',
+    addLot: 'Add another lot',
     removeLot: 'Remove this lot',
     closedShort: 'Closed short',
     lineCount_one: '{{count}} line',

@@ -14,6 +14,7 @@ import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import { type InvoiceFilter, useInvoices } from '@/services/finance';
 import type { InvoiceRow } from '@/services/generated';
 import { zAgingBucket } from '@/services/generated/zod.gen';
+import { usePartner } from '@/services/partners';
 
 import { AgingCard } from './aging-card';
 import { AmountCard } from './amount-card';
@@ -34,6 +35,7 @@ export function FinanceScreen() {
   const navigation = useAppNavigation();
   const canWrite = useCan()('invoice.write');
   const customerId = useRouteParams<'Finance'>()?.customerId;
+  const customerName = usePartner(customerId).data?.name;
   const [view, setView] = useState<InvoiceView>('unpaid');
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const search = useSearch();
@@ -71,11 +73,11 @@ export function FinanceScreen() {
 
   return (
     <Screen
-      title={t('finance.title')}
+      title={customerName ?? t('finance.title')}
       actions={
         <>
           {canWrite && <IconButton icon="plus" label={t('finance.invoices.new')} onPress={openUninvoicedOrders} />}
-          <FinanceMenu />
+          <FinanceMenu customerId={customerId} />
         </>
       }
     >
@@ -134,7 +136,7 @@ function InvoiceCard({ invoice, onPress }: { invoice: InvoiceRow; onPress: () =>
   );
 }
 
-function FinanceMenu() {
+function FinanceMenu({ customerId }: { customerId?: string }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const can = useCan();
@@ -146,7 +148,7 @@ function FinanceMenu() {
           can('invoice.write') && {
             icon: 'cash-plus',
             label: t('finance.payments.record'),
-            onPress: () => navigation.navigate('PaymentEditor'),
+            onPress: () => navigation.navigate('PaymentEditor', { customerId }),
           },
           {
             icon: RECORD_ICONS.payment,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DocumentCard } from '@/components/document-card';
 import { Column, Counter, CounterRow, ProgressBar, Row, Text } from '@/components/ui';
-import { formatMoney, formatNumber, formatQty } from '@/lib/format';
+import { formatMoney, formatNumber, formatQty, joinParts } from '@/lib/format';
 import { sumDecimals } from '@/lib/totals';
 import type { PurchaseOrder, PurchaseOrderStatusFilter, PurchaseOrderSummary } from '@/services/generated';
 
@@ -41,7 +41,7 @@ export function OrderCard({ order, onPress }: { order: PurchaseOrder; onPress: (
             <ProgressBar total={lines.length} segments={[{ value: receivedShare, tone: 'green' }]} />
           ) : (
             <Text variant="meta" color="textSecondary" numberOfLines={1}>
-              {lines.map((line) => `${formatQty(line.qty)} × ${line.item_name}`).join(', ')}
+              {joinParts(...lines.map((line) => `${formatQty(line.qty)} × ${line.item_name}`))}
             </Text>
           )}
         </Column>

@@ -9,7 +9,7 @@ import { ReceiveListScreen } from './receiving/receive-list-screen';
 import { ReceiveScreen } from './receiving/receive-screen';
 
 export type PurchasingRoutes = {
-  PurchaseOrders: { supplierId?: string; itemId?: string } | undefined;
+  PurchaseOrders: undefined;
   PurchaseOrder: { id: string };
   PurchaseOrderEditor: { id?: string; supplierId?: string; itemId?: string } | undefined;
   ReceiveList: undefined;

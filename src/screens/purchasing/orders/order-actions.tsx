@@ -17,6 +17,8 @@ import {
   sendPurchaseOrder,
 } from '@/services/generated';
 
+import { isAwaitingGoods } from '../order-status';
+
 export function OrderActions({ order }: { order: PurchaseOrder }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -117,6 +119,16 @@ export function OrderFooter({ order }: { order: PurchaseOrder }) {
           onPress={() => navigation.navigate('Receive', { purchaseOrderId: order.id })}
         />
       )}
+      {isAwaitingGoods(order) &&
+        order.allowed_actions.includes('amend') &&
+        !order.allowed_actions.includes('receive') && (
+          <Button
+            flex={1}
+            variant="tonal"
+            label={t('purchasing.orders.amend')}
+            onPress={() => navigation.navigate('PurchaseOrderEditor', { id: order.id })}
+          />
+        )}
       {isSending && <OrderSendSheet order={order} onClose={() => setIsSending(false)} />}
     </Row>
   );

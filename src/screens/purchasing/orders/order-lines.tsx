@@ -68,16 +68,7 @@ function LineRow({ order, line, onPress }: LineProps & { onPress: () => void }) 
           {line.net_amount ? formatMoney(line.net_amount) : formatQty(line.qty, line.unit)}
         </Text>
       </Row>
-      {!isDraft && (
-        <ProgressBar
-          height={8}
-          total={line.qty}
-          segments={[
-            { value: line.qty_received, tone: 'green' },
-            { value: line.qty_open, tone: isLate ? 'red' : 'cyan' },
-          ]}
-        />
-      )}
+      {!isDraft && <ProgressBar height={8} total={line.qty} segments={[{ value: line.qty_received, tone: 'green' }]} />}
       <Row align="flex-start">
         <Text variant="meta" color={isLate ? 'danger' : 'textSecondary'} style={styles.fill}>
           {joinParts(

@@ -10,7 +10,7 @@ import { RECORD_ICONS } from '@/constants/icons';
 import { useSearch } from '@/hooks/use-search';
 import { useCan } from '@/hooks/use-session';
 import { formatMoney } from '@/lib/format';
-import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
+import { useAppNavigation } from '@/navigation/hooks';
 import type { PurchaseOrderStatusFilter } from '@/services/generated';
 import { zPurchaseOrderStatus } from '@/services/generated/zod.gen';
 import { usePurchaseOrders } from '@/services/purchasing';
@@ -24,21 +24,20 @@ export function OrdersScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canWrite = useCan()('po.write');
-  const { supplierId, itemId } = useRouteParams<'PurchaseOrders'>() ?? {};
   const [chosenStatus, setStatus] = useState<PurchaseOrderStatusFilter | undefined>('open');
   const search = useSearch();
   // A search from the default filter also finds finished orders.
   const status = search.query && chosenStatus === 'open' ? undefined : chosenStatus;
-  const query = usePurchaseOrders({ status, q: search.query, supplier_id: supplierId, item_id: itemId });
+  const query = usePurchaseOrders({ status, q: search.query });
   const summary = query.data?.pages[0]?.summary;
   const openOrder = ({ id }: { id: string }) => navigation.push('PurchaseOrder', { id });
   const createProps = {
     icon: 'plus',
     label: t('purchasing.orders.new'),
-    onPress: () => navigation.navigate('PurchaseOrderEditor', { supplierId, itemId }),
+    onPress: () => navigation.navigate('PurchaseOrderEditor'),
   } as const;
 
-  const header = summary && !itemId && (
+  const header = summary && (
     <SummaryCard
       icon={RECORD_ICONS.purchase_order}
       overline={t('purchasing.orders.onOrder')}

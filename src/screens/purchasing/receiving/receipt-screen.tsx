@@ -10,7 +10,7 @@ import type { Tone } from '@/constants/colors';
 import { RECORD_ICONS } from '@/constants/icons';
 import { useRecordLink } from '@/hooks/use-record-link';
 import { useCan } from '@/hooks/use-session';
-import { formatDateTime, formatQty } from '@/lib/format';
+import { formatDateTime, formatQty, joinParts } from '@/lib/format';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import { linkToRecord } from '@/navigation/open-record';
 import { type InspectionStatus, type Receipt, type ReceiptLine, reverseReceipt } from '@/services/generated';
@@ -84,7 +84,7 @@ function ReceiptHeader({ receipt }: { receipt: Receipt }) {
   return (
     <SummaryCard
       icon={RECORD_ICONS.receipt}
-      overline={formatDateTime(receipt.at)}
+      overline={joinParts(t('purchasing.receipts.one'), formatDateTime(receipt.at))}
       title={receipt.supplier_name}
       onPress={linkToPartner(receipt.supplier_id)}
     >

@@ -7,20 +7,7 @@ import { StyleSheet } from 'react-native';
 import { FormReferenceField, FormStepper } from '@/components/form';
 import { LocationPicker } from '@/components/location-picker';
 import { ScanField } from '@/components/scan/scan-field';
-import {
-  Button,
-  Card,
-  Column,
-  Divider,
-  Icon,
-  IconButton,
-  ListRow,
-  Pill,
-  Row,
-  RowGroup,
-  SwitchRow,
-  Text,
-} from '@/components/ui';
+import { Button, Card, Column, Divider, Icon, ListRow, Pill, Row, RowGroup, SwitchRow, Text } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
 import { sizes, spacing } from '@/constants/metrics';
 import { formatQty } from '@/lib/format';
@@ -86,26 +73,33 @@ export function ReceiveLine({ form, line, slots, onAddEntry, onRemoveEntry }: Re
         <Fragment key={key}>
           {position > 0 && <Divider />}
           <QtyFields form={form} line={line} index={index} />
-          {!line.is_service && (
-            <StockFields
-              form={form}
-              line={line}
-              index={index}
-              lotAction={
-                position === 0
-                  ? {
-                      icon: 'tag-plus',
-                      label: t('purchasing.receive.addLot', { item: line.item_name }),
-                      onPress: onAddEntry,
-                    }
-                  : { icon: 'delete', label: t('purchasing.receive.removeLot'), onPress: () => onRemoveEntry(index) }
-              }
+          {!line.is_service && <StockFields form={form} line={line} index={index} />}
+          {position > 0 && (
+            <Button
+              variant="text"
+              icon="delete"
+              label={t('purchasing.receive.removeLot')}
+              onPress={() => onRemoveEntry(index)}
             />
           )}
         </Fragment>
       ))}
+      <AddLotButton form={form} line={line} onPress={onAddEntry} />
     </Card>
   );
+}
+
+/** Appears once every entry of a line has a lot and part of the line is still missing. */
+function AddLotButton({ form, line, onPress }: Omit<EntryProps, 'index'> & { onPress: () => void }) {
+  const { t } = useTranslation();
+  const canSplit = useWatch({
+    control: form.control,
+    name: 'entries',
+    compute: (entries) =>
+      entries.every(({ lineId, lot }) => lineId !== line.id || lot !== '') &&
+      sumEnteredQty(entries, line.id).lt(line.qty_open),
+  });
+  return canSplit && <Button variant="text" icon="plus" label={t('purchasing.receive.addLot')} onPress={onPress} />;
 }
 
 interface EntryProps extends Pick<ReceiveLineProps, 'form' | 'line'> {
@@ -159,12 +153,7 @@ function QtyFields({ form, line, index }: EntryProps) {
   );
 }
 
-function StockFields({
-  form: { control },
-  line,
-  index,
-  lotAction,
-}: EntryProps & { lotAction: Parameters<typeof IconButton>[0] }) {
+function StockFields({ form: { control }, line, index }: EntryProps) {
   const { t } = useTranslation();
   const { value: lot, onChange: setLot } = useController({ control, name: `entries.${index}.lot` }).field;
   const { value: requestsInspection, onChange: setRequestsInspection } = useController({
@@ -199,17 +188,12 @@ function StockFields({
           renderPicker={(controls) => <LocationPicker {...controls} />}
         />
       </Row>
-      <Row gap="xs">
-        <Column flex={1}>
-          <SwitchRow
-            icon={RECORD_ICONS.inspection}
-            label={t('purchasing.receive.requestInspection')}
-            value={requestsInspection}
-            onChange={setRequestsInspection}
-          />
-        </Column>
-        <IconButton {...lotAction} />
-      </Row>
+      <SwitchRow
+        icon={RECORD_ICONS.inspection}
+        label={t('purchasing.receive.requestInspection')}
+        value={requestsInspection}
+        onChange={setRequestsInspection}
+      />
     </Column>
   );
 }
