@@ -17,9 +17,9 @@ export function AmountCard({ customerName, amount, subtitle, pill, onPress, chil
   return (
     <Card onPress={onPress}>
       <Column gap="xs">
-        <Row gap="md">
+        <Row gap="md" align="flex-start">
           <Column flex={1}>
-            <Text weight="semibold" numberOfLines={1}>
+            <Text weight="semibold" numberOfLines={2}>
               {customerName}
             </Text>
           </Column>

@@ -56,14 +56,14 @@ function CustomerPaymentEditor({ id }: { id: string }) {
 function PaymentEditor({ customer: initialCustomer, invoice }: { customer: Reference | null; invoice?: Invoice }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { company } = useMe();
+  const places = useMe().company.currency_digits;
   const currentSiteId = useSite().id;
   const siteId = invoice?.site_id ?? currentSiteId;
   const form = useForm({
     resolver: zodResolver(paymentSchema),
     defaultValues: {
       customer: initialCustomer,
-      amount: invoice ? Big(invoice.open_amount).toFixed(company.currency_digits) : '',
+      amount: invoice ? Big(invoice.open_amount).toFixed(places) : '',
       received_date: getToday(),
       reference: '',
       invoice_ids: invoice ? [invoice.id] : null,
@@ -124,13 +124,7 @@ function PaymentEditor({ customer: initialCustomer, invoice }: { customer: Refer
           )}
         />
         <Row align="flex-start">
-          <FormDecimalField
-            flex={1}
-            control={control}
-            name="amount"
-            label={t('finance.payments.amount')}
-            suffix={company.currency}
-          />
+          <FormDecimalField flex={1} control={control} name="amount" label={t('finance.payments.amount')} />
           <FormDateField flex={1} control={control} name="received_date" label={t('finance.payments.date')} />
         </Row>
         <FormTextField
