@@ -1,6 +1,6 @@
 import { buildLocalFile } from '@dev/testing/fake-files';
 import { setUpApp } from '@dev/testing/render-app';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { ImportReport } from '@/services/generated';
 
@@ -25,7 +25,8 @@ const REPORT_WITH_A_REPEAT: ImportReport = {
 async function chooseFile(sizeBytes: number) {
   app.files.pickedFile = { ...buildLocalFile('parts.csv', 'Part\nA\nA\n'), sizeBytes };
   await app.open('Imports', { type: 'items' });
-  fireEvent.press(await screen.findByRole('button', { name: 'Choose a file' }));
+  const button = await screen.findByRole('button', { name: 'Choose a file' });
+  await act(() => Promise.resolve(fireEvent.press(button)));
 }
 
 test('a repeated key names both rows and offers to merge them', async () => {
