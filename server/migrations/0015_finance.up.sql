@@ -64,6 +64,7 @@ CREATE TABLE invoice_lines (
 );
 CREATE INDEX invoice_lines_invoice_index ON invoice_lines (invoice_id);
 CREATE INDEX invoice_lines_order_line_index ON invoice_lines (sales_order_line_id);
+CREATE INDEX invoice_lines_item_index ON invoice_lines (item_id);
 CALL enable_audit('invoice_lines', 'invoice', 'invoice_id');
 
 -- The amounts of a credit note are positive.
