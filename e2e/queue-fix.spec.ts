@@ -3,6 +3,7 @@ import {
   createOperationLog,
   createReceipt,
   createStockCount,
+  getItem,
   listStockLots,
 } from '@/services/generated';
 
@@ -11,7 +12,7 @@ import { typeCode } from './support/camera';
 import { disconnectServer, reconnectServer, waitForPrefetch } from './support/network';
 import { expect, type Phone, test } from './support/phone';
 import { sendTireOrder } from './support/purchasing';
-import { createConfirmedOrder, createStockedItem, getOnHandQty } from './support/sales';
+import { createConfirmedOrder, createStockedItem } from './support/sales';
 import { createWheelPlant } from './support/wheel-plant';
 
 /** Scans, without the server, a record that the phone has never opened. */
@@ -54,7 +55,7 @@ test('a move of stock that is no longer there is fixed to a smaller quantity', a
 });
 
 test('a receipt that another one pushed over 110% is fixed to the remainder', async ({ phone, admin }) => {
-  const { order, lineId, getOnHandQty: getTireQty } = await sendTireOrder(admin, '100');
+  const { order, lineId, getOnHandQty } = await sendTireOrder(admin, '100');
   await scanOffline(phone, await createColleague(admin, 'Storekeeper'), order.number);
   const lines = [{ purchase_order_line_id: lineId, qty: '60' }];
   await createReceipt({ client: admin.client, body: { purchase_order_id: order.id, lines } });
@@ -65,7 +66,7 @@ test('a receipt that another one pushed over 110% is fixed to the remainder', as
   await phone.fill({ 'Quantity of Tire': '40' });
   await phone.tap('Post receipt');
 
-  await expect.poll(getTireQty).toBe('100');
+  await expect.poll(getOnHandQty).toBe('100');
 });
 
 test('a dispatch that is short of stock is fixed to what is there', async ({ phone, admin }) => {
@@ -82,7 +83,9 @@ test('a dispatch that is short of stock is fixed to what is there', async ({ pho
   await phone.fill({ 'Quantity of Pump': '7' });
   await phone.tap('Dispatch 1 line');
 
-  await expect.poll(() => getOnHandQty(admin, pump.id)).toBe('0');
+  await expect
+    .poll(async () => (await getItem({ client: admin.client, path: { id: pump.id } })).data.on_hand_qty)
+    .toBe('0');
 });
 
 test('a completion that another booking pushed over 110% is fixed to the remainder', async ({ phone, admin }) => {

@@ -80,7 +80,7 @@ export class MemoryServer {
 
   /** Answers a route with a body, or with the result of a function. The latest matching fixture applies. */
   setFixture<Body extends object>(route: Route, fixture: Responder<Body> | Body | Reply): void {
-    const respond = typeof fixture === 'function' ? (fixture as Responder<Body>) : () => fixture;
+    const respond = typeof fixture === 'function' ? fixture : () => fixture;
     this.fixtures.unshift({ route, respond });
   }
 

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
 
@@ -5,11 +6,37 @@ import { PostingRow } from '@/components/posting-row';
 import { Button, Column, Icon, Row, RowGroup, Text } from '@/components/ui';
 import { useTheme } from '@/hooks/use-theme';
 import { type AppNavigation, useAppNavigation } from '@/navigation/hooks';
+import {
+  getPurchaseOrderOptions,
+  getSalesOrderOptions,
+  getWorkOrderOptions,
+} from '@/services/generated/@tanstack/react-query.gen';
 import { describeProblem } from '@/services/problem';
+import { queryClient } from '@/services/query-cache';
 import { discardPosting, retryPosting } from '@/services/queue-sender';
 import { showErrorToast } from '@/services/use-command';
+import { selectIsOnline, useConnectionStore } from '@/stores/connection';
 import { askConfirmation } from '@/stores/overlays';
 import type { Posting } from '@/stores/queue';
+
+/** A refusal means that the phone's copy of the order is out of date, and a form starts from that copy. */
+async function refreshOrder({ type, payload }: Posting): Promise<void> {
+  if (!selectIsOnline(useConnectionStore.getState())) return;
+  const fetchOptions = { staleTime: 0 };
+  if (type === 'operation_log') {
+    await queryClient.prefetchQuery({ ...getWorkOrderOptions({ path: { id: payload.wo_id } }), ...fetchOptions });
+  } else if (type === 'receipt') {
+    await queryClient.prefetchQuery({
+      ...getPurchaseOrderOptions({ path: { id: payload.purchase_order_id } }),
+      ...fetchOptions,
+    });
+  } else if (type === 'shipment') {
+    await queryClient.prefetchQuery({
+      ...getSalesOrderOptions({ path: { id: payload.sales_order_id } }),
+      ...fetchOptions,
+    });
+  }
+}
 
 /** Reopens the screen that made a posting, which then replaces it in the queue. */
 function openFixScreen(navigation: AppNavigation, { id: queuedEventId, type, payload }: Posting): void {
@@ -43,6 +70,8 @@ export async function confirmDiscard({ id, title }: Posting): Promise<void> {
 export function RefusedPosting({ posting }: { posting: Posting }) {
   const { tones } = useTheme();
   const navigation = useAppNavigation();
+  const refresh = useMutation({ mutationFn: refreshOrder });
+  const startFix = () => refresh.mutate(posting, { onSettled: () => openFixScreen(navigation, posting) });
   return (
     <RowGroup tone="red">
       <PostingRow posting={posting} />
@@ -66,12 +95,7 @@ export function RefusedPosting({ posting }: { posting: Posting }) {
             label={t('common.retry')}
             onPress={() => void retryPosting(posting.id).catch(showErrorToast)}
           />
-          <Button
-            flex={1}
-            icon="wrench"
-            label={t('scan.queue.fix')}
-            onPress={() => openFixScreen(navigation, posting)}
-          />
+          <Button flex={1} icon="wrench" label={t('scan.queue.fix')} isPending={refresh.isPending} onPress={startFix} />
         </Row>
       </Column>
     </RowGroup>

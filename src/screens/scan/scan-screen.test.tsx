@@ -21,7 +21,7 @@ async function typeCode(text: string) {
 }
 
 function changeAppState(status: AppStateStatus) {
-  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  const { calls } = jest.spyOn(AppState, 'addEventListener').mock;
   act(() => calls.forEach(([type, listener]) => type === 'change' && listener(status)));
 }
 
@@ -33,7 +33,7 @@ async function openWithCamera() {
   return () => Preview.mock.lastCall?.[0];
 }
 
-beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
+beforeEach(() => jest.spyOn(AppState, 'addEventListener').mockClear());
 
 describe('Scan', () => {
   it('looks a code up once while it stays in view', async () => {
