@@ -61,7 +61,7 @@ export function Reticle({ maxSize }: { maxSize: number }) {
   const { colors } = useTheme();
   return (
     <View aria-hidden style={[styles.reticle, { maxHeight: maxSize }]}>
-      <Svg width="100%" height="100%" viewBox="0 0 100 100">
+      <Svg width="100%" height="100%" viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
         <Path d={RETICLE_PATH} fill="none" stroke={colors.liveIndicator} strokeWidth={2.2} strokeLinecap="round" />
       </Svg>
     </View>
@@ -103,7 +103,7 @@ export function CameraDeniedMessage() {
 }
 
 const styles = StyleSheet.create({
-  reticle: { flex: 1, alignSelf: 'stretch', marginVertical: spacing.md, pointerEvents: 'none' },
+  reticle: { flex: 1, minHeight: 120, alignSelf: 'stretch', marginVertical: spacing.md, pointerEvents: 'none' },
   torch: {
     width: sizes.touch,
     height: sizes.touch,
