@@ -1,4 +1,4 @@
 export { describeLineChanges } from './line-changes';
-export { buildLineValues, type PricedLineValues, pricedLinesSchema } from './line-values';
+export { buildLineValues, pricedLinesSchema } from './line-values';
 export { PricedLines } from './priced-lines';
 export { PricedLinesTotal } from './priced-lines-total';
