@@ -25,6 +25,8 @@ CREATE TABLE stock_totals (
     quarantine_qty numeric NOT NULL DEFAULT 0 CHECK (quarantine_qty >= 0),
     reserved_qty numeric NOT NULL DEFAULT 0 CHECK (reserved_qty >= 0),
     value numeric NOT NULL DEFAULT 0 CHECK (value >= 0),
+    -- The time of the latest count of any lot. A posting after it cannot be late.
+    last_counted_at timestamptz,
     PRIMARY KEY (item_id, site_id),
     CHECK (quarantine_qty + reserved_qty <= qty),
     CHECK (qty > 0 OR value = 0),
@@ -167,6 +169,7 @@ CREATE TABLE stock_transfers (
     FOREIGN KEY (from_location_id, company_id) REFERENCES locations,
     FOREIGN KEY (to_location_id, company_id) REFERENCES locations
 );
+CREATE INDEX stock_transfers_item_index ON stock_transfers (item_id);
 CALL enable_audit('stock_transfers', 'stock_transfer');
 
 CREATE TABLE stock_counts (
@@ -174,6 +177,8 @@ CREATE TABLE stock_counts (
     company_id uuid NOT NULL,
     site_id uuid NOT NULL,
     location_id uuid NOT NULL,
+    line_count integer NOT NULL,
+    variance_line_count integer NOT NULL,
     at timestamptz NOT NULL,
     user_id uuid,
     reversed_at timestamptz,

@@ -86,13 +86,31 @@ func PostCounts(ctx context.Context, tx *database.Tx, siteID uuid.UUID, at time.
 		})
 	}
 
-	if err := db.New(tx).InsertCounts(ctx, counts); err != nil {
+	if err := insertCounts(ctx, tx, counts, rows); err != nil {
 		return nil, err
 	}
-	if _, err := db.New(tx).InsertCountLines(ctx, rows); err != nil {
-		return nil, err
-	}
+	set.countedAt = &at
 	return counts.Ids, set.save(ctx)
+}
+
+// insertCounts fills in each count's numbers of lines.
+func insertCounts(ctx context.Context, tx *database.Tx, counts db.InsertCountsParams, lines []db.InsertCountLinesParams) error {
+	lineCounts, varianceLineCounts := map[uuid.UUID]int32{}, map[uuid.UUID]int32{}
+	for _, line := range lines {
+		lineCounts[line.StockCountID]++
+		if !line.CountedQty.Equal(line.BookQty) {
+			varianceLineCounts[line.StockCountID]++
+		}
+	}
+	for _, id := range counts.Ids {
+		counts.LineCounts = append(counts.LineCounts, lineCounts[id])
+		counts.VarianceLineCounts = append(counts.VarianceLineCounts, varianceLineCounts[id])
+	}
+	if err := db.New(tx).InsertCounts(ctx, counts); err != nil {
+		return err
+	}
+	_, err := db.New(tx).InsertCountLines(ctx, lines)
+	return err
 }
 
 func (s *workingSet) postVariance(origin ledger.Origin, position *ledger.Position, lot *ledger.Lot, varianceQty decimal.Decimal) error {

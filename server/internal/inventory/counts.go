@@ -115,7 +115,7 @@ func listStockCounts(ctx context.Context, tx *database.Tx, filter inventoryapi.L
 		count := row.StockCount
 		counts[index] = inventoryapi.StockCountSummary{
 			ID: count.ID, SiteID: count.SiteID, LocationID: count.LocationID, LocationCode: row.LocationCode, At: count.At,
-			LineCount: row.LineCount, VarianceLineCount: row.VarianceLineCount, UserName: row.UserName, ReversedAt: count.ReversedAt,
+			LineCount: count.LineCount, VarianceLineCount: count.VarianceLineCount, UserName: row.UserName, ReversedAt: count.ReversedAt,
 		}
 	}
 	return inventoryapi.StockCountPage{Data: counts, NextCursor: nextCursor}, err

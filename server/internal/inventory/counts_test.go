@@ -179,3 +179,15 @@ func TestReverseStockCount_LotCountedAgain_IsSuperseded(t *testing.T) {
 
 	response.RequireProblem(http.StatusConflict, "superseded_by_count")
 }
+
+func TestListStockCounts_OneOfTwoLinesDiffers_ReportsBothNumbers(t *testing.T) {
+	plant := newPlant(t)
+	plant.receive("L1", "50", "1")
+	plant.count("L1", "50", JSON{"lines": []JSON{
+		{"item_id": plant.itemID, "lot": "L1", "counted_qty": "50"}, {"item_id": plant.itemID, "lot": "L2", "counted_qty": "3"},
+	}})
+
+	count := apptest.Decode[inventoryapi.StockCountPage](plant.Get("/stock-counts")).Data[0]
+
+	assert.Equal(t, []int32{2, 1}, []int32{count.LineCount, count.VarianceLineCount})
+}

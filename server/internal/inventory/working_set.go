@@ -24,6 +24,8 @@ type workingSet struct {
 	positions      []*ledger.Position
 	positionsByKey map[positionKey]*ledger.Position
 	itemsByID      map[uuid.UUID]catalog.Item
+	// countedAt is set if the posting is a count.
+	countedAt *time.Time
 }
 
 // lockStock locks and loads every item of itemIDs at every site of siteIDs, for a posting at the given time.
@@ -79,7 +81,8 @@ func (s *workingSet) loadDetails(ctx context.Context, scope db.ListStockedLotsPa
 			return err
 		}
 	}
-	if at.Before(s.tx.Now) {
+	isCountedLater := func(row db.StockTotal) bool { return row.LastCountedAt != nil && row.LastCountedAt.After(at) }
+	if at.Before(s.tx.Now) && slices.ContainsFunc(totals, isCountedLater) {
 		if err := s.loadLaterCounts(ctx, scope, at); err != nil {
 			return err
 		}

@@ -29,7 +29,7 @@ func (s *workingSet) save(ctx context.Context) error {
 }
 
 func (s *workingSet) saveTotals(ctx context.Context) error {
-	rows := db.UpdateTotalsParams{CompanyID: s.tx.Actor.CompanyID}
+	rows := db.UpdateTotalsParams{CompanyID: s.tx.Actor.CompanyID, CountedAt: s.countedAt}
 	for _, position := range s.positions {
 		rows.ItemIds = append(rows.ItemIds, position.ItemID)
 		rows.SiteIds = append(rows.SiteIds, position.SiteID)

@@ -1,20 +1,17 @@
 -- name: InsertCounts :exec
-INSERT INTO stock_counts (company_id, site_id, at, user_id, id, location_id)
-SELECT @company_id, @site_id, @at, sqlc.narg(user_id), unnest(@ids::uuid[]), unnest(@location_ids::uuid[]);
+INSERT INTO stock_counts (company_id, site_id, at, user_id, id, location_id, line_count, variance_line_count)
+SELECT @company_id, @site_id, @at, sqlc.narg(user_id), unnest(@ids::uuid[]), unnest(@location_ids::uuid[]),
+       unnest(@line_counts::integer[]), unnest(@variance_line_counts::integer[]);
 
 -- name: InsertCountLines :copyfrom
 INSERT INTO stock_count_lines (id, company_id, stock_count_id, item_id, lot, book_qty, counted_qty, at)
 VALUES ($1, $2, $3, $4, $5, $6, $7, $8);
 
 -- name: ListCounts :many
-SELECT sqlc.embed(counts), locations.code AS location_code, users.name AS user_name, lines.line_count, lines.variance_line_count
+SELECT sqlc.embed(counts), locations.code AS location_code, users.name AS user_name
 FROM stock_counts AS counts
 JOIN locations ON locations.id = counts.location_id
 LEFT JOIN users ON users.id = counts.user_id
-CROSS JOIN LATERAL (
-    SELECT count(*)::integer AS line_count, (count(*) FILTER (WHERE book_qty <> counted_qty))::integer AS variance_line_count
-    FROM stock_count_lines WHERE stock_count_id = counts.id
-) AS lines
 WHERE counts.company_id = @company_id AND counts.site_id = ANY (@site_ids::uuid[])
   AND (sqlc.narg(id)::uuid IS NULL OR counts.id = sqlc.narg(id))
   AND (sqlc.narg(location_id)::uuid IS NULL OR counts.location_id = sqlc.narg(location_id))

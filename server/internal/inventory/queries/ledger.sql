@@ -52,7 +52,8 @@ ORDER BY lines.item_id, lines.lot, counts.location_id, lines.at;
 
 -- name: UpdateTotals :exec
 UPDATE stock_totals AS totals
-SET qty = changed.qty, quarantine_qty = changed.quarantine_qty, reserved_qty = changed.reserved_qty, value = changed.value
+SET qty = changed.qty, quarantine_qty = changed.quarantine_qty, reserved_qty = changed.reserved_qty, value = changed.value,
+    last_counted_at = greatest(totals.last_counted_at, sqlc.narg(counted_at)::timestamptz)
 FROM (
     SELECT unnest(@item_ids::uuid[]) AS item_id, unnest(@site_ids::uuid[]) AS site_id, unnest(@qtys::numeric[]) AS qty,
            unnest(@quarantine_qtys::numeric[]) AS quarantine_qty, unnest(@reserved_qtys::numeric[]) AS reserved_qty,
