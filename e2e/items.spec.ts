@@ -51,3 +51,13 @@ test('two users editing different fields of one item both keep their change', as
     .poll(async () => (await getItem({ client, path: { id } })).data)
     .toMatchObject({ name: 'Hex bolt', price: '2' });
 });
+
+test('Order more opens a purchase order with the item', async ({ phone, admin }) => {
+  const { id } = (await createItem({ client: admin.client, body: BOLT })).data;
+  await phone.open(admin, 'Item', { id });
+
+  await phone.tapText('Order more');
+
+  await phone.expectText('New purchase order');
+  await phone.expectText('Bolt');
+});

@@ -38,6 +38,22 @@ export function ItemFacts({ item }: { item: Item }) {
         {renderQty(t('items.orderMultiple'), item.order_multiple)}
       </RowGroup>
       <RowGroup>
+        {!bomId && !item.archived && can('po.write') && (
+          <ListRow
+            icon={RECORD_ICONS.purchase_order}
+            tone="cyan"
+            title={t('items.orderMore')}
+            onPress={() => navigation.push('PurchaseOrderEditor', { itemId })}
+          />
+        )}
+        {bomId && !item.archived && can('wo.write') ? (
+          <ListRow
+            icon={RECORD_ICONS.work_order}
+            tone="violet"
+            title={t('items.makeMore')}
+            onPress={() => navigation.push('WorkOrderEditor', { itemId })}
+          />
+        ) : null}
         {bomId && can('bom.read') ? (
           <ListRow
             icon={RECORD_ICONS.bom}

@@ -30,6 +30,8 @@ const READ_PERMISSIONS: Partial<Record<RecordType, Permission>> = {
   non_conformance: 'quality.read',
   receipt: 'po.read',
   shipment: 'so.read',
+  stock_count: 'stock.read',
+  stock_transfer: 'stock.read',
   work_order: 'wo.read',
 };
 
@@ -66,8 +68,6 @@ export function MoveRow({ move, scope }: { move: StockMove; scope: MoveScope }) 
 
   const openRecord = () => {
     const { ref_type: type, ref_id: id } = move;
-    if (type === 'stock_transfer') return navigation.push('StockTransfer', { id });
-    if (type === 'stock_count') return navigation.push('PostedCount', { id });
     const permission = READ_PERMISSIONS[type];
     const openLink = permission && can(permission) ? linkToRecord(navigation, type, id) : undefined;
     return openLink ? openLink() : navigation.push('Lot', { itemId: move.item_id, lot: move.lot });
