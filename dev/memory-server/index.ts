@@ -3,8 +3,8 @@ import { addDocumentRoutes } from './document-routes';
 import { addScanRoutes } from './scan-routes';
 import { MemoryServer } from './server';
 
-export { TEST_PASSWORD, TEST_SITE, TEST_USER } from './account';
-export { createProblemReply, Reply } from './http';
+export { TEST_SITE, TEST_USER } from './account';
+export { Reply } from './http';
 export type { MemoryServer };
 
 /** Starts a server on a free loopback port, with sign-in, /scan-events, /documents and /hub. */

@@ -12,8 +12,8 @@ const FRAME_INTERVAL_MS = 200;
 
 const useScene = create<{ code?: string }>(() => ({}));
 
-/** Holds a code in front of the camera until its preview closes. It is also a global, for the browser's console. */
-export const showCodeToCamera = (code?: string): void => useScene.setState({ code });
+/** Holds a code in front of the camera until its preview closes. It is a global, for the browser's console. */
+const showCodeToCamera = (code?: string): void => useScene.setState({ code });
 Object.assign(globalThis, { showCodeToCamera });
 
 /** Reads the shown code in every frame, as a real camera does. */

@@ -6,7 +6,7 @@ import { addElement, type Elements, NET_WEIGHT_AIS, parseElementString, parsePri
 import { Gs1Error } from './gs1-error';
 import { normalizeGtin } from './gtin';
 
-export { Gs1Error, normalizeGtin };
+export { Gs1Error };
 
 /** What a GS1 barcode says. Quantities are decimal strings, and dates are YYYY-MM-DD. */
 export interface Gs1Label {
