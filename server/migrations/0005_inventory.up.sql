@@ -125,9 +125,12 @@ CREATE TABLE stock_holds (
     site_id uuid NOT NULL,
     item_id uuid NOT NULL,
     lot text NOT NULL,
-    qty numeric NOT NULL CHECK (qty > 0),
+    qty numeric NOT NULL CHECK (qty >= 0),
+    -- missing_qty is held stock that counts did not find. It is held again if it is found.
+    missing_qty numeric NOT NULL DEFAULT 0 CHECK (missing_qty >= 0),
     ref_type text NOT NULL CHECK (ref_type IN ('inspection', 'non_conformance')),
     ref_id uuid NOT NULL,
+    CHECK (qty + missing_qty > 0),
     PRIMARY KEY (id, company_id),
     FOREIGN KEY (item_id, company_id) REFERENCES items
 );

@@ -76,11 +76,13 @@ func ReassignHolds(ctx context.Context, tx *database.Tx, fromRefID uuid.UUID, to
 	var reassignedQty decimal.Decimal
 	for _, position := range set.positions {
 		for _, hold := range position.EndHolds(fromRefID) {
-			qty := hold.Qty
-			if maxQty != nil {
+			key, qty := ledger.HoldKey{Ref: to, Lot: hold.Lot}, hold.Qty
+			if maxQty == nil {
+				position.AddMissingQty(key, hold.MissingQty)
+			} else {
 				qty = decimal.Min(qty, maxQty.Sub(reassignedQty))
 			}
-			position.AddHold(ledger.HoldKey{Ref: to, Lot: hold.Lot}, qty, uuid.Nil)
+			position.AddHold(key, qty, uuid.Nil)
 			reassignedQty = reassignedQty.Add(qty)
 		}
 	}

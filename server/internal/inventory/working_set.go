@@ -120,7 +120,9 @@ func (s *workingSet) loadHolds(ctx context.Context, scope db.ListStockedLotsPara
 		if row.IsWholeLot {
 			position.WholeLotHolds = append(position.WholeLotHolds, key)
 		} else {
-			position.Holds = append(position.Holds, &ledger.Hold{HoldKey: key, Qty: row.Qty, StoredQty: row.Qty})
+			position.Holds = append(position.Holds, &ledger.Hold{
+				HoldKey: key, Qty: row.Qty, StoredQty: row.Qty, MissingQty: row.MissingQty, StoredMissingQty: row.MissingQty,
+			})
 		}
 	}
 	return err

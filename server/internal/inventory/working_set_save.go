@@ -120,7 +120,7 @@ func (s *workingSet) saveHolds(ctx context.Context) error {
 	rows := db.SaveHoldsParams{CompanyID: s.tx.Actor.CompanyID}
 	for _, position := range s.positions {
 		for _, hold := range position.Holds {
-			if hold.Qty.Equal(hold.StoredQty) {
+			if hold.Qty.Equal(hold.StoredQty) && hold.MissingQty.Equal(hold.StoredMissingQty) {
 				continue
 			}
 			rows.ItemIds = append(rows.ItemIds, position.ItemID)
@@ -129,6 +129,7 @@ func (s *workingSet) saveHolds(ctx context.Context) error {
 			rows.RefTypes = append(rows.RefTypes, string(hold.Ref.Type))
 			rows.RefIds = append(rows.RefIds, hold.Ref.ID)
 			rows.Qtys = append(rows.Qtys, hold.Qty)
+			rows.MissingQtys = append(rows.MissingQtys, hold.MissingQty)
 		}
 	}
 	if len(rows.ItemIds) == 0 {

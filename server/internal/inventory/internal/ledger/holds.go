@@ -27,6 +27,9 @@ type Hold struct {
 	HoldKey
 	Qty       decimal.Decimal
 	StoredQty decimal.Decimal
+	// MissingQty is held stock that counts did not find.
+	MissingQty       decimal.Decimal
+	StoredMissingQty decimal.Decimal
 }
 
 // AddHold quarantines qty more of a lot code, at preferredLocationID first.
@@ -41,9 +44,9 @@ func (p *Position) EndHolds(refID uuid.UUID) []Hold {
 	p.WholeLotHolds = slices.DeleteFunc(p.WholeLotHolds, func(key HoldKey) bool { return key.Ref.ID == refID })
 	var ended []Hold
 	for _, hold := range p.Holds {
-		if hold.Ref.ID == refID && hold.Qty.IsPositive() {
+		if hold.Ref.ID == refID && hold.Qty.Add(hold.MissingQty).IsPositive() {
 			ended = append(ended, *hold)
-			hold.Qty = decimal.Zero
+			hold.Qty, hold.MissingQty = decimal.Zero, decimal.Zero
 		}
 	}
 	return ended

@@ -72,7 +72,7 @@ func (j *Journal) Issue(origin Origin, position *Position, demand Demand) decima
 	allowedQty := position.getAvailableQty().Add(reservedQty)
 	var issuedQty decimal.Decimal
 	for _, lot := range position.listLots(demand.LocationID, demand.Lot) {
-		qty := decimal.Min(demand.Qty.Sub(issuedQty), lot.getIssuableQty(allowedQty))
+		qty := decimal.Min(demand.Qty.Sub(issuedQty), lot.getIssuableQty(allowedQty).Sub(position.getLateMissingQty(lot)))
 		if !qty.IsPositive() {
 			continue
 		}
@@ -91,6 +91,7 @@ func (j *Journal) Issue(origin Origin, position *Position, demand Demand) decima
 // Adjust posts a count's variance at the moving average. A loss must not exceed the lot's quantity.
 func (j *Journal) Adjust(origin Origin, position *Position, lot *Lot, varianceQty decimal.Decimal) {
 	j.adjustAtValue(origin, position, lot, varianceQty, position.getAverageValue(varianceQty.Abs()))
+	position.holdFoundStock(lot, clampToZero(varianceQty))
 }
 
 func (j *Journal) adjustAtValue(origin Origin, position *Position, lot *Lot, varianceQty, value decimal.Decimal) {
@@ -103,7 +104,7 @@ func (j *Journal) adjustAtValue(origin Origin, position *Position, lot *Lot, var
 		position.add(lot, move.Qty, value)
 	default:
 		move.From = locate(position, lot)
-		move.Value = position.removeUsableFirst(lot, move.Qty, value)
+		move.Value = position.removeUsableFirst(origin.Reason, lot, move.Qty, value)
 	}
 	j.record(position, lot, move)
 }

@@ -118,10 +118,16 @@ func (p *Position) remove(lot *Lot, qty, heldQty, value decimal.Decimal) decimal
 }
 
 // removeUsableFirst is remove for a posting that may reach into quarantine, and shrinks the holds if it does.
-func (p *Position) removeUsableFirst(lot *Lot, qty, value decimal.Decimal) decimal.Decimal {
+// What a hold loses to a count becomes its MissingQty.
+func (p *Position) removeUsableFirst(reason string, lot *Lot, qty, value decimal.Decimal) decimal.Decimal {
 	heldQty := clampToZero(qty.Sub(lot.GetUsableQty()))
 	removedValue := p.remove(lot, qty, heldQty, value)
-	p.shrinkHolds(lot.Code, heldQty)
+	losses := p.shrinkHolds(lot.Code, heldQty)
+	if reason == ReasonCount {
+		for _, loss := range losses {
+			p.AddMissingQty(loss.HoldKey, loss.Qty)
+		}
+	}
 	return removedValue
 }
 

@@ -29,7 +29,11 @@ func (j *Journal) Transfer(origin Origin, transfer Transfer) decimal.Decimal {
 		if qty.IsZero() {
 			continue
 		}
+		// A late transfer that takes more than the lot has explains where the stock that a count missed has gone.
+		foundQty := clampToZero(part.usableQty.Sub(part.lot.GetUsableQty()))
 		j.offsetLateOutbound(source, part.lot, qty)
+		heldAgainQty := source.holdFoundStock(part.lot, foundQty)
+		part.usableQty, part.heldQty = part.usableQty.Sub(heldAgainQty), part.heldQty.Add(heldAgainQty)
 		targetLot := target.EnsureLot(transfer.TargetLocationID, part.lot.Code, part.lot.ReceivedAt)
 		value := carryStock(source, target, part, targetLot, source.getAverageValue(qty))
 		j.record(source, part.lot, Move{
@@ -93,6 +97,9 @@ func (j *Journal) Reverse(original Move, filled, drained *Position) decimal.Deci
 	if filled == nil {
 		lot := drained.EnsureLot(original.From.LocationID, original.Lot, original.At)
 		drained.add(lot, original.Qty, original.Value)
+		if original.Reason == ReasonCount {
+			drained.holdFoundStock(lot, original.Qty)
+		}
 		j.record(drained, lot, reversal)
 		return original.Qty
 	}
@@ -107,7 +114,7 @@ func (j *Journal) Reverse(original Move, filled, drained *Position) decimal.Deci
 		return presentQty
 	}
 	if drained == nil {
-		reversal.Value = filled.removeUsableFirst(lot, original.Qty, original.Value)
+		reversal.Value = filled.removeUsableFirst(original.Reason, lot, original.Qty, original.Value)
 	} else {
 		targetLot := drained.EnsureLot(original.From.LocationID, original.Lot, lot.ReceivedAt)
 		reversal.Value = carryStock(filled, drained, part, targetLot, original.Value)

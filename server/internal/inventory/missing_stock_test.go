@@ -1,0 +1,83 @@
+package inventory_test
+
+import (
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"taktline/server/internal/inventory"
+	"taktline/server/internal/platform/commonapi"
+	"taktline/server/internal/platform/database"
+)
+
+// newQuarantinedPlant returns a plant whose only stock is 10 of lot L1, all held.
+func newQuarantinedPlant(t *testing.T) (*plant, inventory.HoldRef) {
+	t.Helper()
+	plant := newPlant(t)
+	plant.receive("L1", "10", "1")
+	return plant, plant.hold("L1", "10")
+}
+
+func TestReverseStockCount_LossOfHeldStock_RestoresTheQuarantine(t *testing.T) {
+	plant, _ := newQuarantinedPlant(t)
+	count := plant.count("L1", "0")
+
+	require.NoError(t, plant.tryReverse(count.ID))
+
+	assert.Equal(t, []string{"DEFAULT L1 quarantine 10"}, plant.describeStock())
+}
+
+func TestCreateStockCount_GainAfterLossOfHeldStock_HoldsOnlyTheMissingQty(t *testing.T) {
+	plant, _ := newQuarantinedPlant(t)
+	plant.count("L1", "6")
+
+	plant.count("L1", "12")
+
+	assert.Equal(t, []string{"DEFAULT L1 available 2", "DEFAULT L1 quarantine 10"}, plant.describeStock())
+}
+
+func TestCreateStockCount_GainAfterTheHoldEnded_IsAvailable(t *testing.T) {
+	plant, inspection := newQuarantinedPlant(t)
+	plant.count("L1", "0")
+	plant.release(inspection)
+
+	plant.count("L1", "10")
+
+	assert.Equal(t, []string{"DEFAULT L1 available 10"}, plant.describeStock())
+}
+
+func TestCreateStockCount_GainAfterTheLotWasRejected_IsQuarantined(t *testing.T) {
+	plant, inspection := newQuarantinedPlant(t)
+	plant.count("L1", "6")
+	rejection := inventory.HoldRef{Type: commonapi.RecordTypeNonConformance, ID: uuid.New()}
+	plant.run(func(tx *database.Tx) error {
+		return inventory.ReassignHolds(t.Context(), tx, inspection.ID, rejection, nil)
+	})
+
+	plant.count("L1", "10")
+
+	assert.Equal(t, []string{"DEFAULT L1 quarantine 10"}, plant.describeStock())
+}
+
+func TestCreateStockTransfer_LateForHeldStockCountedAsMissing_KeepsTheQuarantine(t *testing.T) {
+	plant, _ := newQuarantinedPlant(t)
+	shelf := plant.CreateLocation("SHELF")
+	occurredAt := plant.passOfflineHour()
+	plant.count("L1", "0")
+
+	plant.transfer(shelf.ID, "10", JSON{"occurred_at": occurredAt})
+
+	assert.Equal(t, []string{"SHELF L1 quarantine 10"}, plant.describeStock())
+}
+
+func TestPostStockOut_LateForHeldStockCountedAsMissing_IsRefused(t *testing.T) {
+	plant, _ := newQuarantinedPlant(t)
+	occurredAt := plant.passOfflineHour()
+	plant.count("L1", "6")
+
+	_, _, err := plant.postOut(inventory.ReasonDispatch, &occurredAt, inventory.OutLine{Qty: parseDecimal("4")})
+
+	requireConflict(t, err, "insufficient_stock")
+}
