@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"taktline/server/internal/platform/access"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/reporting/reportingapi"
 )
@@ -50,14 +51,15 @@ func buildMonthlyPoints(unit reportingapi.ReportUnit, covered period, facts []fa
 }
 
 // buildRows orders dated rows newest first, and grouped rows by amount.
-func buildRows(report definition, facts []fact) []reportingapi.ReportRow {
+// A row links to its record only if actor may read that record.
+func buildRows(report definition, facts []fact, actor *access.Actor) []reportingapi.ReportRow {
 	isDated := len(report.groupings) == 0
 	rows := []reportingapi.ReportRow{}
 	for key, group := range groupFacts(facts, func(entry fact) string { return entry.Key }) {
 		first := group[0]
 		row := reportingapi.ReportRow{Key: key, Label: first.Label, Reference: first.Reference, Figure: sumFacts(report.unit, group)}
-		if first.RecordID != uuid.Nil {
-			row.RecordType, row.RecordID = new(commonapi.RecordType(first.RecordType)), &first.RecordID
+		if recordType := commonapi.RecordType(first.RecordType); first.RecordID != uuid.Nil && actor.CanRead(recordType) {
+			row.RecordType, row.RecordID = &recordType, &first.RecordID
 		}
 		if isDated {
 			row.Date = &first.Date

@@ -55,7 +55,7 @@ func computeReport(ctx context.Context, tx *database.Tx, name reportingapi.Repor
 		Total:         sumFacts(defined.unit, currentFacts),
 		PreviousTotal: sumFacts(defined.unit, selectFacts(facts, previous)),
 		Points:        buildMonthlyPoints(defined.unit, current, currentFacts),
-		Data:          buildRows(defined, currentFacts),
+		Data:          buildRows(defined, currentFacts, tx.Actor),
 	}
 	if name == reportingapi.ReportNameScrap {
 		shareScrapRows(&report, filter.grouping)

@@ -44,7 +44,7 @@ func computeStockValue(ctx context.Context, tx *database.Tx, covered scope, requ
 		previousFacts = append(previousFacts, previousFactsByType[itemType]...)
 	}
 	report.Total, report.PreviousTotal = sumFacts(defined.unit, facts), sumFacts(defined.unit, previousFacts)
-	report.Data = buildRows(defined, facts)
+	report.Data = buildRows(defined, facts, tx.Actor)
 	report.WorkInProgressValue = &workInProgress
 	return report, err
 }
