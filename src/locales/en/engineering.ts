@@ -93,7 +93,7 @@ export const engineering = {
     hourlyRate: 'Hourly rate',
     hourlyRateHint: 'Adds the cost of this work to what you make.',
     new: 'New work centre',
-    noneToChoose: 'Add a work centre first, under Work.',
+    noneToChoose: 'Ask a planner to add the work centres of this site.',
     one: 'Work centre',
     openQueue: 'Open its queue',
     operationsQueued: 'In queue',

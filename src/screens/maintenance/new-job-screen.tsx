@@ -6,8 +6,10 @@ import { z } from 'zod';
 import { FormDateField, FormReferenceField, FormScreen, FormTextField, useSubmit } from '@/components/form';
 import { PickerList, PickerSheet } from '@/components/picker-sheet';
 import { RecordLoader } from '@/components/record-detail';
+import type { EmptyContent } from '@/components/record-list';
 import { Button, Card } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
+import { useCreateButton } from '@/hooks/use-create-button';
 import type { Search } from '@/hooks/use-search';
 import { getToday } from '@/lib/dates';
 import { optionalReference, optionalText, type Reference, requiredReference, requiredText } from '@/lib/schemas';
@@ -65,11 +67,7 @@ function NewJobEditor({ asset }: { asset: Reference | null }) {
           control={control}
           name="asset"
           label={t('maintenance.asset')}
-          renderPicker={({ onPick, onClose }) => (
-            <PickerSheet title={t('maintenance.chooseAsset')} onClose={onClose}>
-              {(search) => <AssetChoices search={search} onPick={onPick} />}
-            </PickerSheet>
-          )}
+          renderPicker={(controls) => <AssetPicker {...controls} />}
         />
         <FormTextField control={control} name="title" label={t('maintenance.jobTitle')} />
         <FormDateField control={control} name="due_date" label={t('maintenance.due')} />
@@ -80,14 +78,31 @@ function NewJobEditor({ asset }: { asset: Reference | null }) {
   );
 }
 
-function AssetChoices({ search, onPick }: { search: Search; onPick: (asset: Reference) => void }) {
+function AssetPicker({ onPick, onClose }: { onPick: (asset: Reference) => void; onClose: () => void }) {
   const { t } = useTranslation();
+  const actions = useCreateButton('AssetEditor', t('maintenance.addAsset'), onClose);
+  return (
+    <PickerSheet title={t('maintenance.chooseAsset')} onClose={onClose}>
+      {(search) => (
+        <AssetChoices search={search} empty={{ message: t('maintenance.noAssets'), actions }} onPick={onPick} />
+      )}
+    </PickerSheet>
+  );
+}
+
+interface AssetChoicesProps {
+  search: Search;
+  empty: EmptyContent;
+  onPick: (asset: Reference) => void;
+}
+
+function AssetChoices({ search, empty, onPick }: AssetChoicesProps) {
   return (
     <PickerList
       query={useAssets({ q: search.query })}
       search={search}
       describeRow={(asset) => ({ icon: RECORD_ICONS.asset, title: asset.name, subtitle: asset.work_centre_name })}
-      empty={{ message: t('maintenance.noAssets') }}
+      empty={empty}
       onPick={([asset]) => onPick(asset)}
     />
   );
