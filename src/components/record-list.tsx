@@ -61,7 +61,11 @@ export function RecordList<Item extends object>(props: RecordListProps<Item>) {
       key={String(isCoveredAndEmpty)}
       data={rows}
       keyExtractor={getKey}
-      renderItem={({ item, index }) => <View style={styles.row}>{renderRow(item, index)}</View>}
+      renderItem={({ item, index }) => (
+        <View testID="record-row" style={styles.row}>
+          {renderRow(item, index)}
+        </View>
+      )}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -7,16 +7,19 @@ import type { Tone } from '@/constants/colors';
 import { useCan, useMe, useSite } from '@/hooks/use-session';
 import { formatNumber, joinParts } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
+import { IMPORT_TYPES } from '@/screens/imports/import-types';
 import type { Permission } from '@/services/generated';
 import { useQueueStore } from '@/stores/queue';
+
+const IMPORT_PERMISSIONS = Object.values(IMPORT_TYPES).map(({ write }) => write);
 
 const GROUPS = [
   {
     name: 'business',
     tone: 'blue',
     links: [
-      { route: 'Finance', icon: 'cash-multiple', permission: 'invoice.read' },
-      { route: 'Reports', icon: 'chart-bar', permission: 'report.read' },
+      { route: 'Finance', icon: 'cash-multiple', permissions: ['invoice.read'] },
+      { route: 'Reports', icon: 'chart-bar', permissions: ['report.read'] },
       { route: 'Documents', icon: 'file-document' },
       { route: 'SyncQueue', icon: 'cloud-sync' },
     ],
@@ -25,31 +28,32 @@ const GROUPS = [
     name: 'records',
     tone: 'green',
     links: [
-      { route: 'Items', icon: 'archive', permission: 'item.read' },
-      { route: 'Partners', icon: 'account-group', permission: 'partner.read' },
-      { route: 'Locations', icon: 'map-marker', permission: 'stock.read' },
-      { route: 'WorkCentres', icon: 'factory', permission: 'wo.read' },
-      { route: 'LotSearch', icon: 'source-branch', permission: 'stock.read' },
-      { route: 'Assets', icon: 'robot-industrial', permission: 'maintenance.read' },
-      { route: 'Imports', icon: 'file-upload', permission: 'item.write' },
+      { route: 'Items', icon: 'archive', permissions: ['item.read'] },
+      { route: 'Partners', icon: 'account-group', permissions: ['partner.read'] },
+      { route: 'Locations', icon: 'map-marker', permissions: ['stock.read'] },
+      { route: 'WorkCentres', icon: 'factory', permissions: ['wo.read'] },
+      { route: 'LotSearch', icon: 'source-branch', permissions: ['stock.read'] },
+      { route: 'Assets', icon: 'robot-industrial', permissions: ['maintenance.read'] },
+      { route: 'Imports', icon: 'file-upload', permissions: IMPORT_PERMISSIONS },
     ],
   },
   {
     name: 'administration',
     tone: 'violet',
     links: [
-      { route: 'Users', icon: 'account-multiple', permission: 'user.manage' },
-      { route: 'Roles', icon: 'shield-account', permission: 'user.manage' },
-      { route: 'Workflows', icon: 'sitemap', permission: 'settings.manage' },
-      { route: 'Integrations', icon: 'webhook', permission: 'integration.manage' },
-      { route: 'AuditLog', icon: 'history', permission: 'audit.read' },
-      { route: 'Settings', icon: 'cog', permission: 'settings.manage' },
+      { route: 'Users', icon: 'account-multiple', permissions: ['user.manage'] },
+      { route: 'Roles', icon: 'shield-account', permissions: ['user.manage'] },
+      { route: 'Workflows', icon: 'sitemap', permissions: ['settings.manage'] },
+      { route: 'Integrations', icon: 'webhook', permissions: ['integration.manage'] },
+      { route: 'AuditLog', icon: 'history', permissions: ['audit.read'] },
+      { route: 'Settings', icon: 'cog', permissions: ['settings.manage'] },
     ],
   },
 ] as const satisfies {
   name: string;
   tone: Tone;
-  links: { route: string; icon: IconName; permission?: Permission }[];
+  /** A link with permissions shows for a role that has any of them. */
+  links: { route: string; icon: IconName; permissions?: Permission[] }[];
 }[];
 
 export function MoreScreen() {
@@ -62,7 +66,7 @@ export function MoreScreen() {
 
   return (
     <Screen isRoot title={t('home.tabs.More')}>
-      <ScrollContent>
+      <ScrollContent testID="more-links">
         <SummaryCard
           icon="account-cog"
           overline={t('home.profile')}
@@ -71,7 +75,9 @@ export function MoreScreen() {
           onPress={() => navigation.navigate('Profile')}
         />
         {GROUPS.map(({ name, tone, links }) => {
-          const allowedLinks = compact(links.map((link) => (!('permission' in link) || can(link.permission)) && link));
+          const allowedLinks = compact(
+            links.map((link) => (!('permissions' in link) || link.permissions.some(can)) && link),
+          );
           if (allowedLinks.length === 0) return null;
           return (
             <Section key={name} title={t(`home.groups.${name}`)}>

@@ -32,7 +32,7 @@ export function WorkScreen() {
       title={t('home.tabs.Work')}
       actions={<IconButton icon="magnify" label={t('common.search')} onPress={() => navigation.navigate('Search')} />}
     >
-      <ScrollContent refreshControl={refreshControl}>
+      <ScrollContent testID="work-links" refreshControl={refreshControl}>
         <OfflineBanner updatedAt={dataUpdatedAt} />
         {areas.length === 0 && (
           <StateView icon="lock" title={t('states.forbiddenTitle')} message={t('errors.forbidden')} />
