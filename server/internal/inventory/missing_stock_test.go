@@ -79,5 +79,5 @@ func TestPostStockOut_LateForHeldStockCountedAsMissing_IsRefused(t *testing.T) {
 
 	_, _, err := plant.postOut(inventory.ReasonDispatch, &occurredAt, inventory.OutLine{Qty: parseDecimal("4")})
 
-	requireConflict(t, err, "insufficient_stock")
+	assert.Equal(t, "0", requireConflict(t, err, "insufficient_stock").Shortages[0].AvailableQty.String())
 }
