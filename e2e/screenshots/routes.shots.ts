@@ -5,7 +5,9 @@ import { expect, test } from '@playwright/test';
 function listMatches(directory: string, fileSuffix: string, pattern: RegExp): string[] {
   return readdirSync(directory, { recursive: true, encoding: 'utf8' })
     .filter((path) => path.endsWith(fileSuffix))
-    .flatMap((path) => [...readFileSync(`${directory}/${path}`, 'utf8').matchAll(pattern)].map(([, name]) => String(name)));
+    .flatMap((path) =>
+      [...readFileSync(`${directory}/${path}`, 'utf8').matchAll(pattern)].map(([, name]) => String(name)),
+    );
 }
 
 // The route tables import every screen, which only a bundler can load, so both lists are read from the source.

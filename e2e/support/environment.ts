@@ -6,10 +6,10 @@ export const previewUrl = `http://127.0.0.1:${previewPort}`;
 export const serverAddress = `127.0.0.1:${previewPort + 1}`;
 export const serverUrl = `http://${serverAddress}`;
 
-/** Returns the browser in CHROMIUM_PATH, or else the first Chromium on PATH. */
+/** Returns the browser in CHROMIUM_PATH, or else a Chromium on PATH. The headless shell is the fastest. */
 export function findChromium(): string {
   const directories = process.env.PATH?.split(path.delimiter) ?? [];
-  const candidates = ['chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
+  const candidates = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));

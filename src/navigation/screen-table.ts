@@ -7,4 +7,4 @@ export interface ScreenEntry {
   hasTabBar?: boolean;
 }
 
-export type ScreenTable<DomainRoutes> = Partial<Record<keyof DomainRoutes, ScreenEntry>>;
+export type ScreenTable<DomainRoutes> = Record<keyof DomainRoutes, ScreenEntry>;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
 import { radii } from '@/constants/metrics';
@@ -43,18 +43,9 @@ export function Counter({ label, value, tone, onPress, isSelected }: CounterProp
   );
 }
 
-/** Fills its width with counters, and scrolls if they need more. */
+/** Fills its width with counters, and wraps if they need more. */
 export function CounterRow({ children }: { children: ReactNode }) {
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.row}
-    >
-      {children}
-    </ScrollView>
-  );
+  return <View style={styles.row}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
@@ -67,6 +58,5 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     justifyContent: 'center',
   },
-  scroller: { flexGrow: 0 },
-  row: { flexGrow: 1, gap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

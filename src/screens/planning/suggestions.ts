@@ -33,7 +33,7 @@ export function describeRounding(suggestion: MrpSuggestion): string | undefined 
   return t('planning.suggestion.roundedUp', { qty });
 }
 
-export const describeOrderCounts = (purchaseOrderCount: number, workOrderCount: number): string =>
+const describeOrderCounts = (purchaseOrderCount: number, workOrderCount: number): string =>
   joinParts(
     purchaseOrderCount > 0 && t('planning.accept.purchaseOrders', { count: purchaseOrderCount }),
     workOrderCount > 0 && t('planning.accept.workOrders', { count: workOrderCount }),
