@@ -27,6 +27,12 @@ WHERE items.company_id = @company_id AND parts.qty > 0
   AND (sqlc.narg(location_id)::uuid IS NULL OR stock.location_id = sqlc.narg(location_id))
   AND (sqlc.narg(lot)::text IS NULL OR stock.lot = sqlc.narg(lot))
   AND (sqlc.narg(status)::text IS NULL OR parts.status = sqlc.narg(status))
+  -- The next condition implies this one, which skips an item before its lots are read.
+  AND (sqlc.narg(pattern)::text IS NULL OR items.search_text LIKE lower(sqlc.narg(pattern)) OR items.id IN (
+       SELECT matches.item_id FROM stock_lots AS matches
+       WHERE matches.company_id = @company_id AND (matches.search_text LIKE lower(sqlc.narg(pattern)) OR matches.location_id IN (
+           SELECT locations.id FROM locations
+           WHERE locations.company_id = @company_id AND locations.code ILIKE sqlc.narg(pattern)))))
   AND (sqlc.narg(pattern)::text IS NULL OR items.search_text LIKE lower(sqlc.narg(pattern))
        OR stock.search_text LIKE lower(sqlc.narg(pattern)) OR stock.location_code ILIKE sqlc.narg(pattern))
   AND (sqlc.narg(after_id)::uuid IS NULL OR (

@@ -41,6 +41,7 @@ WHERE moves.company_id = @company_id AND moves.item_id = ANY (@item_ids::uuid[])
 GROUP BY 1, 2, 3, 4;
 
 -- ListMoves reads names through scalar subqueries, because planning as many joins takes longer than running the query.
+-- It selects the page's ids first, so that it reads no names for the moves beyond the limit.
 -- name: ListMoves :many
 SELECT sqlc.embed(moves), items.sku, items.name AS item_name, items.unit,
        coalesce((SELECT users.name FROM users WHERE users.id = moves.user_id), '')::text AS user_name,
@@ -51,17 +52,23 @@ SELECT sqlc.embed(moves), items.sku, items.name AS item_name, items.unit,
        EXISTS (SELECT FROM stock_moves AS reversals WHERE reversals.reversed_move_id = moves.id) AS is_reversed
 FROM stock_moves AS moves
 JOIN items ON items.id = moves.item_id AND items.company_id = moves.company_id
-WHERE moves.company_id = @company_id
-  AND (moves.from_site_id = ANY (@site_ids::uuid[]) OR moves.to_site_id = ANY (@site_ids::uuid[]))
-  AND (sqlc.narg(id)::uuid IS NULL OR moves.id = sqlc.narg(id))
-  AND (sqlc.narg(item_ids)::uuid[] IS NULL OR moves.item_id = ANY (sqlc.narg(item_ids)::uuid[]))
-  AND (sqlc.narg(ref_id)::uuid IS NULL OR moves.ref_id = sqlc.narg(ref_id))
-  AND (sqlc.narg(lot)::text IS NULL OR moves.lot = sqlc.narg(lot))
-  AND (sqlc.narg(reason)::text IS NULL OR moves.reason = sqlc.narg(reason))
-  AND (sqlc.narg(location_id)::uuid IS NULL
-       OR moves.from_location = sqlc.narg(location_id) OR moves.to_location = sqlc.narg(location_id))
-  AND (sqlc.narg(pattern)::text IS NULL OR items.search_text LIKE lower(sqlc.narg(pattern))
-       OR moves.lot ILIKE sqlc.narg(pattern))
-  AND (sqlc.narg(after_id)::uuid IS NULL OR moves.id < sqlc.narg(after_id))
-ORDER BY moves.id DESC
-LIMIT @row_limit;
+WHERE moves.company_id = @company_id AND moves.id IN (
+    SELECT page.id FROM stock_moves AS page
+    WHERE page.company_id = @company_id
+      AND (page.from_site_id = ANY (@site_ids::uuid[]) OR page.to_site_id = ANY (@site_ids::uuid[]))
+      AND (sqlc.narg(id)::uuid IS NULL OR page.id = sqlc.narg(id))
+      AND (sqlc.narg(item_ids)::uuid[] IS NULL OR page.item_id = ANY (sqlc.narg(item_ids)::uuid[]))
+      AND (sqlc.narg(ref_id)::uuid IS NULL OR page.ref_id = sqlc.narg(ref_id))
+      AND (sqlc.narg(lot)::text IS NULL OR page.lot = sqlc.narg(lot))
+      AND (sqlc.narg(reason)::text IS NULL OR page.reason = sqlc.narg(reason))
+      AND (sqlc.narg(location_id)::uuid IS NULL
+           OR page.from_location = sqlc.narg(location_id) OR page.to_location = sqlc.narg(location_id))
+      AND (sqlc.narg(pattern)::text IS NULL OR page.item_id IN (
+           SELECT matches.id FROM items AS matches
+           WHERE matches.company_id = @company_id AND matches.search_text LIKE lower(sqlc.narg(pattern)))
+           OR page.lot ILIKE sqlc.narg(pattern))
+      AND (sqlc.narg(after_id)::uuid IS NULL OR page.id < sqlc.narg(after_id))
+    ORDER BY page.id DESC
+    LIMIT @row_limit
+)
+ORDER BY moves.id DESC;

@@ -1,7 +1,10 @@
 -- name: Search :many
 WITH matches (record_type, record_id, title, reference, lot) AS (
-    SELECT 'item', id, name, sku, '' FROM items
-    WHERE items.company_id = @company_id AND 'item' = ANY (@types::text[]) AND search_text LIKE lower(@pattern::text)
+    -- A short pattern matches most items, so this branch applies the order and limit of ranked itself.
+    (SELECT 'item', id, name, sku, '' FROM items
+     WHERE items.company_id = @company_id AND 'item' = ANY (@types::text[]) AND search_text LIKE lower(@pattern::text)
+     ORDER BY lower(@text::text) IN (lower(sku), lower(name)) DESC, id DESC
+     LIMIT @row_limit::integer)
     UNION ALL
     SELECT 'partner', id, name, '', '' FROM partners
     WHERE partners.company_id = @company_id AND 'partner' = ANY (@types::text[]) AND name ILIKE @pattern::text
@@ -27,7 +30,8 @@ WITH matches (record_type, record_id, title, reference, lot) AS (
       AND (name ILIKE @pattern::text OR barcode ILIKE @pattern::text)
     UNION ALL
     SELECT DISTINCT 'item', items.id, items.name, lot, lot FROM stock_lots JOIN items ON items.id = item_id
-    WHERE site_id = ANY (@site_ids::uuid[]) AND 'location' = ANY (@types::text[]) AND lot ILIKE @pattern::text
+    WHERE site_id = ANY (@site_ids::uuid[]) AND 'location' = ANY (@types::text[])
+      AND stock_lots.search_text LIKE lower(@pattern::text)
 ), ranked AS (
     SELECT matches.*, lower(@text::text) IN (lower(reference), lower(title)) AS is_exact,
            row_number() OVER (
