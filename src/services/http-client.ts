@@ -56,12 +56,14 @@ export async function clearTokens(): Promise<void> {
   await connection?.tokenStorage.removeItem(ACCESS_TOKEN_KEY);
 }
 
-/** Rotates the tokens. Concurrent callers share one request, and only a 401 ends the sign-in. */
-export function refreshAccessToken(): Promise<void> {
+/** Replaces a refused access token, unless that has happened. Concurrent callers share one request. */
+export function refreshAccessToken(refusedToken: string): Promise<void> {
+  if (refusedToken !== tokens?.access_token) return Promise.resolve();
   pendingRefresh ??= rotateTokens().finally(() => (pendingRefresh = undefined));
   return pendingRefresh;
 }
 
+/** Only a 401 ends the sign-in; after any other failure the tokens are tried again. */
 async function rotateTokens(): Promise<void> {
   const presented = tokens;
   try {
@@ -83,7 +85,7 @@ function createAxios() {
   instance.interceptors.response.use(undefined, async (error: unknown) => {
     const request = isAxiosError(error) && error.response?.status === 401 ? error.config : undefined;
     if (!request?.headers.Authorization || !tokens) throw error;
-    if (request.headers.Authorization === `Bearer ${tokens.access_token}`) await refreshAccessToken();
+    await refreshAccessToken(String(request.headers.Authorization).replace('Bearer ', ''));
     request.headers.Authorization = `Bearer ${getTokens()?.access_token}`;
     return repeatInstance.request(request);
   });

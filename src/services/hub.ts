@@ -37,14 +37,14 @@ export function connectToHub(serverUrl: string): () => void {
   };
 
   const openSocket = () => {
+    const accessToken = getTokens()?.access_token ?? '';
     socket = new WebSocket(`${serverUrl.replace(/^http/i, 'ws')}/hub`);
-    socket.onopen = () =>
-      socket.send(JSON.stringify({ access_token: getTokens()?.access_token ?? '' } satisfies HubGreeting));
+    socket.onopen = () => socket.send(JSON.stringify({ access_token: accessToken } satisfies HubGreeting));
     socket.onmessage = ({ data }) => handleMessage(String(data));
     socket.onerror = noop; // A close event follows.
     socket.onclose = ({ code }) => {
       useConnectionStore.setState({ isHubConnected: false });
-      if (code === UNAUTHENTICATED_CLOSE_CODE) refreshAccessToken().catch(noop);
+      if (code === UNAUTHENTICATED_CLOSE_CODE) refreshAccessToken(accessToken).catch(noop);
       failureCount += 1;
       retryTimer = setTimeout(openSocket, getBackoffMs(failureCount));
     };

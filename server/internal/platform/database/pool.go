@@ -5,10 +5,8 @@ import (
 	"context"
 	"fmt"
 
-	pgxdecimal "github.com/jackc/pgx-shopspring-decimal"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
-	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 
 	"taktline/server/internal/platform/clock"
 )
@@ -33,8 +31,7 @@ func Open(ctx context.Context, databaseURL string, source clock.Clock) (*DB, err
 	// JIT compilation takes longer than any of this server's queries.
 	poolConfig.ConnConfig.RuntimeParams["jit"] = "off"
 	poolConfig.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
-		pgxdecimal.Register(connection.TypeMap())
-		pgxuuid.Register(connection.TypeMap())
+		registerCodecs(connection.TypeMap())
 		return nil
 	}
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)

@@ -18,18 +18,22 @@ WHERE notes.company_id = @company_id AND notes.site_id = ANY (@site_ids::uuid[])
 -- name: ListDeliveryFacts :many
 SELECT lines.id::text AS key, lines.first_promised_date::date AS date, partners.name::text AS label,
        (orders.number || ' · ' || items.name)::text AS reference, 'sales_order'::text AS record_type, orders.id::uuid AS record_id,
-       (shipped.qty >= lines.qty)::integer::numeric AS amount, 1::numeric AS base
+       (coalesce(shipped.qty, 0) >= lines.qty)::integer::numeric AS amount, 1::numeric AS base
 FROM sales_orders AS orders
 JOIN sites ON sites.id = orders.site_id
 JOIN partners ON partners.id = orders.customer_id
 JOIN sales_order_lines AS lines ON lines.sales_order_id = orders.id
 JOIN items ON items.id = lines.item_id
-CROSS JOIN LATERAL (
-    SELECT coalesce(sum(shipment_lines.qty), 0) AS qty
-    FROM shipment_lines JOIN shipments ON shipments.id = shipment_lines.shipment_id
-    WHERE shipment_lines.sales_order_line_id = lines.id AND shipments.reversed_at IS NULL
-      AND timezone(sites.timezone, shipments.at)::date <= lines.first_promised_date
-) AS shipped
+LEFT JOIN (
+    SELECT due.id, sum(shipment_lines.qty) AS qty
+    FROM shipments JOIN sites ON sites.id = shipments.site_id
+    JOIN shipment_lines ON shipment_lines.shipment_id = shipments.id
+    JOIN sales_order_lines AS due ON due.id = shipment_lines.sales_order_line_id
+    WHERE shipments.company_id = @company_id AND shipments.reversed_at IS NULL
+      AND due.first_promised_date BETWEEN @first_date::date AND @last_date::date
+      AND timezone(sites.timezone, shipments.at)::date <= due.first_promised_date
+    GROUP BY due.id
+) AS shipped ON shipped.id = lines.id
 WHERE orders.company_id = @company_id AND orders.site_id = ANY (@site_ids::uuid[]) AND orders.status NOT IN ('draft', 'cancelled')
   AND lines.first_promised_date BETWEEN @first_date::date AND @last_date::date
   AND (shipped.qty >= lines.qty OR lines.first_promised_date < timezone(sites.timezone, @now::timestamptz)::date);
@@ -37,18 +41,22 @@ WHERE orders.company_id = @company_id AND orders.site_id = ANY (@site_ids::uuid[
 -- name: ListSupplierFacts :many
 SELECT lines.id::text AS key, lines.first_expected_date::date AS date, partners.name::text AS label,
        (orders.number || ' · ' || items.name)::text AS reference, 'purchase_order'::text AS record_type, orders.id::uuid AS record_id,
-       (received.qty >= lines.qty)::integer::numeric AS amount, 1::numeric AS base
+       (coalesce(received.qty, 0) >= lines.qty)::integer::numeric AS amount, 1::numeric AS base
 FROM purchase_orders AS orders
 JOIN sites ON sites.id = orders.site_id
 JOIN partners ON partners.id = orders.supplier_id
 JOIN purchase_order_lines AS lines ON lines.purchase_order_id = orders.id
 JOIN items ON items.id = lines.item_id
-CROSS JOIN LATERAL (
-    SELECT coalesce(sum(receipt_lines.qty - receipt_lines.qty_returned), 0) AS qty
-    FROM receipt_lines JOIN receipts ON receipts.id = receipt_lines.receipt_id
-    WHERE receipt_lines.purchase_order_line_id = lines.id AND receipts.reversed_at IS NULL
-      AND timezone(sites.timezone, receipts.at)::date <= lines.first_expected_date
-) AS received
+LEFT JOIN (
+    SELECT due.id, sum(receipt_lines.qty - receipt_lines.qty_returned) AS qty
+    FROM receipts JOIN sites ON sites.id = receipts.site_id
+    JOIN receipt_lines ON receipt_lines.receipt_id = receipts.id
+    JOIN purchase_order_lines AS due ON due.id = receipt_lines.purchase_order_line_id
+    WHERE receipts.company_id = @company_id AND receipts.reversed_at IS NULL
+      AND due.first_expected_date BETWEEN @first_date::date AND @last_date::date
+      AND timezone(sites.timezone, receipts.at)::date <= due.first_expected_date
+    GROUP BY due.id
+) AS received ON received.id = lines.id
 WHERE orders.company_id = @company_id AND orders.site_id = ANY (@site_ids::uuid[]) AND orders.status NOT IN ('draft', 'cancelled')
   AND lines.first_expected_date BETWEEN @first_date::date AND @last_date::date
   AND (received.qty >= lines.qty OR lines.first_expected_date < timezone(sites.timezone, @now::timestamptz)::date);
