@@ -4,12 +4,11 @@ CREATE INDEX stock_moves_time_index ON stock_moves (company_id, at);
 -- list_low_stock returns the items whose stock outside quarantine is below the reorder point at any of the sites.
 CREATE FUNCTION list_low_stock(item_company_id uuid, site_ids uuid[])
 RETURNS TABLE (item_id uuid, name text, sku text, qty numeric, reorder_point numeric) LANGUAGE sql STABLE AS $$
-    SELECT items.id, items.name, items.sku, coalesce(lowest.qty, 0), items.reorder_point
+    SELECT items.id, items.name, items.sku, min(coalesce(totals.qty - totals.quarantine_qty, 0)), items.reorder_point
     FROM items
-    LEFT JOIN (
-        SELECT item_id, CASE WHEN count(*) = cardinality(site_ids) THEN min(qty - quarantine_qty) END AS qty
-        FROM stock_totals WHERE site_id = ANY (site_ids) GROUP BY item_id
-    ) AS lowest ON lowest.item_id = items.id
+    JOIN sites ON sites.id = ANY (site_ids)
+    LEFT JOIN stock_totals AS totals ON totals.item_id = items.id AND totals.site_id = sites.id
     WHERE items.company_id = item_company_id AND NOT items.archived AND items.type <> 'service'
-      AND cardinality(site_ids) > 0 AND coalesce(lowest.qty, 0) < items.reorder_point
+      AND coalesce(totals.qty - totals.quarantine_qty, 0) < items.reorder_point
+    GROUP BY items.id, items.company_id
 $$;

@@ -221,6 +221,9 @@ func storeRun(ctx context.Context, tx *database.Tx, result runResult) (planninga
 	if _, err := queries.CopyRequirements(ctx, result.requirements); err != nil {
 		return planningapi.MrpRun{}, err
 	}
+	if err := refreshStatistics(ctx, tx, len(result.suggestions)); err != nil {
+		return planningapi.MrpRun{}, err
+	}
 	if err := refreshRunTotals(ctx, tx, result.run.ID); err != nil {
 		return planningapi.MrpRun{}, err
 	}

@@ -30,6 +30,8 @@ func Open(ctx context.Context, databaseURL string, source clock.Clock) (*DB, err
 	poolConfig.MaxConns = max(poolConfig.MaxConns, minPoolSize)
 	// JIT compilation takes longer than any of this server's queries.
 	poolConfig.ConnConfig.RuntimeParams["jit"] = "off"
+	// The default of 4 assumes a spinning disk, and makes the planner scan tables where an index is faster.
+	poolConfig.ConnConfig.RuntimeParams["random_page_cost"] = "1.1"
 	poolConfig.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
 		registerCodecs(connection.TypeMap())
 		return nil
