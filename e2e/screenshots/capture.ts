@@ -10,6 +10,7 @@ import { expect, type Phone, test } from '../support/phone';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const SMALL_VIEWPORT = { width: 360, height: 640 };
+const LARGE_TEXT_SCALE = 1.3;
 /** Lets a sheet and a list's layout finish. */
 const SETTLE_MS = 500;
 /** SHOTS=light captures only the first picture of each screen. */
@@ -26,7 +27,7 @@ interface Scenario<Name extends RouteName> {
   prepare?: (phone: Phone) => Promise<void>;
 }
 
-/** Captures a route of the demo factory in light, in dark, on a small phone, and at full length. */
+/** Captures a route of the demo factory in light, in dark, on a small phone, at full length and with large text. */
 export function captureScreen<Name extends RouteName>(
   route: Name,
   { variant, role = 'Admin', getParams, prepare }: Scenario<Name> = {},
@@ -69,6 +70,20 @@ export async function savePictures(page: Page, name: string): Promise<void> {
   await savePicture(page, `${name}-small`);
   await page.setViewportSize({ width: 390, height: 1600 });
   await savePicture(page, `${name}-full`);
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await enlargeText(page);
+  await savePicture(page, `${name}-large-text`);
+}
+
+/** Approximates the system's text size setting, which a browser does not have. Icons keep their size, as on a phone. */
+async function enlargeText(page: Page): Promise<void> {
+  await page.locator('[dir="auto"]:not([aria-hidden]), span, input, textarea').evaluateAll((elements, scale) => {
+    const sizes = elements.map((element) => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      return { fontSize: `${parseFloat(fontSize) * scale}px`, lineHeight: `${parseFloat(lineHeight) * scale}px` };
+    });
+    elements.forEach((element, index) => Object.assign(element.style, sizes[index]));
+  }, LARGE_TEXT_SCALE);
 }
 
 /** Returns the first row of a demo list, for getParams. */
