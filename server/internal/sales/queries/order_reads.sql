@@ -85,10 +85,12 @@ SELECT sum_open_order_value(@company_id, @site_ids::uuid[], @currency_digits::in
        ))::integer AS late_count
 FROM unfinished;
 
+-- The subqueries around the id arrays hide their length, so PostgreSQL reuses one plan instead of planning each call.
+
 -- name: ListOrders :many
 SELECT sqlc.embed(orders), statuses.status, customers.name AS customer_name,
        customers.email AS customer_email, customers.delivery_address
-FROM unnest(@ids::uuid[]) WITH ORDINALITY AS page (id, position)
+FROM unnest((SELECT @ids::uuid[])) WITH ORDINALITY AS page (id, position)
 JOIN sales_orders AS orders ON orders.id = page.id AND orders.company_id = @company_id
 JOIN sales_order_statuses AS statuses ON statuses.id = orders.id AND statuses.company_id = orders.company_id
 JOIN customer_details AS customers ON customers.id = orders.customer_id AND customers.company_id = orders.company_id
@@ -112,7 +114,7 @@ JOIN sales_order_lines AS lines ON lines.sales_order_id = orders.id
 JOIN sales_order_line_progress AS progress ON progress.id = lines.id AND progress.company_id = lines.company_id
 JOIN items ON items.id = lines.item_id AND items.company_id = lines.company_id
 LEFT JOIN stock_totals AS stock ON stock.item_id = lines.item_id AND stock.site_id = orders.site_id
-WHERE orders.id = ANY (@order_ids::uuid[]) AND orders.company_id = @company_id
+WHERE orders.id = ANY ((SELECT @order_ids::uuid[])::uuid[]) AND orders.company_id = @company_id
 ORDER BY lines.position;
 
 -- name: ListOrderLinks :many
@@ -120,22 +122,22 @@ SELECT work_orders.so_id::uuid AS order_id, 'work_order'::text AS record_type, w
        work_orders.status, work_orders.due_date AS date, work_orders.qty, items.name AS item_name
 FROM work_orders
 JOIN items ON items.id = work_orders.item_id AND items.company_id = work_orders.company_id
-WHERE work_orders.so_id = ANY (@order_ids::uuid[]) AND work_orders.company_id = @company_id
+WHERE work_orders.so_id = ANY ((SELECT @order_ids::uuid[])::uuid[]) AND work_orders.company_id = @company_id
 UNION ALL
 SELECT shipments.sales_order_id, 'shipment', shipments.id, shipments.number,
        CASE WHEN shipments.reversed_at IS NULL THEN 'shipped' ELSE 'reversed' END,
        (shipments.at AT TIME ZONE sites.timezone)::date, 0, ''
 FROM shipments
 JOIN sites ON sites.id = shipments.site_id AND sites.company_id = shipments.company_id
-WHERE shipments.sales_order_id = ANY (@order_ids::uuid[]) AND shipments.company_id = @company_id
+WHERE shipments.sales_order_id = ANY ((SELECT @order_ids::uuid[])::uuid[]) AND shipments.company_id = @company_id
 UNION ALL
 SELECT invoices.so_id, 'invoice', invoices.id, invoices.number, invoices.status, invoices.issue_date, 0, ''
 FROM invoices
-WHERE invoices.so_id = ANY (@order_ids::uuid[]) AND invoices.company_id = @company_id
+WHERE invoices.so_id = ANY ((SELECT @order_ids::uuid[])::uuid[]) AND invoices.company_id = @company_id
 UNION ALL
 SELECT orders.id, 'quote', quotes.id, quotes.number, quotes.status, (quotes.created_at AT TIME ZONE sites.timezone)::date, 0, ''
 FROM sales_orders AS orders
 JOIN quotes ON quotes.id = orders.quote_id AND quotes.company_id = orders.company_id
 JOIN sites ON sites.id = quotes.site_id AND sites.company_id = quotes.company_id
-WHERE orders.id = ANY (@order_ids::uuid[]) AND orders.company_id = @company_id
+WHERE orders.id = ANY ((SELECT @order_ids::uuid[])::uuid[]) AND orders.company_id = @company_id
 ORDER BY record_type DESC, id;
