@@ -5,6 +5,7 @@ import (
 	"cmp"
 	"errors"
 	"io"
+	"io/fs"
 	"mime/multipart"
 	"net/http"
 	"slices"
@@ -93,6 +94,9 @@ func receiveFile(part *multipart.Part, store filestore.Directory, companyID uuid
 		contentType = "application/octet-stream"
 	}
 	path, size, err := store.Save(companyID, content)
+	if _, isStorageError := errors.AsType[*fs.PathError](err); isStorageError {
+		return nil, errors.Join(apperror.New(http.StatusInsufficientStorage, "storage_unavailable", "STORAGE_DIRECTORY is full or not writable"), err)
+	}
 	if err != nil {
 		return nil, err
 	}

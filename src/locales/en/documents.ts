@@ -32,4 +32,6 @@ export const documents = {
 } as const;
 
 /** The text of the problem codes that this domain's routes return. */
-export const documentsErrors = {} as const;
+export const documentsErrors = {
+  storage_unavailable: 'The server can’t store files right now. Tell your admin, then try again.',
+} as const;
