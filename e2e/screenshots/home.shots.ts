@@ -12,6 +12,11 @@ captureScreen('More');
 captureScreen('Reports');
 for (const name of zReportName.options)
   captureScreen('Report', { variant: name, getParams: () => Promise.resolve({ name }) });
+captureScreen('Report', {
+  variant: 'one month',
+  getParams: () => Promise.resolve({ name: 'sales-by-month' as const }),
+  prepare: (phone) => phone.tapTab('This month'),
+});
 captureScreen('Search', { prepare: (phone) => phone.page.getByRole('searchbox').fill('pump') });
 
 test('report-empty', async ({ phone, page, admin }) => {

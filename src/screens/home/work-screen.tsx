@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Screen, ScrollContent } from '@/components/screen';
 import { OfflineBanner, StateView } from '@/components/state-view';
@@ -14,6 +14,9 @@ import { useAppNavigation } from '@/navigation/hooks';
 import { useWorkCounts } from '@/services/reports';
 
 import { WORK_AREAS, type WorkTile } from './work-areas';
+
+/** Fits the longest word of a label. With larger text, a row wraps instead of breaking the word. */
+const MIN_TILE_WIDTH = 102;
 
 export function WorkScreen() {
   const { t } = useTranslation();
@@ -42,7 +45,7 @@ export function WorkScreen() {
             <Text role="heading" variant="overline" color="textSecondary" style={styles.areaTitle}>
               {t(`home.areas.${name}`)}
             </Text>
-            <Row align="stretch">
+            <Row wrap align="stretch">
               {tiles.map((tile) => (
                 <Tile
                   key={tile.name}
@@ -73,11 +76,12 @@ function Tile({
 }) {
   const { t } = useTranslation();
   const { tones } = useTheme();
+  const minWidth = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   const countTone = tile.isAlarm ? 'red' : tone;
   return (
     <Touchable
       onPress={onPress}
-      style={[styles.tile, { backgroundColor: tones[tone].tile, borderColor: tones[tone].outline }]}
+      style={[styles.tile, { minWidth, backgroundColor: tones[tone].tile, borderColor: tones[tone].outline }]}
     >
       <Row gap="none" justify="space-between">
         <IconBadge name={tile.icon} tone={tone} />
