@@ -50,7 +50,7 @@ export function OrderTimeline({ status }: { status: SalesOrderStatus }) {
               color="textSecondary"
               tone={isCurrent ? tone : undefined}
               align="center"
-              maxFontSizeMultiplier={1.15}
+              maxFontSizeMultiplier={1}
             >
               {label}
             </Text>
