@@ -8,6 +8,7 @@ import (
 	"log/slog"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"syscall"
 
 	"taktline/server/internal/app"
@@ -25,6 +26,9 @@ const usage = `usage: taktline <command>
   check-invariants  verify stock, order and invoice totals
   reset-password <email>
                     give a user a new random password and print it`
+
+// defaultGCPercent suits a live heap of a few megabytes, which Go's default of 100 collects every 30 requests.
+const defaultGCPercent = 200
 
 type command func(ctx context.Context, settings config.Config, db *database.DB, arguments []string) error
 
@@ -61,6 +65,9 @@ func runCommand(arguments []string) error {
 }
 
 func serveAPI(ctx context.Context, settings config.Config, db *database.DB, _ []string) error {
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(defaultGCPercent)
+	}
 	var mailer mail.Mailer
 	if settings.SMTPURL != "" {
 		smtp, err := mail.NewSMTP(settings.SMTPURL, settings.MailFrom)
