@@ -3,7 +3,7 @@ import { createWebhook, listRoles, listSalesOrders, listUsers, testWebhook } fro
 import type { Account } from '../support/api';
 import { serverUrl } from '../support/environment';
 import { test } from '../support/phone';
-import { captureListStates, captureScreen, getFirstRow, savePictures } from './capture';
+import { captureScreen, getFirstRow, savePictures } from './capture';
 
 const findRoleId = async ({ client }: Account, q: string) => getFirstRow(await listRoles({ client, query: { q } })).id;
 
@@ -16,7 +16,6 @@ async function addWebhook({ client }: Account) {
 }
 
 captureScreen('Users');
-captureListStates('Users');
 captureScreen('UserEditor', { variant: 'new' });
 captureScreen('UserEditor', { variant: 'role', prepare: (phone) => phone.tap('Role') });
 captureScreen('UserEditor', {
@@ -29,14 +28,12 @@ captureScreen('CompanyEditor');
 captureScreen('ScrapReasons');
 captureScreen('SiteEditor');
 captureScreen('Departments', { prepare: (phone) => phone.tap('New department') });
-captureListStates('Departments');
 captureScreen('DocumentNumbers');
 captureScreen('Profile');
 captureScreen('Profile', { variant: 'password', prepare: (phone) => phone.tapText('Change password') });
 captureScreen('Integrations');
 captureScreen('Webhook', { getParams: addWebhook });
 captureScreen('Webhooks');
-captureListStates('Webhooks');
 captureScreen('WebhookEditor');
 captureScreen('ApiKeyEditor');
 captureScreen('ApiKeyEditor', {
@@ -49,7 +46,6 @@ captureScreen('ApiKeyEditor', {
   },
 });
 captureScreen('ApiKeys');
-captureListStates('ApiKeys');
 captureScreen('AuditLog', { prepare: (phone) => phone.page.getByRole('searchbox').last().fill('WO-') });
 captureScreen('AuditLog', { variant: 'filters', prepare: (phone) => phone.tap('Filter by user and date') });
 captureScreen('RecordHistory', {

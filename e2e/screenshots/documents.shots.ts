@@ -1,14 +1,13 @@
 import { listDocuments } from '@/services/generated';
 
 import type { Account } from '../support/api';
-import { captureListStates, captureScreen, getFirstRow } from './capture';
+import { captureScreen, getFirstRow } from './capture';
 
 const findDrawing = async ({ client }: Account) =>
   getFirstRow(await listDocuments({ client, query: { q: 'drawing' } }));
 const getDrawingParams = async (account: Account) => ({ id: (await findDrawing(account)).id });
 
 captureScreen('Documents');
-captureListStates('Documents');
 captureScreen('RecordDocuments', {
   getParams: async (account) => ({ refType: 'item' as const, refId: (await findDrawing(account)).ref_id }),
 });

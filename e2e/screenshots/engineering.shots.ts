@@ -3,7 +3,7 @@ import maxBy from 'lodash/maxBy';
 import { getBom, listBoms, listWorkCentres } from '@/services/generated';
 
 import type { Account } from '../support/api';
-import { captureListStates, captureScreen, getFirstRow } from './capture';
+import { captureScreen, getFirstRow } from './capture';
 
 async function loadBomWithMost({ client }: Account, measure: 'line_count' | 'revision') {
   const row = maxBy((await listBoms({ client, query: { status: 'current' } })).data.data, measure);
@@ -17,7 +17,6 @@ const findWorkCentre = async ({ client, siteId }: Account) => ({
 });
 
 captureScreen('Boms');
-captureListStates('Boms');
 captureScreen('Bom', {
   getParams: findLargestBom,
   prepare: ({ page }) =>
@@ -38,6 +37,5 @@ captureScreen('WhereUsed', {
   getParams: async (account) => ({ itemId: (await loadBomWithMost(account, 'line_count')).lines[0]?.item_id ?? '' }),
 });
 captureScreen('WorkCentres');
-captureListStates('WorkCentres');
 captureScreen('WorkCentre', { getParams: findWorkCentre });
 captureScreen('WorkCentreEditor', { getParams: findWorkCentre });

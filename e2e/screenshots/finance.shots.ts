@@ -1,7 +1,7 @@
 import { listCreditNotes, listInvoices, listPayments } from '@/services/generated';
 
 import type { Account } from '../support/api';
-import { captureListStates, captureScreen, getFirstRow } from './capture';
+import { captureScreen, getFirstRow } from './capture';
 
 const role = 'Finance';
 
@@ -18,7 +18,6 @@ captureScreen('Finance', {
     await phone.tapText('Export for your accountant');
   },
 });
-captureListStates('Finance');
 captureScreen('UninvoicedOrders', { role });
 captureScreen('OrderMargins', { role });
 captureScreen('Invoice', { role, getParams: async (account) => ({ id: await findInvoiceId(account) }) });
@@ -32,7 +31,6 @@ captureScreen('CreditNoteEditor', {
   getParams: async (account) => ({ invoiceId: await findInvoiceId(account) }),
 });
 captureScreen('Payments', { role });
-captureListStates('Payments');
 captureScreen('Payment', {
   role,
   getParams: async ({ client }) => ({ id: getFirstRow(await listPayments({ client })).id }),

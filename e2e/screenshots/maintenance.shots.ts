@@ -7,7 +7,7 @@ import {
 } from '@/services/generated';
 
 import type { Account } from '../support/api';
-import { captureListStates, captureScreen, getFirstRow } from './capture';
+import { captureScreen, getFirstRow } from './capture';
 
 const role = 'Maintenance technician';
 
@@ -33,7 +33,6 @@ async function startOverdueJob({ client }: Account) {
 }
 
 captureScreen('Assets', { role });
-captureListStates('Assets');
 captureScreen('Asset', { role, getParams: findLathe });
 captureScreen('Asset', { role, variant: 'reading', getParams: findLathe, prepare: (phone) => phone.tap('Reading') });
 captureScreen('Asset', {
@@ -46,7 +45,6 @@ captureScreen('AssetEditor', { role, getParams: findLathe });
 captureScreen('MaintenancePlanEditor', { role, getParams: findPlan });
 
 captureScreen('MaintenanceJobs', { role });
-captureListStates('MaintenanceJobs');
 captureScreen('MaintenanceJobEditor', { role });
 captureScreen('MaintenanceJob', { role, variant: 'done', getParams: findJob('done') });
 captureScreen('MaintenanceJob', {

@@ -1,13 +1,12 @@
 import { listSalesOrders } from '@/services/generated';
 
 import type { Account } from '../support/api';
-import { captureListStates, captureScreen, getFirstRow } from './capture';
+import { captureScreen, getFirstRow } from './capture';
 
 const findCustomer = async ({ client, siteId }: Account) => ({
   id: getFirstRow(await listSalesOrders({ client, query: { site_id: siteId, status: 'open' } })).customer_id,
 });
 
 captureScreen('Partners');
-captureListStates('Partners');
 captureScreen('Partner', { getParams: findCustomer });
 captureScreen('PartnerEditor', { getParams: findCustomer });

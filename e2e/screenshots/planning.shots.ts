@@ -3,7 +3,7 @@ import maxBy from 'lodash/maxBy';
 import { listMrpRuns, listMrpSuggestions } from '@/services/generated';
 
 import type { Account } from '../support/api';
-import { captureListStates, captureScreen, getFirstRow } from './capture';
+import { captureScreen, getFirstRow } from './capture';
 
 async function findBuyWithMostDemand({ client, siteId }: Account) {
   const buys = (await listMrpSuggestions({ client, query: { site_id: siteId, action: 'buy' } })).data.data;
@@ -11,7 +11,6 @@ async function findBuyWithMostDemand({ client, siteId }: Account) {
 }
 
 captureScreen('Mrp');
-captureListStates('Mrp');
 captureScreen('Mrp', { variant: 'selection', prepare: (phone) => phone.page.getByRole('checkbox').first().click() });
 captureScreen('Mrp', { variant: 'horizon', prepare: (phone) => phone.tap(/^Horizon/) });
 captureScreen('MrpSuggestion', { getParams: findBuyWithMostDemand });
@@ -26,7 +25,6 @@ captureScreen('Expedite', {
   }),
 });
 captureScreen('Schedule');
-captureListStates('Schedule');
 captureScreen('Schedule', { variant: 'entry', prepare: (phone) => phone.tap(/WO-\d/) });
 captureScreen('Schedule', { variant: 'week', prepare: (phone) => phone.tapTab('Week') });
 captureScreen('Levelling');

@@ -1,7 +1,7 @@
 import { listWorkOrders, type WorkOrder, type WorkOrderStatusFilter } from '@/services/generated';
 
 import type { Account } from '../support/api';
-import { captureListStates, captureScreen } from './capture';
+import { captureScreen } from './capture';
 
 async function findOrder(
   { client, siteId }: Account,
@@ -23,7 +23,6 @@ const findFinishedOrder = async (account: Account) => ({ id: (await findOrder(ac
 const findRunningOperation = async (account: Account) => ({ workOrderId: (await findRunningOrder(account)).id });
 
 captureScreen('WorkOrders');
-captureListStates('WorkOrders');
 captureScreen('WorkOrder', { getParams: findRunningOrder });
 captureScreen('WorkOrder', { variant: 'planned', getParams: findShortOrder });
 captureScreen('WorkOrder', { variant: 'release', getParams: findShortOrder, prepare: (phone) => phone.tap('Release') });
@@ -37,7 +36,6 @@ for (const direction of ['issue', 'return'] as const) {
   });
 }
 captureScreen('ShopFloor', { role: 'Operator' });
-captureListStates('ShopFloor');
 captureScreen('Operation', { role: 'Operator', getParams: findRunningOperation });
 captureScreen('Operation', {
   variant: 'waiting',

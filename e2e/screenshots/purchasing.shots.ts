@@ -1,7 +1,7 @@
 import { listPurchaseOrders, listReceipts, type PurchaseOrderStatusFilter } from '@/services/generated';
 
 import type { Account } from '../support/api';
-import { captureListStates, captureScreen, getFirstRow } from './capture';
+import { captureScreen, getFirstRow } from './capture';
 
 const findOrder =
   (status: PurchaseOrderStatusFilter) =>
@@ -16,7 +16,6 @@ const findReceipt = async ({ client, siteId }: Account) => ({
 });
 
 captureScreen('PurchaseOrders', { role: 'Buyer' });
-captureListStates('PurchaseOrders');
 captureScreen('PurchaseOrder', { getParams: findOrder('partial') });
 captureScreen('PurchaseOrder', { variant: 'late', role: 'Buyer', getParams: findOrder('late') });
 captureScreen('PurchaseOrder', {
@@ -31,7 +30,6 @@ captureScreen('PurchaseOrder', {
 });
 captureScreen('PurchaseOrderEditor', { role: 'Buyer', getParams: findOrder('partial') });
 captureScreen('ReceiveList', { role: 'Storekeeper' });
-captureListStates('ReceiveList');
 captureScreen('Receive', {
   role: 'Storekeeper',
   getParams: findDelivery,

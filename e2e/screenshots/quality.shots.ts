@@ -9,7 +9,7 @@ import {
 
 import type { Account } from '../support/api';
 import type { Phone } from '../support/phone';
-import { captureListStates, captureScreen, getFirstRow } from './capture';
+import { captureScreen, getFirstRow } from './capture';
 
 const role = 'Inspector';
 const CASTING_SEARCH = 'casting';
@@ -41,7 +41,6 @@ async function enterFailingReadings(phone: Phone): Promise<void> {
 }
 
 captureScreen('Inspections', { role });
-captureListStates('Inspections');
 captureScreen('Inspections', { role, variant: 'start', prepare: (phone) => phone.tap('Start an inspection') });
 captureScreen('Inspection', { role, getParams: findInspection('pending'), prepare: enterFailingReadings });
 captureScreen('Inspection', {
@@ -60,7 +59,6 @@ const findTemplate = async ({ client }: Account) => ({
 });
 
 captureScreen('InspectionTemplates', { role });
-captureListStates('InspectionTemplates');
 captureScreen('InspectionTemplate', { role, getParams: findTemplate });
 captureScreen('InspectionTemplate', {
   role,
@@ -70,7 +68,6 @@ captureScreen('InspectionTemplate', {
 });
 
 captureScreen('NonConformances', { role });
-captureListStates('NonConformances');
 captureScreen('NonConformance', { role, getParams: findOpenFinding });
 captureScreen('NonConformance', {
   role,
@@ -81,7 +78,6 @@ captureScreen('NonConformance', {
 captureScreen('NonConformanceEditor', { role });
 
 captureScreen('LotSearch', { role });
-captureListStates('LotSearch');
 captureScreen('LotTrace', { role, getParams: findShippedLot(CASTING_SEARCH) });
 captureScreen('LotTrace', {
   role,

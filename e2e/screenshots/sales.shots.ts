@@ -1,7 +1,7 @@
 import { listQuotes, listSalesOrders, listShipments, type SalesOrderStatusFilter } from '@/services/generated';
 
 import type { Account } from '../support/api';
-import { captureListStates, captureScreen, getFirstRow } from './capture';
+import { captureScreen, getFirstRow } from './capture';
 
 const findOrder =
   (status: SalesOrderStatusFilter) =>
@@ -16,14 +16,12 @@ const findQuote = async ({ client, siteId }: Account) => ({
 const findOrderToDispatch = async (account: Account) => ({ salesOrderId: (await findOrder('ready')(account)).id });
 
 captureScreen('Quotes');
-captureListStates('Quotes');
 captureScreen('Quote', { getParams: findQuote });
 captureScreen('Quote', { variant: 'accept', getParams: findQuote, prepare: (phone) => phone.tap('Accept') });
 captureScreen('QuoteEditor', { getParams: findQuote, prepare: (phone) => phone.fill({ Discount: '120' }) });
 captureScreen('QuoteEditor', { variant: 'items', prepare: (phone) => phone.tap('Add item') });
 
 captureScreen('SalesOrders');
-captureListStates('SalesOrders');
 captureScreen('SalesOrder', { getParams: findOrder('in_production') });
 captureScreen('SalesOrder', { variant: 'invoiced', getParams: findOrder('invoiced') });
 captureScreen('SalesOrder', {
@@ -35,7 +33,6 @@ captureScreen('SalesOrderEditor', { getParams: findOrder('open'), prepare: (phon
 captureScreen('SalesOrderEditor', { variant: 'new', role: 'Sales' });
 
 captureScreen('DispatchList', { role: 'Storekeeper' });
-captureListStates('DispatchList');
 captureScreen('Dispatch', { role: 'Storekeeper', getParams: findOrderToDispatch });
 captureScreen('Dispatch', { variant: 'lots', getParams: findOrderToDispatch, prepare: (phone) => phone.tap(/^Lot:/) });
 captureScreen('Shipment', {

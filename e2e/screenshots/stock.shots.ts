@@ -2,7 +2,7 @@ import { createStockTransfer, listLocations, listStockCounts, listStockLots } fr
 
 import type { Account } from '../support/api';
 import { typeCode } from '../support/camera';
-import { captureListStates, captureScreen, getFirstRow } from './capture';
+import { captureScreen, getFirstRow } from './capture';
 
 const findBearings = async ({ client, siteId }: Account) =>
   getFirstRow(await listStockLots({ client, query: { site_id: siteId, q: 'BR-6204', status: 'available' } }));
@@ -13,9 +13,7 @@ const findLocationId = async ({ client, siteId }: Account, code: string) =>
 const findLocation = async (account: Account) => ({ id: await findLocationId(account, 'C-01-01') });
 
 captureScreen('Stock');
-captureListStates('Stock');
 captureScreen('StockMoves');
-captureListStates('StockMoves');
 captureScreen('Item', {
   variant: 'stock',
   getParams: async (account) => ({ id: (await findBearings(account)).item_id }),
@@ -27,7 +25,6 @@ captureScreen('Lot', {
   },
 });
 captureScreen('Locations');
-captureListStates('Locations');
 captureScreen('Location', { getParams: findLocation });
 captureScreen('LocationEditor', { getParams: findLocation });
 captureScreen('StockCount', { role: 'Storekeeper', variant: 'empty' });

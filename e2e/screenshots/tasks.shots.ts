@@ -1,7 +1,7 @@
 import { listTasks, listWorkflows, type Task } from '@/services/generated';
 
 import type { Account } from '../support/api';
-import { captureListStates, captureScreen, getFirstRow } from './capture';
+import { captureScreen, getFirstRow } from './capture';
 
 async function findLinkedTask({ client }: Account): Promise<Task> {
   const tasks = (await listTasks({ client, query: { status: 'open' } })).data.data;
@@ -11,7 +11,6 @@ async function findLinkedTask({ client }: Account): Promise<Task> {
 const getTaskParams = async (account: Account) => ({ id: (await findLinkedTask(account)).id });
 
 captureScreen('Tasks', { prepare: (phone) => phone.tapTab('All') });
-captureListStates('Tasks');
 captureScreen('Task', { getParams: getTaskParams });
 captureScreen('Task', { variant: 'reassign', getParams: getTaskParams, prepare: (phone) => phone.tap('Reassign') });
 captureScreen('TaskEditor');
@@ -22,7 +21,6 @@ captureScreen('RecordTasks', {
   },
 });
 captureScreen('Workflows');
-captureListStates('Workflows');
 captureScreen('WorkflowEditor', {
   getParams: async ({ client }) => ({ id: getFirstRow(await listWorkflows({ client })).id }),
 });

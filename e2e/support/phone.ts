@@ -26,6 +26,12 @@ export class Phone {
     await this.page.goto(`/${kebabCase(route)}?${new URLSearchParams(params)}`);
   }
 
+  /** Closes the app and deletes its cache, drafts and queue. */
+  async clearStorage(): Promise<void> {
+    await this.page.goto('/metadata.json');
+    await this.page.evaluate(() => localStorage.clear());
+  }
+
   getButton(name: string | RegExp): Locator {
     return this.page.getByRole('button', { name, exact: true }).last();
   }
