@@ -1,6 +1,7 @@
 import { t } from 'i18next';
+import clamp from 'lodash/clamp';
 import { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect, Text as SvgText } from 'react-native-svg';
 
 import { fontFamilies, typeScale } from '@/constants/metrics';
@@ -27,6 +28,7 @@ interface BarChartProps {
   onSelect: (index: number | undefined) => void;
 }
 
+/** The bars are too narrow to be targets, so the chart is one control: a tap selects the nearest bar. */
 export function BarChart({ bars, selectedIndex, onSelect }: BarChartProps) {
   const { colors, tones } = useTheme();
   const [width, setWidth] = useState(0);
@@ -39,8 +41,28 @@ export function BarChart({ bars, selectedIndex, onSelect }: BarChartProps) {
   const ticks = [...new Set(min < 0 ? [min, 0, max] : [0, max / 2, max])];
   const font = { fontSize: typeScale.label.fontSize, fontFamily: fontFamilies.medium, fill: colors.textSecondary };
 
+  const selectBar = (index: number) => onSelect(clamp(index, 0, bars.length - 1));
+  const toggleTouchedBar = ({ nativeEvent }: GestureResponderEvent) => {
+    const index = Math.floor((nativeEvent.locationX - PLOT.left) / slotWidth);
+    if (index === selectedIndex) onSelect(undefined);
+    else selectBar(index);
+  };
+
   return (
-    <View style={styles.chart} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+    <View
+      accessible
+      role="slider"
+      aria-label={t('common.chart')}
+      aria-valuetext={bars[emphasisedIndex]?.description}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent }) =>
+        selectBar(emphasisedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
+      }
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={toggleTouchedBar}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      style={styles.chart}
+    >
       {width > 0 && (
         <Svg aria-hidden width={width} height={HEIGHT}>
           {ticks.map((tick) => (
@@ -91,17 +113,6 @@ export function BarChart({ bars, selectedIndex, onSelect }: BarChartProps) {
           })}
         </Svg>
       )}
-      <View style={styles.targets}>
-        {bars.map(({ description }, index) => (
-          <Pressable
-            key={index}
-            role="button"
-            aria-label={description}
-            style={styles.target}
-            onPress={() => onSelect(index === selectedIndex ? undefined : index)}
-          />
-        ))}
-      </View>
     </View>
   );
 }
@@ -115,7 +126,6 @@ function formatTick(value: number): string {
 }
 
 const styles = StyleSheet.create({
-  chart: { height: HEIGHT },
-  targets: { position: 'absolute', top: 0, bottom: 0, left: PLOT.left, right: 0, flexDirection: 'row' },
-  target: { flex: 1 },
+  // A touch's locationX is relative to the touched view, so the bars take no touches.
+  chart: { height: HEIGHT, pointerEvents: 'box-only' },
 });

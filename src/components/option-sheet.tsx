@@ -28,6 +28,7 @@ export function OptionSheet<Value extends string>({
             tone={option.value === value ? 'blue' : 'slate'}
             trailing={option.value === value && <Icon name="check-circle" size={24} color="primary" />}
             hasChevron={false}
+            isSelected={option.value === value}
             onPress={() => {
               onClose();
               onChange(option.value);

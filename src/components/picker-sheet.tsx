@@ -79,6 +79,7 @@ export function PickerList<Choice extends { id: string }>({
         <ListRow
           {...row}
           tone={isSelected ? 'blue' : 'slate'}
+          isSelected={isSelected}
           onPress={() => setSelection(isSelected ? others : [...selection, choice])}
           trailing={
             <Row gap="md">

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -33,8 +33,10 @@ interface RecordListProps<Item> {
   renderRow: (row: Item, index: number) => ReactElement;
   /** The default is the row's id. */
   getKey?: (row: Item) => string;
-  /** A SummaryCard or filters, above the search field. */
+  /** Content that belongs to the screen even without rows, such as the record that the list is about. */
   header?: ReactNode;
+  /** Segments or counters that narrow the list. An empty list hides them behind a button. */
+  filters?: ReactNode;
   search?: Search;
   searchPlaceholder?: string;
   /** A scan or filter button beside the search field. */
@@ -46,13 +48,40 @@ interface RecordListProps<Item> {
 
 /** A virtualised list with paging, search, pull to refresh and every state. */
 export function RecordList<Item extends object>(props: RecordListProps<Item>) {
-  const { query, renderRow, getKey = getId, header, search, searchPlaceholder, searchAccessory } = props;
+  const {
+    query,
+    renderRow,
+    getKey = getId,
+    header,
+    filters,
+    search,
+    searchPlaceholder,
+    searchAccessory,
+    empty,
+  } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const paddingBottom = useBottomPadding();
   const refreshControl = useRefreshControl(query.refetch);
   const rows = query.data?.pages.flatMap((page) => page.data) ?? [];
   const isNarrowed = Boolean(search?.text || search?.query || props.isFiltered);
+  const [areFiltersRequested, setAreFiltersRequested] = useState(false);
+  const canNarrow = rows.length > 0 || isNarrowed || query.isPlaceholderData;
+  const hidesFilters = Boolean(filters) && !canNarrow && !query.isPending && !areFiltersRequested;
+  // The default filter can hide every record, for example when all are archived.
+  const emptyActions = (
+    <>
+      {empty.actions}
+      {hidesFilters && (
+        <Button
+          variant="text"
+          icon="filter-variant"
+          label={t('common.showFilters')}
+          onPress={() => setAreFiltersRequested(true)}
+        />
+      )}
+    </>
+  );
   // A covered screen can measure its rows as 0 high. A list that empties then would draw no later row, so it remounts.
   const isCoveredAndEmpty = !useIsFocused() && rows.length === 0;
 
@@ -77,7 +106,8 @@ export function RecordList<Item extends object>(props: RecordListProps<Item>) {
           {query.data && <OfflineBanner updatedAt={query.dataUpdatedAt} />}
           {query.data && <StaleDataNotice error={query.error} onRetry={() => void query.refetch()} />}
           {header}
-          {search && (rows.length > 0 || isNarrowed || query.isPlaceholderData) && (
+          {!hidesFilters && filters}
+          {search && canNarrow && (
             <Row>
               <SearchField search={search} placeholder={searchPlaceholder ?? t('common.search')} />
               {searchAccessory}
@@ -85,7 +115,9 @@ export function RecordList<Item extends object>(props: RecordListProps<Item>) {
           )}
         </Column>
       }
-      ListEmptyComponent={<ListPlaceholder query={query} isNarrowed={isNarrowed} empty={props.empty} />}
+      ListEmptyComponent={
+        <ListPlaceholder query={query} isNarrowed={isNarrowed} empty={{ ...empty, actions: emptyActions }} />
+      }
       ListFooterComponent={query.isFetchingNextPage ? <ActivityIndicator color={colors.primary} /> : null}
     />
   );
@@ -132,7 +164,7 @@ function getId(row: object): string {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   header: { gap: 10, paddingBottom: spacing.sm },
   row: { paddingBottom: spacing.sm },
 });

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import chunk from 'lodash/chunk';
+import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
-import { radii } from '@/constants/metrics';
+import { radii, sizes } from '@/constants/metrics';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Text } from './text';
@@ -43,20 +44,30 @@ export function Counter({ label, value, tone, onPress, isSelected }: CounterProp
   );
 }
 
-/** Fills its width with counters, and wraps if they need more. */
+/** Fills its width with counters. They wrap in pairs, so that four make two even rows. */
 export function CounterRow({ children }: { children: ReactNode }) {
-  return <View style={styles.row}>{children}</View>;
+  return (
+    <View style={styles.row}>
+      {chunk(Children.toArray(children), 2).map((pair, index) => (
+        <View key={index} style={[styles.row, styles.pair, { flexGrow: pair.length }]}>
+          {pair}
+        </View>
+      ))}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
   counter: {
     flexGrow: 1,
+    minWidth: sizes.touch,
     minHeight: 58,
     borderRadius: radii.tile,
     borderWidth: 1,
-    paddingHorizontal: 10,
+    paddingHorizontal: 9,
     paddingVertical: 6,
     justifyContent: 'center',
   },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  pair: { maxWidth: '100%' },
 });

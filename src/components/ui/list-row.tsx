@@ -5,9 +5,12 @@ import type { Tone } from '@/constants/colors';
 import { sizes, spacing } from '@/constants/metrics';
 
 import { Icon, IconBadge, type IconName } from './icon';
-import { Column } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+/** A trailing element that leaves the title less than this moves below it. */
+const MIN_TITLE_WIDTH = 100;
 
 interface ListRowProps {
   title: string;
@@ -25,6 +28,8 @@ interface ListRowProps {
   onPress?: () => void;
   /** The default is true for a pressable row without a trailing element. */
   hasChevron?: boolean;
+  /** For a row that is one of several choices. */
+  isSelected?: boolean;
 }
 
 export function ListRow(props: ListRowProps) {
@@ -32,31 +37,37 @@ export function ListRow(props: ListRowProps) {
   const hasChevron = props.hasChevron ?? Boolean(onPress && !trailing);
   const Container = onPress ? Touchable : View;
   return (
-    <Container onPress={onPress} style={styles.row}>
+    <Container aria-selected={props.isSelected} onPress={onPress} style={styles.row}>
       {leading ?? (icon && <IconBadge name={icon} tone={tone} />)}
-      <Column gap="none" flex={1}>
-        <Text weight="semibold" numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="meta" color="textSecondary" numberOfLines={2}>
-            {subtitle}
+      <View style={styles.content}>
+        <Column gap="none" style={styles.labels}>
+          <Text weight="semibold" numberOfLines={2}>
+            {title}
           </Text>
-        ) : null}
-      </Column>
-      {trailing}
-      {value !== undefined && (
-        <Column gap="none" align="flex-end">
-          <Text weight="bold" tone={valueTone} isNumeric>
-            {value}
-          </Text>
-          {valueCaption ? (
-            <Text variant="meta" color="textSecondary" isNumeric>
-              {valueCaption}
+          {subtitle ? (
+            <Text variant="meta" color="textSecondary" numberOfLines={3}>
+              {subtitle}
             </Text>
           ) : null}
         </Column>
-      )}
+        {(Boolean(trailing) || value !== undefined) && (
+          <Row wrap justify="flex-end" style={styles.trailing}>
+            {trailing}
+            {value !== undefined && (
+              <Column gap="none" align="flex-end">
+                <Text weight="bold" tone={valueTone} isNumeric>
+                  {value}
+                </Text>
+                {valueCaption ? (
+                  <Text variant="meta" color="textSecondary" isNumeric>
+                    {valueCaption}
+                  </Text>
+                ) : null}
+              </Column>
+            )}
+          </Row>
+        )}
+      </View>
       {hasChevron && (
         <View style={styles.chevron}>
           <Icon name="chevron-right" color="controlOutline" />
@@ -66,15 +77,15 @@ export function ListRow(props: ListRowProps) {
   );
 }
 
-/** A label with its value, for the facts of a record. */
+/** A label with its value, for the facts of a record. A long value moves below the label. */
 export function FactRow({ label, value, onPress }: { label: string; value: string; onPress?: () => void }) {
   const Container = onPress ? Touchable : View;
   return (
     <Container onPress={onPress} style={[styles.row, styles.fact]}>
-      <Text color="textSecondary" style={styles.factLabel}>
+      <Text color="textSecondary" style={styles.factText}>
         {label}
       </Text>
-      <Text weight="semibold" color={onPress ? 'primary' : 'text'} align="right" style={styles.factValue}>
+      <Text weight="semibold" color={onPress ? 'primary' : 'text'} style={styles.factText}>
         {value}
       </Text>
     </Container>
@@ -91,7 +102,15 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   chevron: { marginHorizontal: -6 },
-  fact: { minHeight: sizes.touch },
-  factLabel: { maxWidth: '55%' },
-  factValue: { flex: 1 },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md, rowGap: 2 },
+  labels: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TITLE_WIDTH },
+  trailing: { marginLeft: 'auto', maxWidth: '100%' },
+  fact: {
+    minHeight: sizes.touch,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    rowGap: 2,
+  },
+  factText: { maxWidth: '100%' },
 });

@@ -1,11 +1,14 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { radii, sizes, spacing } from '@/constants/metrics';
+import { radii, sizes } from '@/constants/metrics';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+const CONTROL_PADDING = 2;
+const MAX_WRAPPING_OPTIONS = 5;
 
 export interface Option<Value extends string> {
   value: Value;
@@ -19,55 +22,77 @@ interface SegmentedControlProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-/** Fills its width with the options, and scrolls if they need more. */
+/** Fills its width with the options. A few wrap if they need more, and many scroll. */
 export function SegmentedControl<Value extends string>({ options, value, onChange }: SegmentedControlProps<Value>) {
   const { colors } = useTheme();
+  const segments = options.map((option) => (
+    <Segment
+      key={option.value}
+      {...option}
+      isSelected={option.value === value}
+      onPress={() => onChange(option.value)}
+    />
+  ));
   return (
-    <ScrollView
-      horizontal
-      role="tablist"
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={[styles.control, { backgroundColor: colors.input, borderColor: colors.outline }]}
-      contentContainerStyle={styles.segments}
+    <View role="tablist" style={[styles.control, { backgroundColor: colors.input, borderColor: colors.outline }]}>
+      {options.length > MAX_WRAPPING_OPTIONS ? (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.scrollContent}
+        >
+          {segments}
+        </ScrollView>
+      ) : (
+        segments
+      )}
+    </View>
+  );
+}
+
+function Segment({ label, icon, isSelected, onPress }: Option<string> & { isSelected: boolean; onPress: () => void }) {
+  const { colors } = useTheme();
+  const color = isSelected ? 'primary' : 'textSecondary';
+  return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      hitSlop={CONTROL_PADDING}
+      onPress={onPress}
+      style={[styles.segment, isSelected && { backgroundColor: colors.card, borderColor: colors.primary }]}
     >
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        const color = isSelected ? 'primary' : 'textSecondary';
-        return (
-          <Touchable
-            key={option.value}
-            role="tab"
-            aria-label={option.label}
-            aria-selected={isSelected}
-            hitSlop={spacing.xs}
-            onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && { backgroundColor: colors.card, borderColor: colors.primary }]}
-          >
-            {option.icon && <Icon name={option.icon} size={16} color={color} />}
-            <Text variant="meta" weight="semibold" color={color} numberOfLines={1}>
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </ScrollView>
+      {icon && <Icon name={icon} size={16} color={color} />}
+      <Text variant="meta" weight="semibold" color={color} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  control: { flexGrow: 0, flexShrink: 0, borderRadius: radii.control, borderWidth: 1 },
-  segments: { flexGrow: 1, padding: 3 },
+  control: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: CONTROL_PADDING,
+    borderRadius: radii.control,
+    borderWidth: 1,
+  },
+  scrollContent: { flexGrow: 1 },
   segment: {
     flexGrow: 1,
-    minHeight: sizes.touch - 8,
+    minWidth: sizes.touch,
+    maxWidth: '100%',
+    minHeight: sizes.touch - 2 * CONTROL_PADDING,
     borderRadius: 13,
     borderWidth: 1.5,
     borderColor: 'transparent',
-    paddingHorizontal: 10,
+    paddingHorizontal: 8,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
   },
+  label: { flexShrink: 1 },
 });

@@ -3,7 +3,7 @@ import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { fontFamilies, typeScale } from '@/constants/metrics';
+import { fontFamilies, sizes, typeScale } from '@/constants/metrics';
 import { useTheme } from '@/hooks/use-theme';
 import { parseDecimalInput, toDecimalInput } from '@/lib/decimal-input';
 import { parseDecimal } from '@/lib/schemas';
@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     alignSelf: 'stretch',
+    minWidth: sizes.touch,
     marginHorizontal: -8,
     textAlign: 'center',
     fontSize: typeScale.title.fontSize,

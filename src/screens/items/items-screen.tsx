@@ -42,7 +42,7 @@ export function ItemsScreen() {
         searchPlaceholder={t('items.searchPlaceholder')}
         searchAccessory={<StockScanButton />}
         isFiltered={status !== 'active'}
-        header={
+        filters={
           <SegmentedControl
             options={STATUS_FILTERS.map((value) => ({ value, label: t(`items.filters.${value}`) }))}
             value={status}
