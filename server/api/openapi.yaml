@@ -14362,8 +14362,11 @@ components:
         name:
           description: Empty for an unnamed operation.
           type: string
-        operator_name:
+        operator_id:
           description: Who booked last.
+          format: uuid
+          type: string
+        operator_name:
           type: string
         planned_minutes:
           $ref: '#/components/schemas/Decimal'

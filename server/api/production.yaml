@@ -319,7 +319,8 @@ components:
         scrap_qty: { $ref: './common.yaml#/components/schemas/Decimal' }
         worked_seconds: { description: Without the time since running_since., type: integer, format: int32 }
         running_since: { type: string, format: date-time }
-        operator_name: { description: Who booked last., type: string }
+        operator_id: { description: Who booked last., type: string, format: uuid }
+        operator_name: { type: string }
     WorkOrder:
       description: >-
         good_qty is the last operation's, and scrap_qty is that of all operations. actual_routing_cost prices the

@@ -70,20 +70,21 @@ export function useQueuedPosting<Type extends ScanEventType>(
 }
 
 /**
- * Returns, in order, the postings of `type` on a record that its data does not include yet: those in the queue,
- * and those confirmed after `dataUpdatedAt` of the record's query. It omits refused ones.
+ * Returns, in order, the postings that data fetched at `dataUpdatedAt` does not include: those in the queue, and those
+ * confirmed since. It omits refused ones.
  */
+export function useUnsyncedPostings(dataUpdatedAt: number): Posting[] {
+  const { posted, postings } = useQueueStore();
+  return [...posted, ...postings].filter(({ refusal, postedAt = Infinity }) => !refusal && postedAt > dataUpdatedAt);
+}
+
+/** Returns the unsynced postings of `type` on one record, or on all records. */
 export function usePendingPostings<Type extends ScanEventType>(
   type: Type,
   recordId: string | undefined,
-  dataUpdatedAt = Infinity,
+  dataUpdatedAt: number,
 ): Posting<Type>[] {
-  const { posted, postings } = useQueueStore();
-  return [...posted, ...postings].filter(
-    (posting) =>
-      posting.type === type &&
-      !posting.refusal &&
-      (posting.postedAt === undefined || posting.postedAt > dataUpdatedAt) &&
-      (recordId === undefined || concernsRecord(posting, recordId)),
+  return useUnsyncedPostings(dataUpdatedAt).filter(
+    (posting) => posting.type === type && (recordId === undefined || concernsRecord(posting, recordId)),
   ) as Posting<Type>[];
 }

@@ -24,18 +24,19 @@ function getChangedType({ record_type: recordType, site_id: changedSiteId }: Hub
 /** Keeps the site's open orders, locations and codes on the phone, for work without a network. */
 export function usePrefetch(): void {
   const siteId = useSite().id;
-  const { permissions } = useMe();
+  const { id: userId, permissions } = useMe();
   const isOnline = useIsOnline();
 
   useEffect(() => {
     if (!isOnline) return;
     const controller = new AbortController();
+    const scope = { siteId, userId, permissions, signal: controller.signal };
     const staleTypes = new Set<ScanType>();
     const fetchStaleTypes = async () => {
       const types = [...staleTypes];
       staleTypes.clear();
       for (const type of types) {
-        await prefetchType(type, { siteId, permissions, signal: controller.signal }).catch(() => staleTypes.add(type));
+        await prefetchType(type, scope).catch(() => staleTypes.add(type));
       }
     };
     const scheduleFetch = throttle(() => void fetchStaleTypes(), MIN_INTERVAL_MS);
@@ -67,5 +68,5 @@ export function usePrefetch(): void {
       scheduleFetch.cancel();
       unsubscribe();
     };
-  }, [isOnline, siteId, permissions]);
+  }, [isOnline, siteId, userId, permissions]);
 }

@@ -27,3 +27,6 @@ export function readCachedPages<Row>(key: string[]): { rows: Row[]; isComplete: 
   while (pages[pages.length - 1]?.next_cursor);
   return { rows: pages.flatMap((page) => page?.data ?? []), isComplete: pages.every(Boolean) };
 }
+
+/** Returns when cachePages last stored `key`, or 0 if it never did. */
+export const getPagesUpdatedAt = (key: string[]): number => queryClient.getQueryState([...key, 0])?.dataUpdatedAt ?? 0;

@@ -5,8 +5,10 @@ import {
   listLocations,
   listOpenSalesOrders,
   listPurchaseOrders,
+  listQueuedOperations,
   listWorkOrders,
   type Permission,
+  type QueuedOperation,
   type ScanType,
 } from './generated';
 import {
@@ -17,6 +19,8 @@ import {
 } from './generated/@tanstack/react-query.gen';
 import { fetchAllPages } from './all-pages';
 import type { Page } from './paging';
+import { getQueueOptions, getQueueWorkCentresOptions, type QueueFilter } from './production';
+import { isResponseAmbiguous } from './projected-queries';
 import { queryClient } from './query-cache';
 import { prefetchCodes, prefetchStock } from './scan-codes';
 
@@ -31,6 +35,8 @@ interface RecordSource {
 }
 
 const PAGE_SIZE = 200;
+/** 1,000 operations stay below the size limit of a stored query. */
+const MAX_QUEUE_PAGE_COUNT = 5;
 
 const RECORD_SOURCES: Partial<Record<ScanType, RecordSource>> = {
   location: { permission: 'stock.read', list: listLocations, getQueryKey: getLocationQueryKey },
@@ -49,12 +55,14 @@ const RECORD_SOURCES: Partial<Record<ScanType, RecordSource>> = {
 
 interface PrefetchScope {
   siteId: string;
+  userId: string;
   permissions: Permission[];
   signal: AbortSignal;
 }
 
-/** Caches a site's codes of one type and, with them what work on those records needs. */
-export async function prefetchType(type: ScanType, { siteId, permissions, signal }: PrefetchScope): Promise<void> {
+/** Caches a site's codes of one type, and the data that work on those records needs. */
+export async function prefetchType(type: ScanType, scope: PrefetchScope): Promise<void> {
+  const { siteId, permissions, signal } = scope;
   const source = RECORD_SOURCES[type];
   if (source && permissions.includes(source.permission)) {
     const startedAt = Date.now();
@@ -67,12 +75,43 @@ export async function prefetchType(type: ScanType, { siteId, permissions, signal
   }
   if (type === 'lot' && permissions.includes('stock.write')) await prefetchStock(siteId, signal);
   await prefetchCodes(siteId, type, signal);
+  if (type === 'work_order' && permissions.includes('wo.complete')) await prefetchQueues(scope);
+}
+
+/** Caches every Shop Floor queue from one list of the site's unfinished operations. */
+async function prefetchQueues({ siteId, userId, signal }: PrefetchScope): Promise<void> {
+  const workCentres = (await queryClient.fetchQuery(getQueueWorkCentresOptions(siteId))).data;
+  const startedAt = Date.now();
+  const pages = await fetchAllPages(
+    (cursor) => listQueuedOperations({ query: { site_id: siteId, limit: PAGE_SIZE, cursor }, signal }),
+    MAX_QUEUE_PAGE_COUNT,
+  );
+  const rows = pages.flatMap((page) => page.data);
+  const seedQueue = (filter: QueueFilter, data: QueuedOperation[]) =>
+    seedQuery(
+      getQueueOptions(siteId, filter).queryKey,
+      { pages: [{ data, next_cursor: null }], pageParams: [{}] },
+      startedAt,
+    );
+
+  seedQueue({}, rows);
+  seedQueue(
+    { mine: true },
+    rows.filter(({ operation }) => operation.operator_id === userId),
+  );
+  for (const { id } of workCentres) {
+    seedQueue(
+      { work_centre_id: id },
+      rows.filter(({ operation }) => operation.work_centre_id === id),
+    );
+  }
 }
 
 function seedQuery(queryKey: QueryKey, record: object, updatedAt: number): void {
   const query = queryClient.getQueryCache().build(queryClient, queryClient.defaultQueryOptions({ queryKey }));
   // A screen refetches its own query, and an unchanged record is not worth a write to storage.
   if (query.isActive() || query.state.dataUpdatedAt > updatedAt || isEqual(query.state.data, record)) return;
+  if (isResponseAmbiguous(query, updatedAt)) return;
   queryClient.setQueryData(queryKey, record, { updatedAt });
   // A row can lack the optional sections of its detail, so opening it still refetches.
   query.invalidate();

@@ -13,10 +13,13 @@ import {
   getWorkOrderOptions,
   listOperationLogsInfiniteOptions,
   listQueuedOperationsInfiniteOptions,
+  listWorkCentresOptions,
   listWorkOrdersInfiniteOptions,
 } from './generated/@tanstack/react-query.gen';
 import { usePagedQuery } from './paging';
 import type { CommandOptions } from './use-command';
+
+const MAX_QUEUE_COUNT = 200;
 
 export function useWorkOrders(filter: ListWorkOrdersData['query']) {
   const site = useSite();
@@ -31,10 +34,18 @@ export function saveWorkOrder(id: string | undefined, body: WorkOrderInput, opti
   return id ? updateWorkOrder({ path: { id }, body }) : createWorkOrder({ body, ...options });
 }
 
-export function useQueuedOperations(filter: ListQueuedOperationsData['query']) {
-  const site = useSite();
-  return usePagedQuery(listQueuedOperationsInfiniteOptions({ query: { site_id: site.id, ...filter } }));
-}
+export type QueueFilter = Pick<NonNullable<ListQueuedOperationsData['query']>, 'mine' | 'work_centre_id'>;
+
+export const getQueueOptions = (siteId: string, filter: QueueFilter) =>
+  listQueuedOperationsInfiniteOptions({ query: { site_id: siteId, ...filter } });
+
+export const useQueuedOperations = (filter: QueueFilter) => usePagedQuery(getQueueOptions(useSite().id, filter));
+
+/** Lists the work centres that Shop Floor offers a queue for. */
+export const getQueueWorkCentresOptions = (siteId: string) =>
+  listWorkCentresOptions({ query: { site_id: siteId, limit: MAX_QUEUE_COUNT } });
+
+export const useQueueWorkCentres = () => useQuery(getQueueWorkCentresOptions(useSite().id)).data?.data;
 
 export function useOperationLogs(workOrderId: string) {
   return usePagedQuery(listOperationLogsInfiniteOptions({ query: { wo_id: workOrderId } }));

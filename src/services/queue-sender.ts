@@ -8,6 +8,7 @@ import { changePosting, type Posting, removePosting, updateQueue, useQueueStore 
 
 import { postScanEvent, type Problem } from './generated';
 import { getProblem } from './problem';
+import { guardProjectedQueries } from './projected-queries';
 import { queryClient } from './query-cache';
 import { resolveQueuedScans } from './scan';
 
@@ -48,6 +49,7 @@ export function startSender(): () => void {
     internalErrorCount: 0,
   };
   activeSender = sender;
+  guardProjectedQueries();
   return () => {
     sender.controller.abort();
     clearTimeout(sender.retryTimer);
@@ -63,10 +65,11 @@ export function sendQueue(): void {
 async function runSender(sender: Sender): Promise<void> {
   sender.isSending = true;
   clearTimeout(sender.retryTimer);
-  const { posted } = useQueueStore.getState();
+  let hasAnswer = false;
   try {
     for (let next = findNextPosting(sender); next; next = findNextPosting(sender)) {
       await sendPosting(sender, next);
+      hasAnswer = true;
       sender.failureCount = 0;
       sender.internalErrorCount = 0;
     }
@@ -77,7 +80,7 @@ async function runSender(sender: Sender): Promise<void> {
   sender.isSending = false;
   if (sender.controller.signal.aborted) return;
   for (const { id } of useQueueStore.getState().postings) takeWaiter(id)?.onDone({ status: 'queued' });
-  if (useQueueStore.getState().posted !== posted) void queryClient.invalidateQueries();
+  if (hasAnswer) void queryClient.invalidateQueries();
   void resolveQueuedScans();
 }
 

@@ -1,6 +1,10 @@
-import { cachePages, fetchAllPages, readCachedPages } from './all-pages';
+import { t } from 'i18next';
+
+import type { Reference } from '@/lib/schemas';
+
+import { cachePages, fetchAllPages, getPagesUpdatedAt, readCachedPages } from './all-pages';
 import { listScanCodes, listStockLots, type ScanMatch, type ScanType, type StockLot } from './generated';
-import { queryClient } from './query-cache';
+import { listUnansweredPostings } from './projected-queries';
 
 export const CODE_TYPES = ['location', 'work_order', 'purchase_order', 'sales_order', 'asset', 'item', 'lot'] as const;
 
@@ -21,18 +25,29 @@ export function listCachedCodes(siteId: string, types: readonly ScanType[] = COD
   return types.flatMap((type) => readCachedPages<ScanMatch>(getCodesKey(siteId, type)).rows);
 }
 
+/** Names a location from the prefetched codes. One that they lack gets a generic name. */
+export function getCachedLocation(siteId: string, id: string): Reference {
+  return {
+    id,
+    name: listCachedCodes(siteId, ['location']).find((code) => code.id === id)?.code ?? t('stock.locations.one'),
+  };
+}
+
 export function getCodesAgeMs(siteId: string, type: ScanType): number {
-  return Date.now() - (queryClient.getQueryState([...getCodesKey(siteId, type), 0])?.dataUpdatedAt ?? 0);
+  return Date.now() - getPagesUpdatedAt(getCodesKey(siteId, type));
 }
 
 export async function prefetchStock(siteId: string, signal: AbortSignal): Promise<void> {
   const fetchPage = (cursor?: string) =>
     listStockLots({ query: { site_id: siteId, limit: STOCK_PAGE_SIZE, cursor }, signal });
-  cachePages(getStockKey(siteId), await fetchAllPages(fetchPage, MAX_STOCK_PAGE_COUNT));
+  const startedAt = Date.now();
+  const pages = await fetchAllPages(fetchPage, MAX_STOCK_PAGE_COUNT);
+  // These pages may include a posting of that time, and the count and move forms would add it again.
+  if (listUnansweredPostings(startedAt).length === 0) cachePages(getStockKey(siteId), pages);
 }
 
-/** Returns the site's prefetched stock rows, or undefined unless the phone has all of them. */
-export function listCachedStock(siteId: string): StockLot[] | undefined {
+/** Returns the site's prefetched stock, or undefined unless the phone has all of it. */
+export function getCachedStock(siteId: string): { rows: StockLot[]; updatedAt: number } | undefined {
   const { rows, isComplete } = readCachedPages<StockLot>(getStockKey(siteId));
-  return isComplete ? rows : undefined;
+  return isComplete ? { rows, updatedAt: getPagesUpdatedAt(getStockKey(siteId)) } : undefined;
 }

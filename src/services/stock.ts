@@ -24,7 +24,7 @@ import {
 } from './generated/@tanstack/react-query.gen';
 import { type Page, usePagedQuery } from './paging';
 import { isNetworkError } from './problem';
-import { listCachedCodes, listCachedStock } from './scan-codes';
+import { getCachedStock, listCachedCodes } from './scan-codes';
 import type { CommandOptions } from './use-command';
 
 const MAX_PAGE_SIZE = 200;
@@ -44,31 +44,37 @@ export function useStockLots(filter: LotFilter, isEnabled = true) {
   return usePagedQuery({ ...listStockLotsInfiniteOptions({ query }), enabled: isEnabled });
 }
 
-/**
- * Loads every page. The rows are undefined until all are there. If the server cannot be reached they come from the
- * site's prefetched stock, which may be some minutes old.
- */
-export function useAllStockLots(filter: LotFilter, isEnabled = true): { rows?: StockLot[]; isLoading: boolean } {
+export interface AllStockLots {
+  /** Undefined until every page is there. */
+  rows?: StockLot[];
+  /** When the rows were fetched. */
+  updatedAt: number;
+  isLoading: boolean;
+}
+
+/** Loads every page. While the server cannot be reached, the site's prefetched stock is used if it is newer. */
+export function useAllStockLots(filter: LotFilter, isEnabled = true): AllStockLots {
   const site = useSite();
   const query = useStockLots({ ...filter, limit: MAX_PAGE_SIZE }, isEnabled);
-  const { hasNextPage, isFetching, isError, isPlaceholderData, fetchNextPage } = query;
+  const { hasNextPage, isFetching, isError, isPlaceholderData, fetchNextPage, dataUpdatedAt } = query;
   useEffect(() => {
     if (hasNextPage && !isFetching && !isError) void fetchNextPage();
   }, [hasNextPage, isFetching, isError, fetchNextPage]);
 
-  const loadedRows = hasNextPage || isPlaceholderData ? undefined : query.data?.pages.flatMap((page) => page.data);
-  const rows = loadedRows ?? (isNetworkError(query.error) ? listPrefetchedLots(site.id, filter) : undefined);
-  return { rows, isLoading: isEnabled && !rows && !isError };
+  const rows = hasNextPage || isPlaceholderData ? undefined : query.data?.pages.flatMap((page) => page.data);
+  const isOtherSite = rows?.some((row) => row.site_id !== site.id);
+  const cached = isNetworkError(query.error) && !isOtherSite ? getCachedStock(site.id) : undefined;
+  if (cached && (!rows || cached.updatedAt > dataUpdatedAt)) {
+    return { ...cached, rows: cached.rows.filter((row) => matchesLotFilter(row, filter)), isLoading: false };
+  }
+  return { rows, updatedAt: dataUpdatedAt, isLoading: isEnabled && !rows && !isError };
 }
 
-function listPrefetchedLots(siteId: string, { item_id: itemId, location_id: locationId, lot }: LotFilter) {
-  return listCachedStock(siteId)?.filter(
-    (row) =>
-      (!itemId || row.item_id === itemId) &&
-      (!locationId || row.location_id === locationId) &&
-      (!lot || row.lot === lot),
-  );
-}
+export const matchesLotFilter = (
+  row: StockLot,
+  { item_id: itemId, location_id: locationId, lot }: LotFilter,
+): boolean =>
+  (!itemId || row.item_id === itemId) && (!locationId || row.location_id === locationId) && (!lot || row.lot === lot);
 
 export function useStockMoves(filter: MoveFilter) {
   return usePagedQuery(listStockMovesInfiniteOptions({ query: { ...useSiteScope(filter.location_id), ...filter } }));

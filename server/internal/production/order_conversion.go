@@ -66,6 +66,7 @@ func convertOperation(source operation, orderQty decimal.Decimal) productionapi.
 		ScrapQty:       source.ScrapQty,
 		WorkedSeconds:  source.WorkedSeconds,
 		RunningSince:   source.RunningSince,
+		OperatorID:     source.OperatorID,
 		OperatorName:   source.operatorName,
 	}
 }

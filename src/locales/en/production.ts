@@ -162,6 +162,7 @@ export const production = {
     operationTotal: 'Operation total',
     otherReason: 'Other',
     otherReasonField: 'What went wrong?',
+    outputOptions: 'Lot, location and inspection',
     pause: 'Pause',
     plainLabels: { pause: 'Pause now', complete: 'Finish' },
     progress: 'Progress',

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-import type { WorkOrder, WorkOrderOperation, WorkOrderStatus } from '@/services/generated';
+import type { QueuedOperation, WorkOrder, WorkOrderOperation, WorkOrderStatus } from '@/services/generated';
 import type { Posting } from '@/stores/queue';
 
 // These functions show bookings that the server has not confirmed yet. They decide nothing: the server checks each one.
@@ -35,6 +35,12 @@ function applyBooking(operation: WorkOrderOperation, { occurredAt, payload }: Bo
 /** Returns the operation as it will be after the bookings of its order. */
 export const projectOperation = (operation: WorkOrderOperation, bookings: Booking[]): WorkOrderOperation =>
   bookings.reduce(applyBooking, operation);
+
+/** Returns a queue's row as it will be after `bookings`, which may be of any order. */
+export function projectQueuedOperation(row: QueuedOperation, bookings: Booking[]): QueuedOperation {
+  const orderBookings = bookings.filter(({ payload }) => payload.wo_id === row.wo_id);
+  return { ...row, operation: projectOperation(row.operation, orderBookings) };
+}
 
 function deriveStatus(operations: WorkOrderOperation[]): WorkOrderStatus {
   const statuses = operations.map(({ status }) => status);

@@ -1,3 +1,4 @@
+import { buildLocalFile } from '@dev/testing/fake-files';
 import { setUpApp } from '@dev/testing/render-app';
 import { fireEvent, screen } from '@testing-library/react-native';
 
@@ -31,7 +32,6 @@ const app = setUpApp();
 
 async function openInspection(overrides?: Partial<Inspection>) {
   app.server.setFixture('GET /inspections/{id}', { ...inspection, ...overrides });
-  app.server.setList('GET /documents', []);
   await app.open('Inspection', { id: ID });
   await screen.findByText('Diameter');
 }
@@ -63,6 +63,20 @@ test('a failed submission keeps the reading', async () => {
 
   expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Diameter')).toHaveDisplayValue('10');
+});
+
+test('Retry uploads a photo whose upload failed', async () => {
+  await openInspection();
+  app.files.pickedFile = buildLocalFile('hub.jpg', 'pixels', 'image/jpeg');
+  app.server.failRoute('POST /documents', { status: 503 }, { times: 1 });
+  fireEvent.press(screen.getByRole('button', { name: 'Add photo' }));
+  fireEvent.press(await screen.findByText(/^Take a photo/));
+  await screen.findByText('The photo was not uploaded.');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+  expect(await screen.findByRole('button', { name: 'Photo 1' })).toBeOnTheScreen();
+  expect(screen.queryByText('The photo was not uploaded.')).toBeNull();
 });
 
 test('a user who may not complete it sees the checks without inputs', async () => {

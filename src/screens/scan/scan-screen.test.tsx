@@ -11,14 +11,11 @@ import { TEST_SITE } from '@dev/memory-server';
 import { CAMERA_PERMISSION_KEY, simulatedCamera } from '@dev/stand-ins/simulated-camera';
 import { buildItem } from '@dev/testing/item-fixtures';
 import { setUpApp } from '@dev/testing/render-app';
+import { typeCode } from '@dev/testing/scanning';
 
 const app = setUpApp();
 const rim = buildItem({ sku: 'RIM', name: 'Road rim' });
 const rimMatch: ScanMatch = { type: 'item', id: rim.id, code: rim.sku, name: rim.name, unit: rim.unit };
-
-async function typeCode(text: string) {
-  fireEvent(await screen.findByLabelText('Type a code'), 'submitEditing', { nativeEvent: { text } });
-}
 
 function changeAppState(status: AppStateStatus) {
   const { calls } = jest.spyOn(AppState, 'addEventListener').mock;

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import compact from 'lodash/compact';
+import partition from 'lodash/partition';
 import uniq from 'lodash/uniq';
 import { type Control, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,11 +14,11 @@ import { LoadingState } from '@/components/state-view';
 import { Button, Card, Notice, Row } from '@/components/ui';
 import { useQueuedPosting } from '@/hooks/use-posting';
 import { useSite } from '@/hooks/use-session';
+import { formatQty } from '@/lib/format';
 import type { ScannedRecord } from '@/lib/scan/scanned-record';
 import { useRouteParams } from '@/navigation/hooks';
 import type { Problem } from '@/services/generated';
 import { describeProblem } from '@/services/problem';
-import { useAllStockLots } from '@/services/stock';
 import { askChoice } from '@/stores/overlays';
 
 import {
@@ -33,6 +34,8 @@ import {
 } from './count-form';
 import { CountLines } from './count-lines';
 import { PostingStart } from './posting-start';
+import { UNKNOWN_LOT } from './projection/project-lots';
+import { useProjectedLots } from './projection/use-projected-lots';
 import { useStockPosting } from './use-stock-posting';
 
 export function CountScreen() {
@@ -40,7 +43,7 @@ export function CountScreen() {
   const site = useSite();
   const { itemId, queuedEventId, ...params } = useRouteParams<'StockCount'>() ?? {};
   const queued = useQueuedPosting('stock_count', queuedEventId);
-  const { rows, isLoading } = useAllStockLots({ item_id: itemId }, Boolean(itemId));
+  const { rows, isLoading } = useProjectedLots({ item_id: itemId }, { isEnabled: Boolean(itemId) });
   const locationId =
     queued?.payload.location_id ?? params.locationId ?? rows?.[0]?.location_id ?? site.default_location_id;
   const isItemBooked = rows?.some((row) => row.location_id === locationId);
@@ -89,8 +92,9 @@ function CountForm({ defaultValues, itemId, queuedEventId, refusal, draftKey }: 
   const form = useForm({ resolver: zodResolver(countSchema), defaultValues });
   const { control } = form;
   const locationId = useWatch({ control, name: 'location' })?.id;
-  const { rows, isLoading } = useAllStockLots({ location_id: locationId });
-  const book = rows && buildBook(rows);
+  const { rows, isLoading } = useProjectedLots({ location_id: locationId }, { queuedEventId });
+  const [unnamedRows, namedRows] = partition(rows, ({ lot }) => lot === UNKNOWN_LOT);
+  const book = rows && buildBook(namedRows);
   const bookLots = [...(book?.values() ?? [])].filter(({ item }) => !itemId || item.id === itemId);
 
   const buildDraft = async (count: Count) => {
@@ -150,6 +154,9 @@ function CountForm({ defaultValues, itemId, queuedEventId, refusal, draftKey }: 
       </Card>
       {!queuedEventId && locationId ? <PendingPostings recordId={locationId} /> : null}
       {!book && !isLoading && <Notice message={t('stock.count.bookUnknown')} />}
+      {unnamedRows.map(({ id, qty, unit, item_name: name }) => (
+        <Notice key={id} message={t('stock.count.lotUnknown', { qty: formatQty(qty, unit), name })} />
+      ))}
       {isLoading && <LoadingState cardCount={2} />}
       <CountLines control={control} book={book} bookLots={bookLots} />
     </FormScreen>

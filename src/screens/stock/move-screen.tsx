@@ -16,12 +16,12 @@ import type { ScannedRecord } from '@/lib/scan/scanned-record';
 import { useRouteParams } from '@/navigation/hooks';
 import type { Problem } from '@/services/generated';
 import { describeProblem } from '@/services/problem';
-import { useAllStockLots } from '@/services/stock';
 
 import { sumQty } from './lot-rows';
 import { buildMoveDraft, getNextStep, listSources, moveSchema, type MoveValues, selectSource } from './move-form';
 import { MoveSources } from './move-sources';
 import { PostingStart, toStockItem } from './posting-start';
+import { useProjectedLots } from './projection/use-projected-lots';
 import { useStockPosting } from './use-stock-posting';
 
 export function MoveScreen() {
@@ -30,7 +30,7 @@ export function MoveScreen() {
   const queued = useQueuedPosting('stock_transfer', params.queuedEventId);
   const payload = queued?.payload;
   const { itemId = payload?.item_id, locationId = payload?.from_location_id, lot = payload?.lot } = params;
-  const { rows, isLoading } = useAllStockLots({ item_id: itemId }, Boolean(itemId) && !queued);
+  const { rows, isLoading } = useProjectedLots({ item_id: itemId }, { isEnabled: Boolean(itemId) && !queued });
   const [onlyRow, ...otherRows] = listSources(rows ?? []).filter(
     (row) => (!lot || row.lot === lot) && (!locationId || row.location_id === locationId),
   );
@@ -76,7 +76,10 @@ function MoveForm({ defaultValues, queuedEventId, refusal }: MoveFormProps) {
   const values = useWatch({ control }) as MoveValues;
   const { item, from_location: from, lot } = values;
   const [isPickingItem, setIsPickingItem] = useState(false);
-  const { rows } = useAllStockLots(item ? { item_id: item.id } : { location_id: from?.id }, Boolean(item ?? from));
+  const { rows } = useProjectedLots(item ? { item_id: item.id } : { location_id: from?.id }, {
+    isEnabled: Boolean(item ?? from),
+    queuedEventId,
+  });
   const { submit, isPending } = useStockPosting(form, {
     queuedEventId,
     resultRoute: 'StockTransfer',

@@ -6,6 +6,7 @@ import type { StockLot } from '@/services/generated';
 
 import { StatusPill } from './lot-rows';
 import { listSources, type MoveValues } from './move-form';
+import { UNKNOWN_LOT } from './projection/project-lots';
 
 const MAX_SOURCE_COUNT = 30;
 
@@ -41,7 +42,10 @@ export function MoveSources({ rows, values, onSelect }: MoveSourcesProps) {
                 )
               }
               title={values.item ? row.location_code : row.item_name}
-              subtitle={joinParts(!values.item && row.sku, t('stock.lotCode', { lot: row.lot }))}
+              subtitle={joinParts(
+                !values.item && row.sku,
+                row.lot === UNKNOWN_LOT ? t('stock.move.lotUnknown') : t('stock.lotCode', { lot: row.lot }),
+              )}
               trailing={row.status === 'quarantine' && <StatusPill status={row.status} />}
               value={formatQty(row.qty, row.unit)}
               valueCaption={row.reservedQty && t('stock.move.reserved', { qty: formatQty(row.reservedQty) })}

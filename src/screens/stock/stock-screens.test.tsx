@@ -1,9 +1,14 @@
+import { buildItem } from '@dev/testing/item-fixtures';
+import { buildPurchaseOrder } from '@dev/testing/purchasing-fixtures';
 import { setUpApp } from '@dev/testing/render-app';
 import { buildLocation, buildStockLot } from '@dev/testing/stock-fixtures';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { ScannedRecord } from '@/lib/scan/scanned-record';
 import type { StockLot } from '@/services/generated';
+import { getPurchaseOrderQueryKey } from '@/services/generated/@tanstack/react-query.gen';
+import type { PostingDraft } from '@/services/postings';
+import { queryClient } from '@/services/query-cache';
 
 import { addScan, buildBook } from './count-form';
 import { listSources } from './move-form';
@@ -42,9 +47,19 @@ test('listSources joins available and reserved stock, and keeps quarantined stoc
 describe('Count', () => {
   const app = setUpApp();
 
-  async function openCount(rows: StockLot[]) {
+  function setStock(rows: StockLot[]) {
     app.server.setFixture('GET /locations/{id}', buildLocation({ id: locationId }));
     app.server.setList('GET /stock-lots', rows);
+  }
+
+  /** Queues a posting that stays queued, because the server is unavailable for postings. */
+  async function queueUnsent(draft: Omit<PostingDraft, 'title' | 'detail'>) {
+    app.server.failRoute('POST /scan-events', { status: 503 });
+    await app.queuePosting({ ...draft, title: 'Posting', detail: '' } as PostingDraft);
+  }
+
+  async function openCount(rows: StockLot[]) {
+    setStock(rows);
     await app.open('StockCount', { locationId });
     fireEvent.press(await screen.findByText('Lot L1'));
     return screen.findByLabelText('Counted Bolt, L1');
@@ -84,6 +99,40 @@ describe('Count', () => {
     postCount();
 
     expect(await screen.findByText(/^Lot L1 of BOLT has been counted again/)).toBeOnTheScreen();
+  });
+
+  test('a lot starts at its quantity after a queued move', async () => {
+    const payload = { item_id: itemId, from_location_id: locationId, to_location_id: 'shelf', qty: '4' };
+    await queueUnsent({ type: 'stock_transfer', payload });
+
+    expect(await openCount([buildStockLot()])).toHaveDisplayValue('6');
+  });
+
+  test('a queued receipt without a lot is named, so that it is not counted twice', async () => {
+    const order = buildPurchaseOrder();
+    const lines = order.lines.map(({ id }) => ({ purchase_order_line_id: id, qty: '7', location_id: locationId }));
+    await queueUnsent({ type: 'receipt', payload: { purchase_order_id: order.id, lines } });
+    queryClient.setQueryData(getPurchaseOrderQueryKey({ path: { id: order.id } }), order);
+
+    await openCount([buildStockLot()]);
+
+    expect(screen.getByText(/^7 of .* Leave it out of this count/)).toBeOnTheScreen();
+  });
+
+  test('Fix opens a refused count with its lines and replaces it', async () => {
+    const payload = { location_id: locationId, lines: [{ item_id: itemId, lot: 'L1', counted_qty: '5' }] };
+    const draft = { type: 'stock_count', payload, title: 'Count A-01', detail: '' } as const;
+    const id = await app.queuePosting(draft, { code: 'insufficient_stock' });
+    setStock([buildStockLot()]);
+    app.server.setFixture('GET /items/{id}', buildItem({ id: itemId, name: 'Bolt' }));
+    await app.open('SyncQueue');
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Fix' }));
+    fireEvent.press(await screen.findByRole('button', { name: 'Increase Counted Bolt, L1' }));
+    postCount();
+
+    const expected = { client_uuid: id, payload: { lines: [{ lot: 'L1', counted_qty: '6' }] } };
+    await waitFor(() => expect(app.server.postedEvents).toMatchObject([expected]));
   });
 
   test('a role without stock.write gets the permission message', async () => {

@@ -3,8 +3,9 @@ import { t } from 'i18next';
 import { z } from 'zod';
 
 import { formatQty } from '@/lib/format';
-import { allowBlank, nonNegativeDecimal, parseDecimal } from '@/lib/schemas';
+import { allowBlank, nonNegativeDecimal, optionalReference, optionalText, parseDecimal } from '@/lib/schemas';
 import type { OperationLogInput, WorkOrder, WorkOrderOperation } from '@/services/generated';
+import { getCachedLocation } from '@/services/scan-codes';
 
 import { getBookedQty, getToDoQty } from './quantities';
 
@@ -33,6 +34,8 @@ export function createBookingSchema({ order, operation, event }: BookingTarget) 
       scrap_qty: qtySchema,
       scrap_reason: z.string().trim(),
       request_inspection: z.boolean(),
+      lot: optionalText,
+      location: optionalReference,
     })
     .superRefine((values, context) => {
       const [goodQty, scrapQty] = [parseQty(values.good_qty), parseQty(values.scrap_qty)];
@@ -47,7 +50,8 @@ export function createBookingSchema({ order, operation, event }: BookingTarget) 
         addIssue('good_qty', t('errors.nothing_booked'));
       }
       if (scrapQty.gt(0) && !values.scrap_reason) addIssue('scrap_reason', t('production.shopFloor.chooseReason'));
-    });
+    })
+    .transform(({ location, ...fields }) => ({ ...fields, location_id: location?.id }));
 }
 
 export type BookingValues = z.input<ReturnType<typeof createBookingSchema>>;
@@ -64,6 +68,8 @@ export function buildBookingValues(
     scrap_qty: refused?.scrap_qty ?? '0',
     scrap_reason: refused?.scrap_reason ?? '',
     request_inspection: refused?.request_inspection ?? false,
+    lot: refused?.lot ?? '',
+    location: refused?.location_id ? getCachedLocation(order.site_id, refused.location_id) : null,
   };
 }
 

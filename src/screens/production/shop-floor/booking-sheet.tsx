@@ -3,7 +3,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { FormError, FormSwitch } from '@/components/form';
+import { FormError } from '@/components/form';
 import { Button, Column, Notice, Row, Sheet, Text } from '@/components/ui';
 import { spacing } from '@/constants/metrics';
 import { usePosting } from '@/hooks/use-posting';
@@ -22,6 +22,7 @@ import {
   parseQty,
 } from './booking-form';
 import { LargeStepper } from './large-stepper';
+import { OutputFields } from './output-fields';
 import { getToDoQty, isLastOperation } from './quantities';
 import { ScrapReasonField } from './scrap-reason-field';
 
@@ -97,12 +98,7 @@ function BookingFields({ refused, onClose, ...target }: BookingSheetProps) {
       </Column>
       {scrapQty.gt(0) && <ScrapReasonField control={form.control} reasons={order.scrap_reasons} />}
       {isLastOperation(order, operation) && goodQty.gt(0) && (
-        <FormSwitch
-          isLarge
-          control={form.control}
-          name="request_inspection"
-          label={t('production.shopFloor.requestInspection')}
-        />
+        <OutputFields control={form.control} defaultLot={order.number} />
       )}
       <Row wrap justify="space-between" gap="xs" style={styles.total}>
         <Text color="textSecondary">{t('production.shopFloor.operationTotal')}</Text>

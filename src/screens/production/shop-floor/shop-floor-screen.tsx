@@ -7,16 +7,14 @@ import { Screen } from '@/components/screen';
 import { spacing } from '@/constants/metrics';
 import { usePendingPostings } from '@/hooks/use-posting';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
-import { useWorkCentres } from '@/services/engineering';
-import { useQueuedOperations } from '@/services/production';
+import { useQueuedOperations, useQueueWorkCentres } from '@/services/production';
 
-import { projectOperation } from '../projection';
+import { projectQueuedOperation } from '../projection';
 import { ChoiceChip } from './choice-chip';
 import { QueueCard } from './queue-card';
 import { ALL_QUEUES, MY_QUEUE, useQueueChoice } from './queue-choice';
 import { TravellerScanButton } from './traveller-scan-button';
 
-const MAX_PAGE_SIZE = 200;
 /** Keeps the tabs before the selected one in view. */
 const TAB_SCROLL_MARGIN = 160;
 
@@ -25,7 +23,7 @@ export function ShopFloorScreen() {
   const navigation = useAppNavigation();
   const linkedId = useRouteParams<'ShopFloor'>()?.workCentreId;
   const rememberedQueue = useQueueChoice((choice) => choice.queue);
-  const workCentres = useWorkCentres({ limit: MAX_PAGE_SIZE }).data?.pages[0]?.data;
+  const workCentres = useQueueWorkCentres();
   // The remembered work centre can be archived, or belong to another site.
   const isGone = workCentres?.every(({ id }) => id !== rememberedQueue) && rememberedQueue !== MY_QUEUE;
   const queue = linkedId ?? (isGone ? ALL_QUEUES : rememberedQueue);
@@ -55,10 +53,7 @@ export function ShopFloorScreen() {
       <RecordList
         query={query}
         getKey={({ operation }) => operation.id}
-        renderRow={(row) => {
-          const orderBookings = bookings.filter(({ payload }) => payload.wo_id === row.wo_id);
-          return <QueueCard row={{ ...row, operation: projectOperation(row.operation, orderBookings) }} />;
-        }}
+        renderRow={(row) => <QueueCard row={projectQueuedOperation(row, bookings)} />}
         empty={{
           icon: 'check-bold',
           title: t('production.shopFloor.emptyTitle'),

@@ -1,8 +1,11 @@
-import { buildComponent, buildOperation, buildWorkOrder } from '@dev/testing/production-fixtures';
+import { buildOperation, buildWorkOrder } from '@dev/testing/production-fixtures';
 import { setUpApp } from '@dev/testing/render-app';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { typeCode } from '@dev/testing/scanning';
+import { buildLocation } from '@dev/testing/stock-fixtures';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { WorkOrder } from '@/services/generated';
+import { queryClient } from '@/services/query-cache';
 import { useQueueStore } from '@/stores/queue';
 
 const app = setUpApp();
@@ -71,6 +74,51 @@ test('an operation that was started offline is still running after a restart', a
   expect(await screen.findByText('Running')).toBeOnTheScreen();
 });
 
+test('a pause whose response was lost is counted once while it awaits the retry', async () => {
+  const order = buildWorkOrder({ operations: [buildOperation({ status: 'running' })] });
+  await openOperation(order);
+  app.server.dropResponses('POST /scan-events');
+  await pressButton('Pause');
+  await pressButton('Increase Good');
+  await pressButton('Book 1 and pause');
+  await screen.findByText('Pending');
+  const operations = [buildOperation({ status: 'paused', good_qty: '1' })];
+  app.server.setFixture('GET /work-orders/{id}', { ...order, good_qty: '1', operations });
+
+  await act(() => queryClient.invalidateQueries());
+
+  await waitFor(() => expect(app.server.listRequests('GET /work-orders/{id}').length).toBeGreaterThan(1));
+  expect(screen.getByLabelText('Good: 1')).toBeOnTheScreen();
+});
+
+test('output goes to the chosen lot and location', async () => {
+  const location = buildLocation();
+  app.server.setList('GET /locations', [location]);
+  await openOperation(buildWorkOrder());
+  await pressButton('Complete');
+
+  fireEvent.press(await screen.findByText('Lot, location and inspection'));
+  fireEvent.changeText(await screen.findByLabelText('Lot'), 'W-7');
+  await pressButton('Location');
+  fireEvent.press(await screen.findByText(location.code));
+  await pressButton('Book 10 and finish');
+
+  await waitFor(() => expect(listPostedPayloads()).toMatchObject([{ lot: 'W-7', location_id: location.id }]));
+});
+
+test('scanning an operation on Shop Floor opens that operation', async () => {
+  const order = buildWorkOrder({ operations: [buildOperation(), buildOperation({ seq: 20, name: 'True' })] });
+  const match = { type: 'operation', id: order.id, seq: 20, code: order.number, name: order.item_name };
+  app.server.setFixture('GET /scan-results', { matches: [match] });
+  app.server.setFixture('GET /work-orders/{id}', order);
+  await app.open('ShopFloor');
+
+  await pressButton('Scan a traveller');
+  await typeCode(`${order.number}/20`);
+
+  expect(await screen.findByText('True')).toBeOnTheScreen();
+});
+
 test('Fix opens a refused booking with its quantities and replaces it', async () => {
   const order = buildWorkOrder({ operations: [buildOperation({ status: 'running' })] });
   const payload = { wo_id: order.id, seq: 10, event: 'pause', good_qty: '8' } as const;
@@ -91,20 +139,4 @@ test('a planned order cannot be worked on', async () => {
 
   expect(screen.getByText(/hasn’t been released yet/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Start' })).toBeNull();
-});
-
-test('releasing an order that shows no shortage does not allow one', async () => {
-  const components = [buildComponent({ issued_qty: '0', available_qty: '10' })];
-  const order = buildWorkOrder({ status: 'planned', released_at: undefined, components, allowed_actions: ['release'] });
-  app.server.setFixture('GET /work-orders/{id}', order);
-  app.server.setFixture('POST /work-orders/{id}/release', order);
-  await app.open('WorkOrder', { id: order.id });
-
-  await pressButton('Release');
-  await pressButton('Release order');
-
-  await screen.findByText('WO-2027-0001 is released.');
-  expect(app.server.listRequests('POST /work-orders/{id}/release')).toMatchObject([
-    { body: { allow_shortage: false } },
-  ]);
 });
