@@ -24,34 +24,13 @@ func CreateQuote(ctx context.Context, tx *database.Tx, input salesapi.QuoteInput
 	if err != nil {
 		return salesapi.Quote{}, err
 	}
-	lines, total, err := resolveLines(ctx, tx, input.CustomerID, convertToOrderLines(input.Lines), storedContent{})
-	if err != nil {
-		return salesapi.Quote{}, err
-	}
 	number, err := numbering.TakeNumber(ctx, tx, numbering.Quote, site.GetDate(tx.Now))
 	if err != nil {
 		return salesapi.Quote{}, err
 	}
 	id := uuid.Must(uuid.NewV7())
-	err = db.New(tx).InsertQuote(ctx, db.InsertQuoteParams{
-		ID:                id,
-		CompanyID:         tx.Actor.CompanyID,
-		SiteID:            site.ID,
-		Number:            number,
-		CustomerID:        input.CustomerID,
-		CustomerReference: optional.TrimText(input.CustomerReference),
-		Notes:             optional.TrimText(input.Notes),
-		ValidUntil:        input.ValidUntil,
-		Total:             total,
-	})
-	if err != nil {
-		return salesapi.Quote{}, err
-	}
-	if err := replaceQuoteLines(ctx, tx, id, lines); err != nil {
-		return salesapi.Quote{}, err
-	}
 	tx.Publish(commonapi.RecordTypeQuote, event.Created, id, site.ID)
-	return getQuote(ctx, tx, id)
+	return saveQuote(ctx, tx, id, number, input, storedContent{})
 }
 
 func updateQuote(ctx context.Context, tx *database.Tx, id uuid.UUID, input salesapi.QuoteInput) (salesapi.Quote, error) {
@@ -72,13 +51,23 @@ func updateQuote(ctx context.Context, tx *database.Tx, id uuid.UUID, input sales
 	for _, line := range quote.Lines {
 		stored.itemIDsByLine[line.ID] = line.ItemID
 	}
+	tx.Publish(commonapi.RecordTypeQuote, event.Updated, id, quote.SiteID)
+	return saveQuote(ctx, tx, id, quote.Number, input, stored)
+}
+
+// saveQuote validates the content of input, and inserts or replaces the quote and its lines.
+func saveQuote(
+	ctx context.Context, tx *database.Tx, id uuid.UUID, number string, input salesapi.QuoteInput, stored storedContent,
+) (salesapi.Quote, error) {
 	lines, total, err := resolveLines(ctx, tx, input.CustomerID, convertToOrderLines(input.Lines), stored)
 	if err != nil {
 		return salesapi.Quote{}, err
 	}
-	err = db.New(tx).UpdateQuote(ctx, db.UpdateQuoteParams{
+	err = db.New(tx).SaveQuote(ctx, db.SaveQuoteParams{
 		ID:                id,
 		CompanyID:         tx.Actor.CompanyID,
+		SiteID:            input.SiteID,
+		Number:            number,
 		CustomerID:        input.CustomerID,
 		CustomerReference: optional.TrimText(input.CustomerReference),
 		Notes:             optional.TrimText(input.Notes),
@@ -91,7 +80,6 @@ func updateQuote(ctx context.Context, tx *database.Tx, id uuid.UUID, input sales
 	if err := replaceQuoteLines(ctx, tx, id, lines); err != nil {
 		return salesapi.Quote{}, err
 	}
-	tx.Publish(commonapi.RecordTypeQuote, event.Updated, id, quote.SiteID)
 	return getQuote(ctx, tx, id)
 }
 

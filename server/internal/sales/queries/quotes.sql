@@ -52,15 +52,13 @@ ORDER BY lines.position;
 -- name: LockQuote :exec
 SELECT FROM quotes WHERE id = @id AND company_id = @company_id AND site_id = ANY (@site_ids::uuid[]) FOR NO KEY UPDATE;
 
--- name: InsertQuote :exec
+-- An edit returns a sent quote to draft.
+-- name: SaveQuote :exec
 INSERT INTO quotes (id, company_id, site_id, number, customer_id, customer_reference, notes, valid_until, total)
-VALUES (@id, @company_id, @site_id, @number, @customer_id, @customer_reference, @notes, @valid_until, @total);
-
--- name: UpdateQuote :exec
-UPDATE quotes
-SET customer_id = @customer_id, customer_reference = @customer_reference, notes = @notes, valid_until = @valid_until,
-    total = @total, status = 'draft', version = version + 1
-WHERE id = @id AND company_id = @company_id;
+VALUES (@id, @company_id, @site_id, @number, @customer_id, @customer_reference, @notes, @valid_until, @total)
+ON CONFLICT (id, company_id) DO UPDATE
+SET customer_id = excluded.customer_id, customer_reference = excluded.customer_reference, notes = excluded.notes,
+    valid_until = excluded.valid_until, total = excluded.total, status = 'draft', version = quotes.version + 1;
 
 -- name: SaveQuoteLine :batchexec
 INSERT INTO quote_lines (id, company_id, quote_id, position, item_id, qty, price, discount_pct, tax_rate_pct)
