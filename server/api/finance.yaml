@@ -215,6 +215,7 @@ paths:
     post:
       operationId: reversePayment
       summary: Reverse a payment and reopen the invoices that it settled
+      description: A payment with refunds gets 409 payment_refunded until they are reversed.
       x-permission: invoice.write
       requestBody:
         required: true
@@ -222,6 +223,34 @@ paths:
       responses:
         '200':
           description: The payment.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Payment' } } }
+  /payments/{id}/refunds:
+    parameters:
+      - $ref: './common.yaml#/components/parameters/ID'
+    post:
+      operationId: refundPayment
+      summary: Record that customer credit of a payment was paid back
+      x-permission: invoice.write
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/RefundInput' } } }
+      responses:
+        '200':
+          description: The payment, with the new refund last.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Payment' } } }
+  /refunds/{id}/reverse:
+    parameters:
+      - $ref: './common.yaml#/components/parameters/ID'
+    post:
+      operationId: reverseRefund
+      summary: Reverse a refund and restore the customer credit
+      x-permission: invoice.write
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: './common.yaml#/components/schemas/ReversalInput' } } }
+      responses:
+        '200':
+          description: The refund's payment.
           content: { application/json: { schema: { $ref: '#/components/schemas/Payment' } } }
   /finance-exports:
     get:
@@ -249,7 +278,8 @@ components:
     InvoiceAction: { type: string, enum: [record_payment, apply_credit, credit, send] }
     CreditNoteAction: { type: string, enum: [send] }
     PaymentStatus: { description: unallocated holds customer credit., type: string, enum: [allocated, unallocated, reversed] }
-    PaymentAction: { type: string, enum: [reverse] }
+    PaymentAction: { type: string, enum: [refund, reverse] }
+    RefundAction: { type: string, enum: [reverse] }
     FinanceExportType: { type: string, enum: [invoices, payments] }
     FinanceMailInput:
       type: object
@@ -507,7 +537,7 @@ components:
       type: object
       required:
         [id, site_id, customer_id, customer_name, received_date, reference, status, amount, unallocated_amount,
-         allocations, allowed_actions]
+         refunded_amount, allocations, refunds, allowed_actions]
       properties:
         id: { type: string, format: uuid }
         site_id: { type: string, format: uuid }
@@ -518,9 +548,11 @@ components:
         status: { $ref: '#/components/schemas/PaymentStatus' }
         amount: { $ref: './common.yaml#/components/schemas/Decimal' }
         unallocated_amount: { $ref: './common.yaml#/components/schemas/Decimal' }
+        refunded_amount: { $ref: './common.yaml#/components/schemas/Decimal' }
         reversed_at: { type: string, format: date-time }
         reversal_reason: { type: string }
         allocations: { type: array, items: { $ref: '#/components/schemas/PaymentAllocation' } }
+        refunds: { type: array, items: { $ref: '#/components/schemas/Refund' } }
         allowed_actions: { type: array, items: { $ref: '#/components/schemas/PaymentAction' } }
     PaymentAllocation:
       type: object
@@ -529,6 +561,26 @@ components:
         invoice_id: { type: string, format: uuid }
         invoice_number: { type: string }
         amount: { $ref: './common.yaml#/components/schemas/Decimal' }
+    RefundInput:
+      description: amount is at most the payment's unallocated_amount. paid_date defaults to today.
+      type: object
+      additionalProperties: false
+      required: [amount]
+      properties:
+        amount: { $ref: './common.yaml#/components/schemas/PositiveDecimal' }
+        paid_date: { $ref: './common.yaml#/components/schemas/Date' }
+        reference: { $ref: './common.yaml#/components/schemas/ShortText' }
+    Refund:
+      type: object
+      required: [id, paid_date, reference, amount, allowed_actions]
+      properties:
+        id: { type: string, format: uuid }
+        paid_date: { $ref: './common.yaml#/components/schemas/Date' }
+        reference: { type: string }
+        amount: { $ref: './common.yaml#/components/schemas/Decimal' }
+        reversed_at: { type: string, format: date-time }
+        reversal_reason: { type: string }
+        allowed_actions: { type: array, items: { $ref: '#/components/schemas/RefundAction' } }
     PaymentPage:
       type: object
       required: [data, next_cursor]

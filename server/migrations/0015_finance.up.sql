@@ -115,14 +115,16 @@ CREATE TABLE payments (
     received_date date NOT NULL,
     reference text NOT NULL DEFAULT '',
     amount numeric NOT NULL CHECK (amount > 0),
-    allocated_amount numeric NOT NULL DEFAULT 0 CHECK (allocated_amount BETWEEN 0 AND amount),
+    allocated_amount numeric NOT NULL DEFAULT 0 CHECK (allocated_amount >= 0),
+    refunded_amount numeric NOT NULL DEFAULT 0 CHECK (refunded_amount >= 0),
     reversed_at timestamptz,
     reversal_reason text NOT NULL DEFAULT '',
     -- The customer credit that this payment holds.
     unallocated_amount numeric NOT NULL GENERATED ALWAYS AS (
-        CASE WHEN reversed_at IS NULL THEN amount - allocated_amount ELSE 0 END) STORED,
+        CASE WHEN reversed_at IS NULL THEN amount - allocated_amount - refunded_amount ELSE 0 END) STORED CHECK (unallocated_amount >= 0),
     created_at timestamptz NOT NULL DEFAULT transaction_time(),
     PRIMARY KEY (id, company_id),
+    CHECK (reversed_at IS NULL OR refunded_amount = 0),
     FOREIGN KEY (site_id, company_id) REFERENCES sites,
     FOREIGN KEY (customer_id, company_id) REFERENCES partners
 );
@@ -146,5 +148,21 @@ CREATE TABLE payment_allocations (
 );
 CREATE INDEX payment_allocations_invoice_index ON payment_allocations (invoice_id);
 CALL enable_audit('payment_allocations', 'payment', 'payment_id');
+
+-- A refund pays back customer credit of one payment. A reversed refund no longer counts towards refunded_amount.
+CREATE TABLE refunds (
+    id uuid NOT NULL DEFAULT new_id(),
+    company_id uuid NOT NULL,
+    payment_id uuid NOT NULL,
+    paid_date date NOT NULL,
+    reference text NOT NULL DEFAULT '',
+    amount numeric NOT NULL CHECK (amount > 0),
+    reversed_at timestamptz,
+    reversal_reason text NOT NULL DEFAULT '',
+    PRIMARY KEY (id, company_id),
+    FOREIGN KEY (payment_id, company_id) REFERENCES payments
+);
+CREATE INDEX refunds_payment_index ON refunds (payment_id);
+CALL enable_audit('refunds', 'payment', 'payment_id');
 
 CREATE INDEX sales_order_lines_uninvoiced_index ON sales_order_lines (company_id, sales_order_id) WHERE qty_shipped > qty_invoiced;

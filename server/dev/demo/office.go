@@ -105,8 +105,9 @@ func (f *Factory) createFinanceWork() {
 		"lines": []object{{"invoice_line_id": getFirst(credited.Lines).ID, "qty": "10"}},
 	})
 	overpaid := f.post(accountant, "/invoices", object{"so_id": shipSpares(customers[0], orderLine{seal, 4}).ID})
-	f.post(accountant, "/payments", object{
-		"customer_id": f.ids[customers[0].name], "site_id": f.plant.id, "amount": "150", "reference": "BACS 77120",
+	overpayment := f.post(accountant, "/payments", object{
+		"customer_id": f.ids[customers[0].name], "site_id": f.plant.id, "amount": "200", "reference": "BACS 77120",
 		"allocations": []object{{"invoice_id": overpaid.ID, "amount": overpaid.Amount}},
 	})
+	f.post(accountant, "/payments/"+overpayment.ID+"/refunds", object{"amount": "20", "reference": "BACS 77131"})
 }

@@ -40,6 +40,18 @@ func lockInvoice(ctx context.Context, tx *database.Tx, id uuid.UUID) (db.Invoice
 	return row.Invoice, err
 }
 
+// lockPayment locks the account of the payment's customer, and returns the payment as it is under that lock.
+func lockPayment(ctx context.Context, tx *database.Tx, id uuid.UUID) (api.Payment, error) {
+	payment, err := getPayment(ctx, tx, id)
+	if err != nil {
+		return api.Payment{}, err
+	}
+	if err := lockCustomerAccount(ctx, tx, payment.CustomerID); err != nil {
+		return api.Payment{}, err
+	}
+	return getPayment(ctx, tx, id)
+}
+
 // changeAllocations applies changes, which name each pair of payment and invoice at most once.
 func changeAllocations(ctx context.Context, tx *database.Tx, changes []allocationChange) error {
 	rows := db.ChangeAllocationsParams{CompanyID: tx.Actor.CompanyID}

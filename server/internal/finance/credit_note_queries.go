@@ -8,7 +8,6 @@ import (
 	api "taktline/server/internal/finance/financeapi"
 	"taktline/server/internal/finance/internal/db"
 	"taktline/server/internal/platform/access"
-	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/optional"
@@ -37,13 +36,7 @@ func listCreditNotes(ctx context.Context, tx *database.Tx, filter api.ListCredit
 
 func getCreditNote(ctx context.Context, tx *database.Tx, id uuid.UUID) (api.CreditNote, error) {
 	notes, err := loadCreditNotes(ctx, tx, db.ListCreditNotesParams{CompanyID: tx.Actor.CompanyID, SiteIds: tx.Actor.GetSiteIDs(), ID: &id, RowLimit: 1})
-	if err != nil {
-		return api.CreditNote{}, err
-	}
-	if len(notes) == 0 {
-		return api.CreditNote{}, apperror.NotFound(commonapi.RecordTypeCreditNote, id)
-	}
-	return notes[0], nil
+	return getOnlyRow(notes, err, commonapi.RecordTypeCreditNote, id)
 }
 
 func loadCreditNotes(ctx context.Context, tx *database.Tx, filter db.ListCreditNotesParams) ([]api.CreditNote, error) {

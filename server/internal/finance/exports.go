@@ -59,6 +59,7 @@ func exportInvoices(ctx context.Context, tx *database.Tx, period db.ExportInvoic
 	return csvexport.Encode(header, rows)
 }
 
+// exportPayments writes one row per payment, refund and reversal. Money that left the company is negative.
 func exportPayments(ctx context.Context, tx *database.Tx, period db.ExportPaymentsParams) ([]byte, error) {
 	entries, err := db.New(tx).ExportPayments(ctx, period)
 	if err != nil {
@@ -68,9 +69,9 @@ func exportPayments(ctx context.Context, tx *database.Tx, period db.ExportPaymen
 	currency := tx.Actor.Currency
 	rows := make([][]csvexport.Cell, len(entries))
 	for index, entry := range entries {
-		entryType, reason, amount := "payment", "", entry.Amount
+		entryType, reason, amount := entry.Type, "", entry.Amount
 		if entry.IsReversal {
-			entryType, reason, amount = "reversal", entry.ReversalReason, amount.Neg()
+			entryType, reason, amount = entry.ReversalType, entry.ReversalReason, amount.Neg()
 		}
 		row := buildTextCells(entryType, entry.Date.String(), entry.CustomerName, entry.Reference, entry.InvoiceNumbers, reason, entry.SiteName, currency.Code)
 		rows[index] = append(row, csvexport.Amount(currency, amount))

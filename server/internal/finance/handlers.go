@@ -110,6 +110,20 @@ func (h handlers) ReversePayment(ctx context.Context, request api.ReversePayment
 	return api.ReversePayment200JSONResponse(payment), err
 }
 
+func (h handlers) RefundPayment(ctx context.Context, request api.RefundPaymentRequestObject) (api.RefundPaymentResponseObject, error) {
+	payment, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (api.Payment, error) {
+		return refundPayment(ctx, tx, request.ID, *request.Body)
+	})
+	return api.RefundPayment200JSONResponse(payment), err
+}
+
+func (h handlers) ReverseRefund(ctx context.Context, request api.ReverseRefundRequestObject) (api.ReverseRefundResponseObject, error) {
+	payment, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (api.Payment, error) {
+		return reverseRefund(ctx, tx, request.ID, request.Body.Reason)
+	})
+	return api.ReverseRefund200JSONResponse(payment), err
+}
+
 func (h handlers) ExportFinance(ctx context.Context, request api.ExportFinanceRequestObject) (api.ExportFinanceResponseObject, error) {
 	content, err := exportCSV(ctx, h.DB.Read(ctx), request.Params)
 	headers := api.ExportFinance200ResponseHeaders{ContentDisposition: csvexport.FormatDisposition(string(request.Params.Type) + ".csv")}

@@ -3,6 +3,8 @@ package finance
 import (
 	"github.com/google/uuid"
 
+	"taktline/server/internal/platform/apperror"
+	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/paging"
 )
@@ -24,4 +26,16 @@ func parseListScope(tx *database.Tx, siteID *uuid.UUID, limit *int, cursor *stri
 
 func cutPage[Row any](scope listScope, rows []Row, getID func(Row) uuid.UUID) ([]Row, *string, error) {
 	return paging.CutPage(scope.Page, rows, func(row Row) paging.Key[struct{}] { return paging.Key[struct{}]{ID: getID(row)} })
+}
+
+// getOnlyRow returns the record that a list query, filtered by id, has loaded.
+func getOnlyRow[Row any](rows []Row, err error, recordType commonapi.RecordType, id uuid.UUID) (Row, error) {
+	var none Row
+	if err != nil {
+		return none, err
+	}
+	if len(rows) == 0 {
+		return none, apperror.NotFound(recordType, id)
+	}
+	return rows[0], nil
 }

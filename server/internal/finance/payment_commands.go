@@ -13,6 +13,7 @@ import (
 	"taktline/server/internal/finance/internal/db"
 	"taktline/server/internal/partners"
 	"taktline/server/internal/platform/apperror"
+	"taktline/server/internal/platform/calendar"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/event"
@@ -23,17 +24,12 @@ import (
 // CreatePayment records a payment. What its allocations do not use stays as customer credit.
 // The customer may be archived, because old invoices are still paid.
 func CreatePayment(ctx context.Context, tx *database.Tx, input api.PaymentInput) (api.Payment, error) {
-	site, err := tx.Actor.GetSite(input.SiteID)
+	receivedDate, err := resolveTransferDate(tx, input.SiteID, "received_date", input.ReceivedDate)
 	if err != nil {
 		return api.Payment{}, err
 	}
 	if _, err := partners.LoadPartner(ctx, tx, input.CustomerID, "customer_id"); err != nil {
 		return api.Payment{}, err
-	}
-	today := site.GetDate(tx.Now)
-	receivedDate := optional.GetOr(input.ReceivedDate, today)
-	if receivedDate.After(today) {
-		return api.Payment{}, apperror.Invalid("received_date", "in_future", "received_date %s is after today, %s", receivedDate, today)
 	}
 	if err := checkPaymentAmounts(tx.Actor.Currency, input); err != nil {
 		return api.Payment{}, err
@@ -49,7 +45,7 @@ func CreatePayment(ctx context.Context, tx *database.Tx, input api.PaymentInput)
 	if err := db.New(tx).InsertPayment(ctx, db.InsertPaymentParams{
 		ID:           id,
 		CompanyID:    tx.Actor.CompanyID,
-		SiteID:       site.ID,
+		SiteID:       input.SiteID,
 		CustomerID:   input.CustomerID,
 		ReceivedDate: receivedDate,
 		Reference:    optional.TrimText(input.Reference),
@@ -60,8 +56,21 @@ func CreatePayment(ctx context.Context, tx *database.Tx, input api.PaymentInput)
 	if err := changeAllocations(ctx, tx, changes); err != nil {
 		return api.Payment{}, err
 	}
-	tx.Publish(commonapi.RecordTypePayment, event.Created, id, site.ID)
+	tx.Publish(commonapi.RecordTypePayment, event.Created, id, input.SiteID)
 	return getPayment(ctx, tx, id)
+}
+
+// resolveTransferDate returns the date on which money moved. It defaults to today at the site, and cannot be later.
+func resolveTransferDate(tx *database.Tx, siteID uuid.UUID, field string, date *calendar.Date) (calendar.Date, error) {
+	site, err := tx.Actor.GetSite(siteID)
+	if err != nil {
+		return calendar.Date{}, err
+	}
+	today := site.GetDate(tx.Now)
+	if date != nil && date.After(today) {
+		return calendar.Date{}, apperror.Invalid(field, "in_future", "%s %s is after today, %s", field, date, today)
+	}
+	return optional.GetOr(date, today), nil
 }
 
 func checkPaymentAmounts(currency money.Currency, input api.PaymentInput) error {
@@ -122,12 +131,12 @@ func resolveAllocations(ctx context.Context, tx *database.Tx, paymentID uuid.UUI
 }
 
 func reversePayment(ctx context.Context, tx *database.Tx, id uuid.UUID, reason string) (api.Payment, error) {
-	payment, err := getPayment(ctx, tx, id)
+	payment, err := lockPayment(ctx, tx, id)
 	if err != nil {
 		return api.Payment{}, err
 	}
-	if err := lockCustomerAccount(ctx, tx, payment.CustomerID); err != nil {
-		return api.Payment{}, err
+	if payment.RefundedAmount.IsPositive() {
+		return api.Payment{}, apperror.Conflict("payment_refunded", "payment %s has refunds of %s; reverse them first", id, payment.RefundedAmount)
 	}
 	queries := db.New(tx)
 	rowCount, err := queries.MarkPaymentReversed(ctx, db.MarkPaymentReversedParams{ID: id, CompanyID: tx.Actor.CompanyID, Reason: strings.TrimSpace(reason)})

@@ -8,7 +8,6 @@ import (
 	api "taktline/server/internal/finance/financeapi"
 	"taktline/server/internal/finance/internal/db"
 	"taktline/server/internal/platform/access"
-	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/optional"
@@ -38,13 +37,7 @@ func listPayments(ctx context.Context, tx *database.Tx, filter api.ListPaymentsP
 
 func getPayment(ctx context.Context, tx *database.Tx, id uuid.UUID) (api.Payment, error) {
 	payments, err := loadPayments(ctx, tx, db.ListPaymentsParams{CompanyID: tx.Actor.CompanyID, SiteIds: tx.Actor.GetSiteIDs(), ID: &id, RowLimit: 1})
-	if err != nil {
-		return api.Payment{}, err
-	}
-	if len(payments) == 0 {
-		return api.Payment{}, apperror.NotFound(commonapi.RecordTypePayment, id)
-	}
-	return payments[0], nil
+	return getOnlyRow(payments, err, commonapi.RecordTypePayment, id)
 }
 
 func loadPayments(ctx context.Context, tx *database.Tx, filter db.ListPaymentsParams) ([]api.Payment, error) {
@@ -59,16 +52,24 @@ func loadPayments(ctx context.Context, tx *database.Tx, filter db.ListPaymentsPa
 		paymentsByID[row.Payment.ID] = &payments[index]
 	}
 	allocations, err := db.New(tx).ListPaymentAllocations(ctx, db.ListPaymentAllocationsParams{PaymentIds: ids, CompanyID: filter.CompanyID})
+	if err != nil {
+		return nil, err
+	}
 	for _, row := range allocations {
 		payment := paymentsByID[row.PaymentID]
 		payment.Allocations = append(payment.Allocations, api.PaymentAllocation{InvoiceID: row.InvoiceID, InvoiceNumber: row.InvoiceNumber, Amount: row.Amount})
+	}
+	refunds, err := db.New(tx).ListRefunds(ctx, db.ListRefundsParams{PaymentIds: ids, CompanyID: filter.CompanyID})
+	for _, refund := range refunds {
+		payment := paymentsByID[refund.PaymentID]
+		payment.Refunds = append(payment.Refunds, convertRefund(tx.Actor, refund))
 	}
 	return payments, err
 }
 
 func convertPayment(actor *access.Actor, row db.ListPaymentsRow) api.Payment {
 	payment := row.Payment
-	canReverse := actor.Can(commonapi.PermissionInvoiceWrite) && payment.ReversedAt == nil
+	canWrite := actor.Can(commonapi.PermissionInvoiceWrite)
 	return api.Payment{
 		ID:                payment.ID,
 		SiteID:            payment.SiteID,
@@ -79,9 +80,27 @@ func convertPayment(actor *access.Actor, row db.ListPaymentsRow) api.Payment {
 		Status:            api.PaymentStatus(row.Status),
 		Amount:            payment.Amount,
 		UnallocatedAmount: payment.UnallocatedAmount,
+		RefundedAmount:    payment.RefundedAmount,
 		ReversedAt:        payment.ReversedAt,
 		ReversalReason:    optional.OmitZero(payment.ReversalReason),
 		Allocations:       []api.PaymentAllocation{},
-		AllowedActions:    access.ListActions(access.AllowIf(api.PaymentActionReverse, canReverse)),
+		Refunds:           []api.Refund{},
+		AllowedActions: access.ListActions(
+			access.AllowIf(api.PaymentActionRefund, canWrite && payment.UnallocatedAmount.IsPositive()),
+			access.AllowIf(api.PaymentActionReverse, canWrite && payment.ReversedAt == nil),
+		),
+	}
+}
+
+func convertRefund(actor *access.Actor, refund db.Refund) api.Refund {
+	canReverse := actor.Can(commonapi.PermissionInvoiceWrite) && refund.ReversedAt == nil
+	return api.Refund{
+		ID:             refund.ID,
+		PaidDate:       refund.PaidDate,
+		Reference:      refund.Reference,
+		Amount:         refund.Amount,
+		ReversedAt:     refund.ReversedAt,
+		ReversalReason: optional.OmitZero(refund.ReversalReason),
+		AllowedActions: access.ListActions(access.AllowIf(api.RefundActionReverse, canReverse)),
 	}
 }

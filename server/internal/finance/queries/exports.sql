@@ -17,20 +17,29 @@ ORDER BY documents.issue_date, documents.id;
 
 -- A reversal is a row of its own, on the day of the reversal, so an exported period never changes its sum.
 -- name: ExportPayments :many
-SELECT entries.is_reversal, entries.date, payments.reference, payments.amount, payments.reversal_reason,
-       customers.name AS customer_name, sites.name AS site_name,
+WITH transfers AS (
+    SELECT id, id AS payment_id, 'payment'::text AS type, 'reversal'::text AS reversal_type, received_date AS date, reference,
+           amount, reversed_at, reversal_reason
+    FROM payments WHERE payments.company_id = @company_id
+    UNION ALL
+    SELECT id, payment_id, 'refund', 'refund_reversal', paid_date, reference, -amount, reversed_at, reversal_reason
+    FROM refunds WHERE refunds.company_id = @company_id
+)
+SELECT entries.is_reversal, entries.date, transfers.type, transfers.reversal_type, transfers.reference, transfers.amount,
+       transfers.reversal_reason, customers.name AS customer_name, sites.name AS site_name,
        (SELECT coalesce(string_agg(invoices.number, ' ' ORDER BY invoices.id), '')
         FROM payment_allocations AS allocations JOIN invoices ON invoices.id = allocations.invoice_id
-        WHERE allocations.payment_id = payments.id AND allocations.amount > 0)::text AS invoice_numbers
-FROM payments
+        WHERE allocations.payment_id = transfers.id AND allocations.amount > 0)::text AS invoice_numbers
+FROM transfers
+JOIN payments ON payments.id = transfers.payment_id
 JOIN partners AS customers ON customers.id = payments.customer_id AND customers.company_id = payments.company_id
 JOIN sites ON sites.id = payments.site_id AND sites.company_id = payments.company_id
 CROSS JOIN LATERAL (
-    SELECT false AS is_reversal, payments.received_date::date AS date
+    SELECT false AS is_reversal, transfers.date::date AS date
     UNION ALL
-    SELECT true, timezone(sites.timezone, payments.reversed_at)::date WHERE payments.reversed_at IS NOT NULL
+    SELECT true, timezone(sites.timezone, transfers.reversed_at)::date WHERE transfers.reversed_at IS NOT NULL
 ) AS entries
 WHERE payments.company_id = @company_id AND payments.site_id = ANY (@site_ids::uuid[])
   AND (sqlc.narg(from_date)::date IS NULL OR entries.date >= sqlc.narg(from_date))
   AND (sqlc.narg(to_date)::date IS NULL OR entries.date <= sqlc.narg(to_date))
-ORDER BY entries.date, payments.id, entries.is_reversal;
+ORDER BY entries.date, transfers.id, entries.is_reversal;

@@ -1,0 +1,75 @@
+package finance
+
+import (
+	"context"
+	"errors"
+	"strings"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	api "taktline/server/internal/finance/financeapi"
+	"taktline/server/internal/finance/internal/db"
+	"taktline/server/internal/platform/apperror"
+	"taktline/server/internal/platform/commonapi"
+	"taktline/server/internal/platform/database"
+	"taktline/server/internal/platform/event"
+	"taktline/server/internal/platform/optional"
+)
+
+// refundPayment records that some or all of the customer credit on a payment was paid back.
+func refundPayment(ctx context.Context, tx *database.Tx, paymentID uuid.UUID, input api.RefundInput) (api.Payment, error) {
+	payment, err := lockPayment(ctx, tx, paymentID)
+	if err != nil {
+		return api.Payment{}, err
+	}
+	paidDate, err := resolveTransferDate(tx, payment.SiteID, "paid_date", input.PaidDate)
+	if err != nil {
+		return api.Payment{}, err
+	}
+	if paidDate.Before(payment.ReceivedDate) {
+		return api.Payment{}, apperror.Invalid("paid_date", "before_payment", "paid_date %s is before received_date %s", paidDate, payment.ReceivedDate)
+	}
+	if err := checkMinorUnit(tx.Actor.Currency, "amount", input.Amount); err != nil {
+		return api.Payment{}, err
+	}
+	if input.Amount.GreaterThan(payment.UnallocatedAmount) {
+		return api.Payment{}, apperror.Conflict("over_refund", "amount %s exceeds unallocated_amount %s", input.Amount, payment.UnallocatedAmount)
+	}
+	if err := db.New(tx).InsertRefund(ctx, db.InsertRefundParams{
+		CompanyID: tx.Actor.CompanyID,
+		PaymentID: paymentID,
+		PaidDate:  paidDate,
+		Reference: optional.TrimText(input.Reference),
+		Amount:    input.Amount,
+	}); err != nil {
+		return api.Payment{}, err
+	}
+	tx.Publish(commonapi.RecordTypePayment, event.Updated, paymentID, payment.SiteID)
+	return getPayment(ctx, tx, paymentID)
+}
+
+// reverseRefund returns the amount of a refund to the customer credit of its payment.
+func reverseRefund(ctx context.Context, tx *database.Tx, id uuid.UUID, reason string) (api.Payment, error) {
+	queries := db.New(tx)
+	paymentID, err := queries.GetRefundPaymentID(ctx, db.GetRefundPaymentIDParams{ID: id, CompanyID: tx.Actor.CompanyID})
+	if errors.Is(err, pgx.ErrNoRows) {
+		return api.Payment{}, apperror.NotFound("refund", id)
+	}
+	if err != nil {
+		return api.Payment{}, err
+	}
+	payment, err := lockPayment(ctx, tx, paymentID)
+	if err != nil {
+		return api.Payment{}, err
+	}
+	rowCount, err := queries.ReverseRefund(ctx, db.ReverseRefundParams{ID: id, CompanyID: tx.Actor.CompanyID, Reason: strings.TrimSpace(reason)})
+	if err != nil {
+		return api.Payment{}, err
+	}
+	if rowCount == 0 {
+		return api.Payment{}, apperror.Conflict("already_reversed", "refund %s is already reversed", id)
+	}
+	tx.Publish(commonapi.RecordTypePayment, event.Updated, paymentID, payment.SiteID)
+	return getPayment(ctx, tx, paymentID)
+}
