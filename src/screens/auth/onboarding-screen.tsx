@@ -1,29 +1,25 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { getCalendars, getLocales } from 'expo-localization';
-import { t as translate } from 'i18next';
 import noop from 'lodash/noop';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { FormError, FormTextField, useSubmit } from '@/components/form';
-import { Button, Row } from '@/components/ui';
+import { Button, Section } from '@/components/ui';
 import { email, newPassword, requiredText } from '@/lib/schemas';
 import { createCompany } from '@/services/generated';
 import { startSession } from '@/services/session';
 
 import { AuthLayout } from './auth-layout';
 import { EmailField, PasswordField } from './credential-fields';
+import { CurrencyField, TimezoneField } from './region-fields';
 
 const onboardingSchema = z.object({
   company_name: requiredText,
   site_name: requiredText,
-  currency: z
-    .string()
-    .trim()
-    .toUpperCase()
-    .length(3, { error: () => translate('auth.currencyError') }),
+  currency: requiredText,
   timezone: requiredText,
   name: requiredText,
   email,
@@ -56,25 +52,9 @@ export function OnboardingScreen() {
     >
       <FormTextField control={control} name="company_name" label={t('auth.companyName')} autoCapitalize="words" />
       <FormTextField control={control} name="site_name" label={t('auth.siteName')} autoCapitalize="words" />
-      <Row align="flex-start">
-        <FormTextField
-          flex={1}
-          control={control}
-          name="currency"
-          label={t('auth.currency')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          maxLength={3}
-        />
-        <FormTextField
-          flex={2}
-          control={control}
-          name="timezone"
-          label={t('auth.timezone')}
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-      </Row>
+      <TimezoneField control={control} name="timezone" />
+      <CurrencyField control={control} name="currency" />
+      <Section title={t('auth.yourAccount')} />
       <FormTextField
         control={control}
         name="name"

@@ -6,6 +6,7 @@ import { RECORD_ICONS } from '@/constants/icons';
 import { useMe } from '@/hooks/use-session';
 import { formatNumber, formatPercent, joinParts } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
+import { formatTimezone } from '@/screens/auth/timezones';
 import { useCompany } from '@/services/settings';
 
 export function SettingsScreen() {
@@ -63,7 +64,7 @@ export function SettingsScreen() {
                   icon={RECORD_ICONS.site}
                   tone="green"
                   title={name}
-                  subtitle={timezone.replaceAll('_', ' ')}
+                  subtitle={formatTimezone(timezone)}
                   onPress={() => navigation.navigate('SiteEditor', { id })}
                 />
               ))}

@@ -9,6 +9,7 @@ import { Button, Card, Notice } from '@/components/ui';
 import { useSite } from '@/hooks/use-session';
 import { optionalText, requiredText } from '@/lib/schemas';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
+import { TimezoneField } from '@/screens/auth/region-fields';
 import { createSite, type Site, updateSite } from '@/services/generated';
 import { useStoredSite } from '@/services/settings';
 import { useSessionStore } from '@/stores/session';
@@ -62,14 +63,7 @@ function SiteEditor({ site: { id, name = '', timezone = '', address = '', versio
       <Card>
         <FormTextField control={control} name="name" label={t('common.name')} />
         <FormTextField multiline control={control} name="address" label={t('admin.settings.address')} />
-        <FormTextField
-          control={control}
-          name="timezone"
-          label={t('auth.timezone')}
-          hint={t('admin.settings.timezoneHint')}
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
+        <TimezoneField control={control} name="timezone" hint={t('admin.settings.timezoneHint')} />
       </Card>
       {!id && <Notice tone="blue" icon="information" message={t('admin.settings.newSiteHint')} />}
     </FormScreen>
