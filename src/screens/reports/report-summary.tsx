@@ -31,14 +31,16 @@ export function ReportSummary({ report }: { report: Report }) {
         figure={formatFigure(report, report.total)}
         subtitle={describeBasis(report, report.total)}
       >
-        <Row wrap>
-          {change && <Pill label={change.text} tone={goodDirection && change.sign !== 0 ? directedTone : 'slate'} />}
-          <Text variant="meta" color="textSecondary">
-            {isBalance
-              ? t('reports.valueBefore', { value: previous, date: formatDate(report.from) })
-              : t('reports.previousPeriod', { value: previous })}
-          </Text>
-        </Row>
+        {change && (
+          <Row wrap>
+            <Pill label={change.text} tone={goodDirection && change.sign !== 0 ? directedTone : 'slate'} />
+            <Text variant="meta" color="textSecondary">
+              {isBalance
+                ? t('reports.valueBefore', { value: previous, date: formatDate(report.from) })
+                : t('reports.previousPeriod', { value: previous })}
+            </Text>
+          </Row>
+        )}
       </SummaryCard>
       {report.work_in_progress_value ? (
         <RowGroup>

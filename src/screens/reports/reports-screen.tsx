@@ -1,15 +1,23 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { StaleDataNotice } from '@/components/record-list';
 import { Screen, ScrollContent } from '@/components/screen';
 import { OfflineBanner } from '@/components/state-view';
-import { ListRow, RowGroup } from '@/components/ui';
+import { Card, Column, Icon, IconBadge, Row, Text } from '@/components/ui';
+import { spacing } from '@/constants/metrics';
+import { useRefreshControl } from '@/hooks/use-refresh-control';
 import { useCan, useSite } from '@/hooks/use-session';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { ReportName } from '@/services/generated';
+import { queryClient } from '@/services/query-cache';
 import { useReport } from '@/services/reports';
 
 import { REPORT_KINDS } from './report-kinds';
 import { formatFigure } from './report-text';
+import { TrendBars } from './trend-bars';
+
+const refetchReports = () => queryClient.refetchQueries({ type: 'active' });
 
 export function ReportsScreen() {
   const { t } = useTranslation();
@@ -17,10 +25,14 @@ export function ReportsScreen() {
   const names = (Object.keys(REPORT_KINDS) as ReportName[]).filter(
     (name) => canReadCost || !REPORT_KINDS[name].needsCostRead,
   );
+  // One report stands for all in the notices, so that a failure is shown once.
+  const firstReport = useReport('sales-by-month', { site_id: useSite().id });
+  const refreshControl = useRefreshControl(refetchReports);
   return (
     <Screen title={t('reports.title')}>
-      <ScrollContent>
-        <OfflineBanner updatedAt={0} />
+      <ScrollContent refreshControl={refreshControl}>
+        <OfflineBanner updatedAt={firstReport.dataUpdatedAt} />
+        <StaleDataNotice error={firstReport.error} onRetry={() => void refetchReports()} />
         {names.map((name) => (
           <ReportCard key={name} name={name} />
         ))}
@@ -36,15 +48,25 @@ function ReportCard({ name }: { name: ReportName }) {
   const report = useReport(name, { site_id: useSite().id }).data?.pages[0];
   const { icon, tone } = REPORT_KINDS[name];
   return (
-    <RowGroup>
-      <ListRow
-        icon={icon}
-        tone={tone}
-        title={t(`reports.names.${name}`)}
-        subtitle={t(name === 'stock-value' ? 'common.today' : 'reports.lastTwelveMonths')}
-        value={report && formatFigure(report, report.total)}
-        onPress={() => navigation.navigate('Report', { name })}
-      />
-    </RowGroup>
+    <Card onPress={() => navigation.navigate('Report', { name })}>
+      <Row gap="md">
+        <IconBadge name={icon} tone={tone} />
+        <Column gap="none" flex={1}>
+          <Text weight="semibold">{t(`reports.names.${name}`)}</Text>
+          <Text variant="meta" color="textSecondary">
+            {t(name === 'stock-value' ? 'common.today' : 'reports.lastTwelveMonths')}
+          </Text>
+        </Column>
+        <Icon name="chevron-right" color="controlOutline" />
+      </Row>
+      <Row wrap align="flex-end" justify="space-between" style={styles.figures}>
+        <Text variant="figure" isNumeric>
+          {report ? formatFigure(report, report.total) : '–'}
+        </Text>
+        {report && <TrendBars points={report.points} tone={tone} />}
+      </Row>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({ figures: { minHeight: 44, paddingHorizontal: spacing.xs } });
