@@ -126,10 +126,10 @@ const settings = {
   scrapReasons: 'Scrap reasons',
   scrapReasonsHint: 'Operators choose from these when they book scrap. Earlier bookings keep their reason.',
   sites: 'Sites',
-  taxId: 'Tax number',
+  taxId: 'Tax ID',
   taxRate: 'Default tax rate',
   taxSummary: '{{rate}} tax by default',
-  timezoneHint: 'Like Europe/Berlin. It decides what is due today and what is late.',
+  timezoneHint: 'It decides what is due today and what is late.',
   title: 'Settings',
 } as const;
 
@@ -145,7 +145,7 @@ const profile = {
   signOutTitle: 'Sign out?',
   site: 'Site',
   theme: 'Appearance',
-  themes: { dark: 'Dark', light: 'Light', system: 'Like phone' },
+  themes: { dark: 'Dark', light: 'Light', system: 'Automatic' },
   title: 'Profile',
   version: 'App version',
 } as const;
@@ -173,7 +173,7 @@ const webhooks = {
   emptyMessage: 'Tell another system when something happens here, like an order being confirmed.',
   eventCount_one: '{{count}} event',
   eventCount_other: '{{count}} events',
-  events: 'Send when',
+  eventsHint: 'Taktline calls this address whenever one of the events that you switch on happens.',
   failures: {
     address_refused: 'This is a private address. Whoever runs your server can allow its network.',
     rejected: 'The receiver refused it, with HTTP {{status}}.',

@@ -103,6 +103,7 @@ export const audit = {
     partner_notes: 'Note',
     payment_allocations: 'Allocation',
     recalled_lots: 'Recalled lot',
+    refunds: 'Refund',
     site_calendars: 'Calendar',
     stock_holds: 'Quarantine',
     stock_reservations: 'Reservation',

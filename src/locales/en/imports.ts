@@ -118,6 +118,7 @@ export const imports = {
   doneTitle: 'Import finished',
   doneMessage: '{{created}} new, {{updated}} changed and {{unchanged}} unchanged.',
   done: 'Done',
+  showRecords: 'Show the list',
   /** The text of the codes of a report's errors. */
   rowErrors: {
     ambiguous_date: 'This date can be read in two ways. Choose one above.',

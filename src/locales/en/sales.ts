@@ -4,6 +4,8 @@ export const sales = {
   saveDraft: 'Save draft',
   deleteMessage: '{{number}} will be gone for good.',
   filter: 'Filter by status',
+  filterShowing: 'Showing: {{filter}}',
+  filterClear: 'Clear',
   printPdf: 'Print PDF',
   sharePdf: 'Share PDF',
   deliverTo: 'Deliver to',

@@ -10,7 +10,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { formatMoney } from '@/lib/format';
 import type { AgingBucket, InvoiceSummary } from '@/services/generated';
 
-const ROW_HEIGHT = 28;
+const ROW_HEIGHT = 24;
 const BAR_HEIGHT = 12;
 
 const BUCKET_TONES: Record<AgingBucket, Tone> = {
@@ -24,47 +24,42 @@ const BUCKET_TONES: Record<AgingBucket, Tone> = {
 interface AgingCardProps {
   summary: InvoiceSummary;
   selectedBucket: string;
-  onSelect: (bucket: AgingBucket) => void;
+  onPress: () => void;
 }
 
-/** What is owed, by days overdue. Its rows are shortcuts; the filter sheet offers the same buckets at full touch size. */
-export function AgingCard({ summary, selectedBucket, onSelect }: AgingCardProps) {
+/** What is owed, by days overdue. The rows are too low to be touch targets, so the whole chart is one button. */
+export function AgingCard({ summary, selectedBucket, onPress }: AgingCardProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const hasCredit = Big(summary.customer_credit).gt(0);
   const largest = summary.aging.reduce((max, { amount }) => (max.gt(amount) ? max : Big(amount)), Big(0));
-  const longestLabel = t('finance.aging.not_due');
+  const descriptions = summary.aging.map(
+    ({ bucket, amount }) => `${t(`finance.filters.${bucket}`)}: ${formatMoney(amount)}`,
+  );
 
   return (
     <SummaryCard
       icon={RECORD_ICONS.payment}
       overline={t('finance.aging.overline')}
       figure={formatMoney(summary.open_amount)}
-      subtitle={hasCredit ? t('finance.aging.credit', { amount: formatMoney(summary.customer_credit) }) : undefined}
     >
-      <Column gap="none">
+      <Touchable aria-label={[t('finance.aging.open'), ...descriptions].join('. ')} onPress={onPress}>
         {summary.aging.map(({ bucket, amount }) => (
-          <Touchable
+          <Row
             key={bucket}
-            aria-label={`${t(`finance.filters.${bucket}`)}: ${formatMoney(amount)}`}
-            aria-selected={bucket === selectedBucket}
-            onPress={() => onSelect(bucket)}
             style={[styles.row, bucket === selectedBucket && { backgroundColor: colors.primaryContainer }]}
           >
-            <Row>
-              <AlignedText text={t(`finance.aging.${bucket}`)} widestText={longestLabel} />
-              <Column flex={1}>
-                <ProgressBar
-                  height={BAR_HEIGHT}
-                  total={largest}
-                  segments={[{ value: amount, tone: BUCKET_TONES[bucket] }]}
-                />
-              </Column>
-              <AlignedText isAmount text={formatMoney(amount)} widestText={formatMoney(largest)} />
-            </Row>
-          </Touchable>
+            <AlignedText text={t(`finance.aging.${bucket}`)} widestText={t('finance.aging.not_due')} />
+            <Column flex={1}>
+              <ProgressBar
+                height={BAR_HEIGHT}
+                total={largest}
+                segments={[{ value: amount, tone: BUCKET_TONES[bucket] }]}
+              />
+            </Column>
+            <AlignedText isAmount text={formatMoney(amount)} widestText={formatMoney(largest)} />
+          </Row>
         ))}
-      </Column>
+      </Touchable>
     </SummaryCard>
   );
 }
@@ -87,7 +82,6 @@ function AlignedText({ text, widestText, isAmount }: { text: string; widestText:
 const styles = StyleSheet.create({
   row: {
     minHeight: ROW_HEIGHT,
-    justifyContent: 'center',
     marginHorizontal: -spacing.xs,
     paddingHorizontal: spacing.sm,
     borderRadius: radii.badge,

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Card, Column, Row, Text } from '@/components/ui';
+import { spacing } from '@/constants/metrics';
 import { formatMoney } from '@/lib/format';
 
 interface AmountCardProps {
@@ -15,7 +17,7 @@ interface AmountCardProps {
 /** The row of every finance list. */
 export function AmountCard({ customerName, amount, subtitle, pill, onPress, children }: AmountCardProps) {
   return (
-    <Card onPress={onPress}>
+    <Card onPress={onPress} style={styles.card}>
       <Column gap="xs">
         <Row gap="md" align="flex-start">
           <Column flex={1}>
@@ -40,3 +42,5 @@ export function AmountCard({ customerName, amount, subtitle, pill, onPress, chil
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingHorizontal: spacing.lg } });

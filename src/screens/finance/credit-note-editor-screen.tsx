@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormDecimalField, FormScreen, FormStepper, FormSwitch, FormTextField, useSubmit } from '@/components/form';
 import { RecordLoader } from '@/components/record-detail';
-import { FooterFigure } from '@/components/screen';
+import { TotalFooter } from '@/components/total-footer';
 import { Button, Card, Column, Row, SegmentedControl, SummaryCard, Text } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
 import { useMe } from '@/hooks/use-session';
@@ -58,16 +58,9 @@ function CreditNoteEditor({ invoice }: { invoice: Invoice }) {
       title={t('finance.creditNotes.one')}
       form={form}
       footer={
-        <Row>
-          <FooterFigure label={t('finance.creditNotes.netTotal')} value={formatMoney(total)} />
-          <Button
-            flex={1}
-            label={t('finance.creditNotes.issue')}
-            disabled={!hasEntry}
-            isPending={isPending}
-            onPress={submit}
-          />
-        </Row>
+        <TotalFooter label={t('finance.creditNotes.netTotal')} value={formatMoney(total)}>
+          <Button label={t('finance.creditNotes.issue')} disabled={!hasEntry} isPending={isPending} onPress={submit} />
+        </TotalFooter>
       }
     >
       <SummaryCard

@@ -30,7 +30,7 @@ function describeEntryError(line: InvoiceLine, mode: CreditMode, text: string): 
   const limit = getUncredited(line)[mode];
   if (!value || value.lt(0)) return t('fieldErrors.non_negative_decimal');
   if (value.lte(limit)) return undefined;
-  return t('finance.creditNotes.atMost', { limit: mode === 'qty' ? formatQty(limit, line.unit) : formatMoney(limit) });
+  return t('finance.atMost', { limit: mode === 'qty' ? formatQty(limit, line.unit) : formatMoney(limit) });
 }
 
 export function createCreditNoteSchema(invoice: Invoice) {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RecordList } from '@/components/record-list';
 import { Screen } from '@/components/screen';
+import { Button } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
 import { useSearch } from '@/hooks/use-search';
 import { formatDate, joinParts } from '@/lib/format';
@@ -29,7 +30,13 @@ export function CreditNotesScreen() {
             onPress={() => navigation.push('CreditNote', { id: note.id })}
           />
         )}
-        empty={{ icon: RECORD_ICONS.credit_note, message: t('finance.creditNotes.emptyMessage') }}
+        empty={{
+          icon: RECORD_ICONS.credit_note,
+          message: t('finance.creditNotes.emptyMessage'),
+          actions: (
+            <Button label={t('finance.creditNotes.openInvoices')} onPress={() => navigation.navigate('Finance')} />
+          ),
+        }}
       />
     </Screen>
   );

@@ -1,79 +1,53 @@
+import Big from 'big.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionMenu } from '@/components/action-menu';
-import { OptionSheet } from '@/components/option-sheet';
+import { FilterNotice } from '@/components/filter-notice';
 import { RecordList } from '@/components/record-list';
 import { Screen } from '@/components/screen';
-import { Button, IconButton, ListRow, Notice, RowGroup } from '@/components/ui';
+import { Button, IconButton, ListRow, RowGroup } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
 import { useSearch } from '@/hooks/use-search';
 import { useCan } from '@/hooks/use-session';
-import { joinParts } from '@/lib/format';
+import { formatMoney, joinParts } from '@/lib/format';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
-import { type InvoiceFilter, useInvoices } from '@/services/finance';
-import type { InvoiceRow } from '@/services/generated';
-import { zAgingBucket } from '@/services/generated/zod.gen';
-import { usePartner } from '@/services/partners';
+import { CustomerFilterNotice } from '@/screens/partners/customer-filter-notice';
+import { useInvoices } from '@/services/finance';
+import type { InvoiceRow, InvoiceSummary } from '@/services/generated';
 
 import { AgingCard } from './aging-card';
 import { AmountCard } from './amount-card';
-import { ExportSheet } from './export-sheet';
+import { FinanceMenu } from './finance-menu';
+import { buildInvoiceFilter, InvoiceFilterSheet, type InvoiceView } from './invoice-filter';
 import { InvoiceStatusPill } from './invoice-status';
-
-const VIEWS = ['unpaid', ...zAgingBucket.options, 'paid', 'all'] as const;
-type InvoiceView = (typeof VIEWS)[number];
-
-function buildFilter(view: InvoiceView, searchText: string | undefined): InvoiceFilter {
-  // A search in the default view also finds paid invoices.
-  if (view === 'all' || (view === 'unpaid' && searchText)) return { q: searchText };
-  return view === 'unpaid' || view === 'paid' ? { status: view, q: searchText } : { aging_bucket: view, q: searchText };
-}
 
 export function FinanceScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canWrite = useCan()('invoice.write');
   const customerId = useRouteParams<'Finance'>()?.customerId;
-  const customerName = usePartner(customerId).data?.name;
   const [view, setView] = useState<InvoiceView>('unpaid');
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const search = useSearch();
-  const query = useInvoices({ ...buildFilter(view, search.query), customer_id: customerId });
+  const query = useInvoices({ ...buildInvoiceFilter(view, search.query), customer_id: customerId });
   const summary = query.data?.pages[0]?.summary;
   const openUninvoicedOrders = () => navigation.navigate('UninvoicedOrders');
 
   const header = summary && (
     <>
-      <AgingCard
-        summary={summary}
-        selectedBucket={view}
-        onSelect={(bucket) => setView(bucket === view ? 'unpaid' : bucket)}
-      />
-      {view !== 'unpaid' && (
-        <Notice
-          tone="blue"
-          icon="filter-variant"
-          message={t('finance.filters.showing', { filter: t(`finance.filters.${view}`) })}
-          action={<Button variant="text" label={t('finance.filters.clear')} onPress={() => setView('unpaid')} />}
-        />
-      )}
-      {view === 'unpaid' && summary.uninvoiced_order_count > 0 && (
-        <RowGroup>
-          <ListRow
-            icon={RECORD_ICONS.shipment}
-            tone="green"
-            title={t('finance.uninvoiced.count', { count: summary.uninvoiced_order_count })}
-            onPress={openUninvoicedOrders}
-          />
-        </RowGroup>
+      <CustomerFilterNotice customerId={customerId} />
+      <AgingCard summary={summary} selectedBucket={view} onPress={() => setIsFilterOpen(true)} />
+      {view === 'unpaid' ? (
+        <PendingWork summary={summary} customerId={customerId} />
+      ) : (
+        <FilterNotice filter={t(`finance.filters.${view}`)} onClear={() => setView('unpaid')} />
       )}
     </>
   );
 
   return (
     <Screen
-      title={customerName ?? t('finance.title')}
+      title={t('finance.title')}
       actions={
         <>
           {canWrite && <IconButton icon="plus" label={t('finance.invoices.new')} onPress={openUninvoicedOrders} />}
@@ -111,15 +85,35 @@ export function FinanceScreen() {
         }}
       />
       {isFilterOpen && (
-        <OptionSheet
-          title={t('finance.filters.title')}
-          options={VIEWS.map((value) => ({ value, label: t(`finance.filters.${value}`) }))}
-          value={view}
-          onChange={setView}
-          onClose={() => setIsFilterOpen(false)}
-        />
+        <InvoiceFilterSheet summary={summary} value={view} onChange={setView} onClose={() => setIsFilterOpen(false)} />
       )}
     </Screen>
+  );
+}
+
+/** Links to the shipped orders that await an invoice, and to the payments that hold credit. */
+function PendingWork({ summary, customerId }: { summary: InvoiceSummary; customerId?: string }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <RowGroup>
+      {summary.uninvoiced_order_count > 0 && (
+        <ListRow
+          icon={RECORD_ICONS.shipment}
+          tone="green"
+          title={t('finance.uninvoiced.count', { count: summary.uninvoiced_order_count })}
+          onPress={() => navigation.navigate('UninvoicedOrders')}
+        />
+      )}
+      {Big(summary.customer_credit).gt(0) && (
+        <ListRow
+          icon="wallet"
+          tone="cyan"
+          title={t('finance.aging.credit', { amount: formatMoney(summary.customer_credit) })}
+          onPress={() => navigation.navigate('Payments', { customerId, status: 'unallocated' })}
+        />
+      )}
+    </RowGroup>
   );
 }
 
@@ -133,42 +127,5 @@ function InvoiceCard({ invoice, onPress }: { invoice: InvoiceRow; onPress: () =>
       pill={<InvoiceStatusPill invoice={invoice} />}
       onPress={onPress}
     />
-  );
-}
-
-function FinanceMenu({ customerId }: { customerId?: string }) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const can = useCan();
-  const [isExporting, setIsExporting] = useState(false);
-  return (
-    <>
-      <ActionMenu
-        actions={[
-          can('invoice.write') && {
-            icon: 'cash-plus',
-            label: t('finance.payments.record'),
-            onPress: () => navigation.navigate('PaymentEditor', { customerId }),
-          },
-          {
-            icon: RECORD_ICONS.payment,
-            label: t('finance.payments.title'),
-            onPress: () => navigation.navigate('Payments'),
-          },
-          {
-            icon: RECORD_ICONS.credit_note,
-            label: t('finance.creditNotes.title'),
-            onPress: () => navigation.navigate('CreditNotes'),
-          },
-          can('cost.read') && {
-            icon: 'chart-line',
-            label: t('finance.margins.title'),
-            onPress: () => navigation.navigate('OrderMargins'),
-          },
-          { icon: 'file-export', label: t('finance.export.title'), onPress: () => setIsExporting(true) },
-        ]}
-      />
-      {isExporting && <ExportSheet onClose={() => setIsExporting(false)} />}
-    </>
   );
 }

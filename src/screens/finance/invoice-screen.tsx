@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PrintShareButtons } from '@/components/files/print-share-buttons';
 import { RecordDetail } from '@/components/record-detail';
 import { RecordLinks } from '@/components/record-links';
-import { FooterFigure } from '@/components/screen';
+import { TotalFooter } from '@/components/total-footer';
 import { Button, Column, Notice, ProgressBar, Row, SummaryCard, Text } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
 import { useRecordLink } from '@/hooks/use-record-link';
@@ -44,15 +44,13 @@ export function InvoiceScreen() {
       )}
       renderFooter={(invoice) =>
         invoice.allowed_actions.includes('record_payment') && (
-          <Row>
-            <FooterFigure label={t('finance.invoices.openAmount')} value={formatMoney(invoice.open_amount)} />
+          <TotalFooter label={t('finance.invoices.openAmount')} value={formatMoney(invoice.open_amount)}>
             <Button
-              flex={1}
               icon="cash-plus"
               label={t('finance.payments.record')}
               onPress={() => navigation.navigate('PaymentEditor', { invoiceId: id })}
             />
-          </Row>
+          </TotalFooter>
         )
       }
     >

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 
+import { FactSection } from '@/components/fact-section';
 import { FactRow, ListRow, Pill, RowGroup, Section } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
 import { useRecordLink } from '@/hooks/use-record-link';
@@ -23,7 +24,7 @@ export function InvoiceLines({ invoice }: { invoice: Invoice }) {
             title={line.item_name}
             subtitle={joinParts(
               `${formatQty(line.qty, line.unit)} × ${formatPrice(line.price)}`,
-              Big(line.discount_pct).gt(0) && t('finance.invoices.discount', { pct: formatPercent(line.discount_pct) }),
+              Big(line.discount_pct).gt(0) && t('sales.lines.discountOf', { pct: formatPercent(line.discount_pct, 2) }),
               Big(line.qty_credited).gt(0) && t('finance.invoices.qtyCredited', { qty: formatQty(line.qty_credited) }),
             )}
             value={formatMoney(line.net_amount)}
@@ -65,18 +66,14 @@ export function InvoiceFacts({ invoice }: { invoice: Invoice }) {
   const { t } = useTranslation();
   const linkToSalesOrder = useRecordLink('so.read', 'sales_order');
   return (
-    <Section title={t('common.details')}>
-      <RowGroup>
-        <FactRow label={t('finance.salesOrder')} value={invoice.so_number} onPress={linkToSalesOrder(invoice.so_id)} />
-        {invoice.customer_reference !== '' && (
-          <FactRow label={t('finance.invoices.customerReference')} value={invoice.customer_reference} />
-        )}
-        <FactRow label={t('finance.invoices.dueDate')} value={formatDate(invoice.due_date)} />
-        {invoice.billing_address !== '' && (
-          <FactRow label={t('finance.invoices.billingAddress')} value={invoice.billing_address} />
-        )}
-      </RowGroup>
-    </Section>
+    <FactSection
+      facts={[
+        { label: t('finance.salesOrder'), value: invoice.so_number, onPress: linkToSalesOrder(invoice.so_id) },
+        { label: t('finance.invoices.customerReference'), value: invoice.customer_reference },
+        { label: t('finance.invoices.dueDate'), value: formatDate(invoice.due_date) },
+        { label: t('finance.invoices.billingAddress'), value: invoice.billing_address },
+      ]}
+    />
   );
 }
 

@@ -14,10 +14,10 @@ import {
 import { PartnerPicker } from '@/components/partner-picker';
 import { RecordLoader } from '@/components/record-detail';
 import { ErrorState, LoadingState } from '@/components/state-view';
-import { Button, Card, Checkbox, ListRow, Notice, Row, RowGroup, Section } from '@/components/ui';
+import { Button, Card, Notice, Row } from '@/components/ui';
 import { useMe, useSite } from '@/hooks/use-session';
 import { getToday } from '@/lib/dates';
-import { describeDueDate, formatMoney } from '@/lib/format';
+import { formatMoney } from '@/lib/format';
 import type { Reference } from '@/lib/schemas';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import { useInvoice, useUnpaidInvoices } from '@/services/finance';
@@ -25,7 +25,8 @@ import { createPayment, type Invoice } from '@/services/generated';
 import { usePartner } from '@/services/partners';
 import { showToast } from '@/stores/overlays';
 
-import { paymentSchema, type Share, spreadPayment } from './payment-form';
+import { paymentSchema, spreadPayment } from './payment-form';
+import { ShareList } from './share-list';
 
 export function PaymentEditorScreen() {
   const { invoiceId, customerId } = useRouteParams<'PaymentEditor'>() ?? {};
@@ -139,44 +140,5 @@ function PaymentEditor({ customer: initialCustomer, invoice }: { customer: Refer
       {customer && unpaid.isPending && <LoadingState />}
       {unpaid.isLoadingError && <ErrorState error={unpaid.error} onRetry={() => void unpaid.refetch()} />}
     </FormScreen>
-  );
-}
-
-function ShareList({ shares, onChange }: { shares: Share[]; onChange: (selectedIds: string[]) => void }) {
-  const { t } = useTranslation();
-  if (shares.length === 0) return <Notice tone="slate" message={t('finance.payments.noUnpaidInvoices')} />;
-
-  const toggle = (toggled: Share) =>
-    onChange(shares.filter((share) => share.isSelected !== (share === toggled)).map((share) => share.invoice.id));
-
-  return (
-    <Section title={t('finance.payments.settles')}>
-      <RowGroup>
-        {shares.map((share) => {
-          const { id, number, due_date, open_amount } = share.invoice;
-          const left = Big(open_amount).minus(share.amount);
-          const caption = left.eq(0)
-            ? t('finance.payments.settled')
-            : t('finance.payments.leftOpen', { amount: formatMoney(left) });
-          return (
-            <ListRow
-              key={id}
-              leading={
-                <Checkbox
-                  label={t('finance.payments.settleInvoice', { number })}
-                  value={share.isSelected}
-                  onChange={() => toggle(share)}
-                />
-              }
-              title={number}
-              subtitle={describeDueDate(due_date).text}
-              value={share.amount.gt(0) ? formatMoney(share.amount) : '–'}
-              valueTone={left.eq(0) ? 'green' : undefined}
-              valueCaption={caption}
-            />
-          );
-        })}
-      </RowGroup>
-    </Section>
   );
 }

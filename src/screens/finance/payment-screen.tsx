@@ -1,18 +1,22 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RecordDetail } from '@/components/record-detail';
 import { RecordLinks } from '@/components/record-links';
 import { ReversalMenu } from '@/components/reversal-menu';
-import { FactRow, ListRow, Notice, Row, RowGroup, Section, SummaryCard } from '@/components/ui';
+import { TotalFooter } from '@/components/total-footer';
+import { Button, FactRow, ListRow, Notice, Row, RowGroup, Section, SummaryCard } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
 import { useRecordLink } from '@/hooks/use-record-link';
 import { formatDate, formatDateTime, formatMoney } from '@/lib/format';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import { linkToRecord } from '@/navigation/open-record';
 import { usePayment } from '@/services/finance';
-import { reversePayment } from '@/services/generated';
+import { type Payment, reversePayment } from '@/services/generated';
 
 import { PaymentStatusPill } from './payment-status';
+import { RefundList } from './refund-list';
+import { RefundSheet } from './refund-sheet';
 
 export function PaymentScreen() {
   const { t } = useTranslation();
@@ -32,6 +36,7 @@ export function PaymentScreen() {
           />
         )
       }
+      renderFooter={(payment) => payment.allowed_actions.includes('refund') && <RefundFooter payment={payment} />}
     >
       {(payment) => (
         <>
@@ -77,9 +82,21 @@ export function PaymentScreen() {
               </RowGroup>
             </Section>
           )}
+          <RefundList refunds={payment.refunds} />
           <RecordLinks type="payment" id={payment.id} />
         </>
       )}
     </RecordDetail>
+  );
+}
+
+function RefundFooter({ payment }: { payment: Payment }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <TotalFooter label={t('finance.refunds.credit')} value={formatMoney(payment.unallocated_amount)}>
+      <Button icon="cash-refund" label={t('finance.refunds.new')} onPress={() => setIsOpen(true)} />
+      {isOpen && <RefundSheet payment={payment} onClose={() => setIsOpen(false)} />}
+    </TotalFooter>
   );
 }

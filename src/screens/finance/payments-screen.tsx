@@ -8,7 +8,8 @@ import { RECORD_ICONS } from '@/constants/icons';
 import { useSearch } from '@/hooks/use-search';
 import { useCan } from '@/hooks/use-session';
 import { formatDate, joinParts } from '@/lib/format';
-import { useAppNavigation } from '@/navigation/hooks';
+import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
+import { CustomerFilterNotice } from '@/screens/partners/customer-filter-notice';
 import { usePayments } from '@/services/finance';
 
 import { AmountCard } from './amount-card';
@@ -20,13 +21,18 @@ export function PaymentsScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canWrite = useCan()('invoice.write');
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
+  const { customerId, status } = useRouteParams<'Payments'>() ?? {};
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>(status ?? 'all');
   const search = useSearch();
-  const query = usePayments({ status: filter === 'all' ? undefined : filter, q: search.query });
+  const query = usePayments({
+    status: filter === 'all' ? undefined : filter,
+    customer_id: customerId,
+    q: search.query,
+  });
   const createProps = {
     icon: 'plus',
     label: t('finance.payments.record'),
-    onPress: () => navigation.navigate('PaymentEditor'),
+    onPress: () => navigation.navigate('PaymentEditor', { customerId }),
   } as const;
 
   return (
@@ -37,11 +43,14 @@ export function PaymentsScreen() {
         searchPlaceholder={t('finance.payments.searchPlaceholder')}
         isFiltered={filter !== 'all'}
         header={
-          <SegmentedControl
-            options={FILTERS.map((value) => ({ value, label: t(`finance.payments.filters.${value}`) }))}
-            value={filter}
-            onChange={setFilter}
-          />
+          <>
+            <SegmentedControl
+              options={FILTERS.map((value) => ({ value, label: t(`finance.payments.filters.${value}`) }))}
+              value={filter}
+              onChange={setFilter}
+            />
+            <CustomerFilterNotice customerId={customerId} />
+          </>
         }
         renderRow={(payment) => (
           <AmountCard

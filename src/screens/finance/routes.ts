@@ -19,7 +19,7 @@ export type FinanceRoutes = {
   CreditNotes: undefined;
   CreditNote: { id: string };
   CreditNoteEditor: { invoiceId: string };
-  Payments: undefined;
+  Payments: { customerId?: string; status?: 'unallocated' } | undefined;
   Payment: { id: string };
   PaymentEditor: { invoiceId?: string; customerId?: string } | undefined;
 };

@@ -7,6 +7,7 @@ import { useSearch } from '@/hooks/use-search';
 import { useCan } from '@/hooks/use-session';
 import { joinParts } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
+import { describeOrderStatus } from '@/screens/sales/orders/order-status';
 import { useUninvoicedOrders } from '@/services/finance';
 import type { UninvoicedOrder } from '@/services/generated';
 
@@ -25,14 +26,8 @@ export function UninvoicedOrdersScreen() {
     <AmountCard
       customerName={order.customer_name}
       amount={order.net_amount}
-      subtitle={joinParts(order.so_number, t('finance.uninvoiced.lineCount', { count: order.line_count }))}
-      pill={
-        order.is_fully_shipped ? (
-          <Pill tone="green" label={t('finance.uninvoiced.shipped')} />
-        ) : (
-          <Pill tone="amber" label={t('finance.uninvoiced.partlyShipped')} />
-        )
-      }
+      subtitle={joinParts(order.so_number, t('sales.lines.count', { count: order.line_count }))}
+      pill={<Pill {...describeOrderStatus(order.is_fully_shipped ? 'shipped' : 'partially_shipped')} />}
     >
       <Row>
         {can('so.read') && (

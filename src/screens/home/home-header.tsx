@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { OptionSheet } from '@/components/option-sheet';
 import { Icon, Row, Text, Touchable } from '@/components/ui';
 import { radii, sizes, spacing } from '@/constants/metrics';
 import { useMe, useSite } from '@/hooks/use-session';
 import { useTheme } from '@/hooks/use-theme';
 import { useConnectionStore } from '@/stores/connection';
-import { useSessionStore } from '@/stores/session';
+
+import { SiteSheet } from './site-sheet';
 
 /** How far the first card reaches up into the header. */
 export const HEADER_OVERLAP = 68;
@@ -55,15 +55,7 @@ export function HomeHeader() {
       ) : (
         <View style={styles.site}>{siteName}</View>
       )}
-      {isSheetOpen && (
-        <OptionSheet
-          title={t('auth.chooseSite')}
-          options={sites.map(({ id, name }) => ({ value: id, label: name, icon: 'factory' }))}
-          value={site.id}
-          onChange={(siteId) => useSessionStore.setState({ siteId })}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
+      {isSheetOpen && <SiteSheet onClose={() => setIsSheetOpen(false)} />}
     </View>
   );
 }

@@ -12,7 +12,7 @@ const STEPS = [
   { name: 'has_partner', icon: 'account-group', tone: 'cyan', route: 'PartnerEditor' },
   { name: 'has_bom', icon: 'file-tree', tone: 'violet', route: 'BomEditor' },
   { name: 'has_stock', icon: 'warehouse', tone: 'green', route: 'StockCount' },
-  { name: 'has_colleague', icon: 'account-plus', tone: 'amber', route: 'Users' },
+  { name: 'has_colleague', icon: 'account-plus', tone: 'amber', route: 'UserEditor' },
 ] as const;
 
 /** The set-up checklist. It draws nothing once every step is done. */

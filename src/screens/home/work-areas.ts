@@ -1,18 +1,22 @@
 import type { IconName } from '@/components/ui';
 import type { Tone } from '@/constants/colors';
+import { RECORD_ICONS } from '@/constants/icons';
 import type { en } from '@/locales/en';
-import type { AppNavigation } from '@/navigation/hooks';
-import type { Permission, WorkCounts } from '@/services/generated';
+import type { RouteName, Routes } from '@/navigation/routes';
+import type { Permission } from '@/services/generated';
+
+/** The arguments of a navigation to a route that needs no parameters. */
+type RouteLink = { [Name in RouteName]: undefined extends Routes[Name] ? [Name, Routes[Name]?] : never }[RouteName];
 
 export interface WorkTile {
-  /** The count on the tile, which also names its text. */
-  name: keyof WorkCounts;
+  /** Names the tile's text, and its count if WorkCounts has one. */
+  name: keyof typeof en.home.tiles;
   icon: IconName;
   /** The tile shows for a role with this permission. */
   permission: Permission;
   /** A count above 0 means that something is wrong. */
   isAlarm?: boolean;
-  open: (navigation: AppNavigation) => void;
+  link: RouteLink;
 }
 
 interface WorkArea {
@@ -26,92 +30,40 @@ export const WORK_AREAS: WorkArea[] = [
     name: 'sell',
     tone: 'blue',
     tiles: [
-      {
-        name: 'open_quotes',
-        icon: 'file-document-edit',
-        permission: 'quote.read',
-        open: (navigation) => navigation.navigate('Quotes'),
-      },
-      {
-        name: 'open_sales_orders',
-        icon: 'cart',
-        permission: 'so.read',
-        open: (navigation) => navigation.navigate('SalesOrders'),
-      },
-      {
-        name: 'customers',
-        icon: 'account-group',
-        permission: 'quote.read',
-        open: (navigation) => navigation.navigate('Partners', { kind: 'customer' }),
-      },
+      { name: 'open_quotes', icon: 'file-document-edit', permission: 'quote.read', link: ['Quotes'] },
+      { name: 'open_sales_orders', icon: 'cart', permission: 'so.read', link: ['SalesOrders'] },
+      { name: 'customers', icon: 'account-group', permission: 'quote.read', link: ['Partners', { kind: 'customer' }] },
     ],
   },
   {
     name: 'plan',
     tone: 'violet',
     tiles: [
-      {
-        name: 'open_suggestions',
-        icon: 'lightbulb-on',
-        permission: 'mrp.read',
-        open: (navigation) => navigation.navigate('Mrp'),
-      },
-      {
-        name: 'overloaded_days',
-        icon: 'calendar-clock',
-        permission: 'wo.write',
-        isAlarm: true,
-        open: (navigation) => navigation.navigate('Schedule'),
-      },
-      {
-        name: 'released_boms',
-        icon: 'file-tree',
-        permission: 'bom.read',
-        open: (navigation) => navigation.navigate('Boms'),
-      },
+      { name: 'open_suggestions', icon: 'lightbulb-on', permission: 'mrp.read', link: ['Mrp'] },
+      { name: 'overloaded_days', icon: 'calendar-clock', permission: 'wo.write', link: ['Schedule'], isAlarm: true },
+      { name: 'released_boms', icon: 'file-tree', permission: 'bom.read', link: ['Boms'] },
     ],
   },
   {
     name: 'buy',
     tone: 'cyan',
     tiles: [
-      {
-        name: 'open_purchase_orders',
-        icon: 'clipboard-text',
-        permission: 'po.read',
-        open: (navigation) => navigation.navigate('PurchaseOrders'),
-      },
-      {
-        name: 'suppliers',
-        icon: 'store',
-        permission: 'po.write',
-        open: (navigation) => navigation.navigate('Partners', { kind: 'supplier' }),
-      },
+      { name: 'open_purchase_orders', icon: 'clipboard-text', permission: 'po.read', link: ['PurchaseOrders'] },
+      { name: 'suppliers', icon: 'store', permission: 'po.write', link: ['Partners', { kind: 'supplier' }] },
     ],
   },
   {
     name: 'make',
     tone: 'amber',
     tiles: [
-      {
-        name: 'late_work_orders',
-        icon: 'hammer-wrench',
-        permission: 'wo.read',
-        isAlarm: true,
-        open: (navigation) => navigation.navigate('WorkOrders'),
-      },
-      {
-        name: 'running_operations',
-        icon: 'factory',
-        permission: 'wo.complete',
-        open: (navigation) => navigation.navigate('ShopFloor'),
-      },
+      { name: 'late_work_orders', icon: 'hammer-wrench', permission: 'wo.read', link: ['WorkOrders'], isAlarm: true },
+      { name: 'running_operations', icon: 'factory', permission: 'wo.complete', link: ['ShopFloor'] },
       {
         name: 'overdue_maintenance_jobs',
         icon: 'wrench',
         permission: 'maintenance.read',
+        link: ['MaintenanceJobs'],
         isAlarm: true,
-        open: (navigation) => navigation.navigate('MaintenanceJobs'),
       },
     ],
   },
@@ -119,42 +71,17 @@ export const WORK_AREAS: WorkArea[] = [
     name: 'store',
     tone: 'green',
     tiles: [
-      {
-        name: 'low_stock_items',
-        icon: 'archive',
-        permission: 'stock.read',
-        open: (navigation) => navigation.navigate('Stock'),
-      },
-      {
-        name: 'due_receipts',
-        icon: 'inbox-arrow-down',
-        permission: 'receipt.write',
-        open: (navigation) => navigation.navigate('ReceiveList'),
-      },
-      {
-        name: 'ready_sales_orders',
-        icon: 'truck',
-        permission: 'shipment.write',
-        open: (navigation) => navigation.navigate('DispatchList'),
-      },
+      { name: 'low_stock_items', icon: 'archive', permission: 'stock.read', link: ['Stock'] },
+      { name: 'due_receipts', icon: 'inbox-arrow-down', permission: 'receipt.write', link: ['ReceiveList'] },
+      { name: 'ready_sales_orders', icon: 'truck', permission: 'shipment.write', link: ['DispatchList'] },
     ],
   },
   {
     name: 'check',
     tone: 'slate',
     tiles: [
-      {
-        name: 'pending_inspections',
-        icon: 'clipboard-search',
-        permission: 'quality.read',
-        open: (navigation) => navigation.navigate('Inspections'),
-      },
-      {
-        name: 'open_non_conformances',
-        icon: 'alert-decagram',
-        permission: 'quality.read',
-        open: (navigation) => navigation.navigate('NonConformances'),
-      },
+      { name: 'pending_inspections', icon: 'clipboard-search', permission: 'quality.read', link: ['Inspections'] },
+      { name: 'open_non_conformances', icon: 'alert-decagram', permission: 'quality.read', link: ['NonConformances'] },
     ],
   },
   {
@@ -163,11 +90,13 @@ export const WORK_AREAS: WorkArea[] = [
     tiles: [
       {
         name: 'overdue_invoices',
-        icon: 'cash-multiple',
+        icon: RECORD_ICONS.invoice,
         permission: 'invoice.read',
+        link: ['Finance'],
         isAlarm: true,
-        open: (navigation) => navigation.navigate('Finance'),
       },
+      { name: 'payments', icon: 'cash-multiple', permission: 'invoice.read', link: ['Payments'] },
+      { name: 'credit_notes', icon: RECORD_ICONS.credit_note, permission: 'invoice.read', link: ['CreditNotes'] },
     ],
   },
 ];

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { StaleDataNotice } from '@/components/record-list';
 import { Screen, ScrollContent } from '@/components/screen';
 import { OfflineBanner, StateView } from '@/components/state-view';
 import { Column, IconBadge, IconButton, Row, Text, Touchable } from '@/components/ui';
@@ -22,7 +23,8 @@ export function WorkScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const can = useCan();
-  const { data: counts, dataUpdatedAt, refetch } = useWorkCounts();
+  const { data, dataUpdatedAt, error, refetch } = useWorkCounts();
+  const counts: Partial<Record<WorkTile['name'], number>> = data ?? {};
   const refreshControl = useRefreshControl(refetch);
   const areas = WORK_AREAS.map((area) => ({
     ...area,
@@ -37,6 +39,7 @@ export function WorkScreen() {
     >
       <ScrollContent testID="work-links" refreshControl={refreshControl}>
         <OfflineBanner updatedAt={dataUpdatedAt} />
+        <StaleDataNotice error={error} onRetry={() => void refetch()} />
         {areas.length === 0 && (
           <StateView icon="lock" title={t('states.forbiddenTitle')} message={t('errors.forbidden')} />
         )}
@@ -51,8 +54,8 @@ export function WorkScreen() {
                   key={tile.name}
                   tile={tile}
                   tone={tone}
-                  count={counts?.[tile.name]}
-                  onPress={() => tile.open(navigation)}
+                  count={counts[tile.name]}
+                  onPress={() => navigation.navigate(...tile.link)}
                 />
               ))}
             </Row>
@@ -86,7 +89,7 @@ function Tile({
       <Row gap="none" justify="space-between">
         <IconBadge name={tile.icon} tone={tone} />
         {count ? (
-          <Row wrap flex={1} justify="flex-end" align="baseline" style={styles.count}>
+          <Row wrap flex={1} gap="xs" justify="flex-end" align="baseline" style={styles.count}>
             <Text variant="title" weight="bold" tone={countTone} isNumeric>
               {formatNumber(count)}
             </Text>
@@ -115,5 +118,5 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     justifyContent: 'space-between',
   },
-  count: { columnGap: 3, rowGap: 0 },
+  count: { rowGap: 0 },
 });

@@ -39,7 +39,7 @@ export function ImportTypeScreen({ type }: { type: ImportType }) {
 
   return (
     <Screen title={t(`imports.types.${type}`)}>
-      {result && <Finished report={result} />}
+      {result && <Finished type={type} report={result} />}
       {!result && file && (
         <ImportReview key={file.uri} type={type} file={file} onChooseFile={chooseFile} onImported={setResult} />
       )}
@@ -120,9 +120,11 @@ function DownloadRow({ fileName, download, ...row }: DownloadRowProps) {
   );
 }
 
-function Finished({ report }: { report: ImportReport }) {
+function Finished({ type, report }: { type: ImportType; report: ImportReport }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { read, route } = IMPORT_TYPES[type];
+  const canRead = useCan()(read);
   const message = t('imports.doneMessage', {
     created: formatNumber(report.created_count),
     updated: formatNumber(report.updated_count),
@@ -131,6 +133,7 @@ function Finished({ report }: { report: ImportReport }) {
   return (
     <StateView icon="check" title={t('imports.doneTitle')} message={message}>
       <Button label={t('imports.done')} onPress={() => navigation.goBack()} />
+      {canRead && <Button variant="text" label={t('imports.showRecords')} onPress={() => navigation.navigate(route)} />}
     </StateView>
   );
 }

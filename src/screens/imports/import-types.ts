@@ -5,14 +5,22 @@ import { RECORD_ICONS } from '@/constants/icons';
 import type { ImportError, ImportType, Permission } from '@/services/generated';
 import { describeProblem } from '@/services/problem';
 
-export const IMPORT_TYPES: Record<ImportType, { icon: IconName; read: Permission; write: Permission }> = {
-  partners: { icon: RECORD_ICONS.partner, read: 'partner.read', write: 'partner.write' },
-  items: { icon: RECORD_ICONS.item, read: 'item.read', write: 'item.write' },
-  work_centres: { icon: RECORD_ICONS.work_centre, read: 'wo.read', write: 'bom.write' },
-  bom_lines: { icon: RECORD_ICONS.bom, read: 'bom.read', write: 'bom.write' },
-  bom_operations: { icon: RECORD_ICONS.work_order, read: 'bom.read', write: 'bom.write' },
-  opening_stock: { icon: RECORD_ICONS.stock_count, read: 'stock.read', write: 'stock.write' },
-  sales_order_lines: { icon: RECORD_ICONS.sales_order, read: 'so.read', write: 'so.write' },
+interface ImportKind {
+  icon: IconName;
+  read: Permission;
+  write: Permission;
+  /** The list that shows the imported records. */
+  route: 'Partners' | 'Items' | 'WorkCentres' | 'Boms' | 'Stock' | 'SalesOrders';
+}
+
+export const IMPORT_TYPES: Record<ImportType, ImportKind> = {
+  partners: { icon: RECORD_ICONS.partner, read: 'partner.read', write: 'partner.write', route: 'Partners' },
+  items: { icon: RECORD_ICONS.item, read: 'item.read', write: 'item.write', route: 'Items' },
+  work_centres: { icon: RECORD_ICONS.work_centre, read: 'wo.read', write: 'bom.write', route: 'WorkCentres' },
+  bom_lines: { icon: RECORD_ICONS.bom, read: 'bom.read', write: 'bom.write', route: 'Boms' },
+  bom_operations: { icon: RECORD_ICONS.work_order, read: 'bom.read', write: 'bom.write', route: 'Boms' },
+  opening_stock: { icon: RECORD_ICONS.stock_count, read: 'stock.read', write: 'stock.write', route: 'Stock' },
+  sales_order_lines: { icon: RECORD_ICONS.sales_order, read: 'so.read', write: 'so.write', route: 'SalesOrders' },
 };
 
 export const getFieldLabel = (name: string): string => i18next.t(`imports.fields.${name}`, { defaultValue: name });

@@ -13,7 +13,7 @@ import { archivePartner, deletePartner, type Partner, restorePartner } from '@/s
 import { usePartner } from '@/services/partners';
 
 import { PartnerNotes } from './partner-notes';
-import { PartnerContacts, PartnerFacts, PartnerOrders } from './partner-sections';
+import { CustomerDocumentLinks, PartnerContacts, PartnerFacts, PartnerOrders } from './partner-sections';
 
 export function PartnerScreen() {
   const { t } = useTranslation();
@@ -34,8 +34,9 @@ export function PartnerScreen() {
           <PartnerSummary partner={partner} />
           <PartnerContacts partner={partner} />
           <PartnerOrders partner={partner} />
-          <PartnerFacts partner={partner} />
           <PartnerNotes partner={partner} />
+          {partner.kind !== 'supplier' && <CustomerDocumentLinks customerId={partner.id} />}
+          <PartnerFacts partner={partner} />
           <RecordLinks type="partner" id={partner.id} />
         </>
       )}
@@ -45,33 +46,35 @@ export function PartnerScreen() {
 
 function PartnerSummary({ partner }: { partner: Partner }) {
   const { t } = useTranslation();
-  const { balance, overdue_balance: overdueBalance = '0', terms_days: termsDays } = partner;
   const navigation = useAppNavigation();
+  const { balance, overdue_balance: overdueBalance = '0', terms_days: termsDays } = partner;
   const isInCredit = Big(balance ?? 0).lt(0);
+  const openInvoices = () => navigation.push('Finance', { customerId: partner.id });
   return (
     <SummaryCard
       icon={PARTNER_KIND_ICONS[partner.kind]}
       overline={joinParts(t(`partners.kinds.${partner.kind}`), partner.archived && t('common.archived'))}
       title={partner.name}
+      subtitle={termsDays === 0 ? t('partners.dueOnReceipt') : t('partners.dueInDays', { count: termsDays })}
     >
-      <CounterRow>
-        {balance !== undefined && (
+      {balance !== undefined && (
+        <CounterRow>
           <Counter
             tone={isInCredit ? 'green' : 'blue'}
             label={t(isInCredit ? 'partners.credit' : 'partners.balance')}
             value={formatMoney(Big(balance).abs())}
-            onPress={() => navigation.push('Finance', { customerId: partner.id })}
+            onPress={openInvoices}
           />
-        )}
-        {Big(overdueBalance).gt(0) && (
-          <Counter tone="red" label={t('partners.overdue')} value={formatMoney(overdueBalance)} />
-        )}
-        <Counter
-          tone="slate"
-          label={t('partners.terms')}
-          value={termsDays === 0 ? t('partners.dueOnReceipt') : t('common.days', { count: termsDays })}
-        />
-      </CounterRow>
+          {Big(overdueBalance).gt(0) && (
+            <Counter
+              tone="red"
+              label={t('partners.overdue')}
+              value={formatMoney(overdueBalance)}
+              onPress={openInvoices}
+            />
+          )}
+        </CounterRow>
+      )}
     </SummaryCard>
   );
 }

@@ -4,11 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { FactSection } from '@/components/fact-section';
 import { IconButton, ListRow, Row, RowGroup, Section, Text } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
+import { useCan } from '@/hooks/use-session';
 import { describeDueDate, formatMoney, formatPercent, joinParts } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import { linkToRecord } from '@/navigation/open-record';
 import type { Partner, PartnerContact } from '@/services/generated';
 import { showToast } from '@/stores/overlays';
+
+const CUSTOMER_LISTS = [
+  { route: 'Quotes', type: 'quote', permission: 'quote.read' },
+  { route: 'SalesOrders', type: 'sales_order', permission: 'so.read' },
+  { route: 'Finance', type: 'invoice', permission: 'invoice.read' },
+  { route: 'Payments', type: 'payment', permission: 'invoice.read' },
+] as const;
 
 export function PartnerContacts({ partner: { contacts } }: { partner: Partner }) {
   const { t } = useTranslation();
@@ -76,6 +84,30 @@ export function PartnerOrders({ partner: { open_orders: orders = [] } }: { partn
             }
             value={order.total && formatMoney(order.total)}
             onPress={linkToRecord(navigation, order.type, order.id)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+/** Opens each list of a customer's documents that the role may read. */
+export function CustomerDocumentLinks({ customerId }: { customerId: string }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const can = useCan();
+  const lists = CUSTOMER_LISTS.filter(({ permission }) => can(permission));
+  if (lists.length === 0) return null;
+  return (
+    <Section title={t('partners.pastBusiness')}>
+      <RowGroup>
+        {lists.map(({ route, type }) => (
+          <ListRow
+            key={route}
+            icon={RECORD_ICONS[type]}
+            tone="blue"
+            title={t(`partners.lists.${route}`)}
+            onPress={() => navigation.push(route, { customerId })}
           />
         ))}
       </RowGroup>

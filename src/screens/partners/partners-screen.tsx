@@ -55,7 +55,17 @@ export function PartnersScreen() {
         empty={{
           icon: 'account-group',
           message: t('partners.emptyMessage'),
-          actions: canWrite && <Button icon="plus" label={t('partners.add')} onPress={openEditor} />,
+          actions: canWrite && (
+            <>
+              <Button icon="plus" label={t(`partners.add.${kind ?? 'all'}`)} onPress={openEditor} />
+              <Button
+                variant="text"
+                icon="file-upload"
+                label={t('partners.import')}
+                onPress={() => navigation.navigate('Imports', { type: 'partners' })}
+              />
+            </>
+          ),
         }}
       />
     </Screen>

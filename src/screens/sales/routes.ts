@@ -12,11 +12,11 @@ import { QuoteScreen } from './quotes/quote-screen';
 import { QuotesScreen } from './quotes/quotes-screen';
 
 export type SalesRoutes = {
-  Quotes: undefined;
+  Quotes: { customerId?: string } | undefined;
   /** sheet opens with the screen. */
   Quote: { id: string; sheet?: 'send' | 'accept' };
   QuoteEditor: { id?: string; customerId?: string } | undefined;
-  SalesOrders: { status?: SalesOrderStatusFilter } | undefined;
+  SalesOrders: { status?: SalesOrderStatusFilter; customerId?: string } | undefined;
   SalesOrder: { id: string };
   SalesOrderEditor: { id?: string; customerId?: string } | undefined;
   DispatchList: undefined;

@@ -7,11 +7,13 @@ import { z } from 'zod';
 import { FormScreen, FormSwitch, FormTextField, useSubmit } from '@/components/form';
 import { FormCheckList, FormFieldMessage } from '@/components/form/check-list';
 import { RecordLoader } from '@/components/record-detail';
-import { Button, Card, Section } from '@/components/ui';
+import { Button, Card, Notice, Section } from '@/components/ui';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import type { Webhook } from '@/services/generated';
 import { zEventName } from '@/services/generated/zod.gen';
 import { saveWebhook, useWebhook } from '@/services/integrations';
+
+import { EVENT_GROUPS, listEvents } from './event-groups';
 
 const webhookSchema = z.object({
   url: z
@@ -71,14 +73,17 @@ function WebhookEditor({
         />
         {id ? <FormSwitch control={control} name="active" label={t('admin.webhooks.active')} /> : null}
       </Card>
-      <Section title={t('admin.webhooks.events')}>
-        <FormFieldMessage control={control} name="events" />
-        <FormCheckList
-          control={control}
-          name="events"
-          options={zEventName.options.map((value) => ({ value, label: t(`tasks.events.${value}`) }))}
-        />
-      </Section>
+      <Notice tone="blue" message={t('admin.webhooks.eventsHint')} />
+      <FormFieldMessage control={control} name="events" />
+      {EVENT_GROUPS.map(({ group, recordTypes }) => (
+        <Section key={group} title={t(`admin.roles.groups.${group}`)}>
+          <FormCheckList
+            control={control}
+            name="events"
+            options={listEvents(recordTypes).map((value) => ({ value, label: t(`tasks.events.${value}`) }))}
+          />
+        </Section>
+      ))}
     </FormScreen>
   );
 }

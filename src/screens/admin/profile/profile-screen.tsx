@@ -2,15 +2,14 @@ import Constants from 'expo-constants';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OptionSheet } from '@/components/option-sheet';
 import { Screen, ScrollContent } from '@/components/screen';
 import { Button, FactRow, ListRow, RowGroup, Section, SegmentedControl, SummaryCard } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
 import { useMe, useSite } from '@/hooks/use-session';
 import { getHost } from '@/lib/urls';
+import { SiteSheet } from '@/screens/home/site-sheet';
 import { signOut } from '@/services/session';
 import { askConfirmation } from '@/stores/overlays';
-import { useSessionStore } from '@/stores/session';
 import { useSettingsStore } from '@/stores/settings';
 
 import { NameSheet, PasswordSheet } from './profile-sheets';
@@ -89,15 +88,7 @@ export function ProfileScreen() {
       </ScrollContent>
       {openSheet === 'name' && <NameSheet onClose={closeSheet} />}
       {openSheet === 'password' && <PasswordSheet onClose={closeSheet} />}
-      {openSheet === 'site' && (
-        <OptionSheet
-          title={t('auth.chooseSite')}
-          options={me.sites.map(({ id, name }) => ({ value: id, label: name, icon: RECORD_ICONS.site }))}
-          value={site.id}
-          onChange={(siteId) => useSessionStore.setState({ siteId })}
-          onClose={closeSheet}
-        />
-      )}
+      {openSheet === 'site' && <SiteSheet onClose={closeSheet} />}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
-import intersection from 'lodash/intersection';
 
+import { joinParts } from '@/lib/format';
 import type { Permission } from '@/services/generated';
 import { zPermission } from '@/services/generated/zod.gen';
 
@@ -47,15 +47,15 @@ export function togglePermission(selected: Permission[], toggled: Permission): P
   return zPermission.options.filter((permission) => next.includes(permission));
 }
 
-/** Names the areas in which a role can change something. */
+/** Lists what a role can change. */
 export function describePermissions(permissions: Permission[]): string {
   if (permissions.length === zPermission.options.length) return t('admin.roles.everything');
-  const changing = permissions.filter((permission) => !permission.endsWith('.read'));
-  const areas = PERMISSION_GROUP_NAMES.filter(
-    (name) => intersection<Permission>(PERMISSION_GROUPS[name], changing).length > 0,
+  // Nearly every role can change some shared records, so those permissions come last.
+  const { records, ...specificGroups } = PERMISSION_GROUPS;
+  const writePermissions = [...Object.values(specificGroups).flat(), ...records].filter(
+    (permission) => permissions.includes(permission) && !permission.endsWith('.read'),
   );
-  // Nearly every role can change some shared records, so that area is named only when it is the only one.
-  const mainAreas = areas.length > 1 ? areas.filter((name) => name !== 'records') : areas;
-  if (mainAreas.length > 0) return mainAreas.map((name) => t(`admin.roles.groups.${name}`)).join(', ');
+  if (writePermissions.length > 0)
+    return joinParts(...writePermissions.map((permission) => t(`admin.permissions.${permission}`)));
   return t(permissions.length > 0 ? 'admin.roles.viewOnly' : 'admin.roles.nothing');
 }

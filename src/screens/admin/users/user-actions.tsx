@@ -1,30 +1,30 @@
 import { useTranslation } from 'react-i18next';
 
 import { ActionMenu } from '@/components/action-menu';
+import { useConfirmedCommand } from '@/hooks/use-confirmed-command';
 import { useHistoryAction } from '@/hooks/use-history-action';
 import { activateUser, deactivateUser, inviteUser, type User } from '@/services/generated';
 import { useCommand } from '@/services/use-command';
-import { askConfirmation, showToast } from '@/stores/overlays';
+import { showToast } from '@/stores/overlays';
 
 export function UserActions({ user, hasMail }: { user: User; hasMail: boolean }) {
   const { t } = useTranslation();
   const { id, name, email, allowed_actions: allowed } = user;
   const history = useHistoryAction('user', id);
   const activation = useCommand((_: void, options) => activateUser({ path: { id }, ...options }));
-  const deactivation = useCommand((_: void, options) => deactivateUser({ path: { id }, ...options }));
   const invitation = useCommand((_: void, options) => inviteUser({ path: { id }, ...options }), {
     onSuccess: () => showToast({ message: t('admin.users.invitationSent', { email }) }),
   });
 
-  const confirmDeactivation = async () => {
-    const isConfirmed = await askConfirmation({
+  const deactivation = useConfirmedCommand(
+    {
       title: t('admin.users.deactivateTitle', { name }),
       message: t('admin.users.deactivateMessage'),
       confirmLabel: t('admin.users.deactivate'),
       isDestructive: true,
-    });
-    if (isConfirmed) deactivation.run();
-  };
+    },
+    (_, options) => deactivateUser({ path: { id }, ...options }),
+  );
 
   return (
     <ActionMenu
@@ -45,7 +45,7 @@ export function UserActions({ user, hasMail }: { user: User; hasMail: boolean })
           icon: 'account-off',
           label: t('admin.users.deactivate'),
           isDestructive: true,
-          onPress: () => void confirmDeactivation(),
+          onPress: deactivation.run,
         },
       ]}
     />

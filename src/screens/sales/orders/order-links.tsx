@@ -3,10 +3,9 @@ import { t } from 'i18next';
 import { ListRow, Pill, RowGroup, Section } from '@/components/ui';
 import type { Tone } from '@/constants/colors';
 import { RECORD_ICONS } from '@/constants/icons';
+import { useRecordLink } from '@/hooks/use-record-link';
 import { formatDate, formatQty } from '@/lib/format';
-import { useAppNavigation } from '@/navigation/hooks';
-import { linkToRecord } from '@/navigation/open-record';
-import type { SalesOrderLink } from '@/services/generated';
+import type { Permission, SalesOrderLink } from '@/services/generated';
 
 /** The statuses that an order's quote, work orders, shipments and invoices can have. */
 const LINK_TONES = {
@@ -25,37 +24,44 @@ const LINK_TONES = {
   paid: 'green',
 } as const satisfies Record<string, Tone>;
 
-const TYPE_TONES: Partial<Record<SalesOrderLink['type'], Tone>> = {
-  work_order: 'violet',
-  shipment: 'green',
-  invoice: 'cyan',
+const LINK_TYPES: Partial<Record<SalesOrderLink['type'], { tone: Tone; permission: Permission }>> = {
+  quote: { tone: 'blue', permission: 'quote.read' },
+  work_order: { tone: 'violet', permission: 'wo.read' },
+  shipment: { tone: 'green', permission: 'so.read' },
+  invoice: { tone: 'cyan', permission: 'invoice.read' },
 };
 
 const isKnownStatus = (status: string): status is keyof typeof LINK_TONES => status in LINK_TONES;
 
 export function OrderLinks({ links }: { links: SalesOrderLink[] }) {
-  const navigation = useAppNavigation();
   if (links.length === 0) return null;
   return (
     <Section title={t('sales.orders.linkedRecords')}>
       <RowGroup>
         {links.map((link) => (
-          <ListRow
-            key={link.id}
-            icon={RECORD_ICONS[link.type]}
-            tone={TYPE_TONES[link.type] ?? 'blue'}
-            title={link.number}
-            subtitle={describeLink(link)}
-            trailing={
-              isKnownStatus(link.status) && (
-                <Pill tone={LINK_TONES[link.status]} label={t(`sales.orders.linkStatuses.${link.status}`)} />
-              )
-            }
-            onPress={linkToRecord(navigation, link.type, link.id)}
-          />
+          <LinkRow key={link.id} link={link} />
         ))}
       </RowGroup>
     </Section>
+  );
+}
+
+function LinkRow({ link }: { link: SalesOrderLink }) {
+  const { tone, permission = 'so.read' } = LINK_TYPES[link.type] ?? {};
+  const openRecord = useRecordLink(permission, link.type)(link.id);
+  return (
+    <ListRow
+      icon={RECORD_ICONS[link.type]}
+      tone={tone}
+      title={link.number}
+      subtitle={describeLink(link)}
+      trailing={
+        isKnownStatus(link.status) && (
+          <Pill tone={LINK_TONES[link.status]} label={t(`sales.orders.linkStatuses.${link.status}`)} />
+        )
+      }
+      onPress={openRecord}
+    />
   );
 }
 

@@ -1,20 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FilterNotice } from '@/components/filter-notice';
 import { RecordList } from '@/components/record-list';
 import { ScanButton } from '@/components/scan/scan-button';
 import { Screen } from '@/components/screen';
+import { StatusFilterButton } from '@/components/status-filter';
 import { Button, Counter, CounterRow, IconButton, SummaryCard } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
 import { useSearch } from '@/hooks/use-search';
 import { useCan } from '@/hooks/use-session';
 import { formatMoney, formatNumber } from '@/lib/format';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
+import { CustomerFilterNotice } from '@/screens/partners/customer-filter-notice';
 import type { SalesOrderStatusFilter, SalesOrderSummary } from '@/services/generated';
 import { zSalesOrderStatusFilter } from '@/services/generated/zod.gen';
 import { useSalesOrders } from '@/services/sales';
 
-import { StatusFilterButton } from '@/components/status-filter';
 import { OrderCard } from './order-card';
 import { describeOrderStatus } from './order-status';
 
@@ -22,19 +24,26 @@ const MAIN_COUNTERS = ['open', 'confirmed', 'in_production', 'ready'] as const;
 /** These show only while they count something. */
 const OTHER_COUNTERS = ['late', 'partially_shipped', 'draft', 'shipped'] as const;
 
+const listCounters = (summary: SalesOrderSummary) => [
+  ...MAIN_COUNTERS,
+  ...OTHER_COUNTERS.filter((counted) => summary[`${counted}_count`] > 0),
+];
+
 export function OrdersScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canWrite = useCan()('so.write');
-  const [status, setStatus] = useState<SalesOrderStatusFilter | undefined>(
-    useRouteParams<'SalesOrders'>()?.status ?? 'open',
-  );
+  const { customerId, status: initialStatus } = useRouteParams<'SalesOrders'>() ?? {};
+  const defaultStatus = customerId ? undefined : 'open';
+  const [status, setStatus] = useState<SalesOrderStatusFilter | undefined>(initialStatus ?? defaultStatus);
   const search = useSearch();
   // A search from the default filter also finds drafts and finished orders.
   const appliedStatus = search.query && status === 'open' ? undefined : status;
-  const query = useSalesOrders({ status: appliedStatus, q: search.query });
-  const summary = query.data?.pages[0]?.summary;
-  const openEditor = () => navigation.navigate('SalesOrderEditor');
+  const query = useSalesOrders({ status: appliedStatus, customer_id: customerId, q: search.query });
+  // The summary covers every customer.
+  const summary = customerId ? undefined : query.data?.pages[0]?.summary;
+  const hasCounter = summary && listCounters(summary).some((counted) => counted === status);
+  const openEditor = () => navigation.navigate('SalesOrderEditor', { customerId });
   const filterOptions = zSalesOrderStatusFilter.options.map((value) => ({
     value,
     label: describeOrderStatus(value).label,
@@ -63,7 +72,15 @@ export function OrdersScreen() {
           />
         }
         isFiltered={status !== 'open' && status !== undefined}
-        header={summary && <OrdersSummary summary={summary} status={appliedStatus} onChange={setStatus} />}
+        header={
+          <>
+            <CustomerFilterNotice customerId={customerId} />
+            {summary && <OrdersSummary summary={summary} status={appliedStatus} onChange={setStatus} />}
+            {query.data && status && !hasCounter && (
+              <FilterNotice filter={describeOrderStatus(status).label} onClear={() => setStatus(defaultStatus)} />
+            )}
+          </>
+        }
         renderRow={(order) => (
           <OrderCard order={order} onPress={() => navigation.navigate('SalesOrder', { id: order.id })} />
         )}
@@ -86,7 +103,6 @@ interface OrdersSummaryProps {
 
 function OrdersSummary({ summary, status, onChange }: OrdersSummaryProps) {
   const { t } = useTranslation();
-  const counters = [...MAIN_COUNTERS, ...OTHER_COUNTERS.filter((counted) => summary[`${counted}_count`] > 0)];
   return (
     <SummaryCard
       icon={RECORD_ICONS.sales_order}
@@ -94,7 +110,7 @@ function OrdersSummary({ summary, status, onChange }: OrdersSummaryProps) {
       figure={formatMoney(summary.open_value)}
     >
       <CounterRow>
-        {counters.map((counted) => (
+        {listCounters(summary).map((counted) => (
           <Counter
             key={counted}
             {...describeOrderStatus(counted)}
