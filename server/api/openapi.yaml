@@ -3213,10 +3213,35 @@ paths:
       x-permission: invoice.read
     parameters:
       - $ref: '#/components/parameters/ID'
+  /payments/{id}/refunds:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: refundPayment
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefundInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+          description: The payment, with the new refund last.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Record that customer credit of a payment was paid back
+      tags:
+        - finance
+      x-permission: invoice.write
   /payments/{id}/reverse:
     parameters:
       - $ref: '#/components/parameters/ID'
     post:
+      description: A payment with refunds gets 409 payment_refunded until they are reversed.
       operationId: reversePayment
       requestBody:
         content:
@@ -3754,6 +3779,30 @@ paths:
       tags:
         - purchasing
       x-permission: stock.reverse
+  /refunds/{id}/reverse:
+    parameters:
+      - $ref: '#/components/parameters/ID'
+    post:
+      operationId: reverseRefund
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReversalInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+          description: The refund's payment.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Reverse a refund and restore the customer credit
+      tags:
+        - finance
+      x-permission: invoice.write
   /reports/{name}:
     get:
       description: stock-value and margins also need cost.read.
@@ -10432,6 +10481,12 @@ components:
           $ref: '#/components/schemas/Date'
         reference:
           type: string
+        refunded_amount:
+          $ref: '#/components/schemas/Decimal'
+        refunds:
+          items:
+            $ref: '#/components/schemas/Refund'
+          type: array
         reversal_reason:
           type: string
         reversed_at:
@@ -10454,11 +10509,14 @@ components:
         - status
         - amount
         - unallocated_amount
+        - refunded_amount
         - allocations
+        - refunds
         - allowed_actions
       type: object
     PaymentAction:
       enum:
+        - refund
         - reverse
       type: string
     PaymentAllocation:
@@ -11528,6 +11586,50 @@ components:
           type: string
       required:
         - refresh_token
+      type: object
+    Refund:
+      properties:
+        allowed_actions:
+          items:
+            $ref: '#/components/schemas/RefundAction'
+          type: array
+        amount:
+          $ref: '#/components/schemas/Decimal'
+        id:
+          format: uuid
+          type: string
+        paid_date:
+          $ref: '#/components/schemas/Date'
+        reference:
+          type: string
+        reversal_reason:
+          type: string
+        reversed_at:
+          format: date-time
+          type: string
+      required:
+        - id
+        - paid_date
+        - reference
+        - amount
+        - allowed_actions
+      type: object
+    RefundAction:
+      enum:
+        - reverse
+      type: string
+    RefundInput:
+      additionalProperties: false
+      description: amount is at most the payment's unallocated_amount. paid_date defaults to today.
+      properties:
+        amount:
+          $ref: '#/components/schemas/PositiveDecimal'
+        paid_date:
+          $ref: '#/components/schemas/Date'
+        reference:
+          $ref: '#/components/schemas/ShortText'
+      required:
+        - amount
       type: object
     Report:
       properties:
