@@ -92,6 +92,17 @@ components:
       required: [reason]
       properties:
         reason: { $ref: '#/components/schemas/Name' }
+    StockReversalInput:
+      type: object
+      additionalProperties: false
+      required: [reason]
+      properties:
+        reason: { $ref: '#/components/schemas/Name' }
+        keep_counted_qty:
+          description: >-
+            Answers 409 `counted_since`, which means that a later count found the posting's stock to have really moved.
+            `true` keeps the counted balance. `false` moves that stock back, so that it can be posted again correctly.
+          type: boolean
     RecordLink:
       description: A reference to a record, with the text that identifies it.
       type: object

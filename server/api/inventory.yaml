@@ -157,7 +157,7 @@ paths:
       x-permission: stock.reverse
       requestBody:
         required: true
-        content: { application/json: { schema: { $ref: './common.yaml#/components/schemas/ReversalInput' } } }
+        content: { application/json: { schema: { $ref: './common.yaml#/components/schemas/StockReversalInput' } } }
       responses:
         '200':
           description: The transfer.

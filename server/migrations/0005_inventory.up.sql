@@ -82,6 +82,8 @@ CREATE TABLE stock_moves (
     -- A reversal keeps the reason and reference of the move that it reverses.
     reversed_move_id uuid,
     at timestamptz NOT NULL,
+    -- For a move that takes back a posting, the time of that posting. Counts treat the move as made then.
+    corrected_at timestamptz,
     recorded_at timestamptz NOT NULL DEFAULT transaction_time(),
     user_id uuid,
     PRIMARY KEY (id, company_id),
@@ -128,6 +130,8 @@ CREATE TABLE stock_holds (
     qty numeric NOT NULL CHECK (qty >= 0),
     -- missing_qty is held stock that counts did not find. It is held again if it is found.
     missing_qty numeric NOT NULL DEFAULT 0 CHECK (missing_qty >= 0),
+    -- surplus_qty is the part of qty that counts found before they missed it at its book location.
+    surplus_qty numeric NOT NULL DEFAULT 0 CHECK (surplus_qty BETWEEN 0 AND qty),
     ref_type text NOT NULL CHECK (ref_type IN ('inspection', 'non_conformance')),
     ref_id uuid NOT NULL,
     CHECK (qty + missing_qty > 0),

@@ -23,7 +23,7 @@ const (
 	// internalColumns mean nothing to a user, or repeat another column.
 	internalColumns = `\.(position|file_path|content_type|qty_open|is_open|is_final|is_api_key|pool_permission|ref_type|ref_label|last_status|` +
 		`user_id|running_since|worked_seconds|backflushed_qtys|taxes|is_current|draft_bom_item_ids|beyond_horizon_line_count|` +
-		`first_[a-z_]+|[a-z_]+_line_id|reversed_move_id|(from|to)_site_id)$`
+		`first_[a-z_]+|[a-z_]+_line_id|reversed_move_id|corrected_at|(from|to)_site_id)$`
 	costColumns = `\.[a-z_]*(cost|value|variance|margin|hourly_rate)|^purchase_order[a-z_]*\.(price|total)$`
 )
 

@@ -52,7 +52,11 @@ func reverseStockCount(ctx context.Context, tx *database.Tx, id uuid.UUID, reaso
 	if err != nil {
 		return count, err
 	}
-	if err := reverseRecord(ctx, tx, commonapi.RecordTypeStockCount, id, count.SiteID, rowCount); err != nil {
+	if err := publishReversal(tx, commonapi.RecordTypeStockCount, id, count.SiteID, rowCount); err != nil {
+		return count, err
+	}
+	// Keeping later counts cannot fail for lack of stock, so the refusal below is the one that the user sees.
+	if err := ReverseMoves(ctx, tx, id, uuid.Nil, Correction{KeepCountedQty: new(true)}); err != nil {
 		return count, err
 	}
 	if err := checkNotSuperseded(ctx, tx, id); err != nil {

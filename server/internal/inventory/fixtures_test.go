@@ -96,8 +96,7 @@ func (p *plant) dispatch(lot, qty string) uuid.UUID {
 
 func (p *plant) tryReverse(refID uuid.UUID) error {
 	return p.Transact(func(tx *database.Tx) error {
-		_, err := inventory.ReverseMoves(p.t.Context(), tx, refID, uuid.Nil)
-		return err
+		return inventory.ReverseMoves(p.t.Context(), tx, refID, uuid.Nil, inventory.Correction{})
 	})
 }
 

@@ -79,7 +79,7 @@ func (h handlers) GetStockTransfer(ctx context.Context, request inventoryapi.Get
 
 func (h handlers) ReverseStockTransfer(ctx context.Context, request inventoryapi.ReverseStockTransferRequestObject) (inventoryapi.ReverseStockTransferResponseObject, error) {
 	transfer, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (inventoryapi.StockTransfer, error) {
-		return reverseStockTransfer(ctx, tx, request.ID, request.Body.Reason)
+		return reverseStockTransfer(ctx, tx, request.ID, *request.Body)
 	})
 	return inventoryapi.ReverseStockTransfer200JSONResponse(transfer), err
 }

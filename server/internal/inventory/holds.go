@@ -77,12 +77,13 @@ func ReassignHolds(ctx context.Context, tx *database.Tx, fromRefID uuid.UUID, to
 	for _, position := range set.positions {
 		for _, hold := range position.EndHolds(fromRefID) {
 			key, qty := ledger.HoldKey{Ref: to, Lot: hold.Lot}, hold.Qty
-			if maxQty == nil {
-				position.AddMissingQty(key, hold.MissingQty)
-			} else {
+			if maxQty != nil {
 				qty = decimal.Min(qty, maxQty.Sub(reassignedQty))
 			}
 			position.AddHold(key, qty, uuid.Nil)
+			if maxQty == nil {
+				position.InheritCountDifferences(key, hold.HoldQtys)
+			}
 			reassignedQty = reassignedQty.Add(qty)
 		}
 	}

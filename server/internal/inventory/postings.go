@@ -38,6 +38,8 @@ type Posting struct {
 	RefLabel string
 	// At is when the work happened; see ResolveOccurredAt.
 	At time.Time
+	// Correction is set on a return that takes back what a wrong booking issued at At.
+	Correction *Correction
 }
 
 func (p Posting) buildOrigin(lineID uuid.UUID) ledger.Origin {

@@ -3,9 +3,9 @@ package inventory
 import (
 	"context"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
-	"github.com/shopspring/decimal"
 
 	"taktline/server/internal/inventory/internal/db"
 	"taktline/server/internal/inventory/internal/ledger"
@@ -17,22 +17,29 @@ import (
 	"taktline/server/internal/platform/optional"
 )
 
-// ReverseMoves posts the opposite of each move of refID that is not reversed yet, or only of those of lineID unless
-// that is uuid.Nil. It returns a 409 reversal_blocked if stock that they brought has moved out since.
-// The caller must hold a lock on the record.
-func ReverseMoves(ctx context.Context, tx *database.Tx, refID, lineID uuid.UUID) ([]Move, error) {
+// Correction holds the user's decision about counts that were taken after a wrong posting.
+type Correction struct {
+	// KeepCountedQty is needed only if those counts confirm part of the posting. False moves that part back.
+	KeepCountedQty *bool
+}
+
+// ReverseMoves posts the opposite of each move of one posting: those of refID, or only those of lineID unless that is
+// uuid.Nil. It returns a 409 reversal_blocked if stock that they brought has moved out since, and a 409 counted_since
+// if correction lacks a decision. The caller must hold a lock on the record.
+func ReverseMoves(ctx context.Context, tx *database.Tx, refID, lineID uuid.UUID, correction Correction) error {
 	originals, err := db.New(tx).ListReversibleMoves(ctx, db.ListReversibleMovesParams{
 		CompanyID: tx.Actor.CompanyID, RefID: refID, LineID: optional.OmitZero(lineID),
 	})
-	if err != nil {
-		return nil, err
+	if err != nil || len(originals) == 0 {
+		return err
 	}
 	set, err := lockMovedStock(ctx, tx, originals)
 	if err != nil {
-		return nil, err
+		return err
 	}
+	set.startCorrection(originals[0].At, correction)
 	if err := set.checkNotMovedOut(ctx, originals); err != nil {
-		return nil, err
+		return err
 	}
 	// Stock comes back before any leaves, so that moves which cancel each other never pass below 0.
 	isInbound := func(row db.StockMove) bool { return row.ToLocation != nil }
@@ -41,16 +48,35 @@ func ReverseMoves(ctx context.Context, tx *database.Tx, refID, lineID uuid.UUID)
 	var shortages shortageList
 	for _, row := range ordered {
 		move := restoreMove(row)
-		move.At = tx.Now
 		presentQty := set.Reverse(move, set.getPosition(move.ItemID, move.To.SiteID), set.getPosition(move.ItemID, move.From.SiteID))
 		if presentQty.LessThan(move.Qty) {
 			shortages.add(set.itemsByID[move.ItemID], move.Lot, "", move.Qty, presentQty)
 		}
 	}
 	if err := shortages.buildError(); err != nil {
-		return nil, err
+		return err
 	}
-	return set.saveAndListMoves(ctx, refID)
+	if err := set.checkCorrection(&correction); err != nil {
+		return err
+	}
+	return set.save(ctx)
+}
+
+func (s *workingSet) startCorrection(originalAt time.Time, correction Correction) {
+	s.Correction = &ledger.Correction{At: s.tx.Now, OriginalAt: originalAt, IsRepostExpected: !optional.GetOr(correction.KeepCountedQty, true)}
+}
+
+// checkCorrection refuses to guess whether goods that a count saw will be posted again, because either guess can
+// leave a wrong quantity. correction is nil for any other posting.
+func (s *workingSet) checkCorrection(correction *Correction) error {
+	if correction == nil || correction.KeepCountedQty != nil || len(s.Correction.Confirmations) == 0 {
+		return nil
+	}
+	confirmed := s.Correction.Confirmations[0]
+	item := s.itemsByID[confirmed.ItemID]
+	return apperror.Conflict("counted_since", "a later count confirms %s of lot %s of item %s; set keep_counted_qty", confirmed.Qty, confirmed.Lot, item.Sku).
+		WithValue("sku", item.Sku).WithValue("lot", confirmed.Lot).WithValue("qty", confirmed.Qty).WithValue("unit", item.Unit).
+		WithValue("location_code", confirmed.Count.RefLabel).WithValue("count_id", confirmed.Count.RefID)
 }
 
 func lockMovedStock(ctx context.Context, tx *database.Tx, moves []db.StockMove) (*workingSet, error) {
@@ -63,7 +89,7 @@ func lockMovedStock(ctx context.Context, tx *database.Tx, moves []db.StockMove) 
 			return nil, err
 		}
 	}
-	return lockStock(ctx, tx, collectIDs(moves, func(move db.StockMove) uuid.UUID { return move.ItemID }), siteIDs, tx.Now)
+	return lockStock(ctx, tx, collectIDs(moves, func(move db.StockMove) uuid.UUID { return move.ItemID }), siteIDs, moves[0].At)
 }
 
 func (s *workingSet) checkNotMovedOut(ctx context.Context, moves []db.StockMove) error {
@@ -92,66 +118,15 @@ func restoreMove(row db.StockMove) ledger.Move {
 	}
 }
 
-// reverseRecord reverses the moves of a transfer or count. markedRowCount is the result of the update that marks
-// the record as reversed, which also locks it.
-func reverseRecord(ctx context.Context, tx *database.Tx, recordType commonapi.RecordType, id, siteID uuid.UUID, markedRowCount int64) error {
+// publishReversal follows the update that marks a transfer or count as reversed, which also locks it.
+func publishReversal(tx *database.Tx, recordType commonapi.RecordType, id, siteID uuid.UUID, markedRowCount int64) error {
 	if markedRowCount == 0 {
 		return apperror.Conflict("already_reversed", "%s %s is already reversed", recordType, id)
 	}
 	tx.Publish(recordType, "reversed", id, siteID)
-	_, err := ReverseMoves(ctx, tx, id, uuid.Nil)
-	return err
+	return nil
 }
 
 func listPostingActions(actor *access.Actor, isReversible bool) []inventoryapi.StockPostingAction {
 	return access.ListActions(access.AllowIf(inventoryapi.StockPostingActionReverse, isReversible && actor.Can(commonapi.PermissionStockReverse)))
-}
-
-// ReturnLine is a quantity of issued material that goes back to stock.
-type ReturnLine struct {
-	LineID, ItemID uuid.UUID
-	Qty            decimal.Decimal
-	// MaxValue caps the line's total value, if it is set.
-	MaxValue *decimal.Decimal
-}
-
-// ReturnIssuedStock puts material back into the lots that posting.RefID issued it from, last issued lot first,
-// at the value that it left with. A quantity above what is still issued is a 409 over_return.
-func ReturnIssuedStock(ctx context.Context, tx *database.Tx, posting Posting, lines []ReturnLine) ([]Move, error) {
-	itemIDs := collectIDs(lines, func(line ReturnLine) uuid.UUID { return line.ItemID })
-	set, err := lockSiteStock(ctx, tx, posting.SiteID, itemIDs, posting.At)
-	if err != nil {
-		return nil, err
-	}
-	issuedLots, err := db.New(tx).ListIssuedLots(ctx, db.ListIssuedLotsParams{CompanyID: tx.Actor.CompanyID, RefID: posting.RefID, ItemIds: itemIDs})
-	if err != nil {
-		return nil, err
-	}
-	for _, line := range lines {
-		position := set.getPosition(line.ItemID, posting.SiteID)
-		if position == nil {
-			continue
-		}
-		remainingQty, returnedValue := line.Qty, decimal.Zero
-		for index := range issuedLots {
-			issued := &issuedLots[index]
-			qty := decimal.Min(remainingQty, issued.Qty)
-			if issued.ItemID != line.ItemID || !qty.IsPositive() {
-				continue
-			}
-			value := position.Prorate(decimal.Max(issued.Value, decimal.Zero), qty, issued.Qty)
-			if line.MaxValue != nil {
-				value = decimal.Min(value, line.MaxValue.Sub(returnedValue))
-			}
-			returnedValue = returnedValue.Add(value)
-			set.Receive(posting.buildOrigin(line.LineID), position, position.EnsureLot(issued.LocationID, issued.Lot, posting.At), qty, &value)
-			issued.Qty, issued.Value, remainingQty = issued.Qty.Sub(qty), issued.Value.Sub(value), remainingQty.Sub(qty)
-		}
-		if remainingQty.IsPositive() {
-			sku, issuedQty := set.itemsByID[line.ItemID].Sku, line.Qty.Sub(remainingQty)
-			return nil, apperror.Conflict("over_return", "cannot return %s of item %s; %s is issued", line.Qty, sku, issuedQty).
-				WithValue("sku", sku).WithValue("issued_qty", issuedQty)
-		}
-	}
-	return set.saveAndListMoves(ctx, posting.RefID)
 }

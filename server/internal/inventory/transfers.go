@@ -85,16 +85,19 @@ func checkStockQty(item catalog.Item, qty decimal.Decimal, itemField, qtyField s
 	return item.CheckQty(qtyField, qty)
 }
 
-func reverseStockTransfer(ctx context.Context, tx *database.Tx, id uuid.UUID, reason string) (inventoryapi.StockTransfer, error) {
+func reverseStockTransfer(ctx context.Context, tx *database.Tx, id uuid.UUID, input commonapi.StockReversalInput) (inventoryapi.StockTransfer, error) {
 	transfer, err := getStockTransfer(ctx, tx, id)
 	if err != nil {
 		return transfer, err
 	}
-	rowCount, err := db.New(tx).MarkTransferReversed(ctx, db.MarkTransferReversedParams{ID: id, CompanyID: tx.Actor.CompanyID, Reason: strings.TrimSpace(reason)})
+	rowCount, err := db.New(tx).MarkTransferReversed(ctx, db.MarkTransferReversedParams{ID: id, CompanyID: tx.Actor.CompanyID, Reason: strings.TrimSpace(input.Reason)})
 	if err != nil {
 		return transfer, err
 	}
-	if err := reverseRecord(ctx, tx, commonapi.RecordTypeStockTransfer, id, transfer.SiteID, rowCount); err != nil {
+	if err := publishReversal(tx, commonapi.RecordTypeStockTransfer, id, transfer.SiteID, rowCount); err != nil {
+		return transfer, err
+	}
+	if err := ReverseMoves(ctx, tx, id, uuid.Nil, Correction{KeepCountedQty: input.KeepCountedQty}); err != nil {
 		return transfer, err
 	}
 	return getStockTransfer(ctx, tx, id)

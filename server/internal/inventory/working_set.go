@@ -120,9 +120,8 @@ func (s *workingSet) loadHolds(ctx context.Context, scope db.ListStockedLotsPara
 		if row.IsWholeLot {
 			position.WholeLotHolds = append(position.WholeLotHolds, key)
 		} else {
-			position.Holds = append(position.Holds, &ledger.Hold{
-				HoldKey: key, Qty: row.Qty, StoredQty: row.Qty, MissingQty: row.MissingQty, StoredMissingQty: row.MissingQty,
-			})
+			qtys := ledger.HoldQtys{Qty: row.Qty, MissingQty: row.MissingQty, SurplusQty: row.SurplusQty}
+			position.Holds = append(position.Holds, &ledger.Hold{HoldKey: key, HoldQtys: qtys, Stored: qtys})
 		}
 	}
 	return err

@@ -88,6 +88,7 @@ func (s *workingSet) saveMoves(ctx context.Context) error {
 			RefLabel:          move.RefLabel,
 			ReversedMoveID:    optional.OmitZero(move.ReversedMoveID),
 			At:                move.At,
+			CorrectedAt:       optional.OmitZero(move.CorrectedAt),
 			RecordedAt:        s.tx.Now,
 			UserID:            optional.OmitZero(s.tx.Actor.UserID),
 		}
@@ -120,7 +121,7 @@ func (s *workingSet) saveHolds(ctx context.Context) error {
 	rows := db.SaveHoldsParams{CompanyID: s.tx.Actor.CompanyID}
 	for _, position := range s.positions {
 		for _, hold := range position.Holds {
-			if hold.Qty.Equal(hold.StoredQty) && hold.MissingQty.Equal(hold.StoredMissingQty) {
+			if !hold.IsChanged() {
 				continue
 			}
 			rows.ItemIds = append(rows.ItemIds, position.ItemID)
@@ -130,6 +131,7 @@ func (s *workingSet) saveHolds(ctx context.Context) error {
 			rows.RefIds = append(rows.RefIds, hold.Ref.ID)
 			rows.Qtys = append(rows.Qtys, hold.Qty)
 			rows.MissingQtys = append(rows.MissingQtys, hold.MissingQty)
+			rows.SurplusQtys = append(rows.SurplusQtys, hold.SurplusQty)
 		}
 	}
 	if len(rows.ItemIds) == 0 {

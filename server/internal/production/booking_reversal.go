@@ -21,7 +21,7 @@ import (
 
 // reverseOperationLog takes back a booking's quantities, output and value. Reversing the booking that
 // completed the order reopens it. The time that was worked stays.
-func reverseOperationLog(ctx context.Context, tx *database.Tx, id uuid.UUID, input commonapi.ReversalInput) (productionapi.OperationLog, error) {
+func reverseOperationLog(ctx context.Context, tx *database.Tx, id uuid.UUID, input commonapi.StockReversalInput) (productionapi.OperationLog, error) {
 	unlocked, err := getOperationLog(ctx, tx, id)
 	if err != nil {
 		return productionapi.OperationLog{}, err
@@ -45,7 +45,7 @@ func reverseOperationLog(ctx context.Context, tx *database.Tx, id uuid.UUID, inp
 	if err := locked.replayLogs(ctx, tx, logs); err != nil {
 		return productionapi.OperationLog{}, err
 	}
-	if err := locked.undoSettlement(ctx, tx, *log); err != nil {
+	if err := locked.undoSettlement(ctx, tx, *log, inventory.Correction{KeepCountedQty: input.KeepCountedQty}); err != nil {
 		return productionapi.OperationLog{}, err
 	}
 	err = db.New(tx).ReverseOperationLog(ctx, db.ReverseOperationLogParams{ID: id, CompanyID: locked.CompanyID, Reason: strings.TrimSpace(input.Reason)})
@@ -77,7 +77,7 @@ func checkReversible(log db.OperationLog, orderNumber string, orderStatus produc
 }
 
 // undoSettlement is the opposite of settleBooking, except that returned material stays in stock.
-func (o *order) undoSettlement(ctx context.Context, tx *database.Tx, log db.OperationLog) error {
+func (o *order) undoSettlement(ctx context.Context, tx *database.Tx, log db.OperationLog, correction inventory.Correction) error {
 	o.takeValue(outputValue{material: log.MaterialValue.Neg(), routing: log.RoutingCost.Neg()}, hasOutput(log))
 	if !hasOutput(log) {
 		return nil
@@ -85,14 +85,16 @@ func (o *order) undoSettlement(ctx context.Context, tx *database.Tx, log db.Oper
 	if err := quality.CancelInspections(ctx, tx, []uuid.UUID{log.ID}); err != nil {
 		return err
 	}
-	if _, err := inventory.ReverseMoves(ctx, tx, o.ID, log.ID); err != nil {
+	if err := inventory.ReverseMoves(ctx, tx, o.ID, log.ID, correction); err != nil {
 		return err
 	}
 	var backflushedQtys map[uuid.UUID]decimal.Decimal
 	if err := json.Unmarshal(log.BackflushedQtys, &backflushedQtys); err != nil {
 		return err
 	}
-	return o.returnComponents(ctx, tx, tx.Now, func(current component) decimal.Decimal {
+	posting := o.buildPosting(inventory.ReasonReturn, log.At)
+	posting.Correction = &correction
+	return o.returnComponents(ctx, tx, posting, func(current component) decimal.Decimal {
 		return decimal.Min(backflushedQtys[current.ItemID], current.computeReturnableQty(o.GoodQty))
 	})
 }

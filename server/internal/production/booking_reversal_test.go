@@ -92,3 +92,26 @@ func TestReverseOperationLog_ClosedOrder_IsRefused(t *testing.T) {
 
 	plant.reverseLog(log).RequireProblem(http.StatusConflict, "invalid_status")
 }
+
+func TestReverseOperationLog_IssuedMaterialCountedSince_IsNotAddedTwice(t *testing.T) {
+	plant := newPlant(t, "40")
+	log := plant.BookOperation(plant.ReleaseWorkOrder(plant.wheelID, "10"), "complete", "11")
+	plant.AddStock(plant.rimID, "2")
+
+	plant.reverseLog(log).RequireSuccess()
+
+	assert.Equal(t, "20", plant.getStock(plant.rimID))
+}
+
+func TestReverseOperationLog_IssuedMaterialCountedOfflineBefore_IsNotAddedTwice(t *testing.T) {
+	plant := newPlant(t, "40")
+	log := plant.BookOperation(plant.ReleaseWorkOrder(plant.wheelID, "10"), "complete", "11")
+	countedAt := plant.Server.Clock.Now()
+	plant.reverseLog(log).RequireSuccess()
+
+	plant.Post("/stock-counts", apptest.JSON{"location_id": plant.LocationID, "occurred_at": countedAt, "lines": []apptest.JSON{
+		{"item_id": plant.rimID, "lot": "L1", "counted_qty": "20"},
+	}}).RequireSuccess()
+
+	assert.Equal(t, "20", plant.getStock(plant.rimID))
+}

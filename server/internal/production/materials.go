@@ -61,7 +61,8 @@ func returnMaterial(ctx context.Context, tx *database.Tx, id uuid.UUID, input pr
 		}
 		qtysByItemID[line.ItemID] = qty
 	}
-	err = locked.returnComponents(ctx, tx, tx.Now, func(current component) decimal.Decimal { return qtysByItemID[current.ItemID] })
+	posting := locked.buildPosting(inventory.ReasonReturn, tx.Now)
+	err = locked.returnComponents(ctx, tx, posting, func(current component) decimal.Decimal { return qtysByItemID[current.ItemID] })
 	if err != nil {
 		return productionapi.WorkOrder{}, err
 	}
@@ -94,7 +95,7 @@ func (o *order) listIssueLines(getQty func(component) decimal.Decimal) []invento
 }
 
 // returnComponents returns getQty of each component to the lots that it came from.
-func (o *order) returnComponents(ctx context.Context, tx *database.Tx, at time.Time, getQty func(component) decimal.Decimal) error {
+func (o *order) returnComponents(ctx context.Context, tx *database.Tx, posting inventory.Posting, getQty func(component) decimal.Decimal) error {
 	var lines []inventory.ReturnLine
 	for _, current := range o.components {
 		if qty := getQty(current); qty.IsPositive() {
@@ -104,7 +105,7 @@ func (o *order) returnComponents(ctx context.Context, tx *database.Tx, at time.T
 	if len(lines) == 0 {
 		return nil
 	}
-	moves, err := inventory.ReturnIssuedStock(ctx, tx, o.buildPosting(inventory.ReasonReturn, at), lines)
+	moves, err := inventory.ReturnIssuedStock(ctx, tx, posting, lines)
 	if err != nil {
 		return err
 	}
@@ -114,8 +115,8 @@ func (o *order) returnComponents(ctx context.Context, tx *database.Tx, at time.T
 
 // returnUnusedMaterial returns what no started unit needs.
 func (o *order) returnUnusedMaterial(ctx context.Context, tx *database.Tx, at time.Time) error {
-	startedQty := o.computeStartedQty()
-	return o.returnComponents(ctx, tx, at, func(current component) decimal.Decimal { return current.computeUnusedQty(startedQty) })
+	posting, startedQty := o.buildPosting(inventory.ReasonReturn, at), o.computeStartedQty()
+	return o.returnComponents(ctx, tx, posting, func(current component) decimal.Decimal { return current.computeUnusedQty(startedQty) })
 }
 
 // recordMaterialMoves adds issues to the components and to the work in progress, and subtracts returns.

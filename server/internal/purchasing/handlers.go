@@ -91,7 +91,7 @@ func (h handlers) CreateReceipt(ctx context.Context, request api.CreateReceiptRe
 
 func (h handlers) ReverseReceipt(ctx context.Context, request api.ReverseReceiptRequestObject) (api.ReverseReceiptResponseObject, error) {
 	receipt, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (api.Receipt, error) {
-		return reverseReceipt(ctx, tx, request.ID, request.Body.Reason)
+		return reverseReceipt(ctx, tx, request.ID, *request.Body)
 	})
 	return api.ReverseReceipt200JSONResponse(receipt), err
 }

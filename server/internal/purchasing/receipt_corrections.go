@@ -17,7 +17,7 @@ import (
 	"taktline/server/internal/quality"
 )
 
-func reverseReceipt(ctx context.Context, tx *database.Tx, id uuid.UUID, reason string) (api.Receipt, error) {
+func reverseReceipt(ctx context.Context, tx *database.Tx, id uuid.UUID, input commonapi.StockReversalInput) (api.Receipt, error) {
 	queries := db.New(tx)
 	order, err := queries.LockReceiptOrder(ctx, db.LockReceiptOrderParams{ReceiptID: id, CompanyID: tx.Actor.CompanyID, SiteIds: tx.Actor.GetSiteIDs()})
 	if err != nil {
@@ -37,10 +37,10 @@ func reverseReceipt(ctx context.Context, tx *database.Tx, id uuid.UUID, reason s
 	if err := quality.CancelInspections(ctx, tx, lineIDs); err != nil {
 		return api.Receipt{}, err
 	}
-	if _, err := inventory.ReverseMoves(ctx, tx, id, uuid.Nil); err != nil {
+	if err := inventory.ReverseMoves(ctx, tx, id, uuid.Nil, inventory.Correction{KeepCountedQty: input.KeepCountedQty}); err != nil {
 		return api.Receipt{}, err
 	}
-	err = queries.MarkReceiptReversed(ctx, db.MarkReceiptReversedParams{ID: id, CompanyID: order.CompanyID, Reason: strings.TrimSpace(reason)})
+	err = queries.MarkReceiptReversed(ctx, db.MarkReceiptReversedParams{ID: id, CompanyID: order.CompanyID, Reason: strings.TrimSpace(input.Reason)})
 	if err != nil {
 		return api.Receipt{}, err
 	}

@@ -144,7 +144,7 @@ func updateShipment(ctx context.Context, tx *database.Tx, id uuid.UUID, input sa
 }
 
 // reverseShipment restores the stock, its value, the order's open quantities and the reservations that the shipment used.
-func reverseShipment(ctx context.Context, tx *database.Tx, id uuid.UUID, reason string) (salesapi.Shipment, error) {
+func reverseShipment(ctx context.Context, tx *database.Tx, id uuid.UUID, input commonapi.StockReversalInput) (salesapi.Shipment, error) {
 	row, order, err := lockShipment(ctx, tx, id)
 	if err != nil {
 		return salesapi.Shipment{}, err
@@ -154,10 +154,10 @@ func reverseShipment(ctx context.Context, tx *database.Tx, id uuid.UUID, reason 
 			WithValue("blocking_type", commonapi.RecordTypeInvoice).
 			WithValue("blocking_id", *row.Shipment.InvoiceID).WithValue("blocking_label", *row.InvoiceNumber)
 	}
-	if _, err := inventory.ReverseMoves(ctx, tx, id, uuid.Nil); err != nil {
+	if err := inventory.ReverseMoves(ctx, tx, id, uuid.Nil, inventory.Correction{KeepCountedQty: input.KeepCountedQty}); err != nil {
 		return salesapi.Shipment{}, err
 	}
-	err = db.New(tx).ReverseShipment(ctx, db.ReverseShipmentParams{ID: id, CompanyID: order.CompanyID, Reason: strings.TrimSpace(reason)})
+	err = db.New(tx).ReverseShipment(ctx, db.ReverseShipmentParams{ID: id, CompanyID: order.CompanyID, Reason: strings.TrimSpace(input.Reason)})
 	if err != nil {
 		return salesapi.Shipment{}, err
 	}

@@ -33,7 +33,7 @@ func (h handlers) UpdateShipment(ctx context.Context, request salesapi.UpdateShi
 
 func (h handlers) ReverseShipment(ctx context.Context, request salesapi.ReverseShipmentRequestObject) (salesapi.ReverseShipmentResponseObject, error) {
 	shipment, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (salesapi.Shipment, error) {
-		return reverseShipment(ctx, tx, request.ID, request.Body.Reason)
+		return reverseShipment(ctx, tx, request.ID, *request.Body)
 	})
 	return salesapi.ReverseShipment200JSONResponse(shipment), err
 }

@@ -41,6 +41,12 @@ export const common = {
   print: 'Print',
   quantity: 'Quantity',
   reason: 'Reason',
+  countedSince: {
+    question:
+      'If you will enter it again correctly, the stock goes back until you do. Otherwise it stays as it was counted.',
+    repost: 'Reverse, I’ll enter it again',
+    keep: 'Reverse and keep the count',
+  },
   recordTypes: {
     api_key: 'API key',
     asset: 'Asset',

@@ -131,6 +131,8 @@ export const stock = {
 /** The text of the problem codes that this domain's routes return. */
 export const stockErrors = {
   already_reversed: 'This has already been reversed.',
+  counted_since:
+    '{{location_code}} has been counted since, and the count shows that {{qty}} {{unit}} of {{sku}}, lot {{lot}}, really moved.',
   default_location: '{{code}} is where this site’s stock goes by default, so it has to stay.',
   insufficient_stock: 'There isn’t enough stock for this.',
   location_archived: '{{code}} is archived. Restore it, or choose another location.',

@@ -21,21 +21,23 @@ ORDER BY id;
 -- ListHolds also returns each whole-lot hold once per site, without a quantity.
 -- name: ListHolds :many
 SELECT holds.id, holds.item_id, holds.site_id, holds.lot, holds.ref_type, holds.ref_id, holds.qty, holds.missing_qty,
-       false AS is_whole_lot
+       holds.surplus_qty, false AS is_whole_lot
 FROM stock_holds AS holds
 WHERE holds.company_id = @company_id AND holds.item_id = ANY (@item_ids::uuid[]) AND holds.site_id = ANY (@site_ids::uuid[])
 UNION ALL
-SELECT whole.id, whole.item_id, unnest(@site_ids::uuid[]), whole.lot, whole.ref_type, whole.ref_id, 0, 0, true
+SELECT whole.id, whole.item_id, unnest(@site_ids::uuid[]), whole.lot, whole.ref_type, whole.ref_id, 0, 0, 0, true
 FROM whole_lot_holds AS whole
 WHERE whole.company_id = @company_id AND whole.item_id = ANY (@item_ids::uuid[])
 ORDER BY id;
 
--- ListLaterCounts returns the first count after @at of each lot and location, with the net of its count moves since.
+-- ListLaterCounts returns the first count after @at of each lot and location, with the net moves of it and the
+-- counts after it.
 -- name: ListLaterCounts :many
 SELECT DISTINCT ON (lines.item_id, lines.lot, counts.location_id)
        lines.item_id, lines.lot, counts.location_id, counts.site_id, locations.code AS location_code,
-       counts.id AS count_id, lines.id AS line_id, lines.at, net.qty AS net_qty, net.value AS net_value,
-       coalesce(lots.received_at, lines.at)::timestamptz AS received_at
+       counts.id AS count_id, lines.id AS line_id, lines.at,
+       (sum(net.qty) OVER balance)::numeric AS net_qty, (sum(net.value) OVER balance)::numeric AS net_value,
+       coalesce(lots.received_at, transaction_time())::timestamptz AS received_at
 FROM stock_count_lines AS lines
 JOIN stock_counts AS counts ON counts.id = lines.stock_count_id AND counts.company_id = lines.company_id
 JOIN locations ON locations.id = counts.location_id AND locations.company_id = counts.company_id
@@ -44,11 +46,11 @@ CROSS JOIN LATERAL (
     SELECT coalesce(sum(CASE WHEN moves.to_location IS NULL THEN -moves.qty ELSE moves.qty END), 0)::numeric AS qty,
            coalesce(sum(CASE WHEN moves.to_location IS NULL THEN -moves.value ELSE moves.value END), 0)::numeric AS value
     FROM stock_moves AS moves
-    WHERE moves.item_id = lines.item_id AND moves.lot = lines.lot AND moves.at > @at AND moves.reason = 'count'
-      AND counts.location_id IN (moves.from_location, moves.to_location)
+    WHERE moves.item_id = lines.item_id AND moves.lot = lines.lot AND moves.at >= lines.at AND moves.ref_line_id = lines.id
 ) AS net
 WHERE lines.company_id = @company_id AND lines.item_id = ANY (@item_ids::uuid[]) AND lines.at > @at
   AND counts.site_id = ANY (@site_ids::uuid[]) AND counts.reversed_at IS NULL
+WINDOW balance AS (PARTITION BY lines.item_id, lines.lot, counts.location_id)
 ORDER BY lines.item_id, lines.lot, counts.location_id, lines.at;
 
 -- name: UpdateTotals :exec
@@ -73,8 +75,8 @@ SET qty = excluded.qty, quarantine_qty = excluded.quarantine_qty, received_at = 
 -- name: InsertMoves :copyfrom
 INSERT INTO stock_moves (
     id, company_id, item_id, lot, from_site_id, from_location, to_site_id, to_location, qty, value, valuation_variance,
-    reason, ref_type, ref_id, ref_line_id, ref_label, reversed_move_id, at, recorded_at, user_id)
-VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19, $20);
+    reason, ref_type, ref_id, ref_line_id, ref_label, reversed_move_id, at, corrected_at, recorded_at, user_id)
+VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19, $20, $21);
 
 -- SaveReservations deletes the reservations whose quantity is 0 and upserts the others.
 -- name: SaveReservations :exec
@@ -95,13 +97,15 @@ ON CONFLICT (sales_order_line_id) DO UPDATE SET qty = excluded.qty;
 WITH changed AS (
     SELECT unnest(@item_ids::uuid[]) AS item_id, unnest(@site_ids::uuid[]) AS site_id, unnest(@lots::text[]) AS lot,
            unnest(@ref_types::text[]) AS ref_type, unnest(@ref_ids::uuid[]) AS ref_id, unnest(@qtys::numeric[]) AS qty,
-           unnest(@missing_qtys::numeric[]) AS missing_qty
+           unnest(@missing_qtys::numeric[]) AS missing_qty, unnest(@surplus_qtys::numeric[]) AS surplus_qty
 ), deleted AS (
     DELETE FROM stock_holds AS stored USING changed
     WHERE stored.ref_id = changed.ref_id AND stored.site_id = changed.site_id AND stored.item_id = changed.item_id
       AND stored.lot = changed.lot AND stored.company_id = @company_id AND changed.qty + changed.missing_qty = 0
 )
-INSERT INTO stock_holds (company_id, item_id, site_id, lot, ref_type, ref_id, qty, missing_qty)
-SELECT @company_id, changed.item_id, changed.site_id, changed.lot, changed.ref_type, changed.ref_id, changed.qty, changed.missing_qty
+INSERT INTO stock_holds (company_id, item_id, site_id, lot, ref_type, ref_id, qty, missing_qty, surplus_qty)
+SELECT @company_id, changed.item_id, changed.site_id, changed.lot, changed.ref_type, changed.ref_id,
+       changed.qty, changed.missing_qty, changed.surplus_qty
 FROM changed WHERE changed.qty + changed.missing_qty > 0
-ON CONFLICT (ref_id, site_id, item_id, lot) DO UPDATE SET qty = excluded.qty, missing_qty = excluded.missing_qty;
+ON CONFLICT (ref_id, site_id, item_id, lot) DO UPDATE
+SET qty = excluded.qty, missing_qty = excluded.missing_qty, surplus_qty = excluded.surplus_qty;

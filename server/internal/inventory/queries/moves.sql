@@ -6,12 +6,12 @@ WHERE moves.company_id = @company_id AND moves.ref_id = @ref_id AND moves.revers
 ORDER BY moves.id;
 
 -- FindBlockingMove finds a record that took stock from a lot and location after one of @move_ids filled it,
--- and has not put it back. Reversals of other postings take only what those postings brought.
+-- and has not put it back. Reversals of other postings take only what those postings brought, and a count moves no goods.
 -- name: FindBlockingMove :many
 SELECT later.ref_type, later.ref_id, later.ref_label, moves.item_id, moves.lot
 FROM stock_moves AS moves
 JOIN stock_moves AS later
-  ON later.item_id = moves.item_id AND later.lot = moves.lot AND later.id > moves.id
+  ON later.item_id = moves.item_id AND later.lot = moves.lot AND later.id > moves.id AND later.reason <> 'count'
  AND (later.to_location = moves.to_location OR (later.from_location = moves.to_location AND later.reversed_move_id IS NULL))
 WHERE moves.company_id = @company_id AND moves.id = ANY (@move_ids::uuid[]) AND later.id <> ALL (@move_ids::uuid[])
 GROUP BY moves.id, moves.item_id, moves.lot, later.ref_type, later.ref_id, later.ref_label
@@ -31,13 +31,13 @@ GROUP BY 1, 2, 3
 ORDER BY max(CASE WHEN moves.to_location IS NULL THEN moves.id::text END) DESC;
 
 -- SumLaterMoves returns the quantity of each lot that moved between each two locations after @at.
--- A reversal takes effect at the time of the move that it corrects.
+-- A correction takes effect at the time of the posting that it corrects, and a reversed count never took place.
 -- name: SumLaterMoves :many
 SELECT moves.item_id, moves.lot, moves.from_location, moves.to_location, sum(moves.qty)::numeric AS qty
 FROM stock_moves AS moves
-LEFT JOIN stock_moves AS originals ON originals.id = moves.reversed_move_id
 WHERE moves.company_id = @company_id AND moves.item_id = ANY (@item_ids::uuid[]) AND moves.at > @at
-  AND coalesce(originals.at, moves.at) > @at
+  AND coalesce(moves.corrected_at, moves.at) > @at
+  AND NOT EXISTS (SELECT FROM stock_counts AS counts WHERE counts.id = moves.ref_id AND counts.reversed_at IS NOT NULL)
 GROUP BY 1, 2, 3, 4;
 
 -- ListMoves reads names through scalar subqueries, because planning as many joins takes longer than running the query.

@@ -25,11 +25,22 @@ type HoldKey struct {
 // so stock that two records hold stays quarantined until both release it.
 type Hold struct {
 	HoldKey
-	Qty       decimal.Decimal
-	StoredQty decimal.Decimal
+	HoldQtys
+	Stored HoldQtys
+}
+
+// HoldQtys are the quantities of a hold.
+type HoldQtys struct {
+	Qty decimal.Decimal
 	// MissingQty is held stock that counts did not find.
-	MissingQty       decimal.Decimal
-	StoredMissingQty decimal.Decimal
+	MissingQty decimal.Decimal
+	// SurplusQty is the part of Qty that counts found before they missed it at its book location.
+	SurplusQty decimal.Decimal
+}
+
+// IsChanged reports whether the hold differs from what is stored.
+func (h *Hold) IsChanged() bool {
+	return !h.Qty.Equal(h.Stored.Qty) || !h.MissingQty.Equal(h.Stored.MissingQty) || !h.SurplusQty.Equal(h.Stored.SurplusQty)
 }
 
 // AddHold quarantines qty more of a lot code, at preferredLocationID first.
@@ -46,7 +57,7 @@ func (p *Position) EndHolds(refID uuid.UUID) []Hold {
 	for _, hold := range p.Holds {
 		if hold.Ref.ID == refID && hold.Qty.Add(hold.MissingQty).IsPositive() {
 			ended = append(ended, *hold)
-			hold.Qty, hold.MissingQty = decimal.Zero, decimal.Zero
+			hold.HoldQtys = HoldQtys{}
 		}
 	}
 	return ended
@@ -63,16 +74,21 @@ func (p *Position) ensureHold(key HoldKey) *Hold {
 	return hold
 }
 
+// listPartialHolds returns the holds of a lot code, without those that always cover the whole lot.
+func (p *Position) listPartialHolds(code string) []*Hold {
+	return slices.DeleteFunc(slices.Clone(p.Holds), func(hold *Hold) bool {
+		return hold.Lot != code || slices.Contains(p.WholeLotHolds, hold.HoldKey)
+	})
+}
+
 // shrinkHolds follows the removal of removedQty from a lot code's quarantine, and returns what each hold lost.
 // The largest holds shrink first, and only as far as they exceed the quarantine that remains.
 func (p *Position) shrinkHolds(code string, removedQty decimal.Decimal) []Hold {
 	lotQty, quarantineQty := sumLots(p.listLots(uuid.Nil, code))
-	var holds []*Hold
+	holds := p.listPartialHolds(code)
 	var heldQty decimal.Decimal
-	for _, hold := range p.Holds {
-		if hold.Lot == code && !slices.Contains(p.WholeLotHolds, hold.HoldKey) {
-			holds, heldQty = append(holds, hold), heldQty.Add(hold.Qty)
-		}
+	for _, hold := range holds {
+		heldQty = heldQty.Add(hold.Qty)
 	}
 	slices.SortStableFunc(holds, func(first, second *Hold) int { return second.Qty.Cmp(first.Qty) })
 
@@ -81,7 +97,8 @@ func (p *Position) shrinkHolds(code string, removedQty decimal.Decimal) []Hold {
 	for _, hold := range holds {
 		lostQty := decimal.Max(decimal.Min(hold.Qty, excessQty), hold.Qty.Sub(lotQty))
 		hold.Qty, excessQty = hold.Qty.Sub(lostQty), clampToZero(excessQty.Sub(lostQty))
-		losses = append(losses, Hold{HoldKey: hold.HoldKey, Qty: lostQty})
+		hold.SurplusQty = decimal.Min(hold.SurplusQty, hold.Qty)
+		losses = append(losses, Hold{HoldKey: hold.HoldKey, HoldQtys: HoldQtys{Qty: lostQty}})
 	}
 	return losses
 }
@@ -103,6 +120,7 @@ func (p *Position) settleQuarantine(code string, preferredLocationID uuid.UUID) 
 	for _, hold := range p.Holds {
 		if hold.Lot == code {
 			hold.Qty = decimal.Min(hold.Qty, lotQty)
+			hold.SurplusQty = decimal.Min(hold.SurplusQty, hold.Qty)
 			heldQty = heldQty.Add(hold.Qty)
 		}
 	}

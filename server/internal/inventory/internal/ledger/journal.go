@@ -39,11 +39,15 @@ type Move struct {
 	Value             decimal.Decimal
 	ValuationVariance decimal.Decimal
 	ReversedMoveID    uuid.UUID
+	// CorrectedAt is the time of the posting that the move takes back, if counts must treat the move as made then.
+	CorrectedAt time.Time
 }
 
 // Journal changes positions and collects the moves that explain each change.
 type Journal struct {
 	Moves []Move
+	// Correction is set while the journal takes back an earlier posting.
+	Correction *Correction
 }
 
 // Receive adds qty to a lot at value, or at the moving average if value is nil.
@@ -53,6 +57,7 @@ func (j *Journal) Receive(origin Origin, position *Position, lot *Lot, qty decim
 		addedValue = position.Currency.Round(*value)
 	}
 	position.add(lot, qty, addedValue)
+	lot.limitReceivedAt(origin.At)
 	j.record(position, lot, Move{Origin: origin, To: locate(position, lot), Qty: qty, Value: addedValue})
 	j.offsetLateInbound(position, lot, qty)
 }
@@ -90,8 +95,9 @@ func (j *Journal) Issue(origin Origin, position *Position, demand Demand) decima
 
 // Adjust posts a count's variance at the moving average. A loss must not exceed the lot's quantity.
 func (j *Journal) Adjust(origin Origin, position *Position, lot *Lot, varianceQty decimal.Decimal) {
+	position.releaseSurplus(lot, clampToZero(varianceQty.Neg()))
 	j.adjustAtValue(origin, position, lot, varianceQty, position.getAverageValue(varianceQty.Abs()))
-	position.holdFoundStock(lot, clampToZero(varianceQty))
+	position.holdCountGain(lot, clampToZero(varianceQty))
 }
 
 func (j *Journal) adjustAtValue(origin Origin, position *Position, lot *Lot, varianceQty, value decimal.Decimal) {
@@ -134,6 +140,9 @@ func (j *Journal) RemoveHeld(origin Origin, position *Position, refID uuid.UUID,
 
 func (j *Journal) record(position *Position, lot *Lot, move Move) {
 	move.ID, move.ItemID, move.Lot = uuid.Must(uuid.NewV7()), position.ItemID, lot.Code
+	if j.Correction != nil {
+		j.Correction.setTimes(&move)
+	}
 	j.Moves = append(j.Moves, move)
 }
 

@@ -44,6 +44,13 @@ type Lot struct {
 // GetUsableQty returns the quantity outside quarantine.
 func (l *Lot) GetUsableQty() decimal.Decimal { return l.Qty.Sub(l.QuarantineQty) }
 
+// limitReceivedAt makes the lot at least as old as stock that was received at the given time.
+func (l *Lot) limitReceivedAt(at time.Time) {
+	if at.Before(l.ReceivedAt) {
+		l.ReceivedAt = at
+	}
+}
+
 // EnsureLot returns the lot at a location, and adds it empty if it does not exist.
 func (p *Position) EnsureLot(locationID uuid.UUID, code string, receivedAt time.Time) *Lot {
 	for _, lot := range p.Lots {
@@ -125,7 +132,8 @@ func (p *Position) removeUsableFirst(reason string, lot *Lot, qty, value decimal
 	losses := p.shrinkHolds(lot.Code, heldQty)
 	if reason == ReasonCount {
 		for _, loss := range losses {
-			p.AddMissingQty(loss.HoldKey, loss.Qty)
+			hold := p.ensureHold(loss.HoldKey)
+			hold.MissingQty = hold.MissingQty.Add(loss.Qty)
 		}
 	}
 	return removedValue

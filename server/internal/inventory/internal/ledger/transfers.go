@@ -29,10 +29,7 @@ func (j *Journal) Transfer(origin Origin, transfer Transfer) decimal.Decimal {
 		if qty.IsZero() {
 			continue
 		}
-		// A late transfer that takes more than the lot has explains where the stock that a count missed has gone.
-		foundQty := clampToZero(part.usableQty.Sub(part.lot.GetUsableQty()))
-		j.offsetLateOutbound(source, part.lot, qty)
-		heldAgainQty := source.holdFoundStock(part.lot, foundQty)
+		heldAgainQty := j.offsetLateTransfer(source, part.lot, qty, part.usableQty)
 		part.usableQty, part.heldQty = part.usableQty.Sub(heldAgainQty), part.heldQty.Add(heldAgainQty)
 		targetLot := target.EnsureLot(transfer.TargetLocationID, part.lot.Code, part.lot.ReceivedAt)
 		value := carryStock(source, target, part, targetLot, source.getAverageValue(qty))
@@ -73,9 +70,7 @@ func carryStock(source, target *Position, part portion, targetLot *Lot, value de
 	qty := part.usableQty.Add(part.heldQty)
 	value = source.remove(part.lot, qty, part.heldQty, value)
 	target.add(targetLot, qty, value)
-	if part.lot.ReceivedAt.Before(targetLot.ReceivedAt) {
-		targetLot.ReceivedAt = part.lot.ReceivedAt
-	}
+	targetLot.limitReceivedAt(part.lot.ReceivedAt)
 	targetLot.QuarantineQty = targetLot.QuarantineQty.Add(part.heldQty)
 	if source == target {
 		return decimal.Zero
@@ -85,41 +80,4 @@ func carryStock(source, target *Position, part portion, targetLot *Lot, value de
 		hold.Qty = hold.Qty.Add(loss.Qty)
 	}
 	return value
-}
-
-// Reverse posts the opposite of original. filled and drained are the positions that original added to and took from,
-// and nil where it crossed the company's boundary. Reverse returns how much of original's quantity is there to take
-// back, and changes nothing if that is less than all.
-func (j *Journal) Reverse(original Move, filled, drained *Position) decimal.Decimal {
-	reversal := original
-	reversal.From, reversal.To, reversal.ReversedMoveID = original.To, original.From, original.ID
-	reversal.ValuationVariance = decimal.Zero
-	if filled == nil {
-		lot := drained.EnsureLot(original.From.LocationID, original.Lot, original.At)
-		drained.add(lot, original.Qty, original.Value)
-		if original.Reason == ReasonCount {
-			drained.holdFoundStock(lot, original.Qty)
-		}
-		j.record(drained, lot, reversal)
-		return original.Qty
-	}
-
-	lot := filled.EnsureLot(original.To.LocationID, original.Lot, original.At)
-	part := portion{lot: lot, usableQty: decimal.Min(original.Qty, lot.GetUsableQty())}
-	if drained != nil && drained != filled {
-		part.usableQty = decimal.Min(part.usableQty, filled.getAvailableQty())
-	}
-	part.heldQty = decimal.Min(original.Qty.Sub(part.usableQty), lot.QuarantineQty)
-	if presentQty := part.usableQty.Add(part.heldQty); presentQty.LessThan(original.Qty) {
-		return presentQty
-	}
-	if drained == nil {
-		reversal.Value = filled.removeUsableFirst(original.Reason, lot, original.Qty, original.Value)
-	} else {
-		targetLot := drained.EnsureLot(original.From.LocationID, original.Lot, lot.ReceivedAt)
-		reversal.Value = carryStock(filled, drained, part, targetLot, original.Value)
-	}
-	reversal.ValuationVariance = original.Value.Sub(reversal.Value)
-	j.record(filled, lot, reversal)
-	return original.Qty
 }

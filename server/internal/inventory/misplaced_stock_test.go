@@ -81,3 +81,34 @@ func TestPostStockOut_LateForHeldStockCountedAsMissing_IsRefused(t *testing.T) {
 
 	assert.Equal(t, "0", requireConflict(t, err, "insufficient_stock").Shortages[0].AvailableQty.String())
 }
+
+func TestCreateStockCount_HeldLotFoundAtAnotherLocation_IsQuarantined(t *testing.T) {
+	plant, _ := newQuarantinedPlant(t)
+
+	plant.count("L1", "12", JSON{"location_id": plant.CreateLocation("SHELF").ID})
+
+	assert.ElementsMatch(t, []string{"DEFAULT L1 quarantine 10", "SHELF L1 available 2", "SHELF L1 quarantine 10"}, plant.describeStock())
+}
+
+func TestCreateStockCount_HeldLotFoundBeforeItIsMissed_LeavesNothingMissing(t *testing.T) {
+	plant, _ := newQuarantinedPlant(t)
+	shelf := JSON{"location_id": plant.CreateLocation("SHELF").ID}
+	plant.count("L1", "10", shelf)
+	plant.count("L1", "0")
+
+	plant.count("L1", "13", shelf)
+
+	assert.Equal(t, []string{"SHELF L1 available 3", "SHELF L1 quarantine 10"}, plant.describeStock())
+}
+
+func TestCreateStockTransfer_LateForUsableStockCountedAtItsTarget_ReleasesTheSurplus(t *testing.T) {
+	plant, _ := newQuarantinedPlant(t)
+	plant.receive("L1", "20", "1")
+	shelf := plant.CreateLocation("SHELF")
+	occurredAt := plant.passOfflineHour()
+	plant.count("L1", "5", JSON{"location_id": shelf.ID})
+
+	plant.transfer(shelf.ID, "5", JSON{"occurred_at": occurredAt})
+
+	assert.ElementsMatch(t, []string{"DEFAULT L1 available 15", "DEFAULT L1 quarantine 10", "SHELF L1 available 5"}, plant.describeStock())
+}
