@@ -2923,7 +2923,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/ReversalInput'
+              $ref: '#/components/schemas/StockReversalInput'
         required: true
       responses:
         "200":
@@ -3764,7 +3764,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/ReversalInput'
+              $ref: '#/components/schemas/StockReversalInput'
         required: true
       responses:
         "200":
@@ -4573,7 +4573,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/ReversalInput'
+              $ref: '#/components/schemas/StockReversalInput'
         required: true
       responses:
         "200":
@@ -4969,7 +4969,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/ReversalInput'
+              $ref: '#/components/schemas/StockReversalInput'
         required: true
       responses:
         "200":
@@ -13302,6 +13302,17 @@ components:
       enum:
         - reverse
       type: string
+    StockReversalInput:
+      additionalProperties: false
+      properties:
+        keep_counted_qty:
+          description: Answers 409 `counted_since`, which means that a later count found the posting's stock to have really moved. `true` keeps the counted balance. `false` moves that stock back, so that it can be posted again correctly.
+          type: boolean
+        reason:
+          $ref: '#/components/schemas/Name'
+      required:
+        - reason
+      type: object
     StockSummary:
       description: All stock of the requested sites. Only on the first page, and without item_id and location_id.
       properties:
