@@ -20,7 +20,7 @@ const findInspection =
     id: getFirstRow(await listInspections({ client, query: { status, q: CASTING_SEARCH } })).id,
   });
 
-const findOpenFinding = async ({ client }: Account) => ({
+const findOpenNonConformance = async ({ client }: Account) => ({
   id: getFirstRow(await listNonConformances({ client, query: { status: 'open' } })).id,
 });
 
@@ -68,11 +68,11 @@ captureScreen('InspectionTemplate', {
 });
 
 captureScreen('NonConformances', { role });
-captureScreen('NonConformance', { role, getParams: findOpenFinding });
+captureScreen('NonConformance', { role, getParams: findOpenNonConformance });
 captureScreen('NonConformance', {
   role,
   variant: 'decide',
-  getParams: findOpenFinding,
+  getParams: findOpenNonConformance,
   prepare: (phone) => phone.tap('Decide what happens'),
 });
 captureScreen('NonConformanceEditor', { role });

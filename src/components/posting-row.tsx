@@ -10,7 +10,8 @@ import { type Posting, useQueueStore } from '@/stores/queue';
 
 import { type IconName, ListRow, Pill, RowGroup, Text } from './ui';
 
-const BADGES = {
+/** The icon and tone of each operation event, and of each other type of posting. */
+export const POSTING_BADGES = {
   start: { icon: 'play', tone: 'violet' },
   pause: { icon: 'pause', tone: 'amber' },
   complete: { icon: 'check-bold', tone: 'green' },
@@ -28,7 +29,7 @@ interface PostingRowProps {
 }
 
 export function PostingRow({ posting, trailing, onPress }: PostingRowProps) {
-  const { icon, tone } = BADGES[posting.type === 'operation_log' ? posting.payload.event : posting.type];
+  const { icon, tone } = POSTING_BADGES[posting.type === 'operation_log' ? posting.payload.event : posting.type];
   return (
     <ListRow
       icon={icon}

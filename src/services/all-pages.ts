@@ -1,3 +1,6 @@
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
 import type { Page } from './paging';
 import { queryClient } from './query-cache';
 
@@ -13,6 +16,15 @@ export async function fetchAllPages<Row>(fetchPage: FetchPage<Row>, maxPageCount
     cursor = page.next_cursor ?? undefined;
   } while (cursor && pages.length < maxPageCount);
   return pages;
+}
+
+/** Fetches every page of a paged query, and returns its rows once all are there. */
+export function useAllRows<Row>(query: UseInfiniteQueryResult<InfiniteData<Page<Row>>>): Row[] | undefined {
+  const { hasNextPage, isFetching, isError, isPlaceholderData, fetchNextPage } = query;
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !isError) void fetchNextPage();
+  }, [hasNextPage, isFetching, isError, fetchNextPage]);
+  return hasNextPage || isPlaceholderData ? undefined : query.data?.pages.flatMap((page) => page.data);
 }
 
 /** Caches each page as its own query, which keeps it below the size limit of a stored entry. */

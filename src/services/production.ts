@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useSite } from '@/hooks/use-session';
 
+import { useAllRows } from './all-pages';
 import {
   createWorkOrder,
   type ListQueuedOperationsData,
@@ -50,3 +51,6 @@ export const useQueueWorkCentres = () => useQuery(getQueueWorkCentresOptions(use
 export function useOperationLogs(workOrderId: string) {
   return usePagedQuery(listOperationLogsInfiniteOptions({ query: { wo_id: workOrderId } }));
 }
+
+/** Returns every log of a work order, or undefined until all are loaded. */
+export const useAllOperationLogs = (workOrderId: string) => useAllRows(useOperationLogs(workOrderId));

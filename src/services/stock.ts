@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
 import { useSite } from '@/hooks/use-session';
 
+import { useAllRows } from './all-pages';
 import {
   createLocation,
   listLocations,
@@ -56,12 +56,8 @@ export interface AllStockLots {
 export function useAllStockLots(filter: LotFilter, isEnabled = true): AllStockLots {
   const site = useSite();
   const query = useStockLots({ ...filter, limit: MAX_PAGE_SIZE }, isEnabled);
-  const { hasNextPage, isFetching, isError, isPlaceholderData, fetchNextPage, dataUpdatedAt } = query;
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) void fetchNextPage();
-  }, [hasNextPage, isFetching, isError, fetchNextPage]);
-
-  const rows = hasNextPage || isPlaceholderData ? undefined : query.data?.pages.flatMap((page) => page.data);
+  const { isError, dataUpdatedAt } = query;
+  const rows = useAllRows(query);
   const isOtherSite = rows?.some((row) => row.site_id !== site.id);
   const cached = isNetworkError(query.error) && !isOtherSite ? getCachedStock(site.id) : undefined;
   if (cached && (!rows || cached.updatedAt > dataUpdatedAt)) {

@@ -15,7 +15,7 @@ export function describeRecord({ type, code, name, lot, seq, qty, unit }: Scanne
     title: name || code,
     detail: joinParts(
       name && code,
-      lot && t('scan.lotCode', { lot }),
+      lot && t('stock.lotCode', { lot }),
       seq !== undefined && t('scan.operationNumber', { seq }),
       qty && formatQty(qty, unit),
     ),

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReasonSheet } from '@/components/form';
+import { POSTING_BADGES } from '@/components/posting-row';
 import { RecordLoader } from '@/components/record-detail';
 import { RecordList } from '@/components/record-list';
 import { Screen } from '@/components/screen';
@@ -12,7 +13,7 @@ import { useRouteParams } from '@/navigation/hooks';
 import { type OperationLog, reverseOperationLog, type WorkOrder } from '@/services/generated';
 import { useOperationLogs, useWorkOrder } from '@/services/production';
 
-import { describeQuantities, EVENT_STYLES, getOperationName } from './labels';
+import { describeQuantities, getOperationName } from './labels';
 
 export function BookingsScreen() {
   const { t } = useTranslation();
@@ -61,7 +62,7 @@ function BookingCard({ order, log, onReverse }: { order: WorkOrder; log: Operati
   return (
     <RowGroup>
       <ListRow
-        {...EVENT_STYLES[log.event]}
+        {...POSTING_BADGES[log.event]}
         title={t(`production.bookings.events.${log.event}`, { name: getOperationName(operation) })}
         subtitle={joinParts(log.user_name, formatDateTime(log.at))}
         trailing={!hasQuantities && reverseButton}
@@ -69,7 +70,7 @@ function BookingCard({ order, log, onReverse }: { order: WorkOrder; log: Operati
       {hasQuantities && (
         <ListRow
           title={describeQuantities(log)}
-          subtitle={joinParts(log.scrap_reason, log.lot && t('production.bookings.lot', { lot: log.lot }))}
+          subtitle={joinParts(log.scrap_reason, log.lot && t('stock.lotCode', { lot: log.lot }))}
           trailing={reverseButton}
         />
       )}

@@ -30,12 +30,6 @@ const OPERATION_STATUS_ICONS = {
   done: 'check',
 } as const;
 
-export const EVENT_STYLES = {
-  start: { icon: 'play', tone: 'violet' },
-  pause: { icon: 'pause', tone: 'amber' },
-  complete: { icon: 'check-bold', tone: 'green' },
-} as const;
-
 type Quantities = Pick<WorkOrder, 'good_qty' | 'scrap_qty'>;
 
 /** Returns "14 good, 1 scrap", without a quantity that is 0. */

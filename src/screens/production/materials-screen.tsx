@@ -155,8 +155,8 @@ function MaterialCard({ form, index, component, direction }: MaterialCardProps) 
             flex={1}
             control={form.control}
             name={`entries.${index}.lot`}
-            label={t('production.materials.lot')}
-            placeholder={t('production.materials.oldestFirst')}
+            label={t('stock.lot')}
+            placeholder={t('stock.move.oldestFirst')}
             autoCapitalize="characters"
             autoCorrect={false}
           />

@@ -1,5 +1,6 @@
 import Big from 'big.js';
 
+import { sumDecimals } from '@/lib/totals';
 import type { QueuedOperation, WorkOrder, WorkOrderOperation, WorkOrderStatus } from '@/services/generated';
 import type { Posting } from '@/stores/queue';
 
@@ -58,7 +59,7 @@ export function projectWorkOrder(order: WorkOrder, bookings: Booking[]): WorkOrd
     operations,
     status,
     good_qty: operations.at(-1)?.good_qty ?? order.good_qty,
-    scrap_qty: operations.reduce((sum, { scrap_qty: scrapQty }) => sum.plus(scrapQty), Big(0)).toFixed(),
+    scrap_qty: sumDecimals(operations.map((operation) => operation.scrap_qty)).toFixed(),
     allowed_actions: status === 'completed' ? [] : order.allowed_actions,
   };
 }

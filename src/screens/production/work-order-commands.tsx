@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionMenu } from '@/components/action-menu';
 import { Button, IconButton } from '@/components/ui';
+import { useConfirmedCommand } from '@/hooks/use-confirmed-command';
+import { useDeletion } from '@/hooks/use-deletion';
 import { useAppNavigation } from '@/navigation/hooks';
 import { cancelWorkOrder, closeWorkOrder, deleteWorkOrder, type WorkOrder } from '@/services/generated';
-import { useCommand } from '@/services/use-command';
-import { askConfirmation } from '@/stores/overlays';
 
 import { ReleaseSheet } from './release-sheet';
 import { RerouteSheet } from './reroute-sheet';
@@ -16,20 +16,19 @@ export function WorkOrderActions({ order }: { order: WorkOrder }) {
   const navigation = useAppNavigation();
   const [isRerouting, setIsRerouting] = useState(false);
   const { id, number, allowed_actions: allowed } = order;
-  const commands = {
-    cancel: useCommand((_: void, options) => cancelWorkOrder({ path: { id }, ...options })),
-    delete: useCommand(() => deleteWorkOrder({ path: { id } }), { onSuccess: () => navigation.goBack() }),
-  };
-
-  const confirmCommand = async (name: keyof typeof commands) => {
-    const isConfirmed = await askConfirmation({
-      title: t(`production.order.${name}Title`, { number }),
-      message: t(`production.order.${name}Message`),
-      confirmLabel: t(`production.order.${name}`),
+  const cancel = useConfirmedCommand(
+    {
+      title: t('production.order.cancelTitle', { number }),
+      message: t('production.order.cancelMessage'),
+      confirmLabel: t('production.order.cancel'),
       isDestructive: true,
-    });
-    if (isConfirmed) commands[name].run();
-  };
+    },
+    (_, options) => cancelWorkOrder({ path: { id }, ...options }),
+  );
+  const deletion = useDeletion(() => deleteWorkOrder({ path: { id } }), {
+    title: t('production.order.deleteTitle', { number }),
+    message: t('production.order.deleteMessage'),
+  });
 
   return (
     <>
@@ -51,14 +50,9 @@ export function WorkOrderActions({ order }: { order: WorkOrder }) {
             icon: 'cancel',
             label: t('production.order.cancel'),
             isDestructive: true,
-            onPress: () => void confirmCommand('cancel'),
+            onPress: cancel.run,
           },
-          allowed.includes('delete') && {
-            icon: 'delete',
-            label: t('production.order.delete'),
-            isDestructive: true,
-            onPress: () => void confirmCommand('delete'),
-          },
+          allowed.includes('delete') && deletion,
         ]}
       />
       {isRerouting && <RerouteSheet order={order} onClose={() => setIsRerouting(false)} />}
@@ -96,11 +90,14 @@ function ReleaseButton({ order }: { order: WorkOrder }) {
 
 function CloseButton({ order: { id, number } }: { order: WorkOrder }) {
   const { t } = useTranslation();
-  const close = useCommand((_: void, options) => closeWorkOrder({ path: { id }, ...options }));
   const label = t('production.order.close');
-  const confirmClosing = async () => {
-    const title = t('production.order.closeTitle', { number });
-    if (await askConfirmation({ title, message: t('production.order.closeMessage'), confirmLabel: label })) close.run();
-  };
-  return <Button icon="lock" label={label} isPending={close.isPending} onPress={() => void confirmClosing()} />;
+  const close = useConfirmedCommand(
+    {
+      title: t('production.order.closeTitle', { number }),
+      message: t('production.order.closeMessage'),
+      confirmLabel: label,
+    },
+    (_, options) => closeWorkOrder({ path: { id }, ...options }),
+  );
+  return <Button icon="lock" label={label} isPending={close.isPending} onPress={close.run} />;
 }

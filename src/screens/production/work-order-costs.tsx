@@ -1,12 +1,17 @@
 import Big, { type BigSource } from 'big.js';
 import sumBy from 'lodash/sumBy';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { FactRow, Row, RowGroup, Section, Text } from '@/components/ui';
 import { formatMinutes } from '@/lib/durations';
 import { formatMoney } from '@/lib/format';
+import { sumDecimals } from '@/lib/totals';
 import type { WorkOrder } from '@/services/generated';
+import { getServerTime } from '@/stores/connection';
+
+import { getWorkedSeconds } from './projection';
 
 const VALUE_FIELDS = [
   ['output_value', 'outputValue'],
@@ -19,8 +24,11 @@ export function WorkOrderCosts({ order }: { order: WorkOrder }) {
   const { t } = useTranslation();
   const { planned_material_cost: plannedMaterial, actual_material_cost: actualMaterial = '0' } = order;
   const { planned_routing_cost: plannedRouting = '0', actual_routing_cost: actualRouting = '0' } = order;
-  const plannedMinutes = order.operations.reduce((sum, operation) => sum.plus(operation.planned_minutes), Big(0));
-  const actualMinutes = Math.round(sumBy(order.operations, 'worked_seconds') / 60);
+  const plannedMinutes = sumDecimals(order.operations.map((operation) => operation.planned_minutes));
+  const [openedAtMs] = useState(getServerTime);
+  const actualMinutes = Math.round(
+    sumBy(order.operations, (operation) => getWorkedSeconds(operation, openedAtMs)) / 60,
+  );
   const hasCosts = plannedMaterial !== undefined;
 
   return (

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -23,6 +23,8 @@ import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import type { WorkOrder } from '@/services/generated';
 import { useItem } from '@/services/items';
 import { saveWorkOrder, useWorkOrder } from '@/services/production';
+
+import { ProductPreview } from './product-preview';
 
 const DEFAULT_DURATION_DAYS = 7;
 
@@ -76,6 +78,7 @@ function WorkOrderEditor({ stored, item }: { stored?: WorkOrder; item?: Referenc
   const storedValues = buildValues(stored, item ?? null);
   const form = useForm({ resolver: zodResolver(workOrderSchema), defaultValues: storedValues });
   const { control } = form;
+  const [product, qty] = useWatch({ control, name: ['item', 'qty'] });
   const fixedFields = { site_id: stored?.site_id ?? site.id, sales_order_line_id: stored?.sales_order_line_id };
   const { submit, isPending } = useSubmit(
     form,
@@ -91,7 +94,7 @@ function WorkOrderEditor({ stored, item }: { stored?: WorkOrder; item?: Referenc
       storedValues={storedValues}
       footer={<Button icon="check" label={t('common.save')} isPending={isPending} onPress={submit} />}
     >
-      {stored && (
+      {stored ? (
         <SummaryCard
           icon={RECORD_ICONS.work_order}
           overline={stored.number}
@@ -99,6 +102,13 @@ function WorkOrderEditor({ stored, item }: { stored?: WorkOrder; item?: Referenc
           subtitle={
             stored.released_at && t('production.order.qtyFixedHint', { qty: formatQty(stored.qty, stored.unit) })
           }
+        />
+      ) : (
+        <SummaryCard
+          icon={RECORD_ICONS.work_order}
+          overline={site.name}
+          title={t('production.order.newTitle')}
+          subtitle={t('production.order.newHint')}
         />
       )}
       <Card>
@@ -119,6 +129,7 @@ function WorkOrderEditor({ stored, item }: { stored?: WorkOrder; item?: Referenc
         </Row>
         <FormTextField multiline control={control} name="notes" label={t('production.order.notes')} />
       </Card>
+      {!stored && product && <ProductPreview itemId={product.id} qty={qty} />}
     </FormScreen>
   );
 }

@@ -24,11 +24,13 @@ import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import type { WorkOrder } from '@/services/generated';
 
 import { BookedBar, LatePill, OrderStatusPill } from './labels';
+import { MaterialSection } from './material-section';
 import { listShortComponents } from './materials';
+import { OperationSection } from './operation-section';
+import { OutputSection } from './output-section';
 import { useProjectedWorkOrder } from './use-projected-work-order';
 import { hasNextStep, NextStepButton, WorkOrderActions } from './work-order-commands';
 import { WorkOrderCosts } from './work-order-costs';
-import { MaterialSection, OperationSection } from './work-order-sections';
 
 export function WorkOrderScreen() {
   const { t } = useTranslation();
@@ -47,6 +49,7 @@ export function WorkOrderScreen() {
           {order.notes ? <Notice tone="blue" icon="note-text" message={order.notes} /> : null}
           {order.status === 'planned' && <MaterialSection order={order} />}
           <OperationSection order={order} />
+          {Big(order.good_qty).gt(0) && <OutputSection order={order} />}
           {order.status !== 'planned' && <MaterialSection order={order} />}
           <WorkOrderCosts order={order} />
           <OrderFacts order={order} />

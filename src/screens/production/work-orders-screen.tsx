@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { OptionSheet } from '@/components/option-sheet';
 import { RecordList } from '@/components/record-list';
+import { ScanButton } from '@/components/scan/scan-button';
 import { Screen } from '@/components/screen';
 import { Button, Counter, CounterRow, IconButton, SummaryCard } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
@@ -48,7 +49,15 @@ export function WorkOrdersScreen() {
         search={search}
         searchPlaceholder={t('production.order.searchPlaceholder')}
         isFiltered={status !== 'open'}
-        header={summary && <OrderCounters summary={summary} status={status} onChange={setStatus} />}
+        searchAccessory={
+          <ScanButton
+            isTonal
+            title={t('production.order.scan')}
+            types={['work_order', 'operation']}
+            onScan={({ id }) => navigation.navigate('WorkOrder', { id })}
+          />
+        }
+        filters={summary && <OrderCounters summary={summary} status={status} onChange={setStatus} />}
         renderRow={(order) => <WorkOrderCard order={order} />}
         empty={{
           title: t('production.order.emptyTitle'),
@@ -78,7 +87,6 @@ interface OrderCountersProps {
 function OrderCounters({ summary, status, onChange }: OrderCountersProps) {
   const { t } = useTranslation();
   const site = useSite();
-  if (summary.open_count === 0 && status === 'open') return null;
   const counters = [
     { filter: 'open', count: summary.open_count, tone: 'blue' },
     { filter: 'planned', count: summary.planned_count, tone: 'slate' },

@@ -29,7 +29,7 @@ export function AffectedShipments({
             icon={RECORD_ICONS.shipment}
             tone="green"
             title={shipment.customer_name ?? shipment.shipment_number}
-            subtitle={`${shipment.item_name}\n${joinParts(t('quality.lotCode', { lot: shipment.lot }), formatDate(getSiteDate(shipment.at)))}`}
+            subtitle={`${shipment.item_name}\n${joinParts(t('stock.lotCode', { lot: shipment.lot }), formatDate(getSiteDate(shipment.at)))}`}
             value={formatQty(shipment.qty, shipment.unit)}
             onPress={onOpen && (() => onOpen(shipment.shipment_id))}
           />

@@ -6,14 +6,14 @@ import { Card, Column, FieldMessage, Pill, Row, Text } from '@/components/ui';
 import { formatQty } from '@/lib/format';
 import type { InspectionResult } from '@/services/generated';
 
-import type { Judgement } from './tolerance';
+import type { Evaluation } from './tolerance';
 import { ToleranceBar } from './tolerance-bar';
 
 export type Check = Pick<InspectionResult, 'name' | 'unit' | 'min' | 'max'>;
 
 interface CheckCardProps {
   check: Check;
-  judgement: Judgement | undefined;
+  evaluation: Evaluation | undefined;
   reading?: string;
   error?: string;
   /** The input or the recorded result, beside the name. */
@@ -22,13 +22,13 @@ interface CheckCardProps {
   hasVerdict?: boolean;
 }
 
-export function CheckCard({ check, judgement, reading, error, children, hasVerdict }: CheckCardProps) {
+export function CheckCard({ check, evaluation, reading, error, children, hasVerdict }: CheckCardProps) {
   return (
-    <Card tone={judgement?.isPass === false ? 'red' : undefined} style={styles.card}>
+    <Card tone={evaluation?.isPass === false ? 'red' : undefined} style={styles.card}>
       <Row>
         <Column gap="xs" flex={1} align="flex-start">
           <Text weight="semibold">{check.name}</Text>
-          {hasVerdict && <VerdictPill judgement={judgement} unit={check.unit} />}
+          {hasVerdict && <VerdictPill evaluation={evaluation} unit={check.unit} />}
         </Column>
         {children}
       </Row>
@@ -38,11 +38,11 @@ export function CheckCard({ check, judgement, reading, error, children, hasVerdi
   );
 }
 
-export function VerdictPill({ judgement, unit }: { judgement: Judgement | undefined; unit?: string }) {
+export function VerdictPill({ evaluation, unit }: { evaluation: Evaluation | undefined; unit?: string }) {
   const { t } = useTranslation();
-  if (!judgement) return <Pill tone="slate" label={t('quality.notChecked')} />;
-  if (judgement.isPass) return <Pill tone="green" icon="check" label={t('quality.pass')} />;
-  const { side, deviation } = judgement;
+  if (!evaluation) return <Pill tone="slate" label={t('quality.notChecked')} />;
+  if (evaluation.isPass) return <Pill tone="green" icon="check" label={t('quality.pass')} />;
+  const { side, deviation } = evaluation;
   const label =
     side && deviation ? t(`quality.failBy.${side}`, { amount: formatQty(deviation, unit) }) : t('quality.fail');
   return <Pill tone="red" icon="close" label={label} />;

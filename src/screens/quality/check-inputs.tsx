@@ -13,7 +13,7 @@ import { parseDecimalInput, toDecimalInput } from '@/lib/decimal-input';
 import { type Check, CheckCard } from './check-card';
 import { SIGNED_KEYBOARD } from './check-sheet';
 import type { InspectionForm } from './inspection-values';
-import { judgeReading } from './tolerance';
+import { evaluateReading } from './tolerance';
 
 interface CheckInputProps {
   control: InspectionForm['control'];
@@ -28,11 +28,11 @@ export function MeasurementInput({ control, index, check }: CheckInputProps) {
     fieldState,
   } = useController({ control, name: `results.${index}.value` });
   const [isFocused, setIsFocused] = useState(false);
-  const judgement = judgeReading(value, check);
-  const isFailed = judgement?.isPass === false;
+  const evaluation = evaluateReading(value, check);
+  const isFailed = evaluation?.isPass === false;
   const canBeNegative = !check.min || Big(check.min).lte(0);
   return (
-    <CheckCard hasVerdict check={check} judgement={judgement} reading={value} error={fieldState.error?.message}>
+    <CheckCard hasVerdict check={check} evaluation={evaluation} reading={value} error={fieldState.error?.message}>
       <View
         style={[fieldStyles.box, styles.readingBox, getFieldSurface(theme, isFailed || fieldState.invalid, isFocused)]}
       >
@@ -67,9 +67,9 @@ export function PassFailInput({ control, index, check }: CheckInputProps) {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const { field, fieldState } = useController({ control, name: `results.${index}.pass` });
-  const judgement = field.value === null ? undefined : { isPass: field.value };
+  const evaluation = field.value === null ? undefined : { isPass: field.value };
   return (
-    <CheckCard check={check} judgement={judgement} error={fieldState.error?.message}>
+    <CheckCard check={check} evaluation={evaluation} error={fieldState.error?.message}>
       <View
         role="radiogroup"
         aria-label={check.name}
@@ -83,7 +83,6 @@ export function PassFailInput({ control, index, check }: CheckInputProps) {
               role="radio"
               aria-label={`${check.name}: ${t(`quality.${key}`)}`}
               aria-checked={isSelected}
-              hitSlop={spacing.xs}
               onPress={() => field.onChange(isPass)}
               style={[
                 styles.verdict,
@@ -115,7 +114,7 @@ const styles = StyleSheet.create({
   toggle: { flexDirection: 'row', padding: 3, borderRadius: radii.control, borderWidth: 1 },
   verdict: {
     minWidth: 76,
-    minHeight: sizes.touch - 8,
+    minHeight: sizes.touch,
     paddingHorizontal: spacing.sm,
     borderRadius: 13,
     borderWidth: 1.5,

@@ -2,6 +2,7 @@ import Big from 'big.js';
 import { t } from 'i18next';
 
 import { formatQty } from '@/lib/format';
+import { sumDecimals } from '@/lib/totals';
 import type { Inspection, RecallScope } from '@/services/generated';
 
 const MAX_NAMED_LOTS = 2;
@@ -26,6 +27,6 @@ export function describeShipped({ shipments, customer_count: count }: RecallScop
   if (!first) return undefined;
   if (shipments.some(({ item_id: itemId }) => itemId !== first.item_id))
     return t('quality.recall.goodsShipped', { count });
-  const totalQty = shipments.reduce((sum, { qty }) => sum.plus(qty), Big(0));
+  const totalQty = sumDecimals(shipments.map(({ qty }) => qty));
   return t('quality.recall.qtyShipped', { qty: formatQty(totalQty, first.unit), count });
 }

@@ -12,9 +12,11 @@ const TONES: Record<Disposition, Tone> = {
   return: 'cyan',
 };
 
-export function DispositionPill({ finding: { disposition, status } }: { finding: NonConformance }) {
+export function DispositionPill({ nonConformance: { disposition, status } }: { nonConformance: NonConformance }) {
   const { t } = useTranslation();
   const isInRework = disposition === 'rework' && status === 'open';
-  const label = isInRework ? t('quality.findings.inRework') : t(`quality.findings.dispositions.${disposition}`);
+  const label = isInRework
+    ? t('quality.nonConformances.inRework')
+    : t(`quality.nonConformances.dispositions.${disposition}`);
   return <Pill tone={TONES[disposition]} label={label} />;
 }

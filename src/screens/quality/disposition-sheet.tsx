@@ -29,26 +29,26 @@ const CHOICES = [
 type Decision = (typeof CHOICES)[number]['disposition'];
 
 interface DispositionSheetProps {
-  finding: NonConformance;
+  nonConformance: NonConformance;
   onClose: () => void;
 }
 
 /** Offers the allowed dispositions, then confirms the chosen one. */
-export function DispositionSheet({ finding, onClose }: DispositionSheetProps) {
+export function DispositionSheet({ nonConformance, onClose }: DispositionSheetProps) {
   const { t } = useTranslation();
   const [decision, setDecision] = useState<Decision>();
-  if (decision) return <DecisionSheet finding={finding} decision={decision} onClose={onClose} />;
+  if (decision) return <DecisionSheet nonConformance={nonConformance} decision={decision} onClose={onClose} />;
   return (
-    <Sheet title={t('quality.findings.decide')} onClose={onClose}>
+    <Sheet title={t('quality.nonConformances.decide')} onClose={onClose}>
       <RowGroup>
-        {CHOICES.filter(({ disposition }) => finding.allowed_actions?.includes(disposition)).map(
+        {CHOICES.filter(({ disposition }) => nonConformance.allowed_actions?.includes(disposition)).map(
           ({ disposition, icon, tone }) => (
             <ListRow
               key={disposition}
               icon={icon}
               tone={tone}
-              title={t(`quality.findings.decisions.${disposition}`)}
-              subtitle={t(`quality.findings.consequences.${disposition}`)}
+              title={t(`quality.nonConformances.decisions.${disposition}`)}
+              subtitle={t(`quality.nonConformances.consequences.${disposition}`)}
               onPress={() => setDecision(disposition)}
             />
           ),
@@ -80,27 +80,27 @@ function sendDecision(
   }
 }
 
-function DecisionSheet({ finding, decision, onClose }: DispositionSheetProps & { decision: Decision }) {
+function DecisionSheet({ nonConformance, decision, onClose }: DispositionSheetProps & { decision: Decision }) {
   const { t } = useTranslation();
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { note: '', assignee: null, due: getToday() } });
   const { control } = form;
   const { submit, isPending } = useSubmit(
     form,
-    (values, options) => sendDecision(finding.id, decision, values, options),
+    (values, options) => sendDecision(nonConformance.id, decision, values, options),
     onClose,
   );
-  const label = t(`quality.findings.decisions.${decision}`);
+  const label = t(`quality.nonConformances.decisions.${decision}`);
   return (
     <Sheet title={label} onClose={onClose}>
-      <Text color="textSecondary">{t(`quality.findings.consequences.${decision}`)}</Text>
+      <Text color="textSecondary">{t(`quality.nonConformances.consequences.${decision}`)}</Text>
       <RowGroup>
-        {finding.held_lots?.map((held) => (
+        {nonConformance.held_lots?.map((held) => (
           <ListRow
             key={`${held.item_id} ${held.lot} ${held.site_id}`}
             title={held.item_name}
             subtitle={joinParts(
-              t('quality.lotCode', { lot: held.lot }),
-              decision === 'return' ? finding.supplier_name : held.site_name,
+              t('stock.lotCode', { lot: held.lot }),
+              decision === 'return' ? nonConformance.supplier_name : held.site_name,
             )}
             value={formatQty(held.qty, held.unit)}
           />
@@ -113,14 +113,14 @@ function DecisionSheet({ finding, decision, onClose }: DispositionSheetProps & {
             flex={3}
             control={control}
             name="assignee"
-            label={t('quality.findings.assignee')}
-            placeholder={t('quality.findings.me')}
+            label={t('quality.nonConformances.assignee')}
+            placeholder={t('quality.nonConformances.me')}
             renderPicker={(controls) => <ColleaguePicker {...controls} />}
           />
-          <FormDateField flex={2} control={control} name="due" label={t('quality.findings.due')} />
+          <FormDateField flex={2} control={control} name="due" label={t('quality.nonConformances.due')} />
         </Row>
       )}
-      <FormTextField control={control} name="note" label={t('quality.findings.note')} />
+      <FormTextField control={control} name="note" label={t('quality.nonConformances.note')} />
       <FormError form={form} />
       <Button
         variant={decision === 'scrap' ? 'danger' : 'primary'}

@@ -7,22 +7,22 @@ import { type HeldLot, type NonConformance, separateRecalledLot } from '@/servic
 import { useCommand } from '@/services/use-command';
 import { askConfirmation } from '@/stores/overlays';
 
-export function HeldLots({ finding }: { finding: NonConformance }) {
+export function HeldLots({ nonConformance }: { nonConformance: NonConformance }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const separate = useCommand(
     ({ item_id: itemId, lot }: HeldLot, options) =>
-      separateRecalledLot({ path: { id: finding.id }, body: { item_id: itemId, lot }, ...options }),
+      separateRecalledLot({ path: { id: nonConformance.id }, body: { item_id: itemId, lot }, ...options }),
     { onSuccess: ({ id }) => navigation.push('NonConformance', { id }) },
   );
-  const heldLots = finding.held_lots ?? [];
+  const heldLots = nonConformance.held_lots ?? [];
   if (heldLots.length === 0) return null;
 
   const confirmSeparation = async (held: HeldLot) => {
     const confirmation = {
-      title: t('quality.findings.separateTitle', { lot: held.lot }),
-      message: t('quality.findings.separateMessage'),
-      confirmLabel: t('quality.findings.separate'),
+      title: t('quality.nonConformances.separateTitle', { lot: held.lot }),
+      message: t('quality.nonConformances.separateMessage'),
+      confirmLabel: t('quality.nonConformances.separate'),
     };
     if (await askConfirmation(confirmation)) separate.run(held);
   };
@@ -37,16 +37,16 @@ export function HeldLots({ finding }: { finding: NonConformance }) {
                 icon="hand-back-right"
                 tone="red"
                 title={held.item_name}
-                subtitle={joinParts(t('quality.lotCode', { lot: held.lot }), held.site_name)}
+                subtitle={joinParts(t('stock.lotCode', { lot: held.lot }), held.site_name)}
                 value={formatQty(held.qty, held.unit)}
                 hasChevron={false}
                 onPress={() => navigation.push('LotTrace', { itemId: held.item_id, lot: held.lot })}
               />
             </Column>
-            {finding.allowed_actions?.includes('separate_lot') && (
+            {nonConformance.allowed_actions?.includes('separate_lot') && (
               <IconButton
                 icon="call-split"
-                label={t('quality.findings.separateTitle', { lot: held.lot })}
+                label={t('quality.nonConformances.separateTitle', { lot: held.lot })}
                 onPress={() => void confirmSeparation(held)}
               />
             )}

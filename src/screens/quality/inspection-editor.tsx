@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '@/components/action-menu';
 import { FormScreen, FormTextField } from '@/components/form';
 import { Button, Card, Column, Notice } from '@/components/ui';
+import { useConfirmedCommand } from '@/hooks/use-confirmed-command';
 import { useAppNavigation } from '@/navigation/hooks';
 import { cancelInspection, type Inspection } from '@/services/generated';
-import { useCommand } from '@/services/use-command';
-import { askConfirmation } from '@/stores/overlays';
+import { showToast } from '@/stores/overlays';
 
 import { MeasurementInput, PassFailInput } from './check-inputs';
 import { CheckSheet } from './check-sheet';
@@ -24,8 +24,17 @@ export function InspectionEditor({ inspection }: { inspection: Inspection }) {
   const storedValues = buildInspectionValues(inspection);
   const form = useForm({ resolver: zodResolver(inspectionSchema), defaultValues: storedValues });
   const { control } = form;
-  const { fields, append, remove } = useFieldArray({ control, name: 'results' });
+  const { fields, append, insert, remove } = useFieldArray({ control, name: 'results' });
   const [isAddingCheck, setIsAddingCheck] = useState(false);
+
+  const removeCheck = (index: number) => {
+    const result = form.getValues(`results.${index}`);
+    remove(index);
+    showToast({
+      message: t('quality.removed', { name: result.name }),
+      action: { label: t('common.undo'), onPress: () => insert(index, result) },
+    });
+  };
 
   return (
     <FormScreen
@@ -46,22 +55,22 @@ export function InspectionEditor({ inspection }: { inspection: Inspection }) {
               <Button
                 variant="text"
                 label={t('quality.removeNamed', { name: check.name })}
-                onPress={() => remove(index)}
+                onPress={() => removeCheck(index)}
               />
             )}
           </Column>
         );
       })}
       {fields.length === 0 && <Notice tone="blue" message={t('quality.noChecksYet')} />}
-      {fields.length === 0 && (
-        <Button variant="tonal" icon="plus" label={t('quality.addCheck')} onPress={() => setIsAddingCheck(true)} />
-      )}
+      <Button
+        variant={fields.length === 0 ? 'tonal' : 'text'}
+        icon="plus"
+        label={t('quality.addCheck')}
+        onPress={() => setIsAddingCheck(true)}
+      />
       <PhotoStrip canAdd refType="inspection" refId={inspection.id} />
       <Card>
         <FormTextField multiline control={control} name="notes" label={t('quality.notes')} />
-        {fields.length > 0 && (
-          <Button variant="tonal" icon="plus" label={t('quality.addCheck')} onPress={() => setIsAddingCheck(true)} />
-        )}
       </Card>
       <InspectionLinks inspection={inspection} />
       {isAddingCheck && (
@@ -79,21 +88,21 @@ function InspectionActions({ inspection }: { inspection: Inspection }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { id, item_id: itemId, lot } = inspection;
-  const cancel = useCommand((_: void, options) => cancelInspection({ path: { id }, ...options }));
-  const confirmCancellation = async () => {
-    const confirmation = {
+  const cancel = useConfirmedCommand(
+    {
       title: t('quality.cancelTitle'),
       message: t('quality.cancelMessage'),
       confirmLabel: t('quality.cancel'),
-    };
-    if (await askConfirmation({ ...confirmation, isDestructive: true })) cancel.run();
-  };
+      isDestructive: true,
+    },
+    (_, options) => cancelInspection({ path: { id }, ...options }),
+  );
   return (
     <ActionMenu
       actions={[
         {
           icon: 'source-branch',
-          label: t('quality.traceLot'),
+          label: t('stock.trace'),
           onPress: () => navigation.push('LotTrace', { itemId, lot }),
         },
         {
@@ -105,7 +114,7 @@ function InspectionActions({ inspection }: { inspection: Inspection }) {
           icon: 'close-circle',
           label: t('quality.cancel'),
           isDestructive: true,
-          onPress: () => void confirmCancellation(),
+          onPress: cancel.run,
         },
       ]}
     />

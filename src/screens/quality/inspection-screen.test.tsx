@@ -65,18 +65,33 @@ test('a failed submission keeps the reading', async () => {
   expect(screen.getByLabelText('Diameter')).toHaveDisplayValue('10');
 });
 
-test('Retry uploads a photo whose upload failed', async () => {
-  await openInspection();
-  app.files.pickedFile = buildLocalFile('hub.jpg', 'pixels', 'image/jpeg');
-  app.server.failRoute('POST /documents', { status: 503 }, { times: 1 });
-  fireEvent.press(screen.getByRole('button', { name: 'Add photo' }));
-  fireEvent.press(await screen.findByText(/^Take a photo/));
-  await screen.findByText('The photo was not uploaded.');
+describe('a photo whose upload failed', () => {
+  async function takePhoto() {
+    app.files.pickedFile = buildLocalFile('hub.jpg', 'pixels', 'image/jpeg');
+    fireEvent.press(screen.getByRole('button', { name: 'Add photo' }));
+    fireEvent.press(await screen.findByText(/^Take a photo/));
+  }
 
-  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  beforeEach(async () => {
+    await openInspection();
+    app.server.failRoute('POST /documents', { status: 503 }, { times: 1 });
+    await takePhoto();
+    await screen.findByText('The photo was not uploaded.');
+  });
 
-  expect(await screen.findByRole('button', { name: 'Photo 1' })).toBeOnTheScreen();
-  expect(screen.queryByText('The photo was not uploaded.')).toBeNull();
+  test('is uploaded by Retry', async () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+    expect(await screen.findByRole('button', { name: 'Photo 1' })).toBeOnTheScreen();
+    expect(screen.queryByText('The photo was not uploaded.')).toBeNull();
+  });
+
+  test('is kept while another photo is uploaded', async () => {
+    await takePhoto();
+
+    await screen.findByRole('button', { name: 'Photo 1' });
+    expect(await screen.findByText('The photo was not uploaded.')).toBeOnTheScreen();
+  });
 });
 
 test('a user who may not complete it sees the checks without inputs', async () => {

@@ -14,7 +14,7 @@ import { InspectionEditor } from './inspection-editor';
 import { InspectionLinks } from './inspection-links';
 import { InspectionHeading, InspectionStatusPill } from './inspection-summary';
 import { PhotoStrip } from './photo-strip';
-import { judgeReading } from './tolerance';
+import { evaluateReading } from './tolerance';
 
 export function InspectionScreen() {
   const { t } = useTranslation();
@@ -25,12 +25,12 @@ export function InspectionScreen() {
     <RecordDetail
       title={t('quality.inspection')}
       query={query}
-      renderFooter={({ non_conformance: finding }) =>
-        finding && (
+      renderFooter={({ non_conformance: nonConformance }) =>
+        nonConformance && (
           <Button
             icon={RECORD_ICONS.non_conformance}
-            label={t('quality.openRecord', { number: finding.label })}
-            onPress={() => navigation.push('NonConformance', { id: finding.id })}
+            label={t('quality.openRecord', { number: nonConformance.label })}
+            onPress={() => navigation.push('NonConformance', { id: nonConformance.id })}
           />
         )
       }
@@ -81,11 +81,11 @@ function RecordedCheck({ result }: { result: InspectionResult }) {
   const { value, pass, unit } = result;
   const verdict = pass === undefined ? undefined : { isPass: pass };
   const hasLimits = Boolean(result.min ?? result.max);
-  const judgement = hasLimits ? judgeReading(value, result) : verdict;
+  const evaluation = hasLimits ? evaluateReading(value, result) : verdict;
   return (
-    <CheckCard check={result} judgement={judgement} reading={value} hasVerdict={value !== undefined}>
+    <CheckCard check={result} evaluation={evaluation} reading={value} hasVerdict={value !== undefined}>
       {value === undefined ? (
-        <VerdictPill judgement={judgement} />
+        <VerdictPill evaluation={evaluation} />
       ) : (
         <Text variant="heading" tone={pass ? undefined : 'red'} isNumeric>
           {formatQty(value, unit)}

@@ -27,7 +27,7 @@ export function InspectionHeading({ inspection, children }: { inspection: Inspec
   return (
     <SummaryCard
       icon={RECORD_ICONS.inspection}
-      overline={t('quality.lotCode', { lot: inspection.lot })}
+      overline={t('stock.lotCode', { lot: inspection.lot })}
       title={inspection.item_name}
       subtitle={describeSource(inspection)}
       onPress={() => navigation.push('LotTrace', { itemId: inspection.item_id, lot: inspection.lot })}

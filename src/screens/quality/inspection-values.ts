@@ -5,7 +5,7 @@ import type { AnyForm } from '@/components/form/use-submit';
 import { parseDecimal } from '@/lib/schemas';
 import type { Inspection, InspectionResult, InspectionResultInput } from '@/services/generated';
 
-import { judgeReading } from './tolerance';
+import { evaluateReading } from './tolerance';
 
 const resultSchema = z
   .object({
@@ -54,7 +54,7 @@ export function buildResultInputs(results: ResultValues[]): InspectionResultInpu
 
 export function countVerdicts(results: ResultValues[]): { passedCount: number; failedCount: number } {
   const verdicts = results.map((result) =>
-    result.kind === 'measurement' ? judgeReading(result.value, result)?.isPass : result.pass,
+    result.kind === 'measurement' ? evaluateReading(result.value, result)?.isPass : result.pass,
   );
   return {
     passedCount: verdicts.filter((isPass) => isPass === true).length,

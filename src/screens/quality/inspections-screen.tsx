@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { ActionMenu } from '@/components/action-menu';
 import { CounterFilter } from '@/components/counter-filter';
 import { RecordList } from '@/components/record-list';
+import { ScanButton } from '@/components/scan/scan-button';
 import { Screen } from '@/components/screen';
 import { Button, Card, IconButton, Row, SummaryCard, Text } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
@@ -13,6 +14,7 @@ import { useSearch } from '@/hooks/use-search';
 import { useCan } from '@/hooks/use-session';
 import { getSiteDate } from '@/lib/dates';
 import { formatDate, formatQty, joinParts } from '@/lib/format';
+import type { ScannedRecord } from '@/lib/scan/scanned-record';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { Inspection, InspectionStatusFilter, TraceableLot } from '@/services/generated';
 import { useInspections } from '@/services/quality';
@@ -39,6 +41,14 @@ export function InspectionsScreen() {
   const summary = query.data?.pages[0]?.summary;
   const openPicker = () => setIsPicking(true);
 
+  // A label with one listed inspection opens it. Any other narrows the list.
+  const applyScan = ({ id, code, lot }: ScannedRecord) => {
+    const rows = query.data?.pages.flatMap((page) => page.data) ?? [];
+    const [match, ...otherMatches] = rows.filter((row) => row.item_id === id && (!lot || row.lot === lot));
+    if (match && otherMatches.length === 0) navigation.navigate('Inspection', { id: match.id });
+    else search.setText(lot ?? code);
+  };
+
   return (
     <Screen
       title={t('quality.inspections')}
@@ -54,7 +64,7 @@ export function InspectionsScreen() {
               },
               {
                 icon: RECORD_ICONS.non_conformance,
-                label: t('quality.findings.title'),
+                label: t('quality.nonConformances.title'),
                 onPress: () => navigation.navigate('NonConformances'),
               },
               { icon: 'source-branch', label: t('quality.traceAny'), onPress: () => navigation.navigate('LotSearch') },
@@ -68,7 +78,8 @@ export function InspectionsScreen() {
         search={search}
         searchPlaceholder={t('quality.searchInspections')}
         isFiltered={status === 'passed' || status === 'failed'}
-        header={
+        searchAccessory={<ScanButton isTonal title={t('quality.scanLot')} types={['lot', 'item']} onScan={applyScan} />}
+        filters={
           summary && (
             <SummaryCard
               icon={RECORD_ICONS.inspection}
@@ -97,13 +108,7 @@ export function InspectionsScreen() {
         }}
       />
       {isPicking && <StockedLotPicker onPick={setPickedLot} onClose={() => setIsPicking(false)} />}
-      {pickedLot && (
-        <StartInspectionSheet
-          lot={pickedLot}
-          onStarted={(id) => navigation.push('Inspection', { id })}
-          onClose={() => setPickedLot(undefined)}
-        />
-      )}
+      {pickedLot && <StartInspectionSheet lot={pickedLot} onClose={() => setPickedLot(undefined)} />}
     </Screen>
   );
 }
@@ -124,7 +129,7 @@ function InspectionCard({ inspection }: { inspection: Inspection }) {
       <Row>
         <Text variant="meta" color="textSecondary" numberOfLines={2} style={styles.fill}>
           {joinParts(
-            t('quality.lotCode', { lot: inspection.lot }),
+            t('stock.lotCode', { lot: inspection.lot }),
             inspection.ref_label !== inspection.lot && inspection.ref_label,
             formatDate(getSiteDate(inspection.completed_at ?? inspection.created_at)),
           )}

@@ -6,7 +6,7 @@ import { ScanButton } from '@/components/scan/scan-button';
 import { Screen } from '@/components/screen';
 import { ListRow, Pill, RowGroup } from '@/components/ui';
 import { useSearch } from '@/hooks/use-search';
-import { formatQty, joinParts } from '@/lib/format';
+import { formatQty } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useTraceableLots } from '@/services/quality';
 
@@ -24,6 +24,7 @@ export function LotSearchScreen() {
         searchAccessory={
           <ScanButton
             isTonal
+            title={t('quality.scanLot')}
             types={['lot', 'item']}
             onScan={({ id, lot }) =>
               lot ? navigation.navigate('LotTrace', { itemId: id, lot }) : t('quality.scanLotLabel')
@@ -39,9 +40,10 @@ export function LotSearchScreen() {
                 icon={isHeld ? 'hand-back-right' : 'source-branch'}
                 tone={isHeld ? 'red' : 'blue'}
                 title={stock.item_name}
-                subtitle={joinParts(t('quality.lotCode', { lot }), isHeld && t('quality.inQuarantine'))}
+                subtitle={t('stock.lotCode', { lot })}
                 trailing={isUsedUp && <Pill tone="slate" label={t('quality.noneLeft')} />}
                 value={isUsedUp ? undefined : formatQty(stock.on_hand_qty, stock.unit)}
+                valueCaption={isHeld ? t('quality.heldQty', { qty: formatQty(stock.quarantine_qty) }) : undefined}
                 hasChevron
                 onPress={() => navigation.navigate('LotTrace', { itemId, lot })}
               />

@@ -15,7 +15,8 @@ import { useLotTrace } from '@/services/quality';
 
 import { RecallFooter } from './recall-footer';
 import { StartInspectionSheet } from './start-inspection-sheet';
-import { layOutJourney, layOutSteps } from './trace-layout';
+import { getStockedLot, listStockSteps } from './stocked-lot';
+import { layOutForward, layOutSteps } from './trace-layout';
 import { TraceTree } from './trace-tree';
 
 const OPTIONAL_COUNTERS = [
@@ -72,7 +73,7 @@ function TraceSummary({ trace }: { trace: LotTrace }) {
   return (
     <SummaryCard
       icon="source-branch"
-      overline={t('quality.lotCode', { lot: trace.lot })}
+      overline={t('stock.lotCode', { lot: trace.lot })}
       title={trace.item_name}
       onPress={canOpenItem ? linkToRecord(navigation, 'item', trace.item_id) : undefined}
     >
@@ -102,23 +103,22 @@ function TraceSteps({ trace }: { trace: LotTrace }) {
           onChange={setDirection}
         />
       )}
-      <TraceTree rows={direction === 'forward' ? layOutJourney(trace) : layOutSteps(trace.backward)} />
+      <TraceTree rows={direction === 'forward' ? layOutForward(trace) : layOutSteps(trace.backward)} />
     </>
   );
 }
 
 function LotStock({ trace }: { trace: LotTrace }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const site = useSite();
   const [isStarting, setIsStarting] = useState(false);
-  const steps = trace.forward.filter(({ kind, depth }) => kind === 'stock' && depth === 0);
+  const steps = listStockSteps(trace);
   if (steps.length === 0) return null;
-  const siteQty = steps.filter((step) => step.site_name === site.name).reduce((sum, { qty }) => sum.plus(qty), Big(0));
+  const stockedLot = getStockedLot(trace, site.name);
   return (
     <Section title={t('quality.trace.stillInStock')} aside={formatQty(trace.balance.on_hand_qty, trace.unit)}>
       <TraceTree rows={layOutSteps(steps)} />
-      {trace.allowed_actions.includes('inspect') && siteQty.gt(0) && (
+      {trace.allowed_actions.includes('inspect') && Big(stockedLot.on_hand_qty).gt(0) && (
         <Button
           variant="tonal"
           icon={RECORD_ICONS.inspection}
@@ -126,13 +126,7 @@ function LotStock({ trace }: { trace: LotTrace }) {
           onPress={() => setIsStarting(true)}
         />
       )}
-      {isStarting && (
-        <StartInspectionSheet
-          lot={{ ...trace, on_hand_qty: siteQty.toFixed() }}
-          onStarted={(id) => navigation.push('Inspection', { id })}
-          onClose={() => setIsStarting(false)}
-        />
-      )}
+      {isStarting && <StartInspectionSheet lot={stockedLot} onClose={() => setIsStarting(false)} />}
     </Section>
   );
 }

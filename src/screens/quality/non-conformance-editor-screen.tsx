@@ -5,15 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { FormScreen, FormStepper, FormTextField, useSubmit } from '@/components/form';
-import { Button, Card, Section, SelectField } from '@/components/ui';
+import { RecordLoader } from '@/components/record-detail';
+import { Button, Card, Section, SelectField, SummaryCard } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
 import { useSite } from '@/hooks/use-session';
 import { formatQty, joinParts } from '@/lib/format';
 import { allowBlank, positiveDecimal, requiredText } from '@/lib/schemas';
-import { useAppNavigation } from '@/navigation/hooks';
+import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import { createNonConformance } from '@/services/generated';
+import { useLotTrace } from '@/services/quality';
 
-import { type StockedLot, StockedLotPicker } from './stocked-lot-picker';
+import { getStockedLot, type StockedLot } from './stocked-lot';
+import { StockedLotPicker } from './stocked-lot-picker';
 
 const schema = z.object({
   description: requiredText,
@@ -22,10 +25,29 @@ const schema = z.object({
 });
 
 export function NonConformanceEditorScreen() {
+  const { itemId, lot } = useRouteParams<'NonConformanceEditor'>() ?? {};
+  return itemId && lot ? <LotEditor itemId={itemId} lot={lot} /> : <NonConformanceEditor initialStock={null} />;
+}
+
+function LotEditor({ itemId, lot }: { itemId: string; lot: string }) {
+  const { t } = useTranslation();
+  const site = useSite();
+  const query = useLotTrace(itemId, lot);
+  return (
+    <RecordLoader title={t('quality.nonConformances.new')} query={query}>
+      {(trace) => <NonConformanceEditor initialStock={getStockedLot(trace, site.name)} />}
+    </RecordLoader>
+  );
+}
+
+function NonConformanceEditor({ initialStock }: { initialStock: StockedLot | null }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const site = useSite();
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: { description: '', stock: null, qty: '' } });
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { description: '', stock: initialStock, qty: initialStock?.on_hand_qty ?? '' },
+  });
   const { control } = form;
   const stock = useWatch({ control, name: 'stock' });
   const [isPicking, setIsPicking] = useState(false);
@@ -45,28 +67,39 @@ export function NonConformanceEditorScreen() {
 
   return (
     <FormScreen
-      title={t('quality.findings.new')}
+      title={t('quality.nonConformances.new')}
       form={form}
-      draftKey="non-conformance.new"
+      draftKey={`non-conformance.${initialStock ? `${initialStock.item_id}.${initialStock.lot}` : 'new'}`}
       footer={
         <Button
           icon={RECORD_ICONS.non_conformance}
-          label={t(stock ? 'quality.findings.raiseAndHold' : 'quality.findings.add')}
+          label={t(stock ? 'quality.nonConformances.raiseAndHold' : 'quality.nonConformances.add')}
           isPending={isPending}
           onPress={submit}
         />
       }
     >
+      <SummaryCard
+        icon={RECORD_ICONS.non_conformance}
+        overline={site.name}
+        title={t('quality.nonConformances.newTitle')}
+        subtitle={t('quality.nonConformances.newHint')}
+      />
       <Card>
-        <FormTextField multiline control={control} name="description" label={t('quality.findings.description')} />
+        <FormTextField
+          multiline
+          control={control}
+          name="description"
+          label={t('quality.nonConformances.description')}
+        />
       </Card>
-      <Section title={t('quality.findings.affectedStock')}>
+      <Section title={t('quality.nonConformances.affectedStock')}>
         <Card>
           <SelectField
-            label={t('quality.lot')}
+            label={t('stock.lot')}
             text={stock ? joinParts(stock.lot, stock.item_name) : undefined}
             placeholder={t('common.none')}
-            hint={stock ? undefined : t('quality.findings.lotHint')}
+            hint={stock ? undefined : t('quality.nonConformances.lotHint')}
             onPress={() => setIsPicking(true)}
             onClear={() => setStock(null)}
           />
@@ -75,7 +108,7 @@ export function NonConformanceEditorScreen() {
               control={control}
               name="qty"
               label={t('common.quantity')}
-              hint={t('quality.findings.qtyHint', { qty: formatQty(stock.on_hand_qty, stock.unit) })}
+              hint={t('quality.nonConformances.qtyHint', { qty: formatQty(stock.on_hand_qty, stock.unit) })}
             />
           )}
         </Card>

@@ -26,70 +26,78 @@ export function NonConformanceScreen() {
   const query = useNonConformance(useRouteParams<'NonConformance'>().id);
   return (
     <RecordDetail
-      title={t('quality.findings.one')}
+      title={t('quality.nonConformances.one')}
       query={query}
-      renderFooter={(finding) =>
-        (finding.allowed_actions?.length || finding.reinspection_id) && <NextStep finding={finding} />
+      renderFooter={(nonConformance) =>
+        (nonConformance.allowed_actions?.length || nonConformance.reinspection_id) && (
+          <NextStep nonConformance={nonConformance} />
+        )
       }
     >
-      {(finding) => (
+      {(nonConformance) => (
         <>
-          <FindingSummary finding={finding} />
-          <HeldLots finding={finding} />
-          {finding.is_recall && finding.item_id && finding.lot ? (
-            <RecalledShipments itemId={finding.item_id} lot={finding.lot} />
+          <NonConformanceSummary nonConformance={nonConformance} />
+          <HeldLots nonConformance={nonConformance} />
+          {nonConformance.is_recall && nonConformance.item_id && nonConformance.lot ? (
+            <RecalledShipments itemId={nonConformance.item_id} lot={nonConformance.lot} />
           ) : null}
-          <PhotoStrip refType="non_conformance" refId={finding.id} canAdd={Boolean(finding.allowed_actions?.length)} />
-          <RelatedRecords finding={finding} />
-          <RecordLinks type="non_conformance" id={finding.id} />
+          <PhotoStrip
+            refType="non_conformance"
+            refId={nonConformance.id}
+            canAdd={Boolean(nonConformance.allowed_actions?.length)}
+          />
+          <RelatedRecords nonConformance={nonConformance} />
+          <RecordLinks type="non_conformance" id={nonConformance.id} />
         </>
       )}
     </RecordDetail>
   );
 }
 
-function FindingSummary({ finding }: { finding: NonConformance }) {
+function NonConformanceSummary({ nonConformance }: { nonConformance: NonConformance }) {
   const { t } = useTranslation();
-  const { lot, qty, closed_at: closedAt } = finding;
+  const { lot, qty, closed_at: closedAt } = nonConformance;
   return (
     <>
       <SummaryCard
         icon={RECORD_ICONS.non_conformance}
-        overline={joinParts(finding.number, finding.is_recall && t('quality.recall.one'))}
-        title={finding.item_name ?? t('quality.findings.general')}
-        subtitle={joinParts(lot && t('quality.lotCode', { lot }), Big(qty).gt(0) && formatQty(qty, finding.unit))}
+        overline={joinParts(nonConformance.number, nonConformance.is_recall && t('quality.recall.one'))}
+        title={nonConformance.item_name ?? t('quality.nonConformances.general')}
+        subtitle={joinParts(lot && t('stock.lotCode', { lot }), Big(qty).gt(0) && formatQty(qty, nonConformance.unit))}
       >
         <Column style={styles.inset}>
-          <Text>{finding.description}</Text>
+          <Text>{nonConformance.description}</Text>
           <Row wrap>
-            <DispositionPill finding={finding} />
+            <DispositionPill nonConformance={nonConformance} />
             <Text variant="meta" color="textSecondary">
-              {joinParts(finding.created_by_name, formatDateTime(finding.created_at))}
+              {joinParts(nonConformance.created_by_name, formatDateTime(nonConformance.created_at))}
             </Text>
           </Row>
         </Column>
       </SummaryCard>
       <RowGroup>
-        {finding.disposition_note ? (
-          <FactRow label={t('quality.findings.note')} value={finding.disposition_note} />
+        {nonConformance.disposition_note ? (
+          <FactRow label={t('quality.nonConformances.note')} value={nonConformance.disposition_note} />
         ) : null}
-        {closedAt ? <FactRow label={t('quality.findings.statuses.closed')} value={formatDateTime(closedAt)} /> : null}
+        {closedAt ? (
+          <FactRow label={t('quality.nonConformances.statuses.closed')} value={formatDateTime(closedAt)} />
+        ) : null}
       </RowGroup>
     </>
   );
 }
 
-function RelatedRecords({ finding }: { finding: NonConformance }) {
+function RelatedRecords({ nonConformance }: { nonConformance: NonConformance }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { item_id: itemId, lot, inspection_id: inspectionId, rework_task_id: taskId } = finding;
+  const { item_id: itemId, lot, inspection_id: inspectionId, rework_task_id: taskId } = nonConformance;
   return (
     <RowGroup>
       {itemId && lot ? (
         <ListRow
           icon="source-branch"
           tone="blue"
-          title={t('quality.traceLot')}
+          title={t('stock.trace')}
           onPress={() => navigation.push('LotTrace', { itemId, lot })}
         />
       ) : null}
@@ -97,7 +105,7 @@ function RelatedRecords({ finding }: { finding: NonConformance }) {
         <ListRow
           icon={RECORD_ICONS.inspection}
           tone="cyan"
-          title={t('quality.findings.failedInspection')}
+          title={t('quality.nonConformances.failedInspection')}
           onPress={linkToRecord(navigation, 'inspection', inspectionId)}
         />
       ) : null}
@@ -105,7 +113,7 @@ function RelatedRecords({ finding }: { finding: NonConformance }) {
         <ListRow
           icon="hammer-wrench"
           tone="violet"
-          title={t('quality.findings.reworkTask')}
+          title={t('quality.nonConformances.reworkTask')}
           onPress={linkToRecord(navigation, 'task', taskId)}
         />
       ) : null}
@@ -113,33 +121,33 @@ function RelatedRecords({ finding }: { finding: NonConformance }) {
   );
 }
 
-function NextStep({ finding }: { finding: NonConformance }) {
+function NextStep({ nonConformance }: { nonConformance: NonConformance }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [isDeciding, setIsDeciding] = useState(false);
-  const finish = useCommand((_: void, options) => completeRework({ path: { id: finding.id }, ...options }));
-  const { reinspection_id: id } = finding;
+  const finish = useCommand((_: void, options) => completeRework({ path: { id: nonConformance.id }, ...options }));
+  const { reinspection_id: id } = nonConformance;
   if (id)
     return (
       <Button
         icon={RECORD_ICONS.inspection}
-        label={t('quality.findings.openReinspection')}
+        label={t('quality.nonConformances.openReinspection')}
         onPress={() => navigation.push('Inspection', { id })}
       />
     );
-  if (finding.allowed_actions?.includes('complete_rework'))
+  if (nonConformance.allowed_actions?.includes('complete_rework'))
     return (
       <Button
         icon="check"
-        label={t('quality.findings.finishRework')}
+        label={t('quality.nonConformances.finishRework')}
         isPending={finish.isPending}
         onPress={finish.run}
       />
     );
   return (
     <>
-      <Button icon="gavel" label={t('quality.findings.decide')} onPress={() => setIsDeciding(true)} />
-      {isDeciding && <DispositionSheet finding={finding} onClose={() => setIsDeciding(false)} />}
+      <Button icon="gavel" label={t('quality.nonConformances.decide')} onPress={() => setIsDeciding(true)} />
+      {isDeciding && <DispositionSheet nonConformance={nonConformance} onClose={() => setIsDeciding(false)} />}
     </>
   );
 }

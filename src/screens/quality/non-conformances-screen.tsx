@@ -36,26 +36,26 @@ export function NonConformancesScreen() {
 
   return (
     <Screen
-      title={t('quality.findings.title')}
-      actions={canWrite && <IconButton icon="plus" label={t('quality.findings.add')} onPress={openEditor} />}
+      title={t('quality.nonConformances.title')}
+      actions={canWrite && <IconButton icon="plus" label={t('quality.nonConformances.add')} onPress={openEditor} />}
     >
       <RecordList
         query={query}
         search={search}
-        searchPlaceholder={t('quality.findings.search')}
+        searchPlaceholder={t('quality.nonConformances.search')}
         isFiltered={status === 'closed'}
-        header={
+        filters={
           summary && (
             <SummaryCard
               icon={RECORD_ICONS.non_conformance}
               overline={t('quality.title')}
-              title={t('quality.findings.openCount', { count: summary.open_count })}
+              title={t('quality.nonConformances.openCount', { count: summary.open_count })}
             >
               <CounterFilter
                 options={FILTERS.map(({ value, tone }) => ({
                   value,
                   tone,
-                  label: t(`quality.findings.statuses.${value}`),
+                  label: t(`quality.nonConformances.statuses.${value}`),
                   count: summary[`${value}_count`],
                 }))}
                 value={status}
@@ -64,44 +64,44 @@ export function NonConformancesScreen() {
             </SummaryCard>
           )
         }
-        renderRow={(finding) => <NonConformanceCard finding={finding} />}
+        renderRow={(nonConformance) => <NonConformanceCard nonConformance={nonConformance} />}
         empty={{
           icon: 'check',
-          title: t('quality.findings.emptyTitle'),
-          message: t('quality.findings.emptyMessage'),
-          actions: canWrite && <Button icon="plus" label={t('quality.findings.add')} onPress={openEditor} />,
+          title: t('quality.nonConformances.emptyTitle'),
+          message: t('quality.nonConformances.emptyMessage'),
+          actions: canWrite && <Button icon="plus" label={t('quality.nonConformances.add')} onPress={openEditor} />,
         }}
       />
     </Screen>
   );
 }
 
-function NonConformanceCard({ finding }: { finding: NonConformance }) {
+function NonConformanceCard({ nonConformance }: { nonConformance: NonConformance }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
-    <Card onPress={() => navigation.navigate('NonConformance', { id: finding.id })} style={styles.card}>
+    <Card onPress={() => navigation.navigate('NonConformance', { id: nonConformance.id })} style={styles.card}>
       <Row>
         <Text weight="semibold" numberOfLines={2} style={styles.fill}>
-          {finding.item_name ?? finding.description}
+          {nonConformance.item_name ?? nonConformance.description}
         </Text>
-        {Big(finding.qty).gt(0) && (
+        {Big(nonConformance.qty).gt(0) && (
           <Text weight="bold" isNumeric>
-            {formatQty(finding.qty, finding.unit)}
+            {formatQty(nonConformance.qty, nonConformance.unit)}
           </Text>
         )}
       </Row>
-      {finding.item_name ? (
+      {nonConformance.item_name ? (
         <Text variant="meta" numberOfLines={2}>
-          {finding.description}
+          {nonConformance.description}
         </Text>
       ) : null}
       <Row gap="xs">
         <Text variant="meta" color="textSecondary" style={styles.fill}>
-          {joinParts(finding.number, formatDate(getSiteDate(finding.created_at)))}
+          {joinParts(nonConformance.number, formatDate(getSiteDate(nonConformance.created_at)))}
         </Text>
-        {finding.is_recall && <Pill tone="amber" label={t('quality.recall.one')} />}
-        <DispositionPill finding={finding} />
+        {nonConformance.is_recall && <Pill tone="amber" label={t('quality.recall.one')} />}
+        <DispositionPill nonConformance={nonConformance} />
       </Row>
     </Card>
   );

@@ -1,3 +1,4 @@
+import without from 'lodash/without';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -29,14 +30,16 @@ export function PhotoStrip({ refType, refId, canAdd }: PhotoStripProps) {
   const canUpload = useCan()('document.write') && canAdd;
   const [isChoosing, setIsChoosing] = useState(false);
   // A photo stays here until it is uploaded, so a failed upload can be repeated.
-  const [unsentFile, setUnsentFile] = useState<LocalFile>();
-  const upload = useDocumentUpload({ onSuccess: () => setUnsentFile(undefined) });
+  const [unsentFiles, setUnsentFiles] = useState<LocalFile[]>([]);
+  // The last of them is the one that is being uploaded.
+  const upload = useDocumentUpload({ onSuccess: () => setUnsentFiles((files) => files.slice(0, -1)) });
+  const [oldestUnsentFile] = unsentFiles;
   const documents = useDocuments({ ref_type: refType, ref_id: refId }).data?.pages[0]?.data ?? [];
   const photos = documents.filter(isImage).reverse();
   if (photos.length === 0 && !canUpload) return null;
 
-  const send = (file: LocalFile) => {
-    setUnsentFile(file);
+  const uploadPhoto = (file: LocalFile) => {
+    setUnsentFiles([...without(unsentFiles, file), file]);
     upload.run({
       file,
       ref_type: refType,
@@ -78,15 +81,20 @@ export function PhotoStrip({ refType, refId, canAdd }: PhotoStripProps) {
           </Touchable>
         )}
       </Row>
-      {unsentFile && !upload.isPending && (
+      {oldestUnsentFile && !upload.isPending && (
         <Notice
           tone="red"
-          message={t('quality.photoNotSent')}
-          action={<Button variant="text" label={t('common.retry')} onPress={() => send(unsentFile)} />}
+          message={t('quality.photoNotSent', { count: unsentFiles.length })}
+          action={<Button variant="text" label={t('common.retry')} onPress={() => uploadPhoto(oldestUnsentFile)} />}
         />
       )}
       {isChoosing && (
-        <FileSourceSheet isPhotoOnly title={t('quality.addPhoto')} onPick={send} onClose={() => setIsChoosing(false)} />
+        <FileSourceSheet
+          isPhotoOnly
+          title={t('quality.addPhoto')}
+          onPick={uploadPhoto}
+          onClose={() => setIsChoosing(false)}
+        />
       )}
     </Section>
   );

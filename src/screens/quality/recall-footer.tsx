@@ -86,7 +86,7 @@ function RecallSheet({ trace, onClose }: { trace: LotTrace; onClose: () => void 
                     icon="hand-back-right"
                     tone="red"
                     title={lot.item_name}
-                    subtitle={t('quality.lotCode', { lot: lot.lot })}
+                    subtitle={t('stock.lotCode', { lot: lot.lot })}
                     value={formatQty(lot.on_hand_qty, lot.unit)}
                   />
                 ))}

@@ -17,7 +17,7 @@ export type QualityRoutes = {
   InspectionTemplate: { itemId: string };
   NonConformances: { status?: 'open' } | undefined;
   NonConformance: { id: string };
-  NonConformanceEditor: undefined;
+  NonConformanceEditor: { itemId?: string; lot?: string } | undefined;
   LotSearch: undefined;
   LotTrace: { itemId: string; lot: string };
 };

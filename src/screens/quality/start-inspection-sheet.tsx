@@ -8,19 +8,21 @@ import { Button, ListRow, RowGroup, Sheet } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
 import { useSite } from '@/hooks/use-session';
 import { formatQty } from '@/lib/format';
+import { useAppNavigation } from '@/navigation/hooks';
 import { createInspection } from '@/services/generated';
 
 import { createQtySchema } from './check-form';
-import type { StockedLot } from './stocked-lot-picker';
+import type { StockedLot } from './stocked-lot';
 
 interface StartInspectionSheetProps {
   lot: StockedLot;
-  onStarted: (id: string) => void;
   onClose: () => void;
 }
 
-export function StartInspectionSheet({ lot, onStarted, onClose }: StartInspectionSheetProps) {
+/** Quarantines a quantity of a lot, and opens its new inspection. */
+export function StartInspectionSheet({ lot, onClose }: StartInspectionSheetProps) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const site = useSite();
   const schema = z.object({ qty: createQtySchema(lot.on_hand_qty, lot.unit) });
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { qty: lot.on_hand_qty } });
@@ -30,7 +32,7 @@ export function StartInspectionSheet({ lot, onStarted, onClose }: StartInspectio
       createInspection({ body: { site_id: site.id, item_id: lot.item_id, lot: lot.lot, qty }, ...options }),
     ({ id }) => {
       onClose();
-      onStarted(id);
+      navigation.push('Inspection', { id });
     },
   );
   return (
@@ -40,7 +42,7 @@ export function StartInspectionSheet({ lot, onStarted, onClose }: StartInspectio
           icon={RECORD_ICONS.item}
           tone="blue"
           title={lot.item_name}
-          subtitle={t('quality.lotCode', { lot: lot.lot })}
+          subtitle={t('stock.lotCode', { lot: lot.lot })}
           value={formatQty(lot.on_hand_qty, lot.unit)}
         />
       </RowGroup>

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { PickerList, PickerSheet } from '@/components/picker-sheet';
+import { ScanButton } from '@/components/scan/scan-button';
 import { RECORD_ICONS } from '@/constants/icons';
 import type { Search } from '@/hooks/use-search';
 import { formatQty } from '@/lib/format';
 import type { TraceableLot } from '@/services/generated';
 import { useTraceableLots } from '@/services/quality';
-
-export type StockedLot = Pick<TraceableLot, 'item_id' | 'item_name' | 'unit' | 'lot' | 'on_hand_qty'>;
 
 interface StockedLotPickerProps {
   onPick: (lot: TraceableLot) => void;
@@ -31,10 +30,18 @@ function LotChoices({ onPick, onClose, search }: StockedLotPickerProps & { searc
     <PickerList
       query={query}
       search={search}
+      searchAccessory={
+        <ScanButton
+          isTonal
+          title={t('quality.scanLot')}
+          types={['lot', 'item']}
+          onScan={({ code, lot }) => search.setText(lot ?? code)}
+        />
+      }
       describeRow={(lot) => ({
         icon: RECORD_ICONS.item,
         title: lot.item_name,
-        subtitle: t('quality.lotCode', { lot: lot.lot }),
+        subtitle: t('stock.lotCode', { lot: lot.lot }),
         value: formatQty(lot.on_hand_qty, lot.unit),
       })}
       empty={{ message: t('quality.noLots') }}

@@ -69,6 +69,13 @@ function TemplateEditor({ template }: { template: InspectionTemplate }) {
         subtitle={t('quality.templateHint')}
       />
       <RowGroup>
+        {checks.length === 0 && (
+          <ListRow
+            icon="playlist-plus"
+            title={t('quality.templateEmptyTitle')}
+            subtitle={t('quality.templateEmptyMessage')}
+          />
+        )}
         {checks.map((check, index) => (
           <Row key={check.name} gap="none">
             <Column flex={1}>

@@ -7,7 +7,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { formatNumber } from '@/lib/format';
 import { parseDecimal } from '@/lib/schemas';
 
-import { computeMarkerPosition, judgeReading, type Limits, MAX_POSITION, MIN_POSITION } from './tolerance';
+import { computeMarkerPosition, evaluateReading, type Limits, MAX_POSITION, MIN_POSITION } from './tolerance';
 
 const TRACK_HEIGHT = 10;
 const MARKER_SIZE = 22;
@@ -18,7 +18,7 @@ export function ToleranceBar({ limits, reading }: { limits: Limits; reading: str
   const { min, max } = limits;
   if (!min && !max) return null;
   const value = parseDecimal(reading);
-  const markerTone = judgeReading(reading, limits)?.isPass ? tones.green : tones.red;
+  const markerTone = evaluateReading(reading, limits)?.isPass ? tones.green : tones.red;
   return (
     <Column gap="none">
       <View aria-hidden style={styles.bar}>

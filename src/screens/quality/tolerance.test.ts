@@ -1,23 +1,23 @@
 import Big from 'big.js';
 
-import { computeMarkerPosition, judgeReading, MAX_POSITION, MIN_POSITION } from './tolerance';
+import { computeMarkerPosition, evaluateReading, MAX_POSITION, MIN_POSITION } from './tolerance';
 
 const LIMITS = { min: '9.8', max: '10.2' };
 
-test.each(['9.8', '10.2'])('judgeReading passes %s, which is on a limit', (reading) => {
-  expect(judgeReading(reading, LIMITS)).toEqual({ isPass: true });
+test.each(['9.8', '10.2'])('evaluateReading passes %s, which is on a limit', (reading) => {
+  expect(evaluateReading(reading, LIMITS)).toEqual({ isPass: true });
 });
 
-test('judgeReading gives the exact deviation of a reading above max', () => {
-  expect(judgeReading('10.4', LIMITS)).toEqual({ isPass: false, side: 'over', deviation: Big('0.2') });
+test('evaluateReading gives the exact deviation of a reading above max', () => {
+  expect(evaluateReading('10.4', LIMITS)).toEqual({ isPass: false, side: 'over', deviation: Big('0.2') });
 });
 
-test('judgeReading applies a min of 0', () => {
-  expect(judgeReading('-0.1', { min: '0' })).toMatchObject({ isPass: false, side: 'under' });
+test('evaluateReading applies a min of 0', () => {
+  expect(evaluateReading('-0.1', { min: '0' })).toMatchObject({ isPass: false, side: 'under' });
 });
 
-test.each(['', '-', '1.'])('judgeReading gives no verdict on the incomplete reading "%s"', (reading) => {
-  expect(judgeReading(reading, LIMITS)).toBeUndefined();
+test.each(['', '-', '1.'])('evaluateReading gives no verdict on the incomplete reading "%s"', (reading) => {
+  expect(evaluateReading(reading, LIMITS)).toBeUndefined();
 });
 
 test.each([

@@ -8,7 +8,7 @@ export interface Limits {
   max?: string;
 }
 
-export type Judgement = { isPass: true } | { isPass: false; side?: 'under' | 'over'; deviation?: Big };
+export type Evaluation = { isPass: true } | { isPass: false; side?: 'under' | 'over'; deviation?: Big };
 
 /** Where the limits stand on a tolerance bar, as percentages of its width. */
 export const MIN_POSITION = 32;
@@ -17,8 +17,8 @@ const EDGE_MARGIN = 4;
 /** With one limit, the distance between the two marks stands for this share of it. */
 const ONE_SIDED_SHARE = 0.2;
 
-/** Judges a reading as the server does: limits are inclusive. Returns undefined for a blank or incomplete reading. */
-export function judgeReading(text: string | undefined, { min, max }: Limits): Judgement | undefined {
+/** Evaluates a reading as the server does: limits are inclusive. Returns undefined for a blank or incomplete reading. */
+export function evaluateReading(text: string | undefined, { min, max }: Limits): Evaluation | undefined {
   const value = parseDecimal(text);
   if (!value) return undefined;
   if (min && value.lt(min)) return { isPass: false, side: 'under', deviation: Big(min).minus(value) };

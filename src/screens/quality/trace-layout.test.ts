@@ -1,14 +1,15 @@
 import type { TraceStep, TraceStepKind } from '@/services/generated';
 
-import { layOutJourney, layOutSteps, type TraceRow } from './trace-layout';
+import { layOutForward, layOutSteps, type TraceRow } from './trace-layout';
 
 function buildStep(kind: TraceStepKind, depth: number): TraceStep {
   return { kind, depth, item_id: 'item', sku: 'RIM', item_name: 'Rim', unit: 'ea', lot: 'L1', qty: '1' };
 }
 
-const formatRows = (rows: TraceRow[]) => rows.map(({ step, rails }) => `${rails.length} ${step.kind}`);
+const formatRows = (rows: TraceRow[]) =>
+  rows.map(({ step, continuedLevels }) => `${continuedLevels.length} ${step.kind}`);
 
-test('layOutJourney keeps a chain in one column and indents its branches', () => {
+test('layOutForward keeps a chain in one column and indents its branches', () => {
   const forward = [
     buildStep('used_by', 0),
     buildStep('output_lot', 1),
@@ -17,7 +18,7 @@ test('layOutJourney keeps a chain in one column and indents its branches', () =>
     buildStep('stock', 0),
   ];
 
-  const actual = layOutJourney({ backward: [buildStep('receipt', 0)], forward });
+  const actual = layOutForward({ backward: [buildStep('receipt', 0)], forward });
 
   expect(formatRows(actual)).toEqual(['0 receipt', '0 used_by', '0 output_lot', '1 shipment', '1 stock']);
 });
@@ -30,5 +31,5 @@ test('layOutSteps continues a line past the descendants of every branch but the 
     buildStep('input_lot', 1),
   ];
 
-  expect(layOutSteps(steps).map(({ rails }) => rails)).toEqual([[], [true], [true], [false]]);
+  expect(layOutSteps(steps).map(({ continuedLevels }) => continuedLevels)).toEqual([[], [true], [true], [false]]);
 });

@@ -1,13 +1,12 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, Column, Icon, IconBadge, type IconName, Row, Text, Touchable } from '@/components/ui';
+import { Card, Column, Icon, IconBadge, type IconName, Row, Text, Touchable } from '@/components/ui';
 import type { Tone } from '@/constants/colors';
 import { RECORD_ICONS } from '@/constants/icons';
 import { sizes, spacing } from '@/constants/metrics';
 import { useCan, useMe } from '@/hooks/use-session';
 import { useTheme } from '@/hooks/use-theme';
+import { useVisibleRows } from '@/hooks/use-visible-rows';
 import { formatQty } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import { linkToRecord } from '@/navigation/open-record';
@@ -39,24 +38,16 @@ const STEP_STYLES: Record<TraceStepKind, { icon: IconName; tone: Tone; permissio
 };
 
 export function TraceTree({ rows }: { rows: TraceRow[] }) {
-  const { t } = useTranslation();
-  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  const { visibleRows, moreButton } = useVisibleRows(rows, PAGE_SIZE);
   if (rows.length === 0) return null;
-  const shownRows = rows.slice(0, shownCount);
-  const levelCount = Math.max(1, ...shownRows.map(({ rails }) => rails.length));
+  const levelCount = Math.max(1, ...visibleRows.map(({ continuedLevels }) => continuedLevels.length));
   const indentWidth = Math.min(MAX_INDENT_WIDTH, MAX_TOTAL_INDENT / levelCount);
   return (
     <Card style={styles.card}>
-      {shownRows.map((row, index) => (
+      {visibleRows.map((row, index) => (
         <StepRow key={index} row={row} indentWidth={indentWidth} hasUnit={row.step.unit !== rows[0]?.step.unit} />
       ))}
-      {rows.length > shownCount && (
-        <Button
-          variant="text"
-          label={t('quality.trace.showMore')}
-          onPress={() => setShownCount(shownCount + PAGE_SIZE)}
-        />
-      )}
+      {moreButton}
     </Card>
   );
 }
@@ -75,7 +66,7 @@ function StepRow({ row, indentWidth, hasUnit }: { row: TraceRow; indentWidth: nu
   const onPress = isLot ? () => navigation.push('LotTrace', { itemId: step.item_id, lot: step.lot }) : openRecord;
   const Container = onPress ? Touchable : View;
   return (
-    <Container onPress={onPress} style={[styles.row, { paddingLeft: row.rails.length * indentWidth }]}>
+    <Container onPress={onPress} style={[styles.row, { paddingLeft: row.continuedLevels.length * indentWidth }]}>
       <Connectors row={row} indentWidth={indentWidth} />
       <IconBadge name={icon} tone={tone} />
       <Column gap="none" flex={1} style={styles.text}>
@@ -105,21 +96,36 @@ function StepRow({ row, indentWidth, hasUnit }: { row: TraceRow; indentWidth: nu
   );
 }
 
-function Connectors({ row: { rails, connector, hasLineBelow }, indentWidth }: { row: TraceRow; indentWidth: number }) {
+function Connectors({
+  row: { continuedLevels, connector, hasLineBelow },
+  indentWidth,
+}: {
+  row: TraceRow;
+  indentWidth: number;
+}) {
   const { colors } = useTheme();
   const railOffset = Math.min(sizes.badge / 2, indentWidth * 0.55);
-  const placeLine = (level: number) => ({
+  const getLineStyle = (level: number) => ({
     left: level * indentWidth + railOffset - LINE_WIDTH / 2,
     borderColor: colors.controlOutline,
   });
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      {rails.map((isContinued, level) => isContinued && <View key={level} style={[styles.line, placeLine(level)]} />)}
-      {connector === 'branch' && (
-        <View style={[styles.line, styles.branch, placeLine(rails.length - 1), { width: indentWidth - railOffset }]} />
+      {continuedLevels.map(
+        (isContinued, level) => isContinued && <View key={level} style={[styles.line, getLineStyle(level)]} />,
       )}
-      {connector === 'straight' && <View style={[styles.line, styles.above, placeLine(rails.length)]} />}
-      {hasLineBelow && <View style={[styles.line, styles.below, placeLine(rails.length)]} />}
+      {connector === 'branch' && (
+        <View
+          style={[
+            styles.line,
+            styles.branch,
+            getLineStyle(continuedLevels.length - 1),
+            { width: indentWidth - railOffset },
+          ]}
+        />
+      )}
+      {connector === 'straight' && <View style={[styles.line, styles.above, getLineStyle(continuedLevels.length)]} />}
+      {hasLineBelow && <View style={[styles.line, styles.below, getLineStyle(continuedLevels.length)]} />}
     </View>
   );
 }

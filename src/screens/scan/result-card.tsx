@@ -1,4 +1,3 @@
-import Big from 'big.js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,7 +11,8 @@ import type { ParsedScan } from '@/lib/scan/parse-scan';
 import type { ScannedRecord } from '@/lib/scan/scanned-record';
 import { useAppNavigation } from '@/navigation/hooks';
 import { BookedBar, OrderStatusPill } from '@/screens/production/labels';
-import { useWorkOrder } from '@/services/production';
+import { getBookedQty } from '@/screens/production/shop-floor/quantities';
+import { useProjectedWorkOrder } from '@/screens/production/use-projected-work-order';
 
 import { CreateItemButton, describeCode } from './unknown-code';
 import { useOpenRecord } from './use-open-record';
@@ -106,7 +106,7 @@ function WorkOrderCard({ record }: { record: ScannedRecord }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const openRecord = useOpenRecord();
-  const { data: order } = useWorkOrder(record.id);
+  const { data: order } = useProjectedWorkOrder(record.id);
   const operation = order?.operations.find(({ seq, status }) =>
     record.seq === undefined ? status !== 'done' : seq === record.seq,
   );
@@ -125,8 +125,8 @@ function WorkOrderCard({ record }: { record: ScannedRecord }) {
               {joinParts(t('scan.operationNumber', { seq: operation.seq }), operation.name)}
             </Text>
             <Text variant="meta" color="textSecondary" isNumeric>
-              {t('scan.progress', {
-                done: formatQty(Big(operation.good_qty).plus(operation.scrap_qty)),
+              {t('production.operation.progress', {
+                done: formatQty(getBookedQty(operation)),
                 total: formatQty(order.qty),
               })}
             </Text>
@@ -145,7 +145,7 @@ function WorkOrderCard({ record }: { record: ScannedRecord }) {
           <Button
             flex={2}
             icon="factory"
-            label={t('scan.openShopFloor')}
+            label={t('production.order.openShopFloor')}
             onPress={() => openRecord({ ...record, type: 'operation' })}
           />
         )}

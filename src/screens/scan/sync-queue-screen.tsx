@@ -1,18 +1,19 @@
 import sortBy from 'lodash/sortBy';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PostingRow } from '@/components/posting-row';
 import { Screen, ScrollContent } from '@/components/screen';
 import { OfflineBanner, StateView } from '@/components/state-view';
-import { Button, IconButton, Pill, RowGroup, Section } from '@/components/ui';
+import { IconButton, Pill, RowGroup, Section } from '@/components/ui';
+import { useVisibleRows } from '@/hooks/use-visible-rows';
 import { groupEvents } from '@/lib/queue/ordering';
 import { sendQueue } from '@/services/queue-sender';
 import { useIsOnline } from '@/stores/connection';
 import { useQueueStore } from '@/stores/queue';
 
+import { confirmDiscard } from './posting-actions';
 import { QueuedScanRow } from './queued-scan-row';
-import { confirmDiscard, RefusedPosting } from './refused-posting';
+import { RefusedPosting } from './refused-posting';
 
 /** A whole shift can be waiting, so the rows are shown a page at a time. */
 const PAGE_SIZE = 50;
@@ -22,10 +23,10 @@ export function SyncQueueScreen() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { postings, posted, scans, lastSyncedAt } = useQueueStore();
-  const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const { refused, held, ready } = groupEvents(postings);
   const resolvedScans = scans.filter(({ matches }) => matches);
   const waiting = sortBy([...ready, ...held, ...scans.filter(({ matches }) => !matches)], 'occurredAt');
+  const { visibleRows, moreButton } = useVisibleRows(waiting, PAGE_SIZE);
   const canSync = isOnline && waiting.length > held.length;
 
   return (
@@ -48,7 +49,7 @@ export function SyncQueueScreen() {
         {waiting.length > 0 && (
           <Section title={t('scan.queue.waiting')} aside={String(waiting.length)}>
             <RowGroup>
-              {waiting.slice(0, rowCount).map((entry) =>
+              {visibleRows.map((entry) =>
                 'input' in entry ? (
                   <QueuedScanRow key={entry.id} queuedScan={entry} />
                 ) : (
@@ -62,13 +63,7 @@ export function SyncQueueScreen() {
                 ),
               )}
             </RowGroup>
-            {waiting.length > rowCount && (
-              <Button
-                variant="text"
-                label={t('scan.queue.showMore')}
-                onPress={() => setRowCount(rowCount + PAGE_SIZE)}
-              />
-            )}
+            {moreButton}
           </Section>
         )}
         {resolvedScans.length > 0 && (

@@ -7,8 +7,7 @@ import { nonNegativeDecimal, parseDecimal, requiredReference } from '@/lib/schem
 import type { StockLot } from '@/services/generated';
 import type { PostingDraft } from '@/services/postings';
 
-import { isForbiddenFraction } from './move-form';
-import { getLotItem, type StockItem, stockItemSchema, toStockItem } from './posting-start';
+import { getLotItem, isForbiddenFraction, type StockItem, stockItemSchema, toStockItem } from './stock-item';
 
 /** The server's lot for counted stock without a lot code. */
 export const OPENING_LOT = 'OPENING';

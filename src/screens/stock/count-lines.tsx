@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { FormStepper, FormTextField } from '@/components/form';
 import { ItemPicker } from '@/components/item-picker';
 import { Button, Card, Column, Icon, IconButton, ListRow, Row, RowGroup, Section, Text } from '@/components/ui';
+import { useVisibleRows } from '@/hooks/use-visible-rows';
 import { formatQty, joinParts } from '@/lib/format';
 import { parseDecimal } from '@/lib/schemas';
 import { showToast } from '@/stores/overlays';
 
 import { type BookLot, type Count, type CountLine, type CountValues, getLotKey, OPENING_LOT } from './count-form';
-import { toStockItem } from './posting-start';
+import { toStockItem } from './stock-item';
 import { VariancePill } from './variance-pill';
 
 const BOOK_PAGE_SIZE = 40;
@@ -25,8 +26,7 @@ export function CountLines({ control, book, bookLots }: { control: CountControl;
   const { t } = useTranslation();
   const { fields, append, prepend, insert, remove } = useFieldArray({ control, name: 'lines' });
   const [isPicking, setIsPicking] = useState(false);
-  const [visibleCount, setVisibleCount] = useState(BOOK_PAGE_SIZE);
-  const visibleLots = bookLots.slice(0, visibleCount);
+  const { visibleRows: visibleLots, moreButton } = useVisibleRows(bookLots, BOOK_PAGE_SIZE);
   const visibleKeys = new Set(visibleLots.map(getLotKey));
   const isInList = (line: CountLine) => line.origin === 'listed' && visibleKeys.has(getLotKey(line));
 
@@ -73,13 +73,7 @@ export function CountLines({ control, book, bookLots }: { control: CountControl;
       {bookLots.length > 0 && <Section title={t('stock.count.tapToCount')} />}
       {fields.filter((field) => !isInList(field)).map(renderLine)}
       {visibleLots.map(renderBookLot)}
-      {bookLots.length > visibleCount && (
-        <Button
-          variant="text"
-          label={t('stock.showMore')}
-          onPress={() => setVisibleCount(visibleCount + BOOK_PAGE_SIZE)}
-        />
-      )}
+      {moreButton}
       {book && bookLots.length + fields.length === 0 && (
         <RowGroup>
           <ListRow icon="archive-off" title={t('stock.noStock')} subtitle={t('stock.count.emptyMessage')} />

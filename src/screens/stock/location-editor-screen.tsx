@@ -6,12 +6,14 @@ import { z } from 'zod';
 import { BarcodeField } from '@/components/barcode-field';
 import { FormScreen, FormTextField, useSubmit } from '@/components/form';
 import { RecordLoader } from '@/components/record-detail';
-import { Button, Card } from '@/components/ui';
+import { Button, Card, Row } from '@/components/ui';
 import { useSite } from '@/hooks/use-session';
 import { optionalText, requiredText } from '@/lib/schemas';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import type { Location } from '@/services/generated';
 import { saveLocation, useLocation } from '@/services/stock';
+import type { Send } from '@/services/use-command';
+import { showToast } from '@/stores/overlays';
 
 const locationSchema = z.object({ code: requiredText, barcode: optionalText, version: z.number().optional() });
 
@@ -39,18 +41,44 @@ function LocationEditor({ location }: { location?: Location }) {
     ...(location && { version: location.version }),
   };
   const form = useForm({ resolver: zodResolver(locationSchema), defaultValues: storedValues });
-  const { submit, isPending } = useSubmit(
-    form,
-    (fields, options) => saveLocation(location?.id, { ...fields, site_id: location?.site_id ?? site.id }, options),
-    ({ id }) => (location ? navigation.goBack() : navigation.replace('Location', { id })),
+  const send: Send<z.output<typeof locationSchema>, Location> = (fields, options) =>
+    saveLocation(location?.id, { ...fields, site_id: location?.site_id ?? site.id }, options);
+  const save = useSubmit(form, send, ({ id }) =>
+    location ? navigation.goBack() : navigation.replace('Location', { id }),
   );
+  // Neighbouring shelves differ in their last characters, so the code stays as the start of the next one.
+  const saveAndAdd = useSubmit(form, send, ({ code }) => {
+    showToast({ message: t('stock.locations.added', { code }) });
+    form.reset({ code, barcode: '' });
+  });
 
   return (
     <FormScreen
       title={t(location ? 'stock.locations.edit' : 'stock.locations.new')}
       form={form}
       storedValues={storedValues}
-      footer={<Button icon="check" label={t('common.save')} isPending={isPending} onPress={submit} />}
+      footer={
+        <Row align="stretch">
+          {!location && (
+            <Button
+              flex={3}
+              variant="outlined"
+              label={t('stock.locations.saveAndAdd')}
+              disabled={save.isPending}
+              isPending={saveAndAdd.isPending}
+              onPress={saveAndAdd.submit}
+            />
+          )}
+          <Button
+            flex={2}
+            icon="check"
+            label={t('common.save')}
+            disabled={saveAndAdd.isPending}
+            isPending={save.isPending}
+            onPress={save.submit}
+          />
+        </Row>
+      }
     >
       <Card>
         <FormTextField

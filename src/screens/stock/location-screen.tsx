@@ -7,8 +7,7 @@ import { RecordLinks } from '@/components/record-links';
 import { LabelCard } from '@/components/scan/label-card';
 import { Counter, CounterRow, IconButton, ListRow, Pill, RowGroup, Section, SummaryCard } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
-import { getSiteDate } from '@/lib/dates';
-import { formatDate, formatDateTime, formatNumber, joinParts } from '@/lib/format';
+import { formatDateTime, formatNumber, joinParts } from '@/lib/format';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import {
   archiveLocation,
@@ -19,14 +18,10 @@ import {
 } from '@/services/generated';
 import { useLocation, useRecentCounts } from '@/services/stock';
 
+import { describeLastCount } from './last-count';
 import { LotsSection } from './lot-rows';
 import { RecentMoves } from './move-rows';
 import { StockActions } from './stock-actions';
-
-export const describeLastCount = ({ last_counted_at: countedAt }: Location): string =>
-  countedAt
-    ? t('stock.locations.lastCounted', { time: formatDate(getSiteDate(countedAt)) })
-    : t('stock.locations.neverCounted');
 
 export function LocationScreen() {
   const { id } = useRouteParams<'Location'>();

@@ -13,7 +13,7 @@ import type { Location, LocationStatusFilter } from '@/services/generated';
 import { zLocationStatusFilter } from '@/services/generated/zod.gen';
 import { useLocations } from '@/services/stock';
 
-import { describeLastCount } from './location-screen';
+import { describeLastCount } from './last-count';
 import { StockScanButton } from './stock-scan-button';
 
 export function LocationsScreen() {
@@ -42,7 +42,7 @@ export function LocationsScreen() {
         searchPlaceholder={t('stock.locations.searchPlaceholder')}
         searchAccessory={<StockScanButton />}
         isFiltered={status !== 'active'}
-        header={
+        filters={
           <SegmentedControl
             options={zLocationStatusFilter.options.map((value) => ({
               value,

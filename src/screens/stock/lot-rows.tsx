@@ -1,11 +1,13 @@
-import Big from 'big.js';
+import type Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 
 import { StaleDataNotice } from '@/components/record-list';
 import { LoadingState } from '@/components/state-view';
 import { Button, ListRow, Notice, Pill, RowGroup, Section } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
-import { formatQty, joinParts } from '@/lib/format';
+import { getSiteDate } from '@/lib/dates';
+import { formatDate, formatQty, joinParts } from '@/lib/format';
+import { sumDecimals } from '@/lib/totals';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { StockLot, StockLotStatus } from '@/services/generated';
 import { describeError } from '@/services/problem';
@@ -15,7 +17,7 @@ const SECTION_ROW_LIMIT = 20;
 
 export const STATUS_TONES = { available: 'green', reserved: 'blue', quarantine: 'red' } as const;
 
-export const sumQty = (rows: readonly StockLot[]): Big => rows.reduce((sum, { qty }) => sum.plus(qty), Big(0));
+export const sumQty = (rows: readonly StockLot[]): Big => sumDecimals(rows.map(({ qty }) => qty));
 
 export function StatusPill({ status }: { status: StockLotStatus }) {
   const { t } = useTranslation();
@@ -23,13 +25,17 @@ export function StatusPill({ status }: { status: StockLotStatus }) {
 }
 
 /** A row of one item's stock, named after its location. */
-function LocationLotRow({ row, onPress }: { row: StockLot; onPress: () => void }) {
+function LocationLotRow({ row, hasLot, onPress }: { row: StockLot; hasLot: boolean; onPress: () => void }) {
   const { t } = useTranslation();
   return (
     <ListRow
       icon={RECORD_ICONS.location}
       title={row.location_code}
-      subtitle={t('stock.lotCode', { lot: row.lot })}
+      subtitle={
+        hasLot
+          ? t('stock.lotCode', { lot: row.lot })
+          : t('stock.receivedOn', { date: formatDate(getSiteDate(row.received_at)) })
+      }
       trailing={<StatusPill status={row.status} />}
       value={formatQty(row.qty)}
       hasChevron
@@ -83,7 +89,7 @@ export function LotsSection({ title, filter }: { title: string; filter: LotFilte
         )}
         {rows?.map((row) =>
           filter.item_id ? (
-            <LocationLotRow key={row.id} row={row} onPress={() => openRow(row)} />
+            <LocationLotRow key={row.id} row={row} hasLot={!filter.lot} onPress={() => openRow(row)} />
           ) : (
             <ItemLotRow key={row.id} row={row} />
           ),

@@ -8,6 +8,7 @@ import { RECORD_ICONS } from '@/constants/icons';
 import { useCan } from '@/hooks/use-session';
 import { formatQty, joinParts } from '@/lib/format';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
+import { LotQuality } from '@/screens/quality/lot-quality';
 import { useItem } from '@/services/items';
 import { useAllStockLots } from '@/services/stock';
 
@@ -50,6 +51,11 @@ export function LotScreen() {
             </CounterRow>
           </SummaryCard>
           <PendingPostings recordId={itemId} />
+          {can('quality.read') && rows && (
+            <LotQuality
+              lot={{ item_id: itemId, item_name: item.name, unit: item.unit, lot, on_hand_qty: sumQty(rows).toFixed() }}
+            />
+          )}
           <LotsSection title={t('stock.byLocation')} filter={filter} />
           <RowGroup>
             <ListRow

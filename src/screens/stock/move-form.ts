@@ -3,15 +3,11 @@ import { t } from 'i18next';
 import { z } from 'zod';
 
 import { formatQty, joinParts } from '@/lib/format';
-import { optionalText, parseDecimal, positiveDecimal, requiredReference } from '@/lib/schemas';
+import { optionalText, positiveDecimal, requiredReference } from '@/lib/schemas';
 import type { StockLot } from '@/services/generated';
 import type { PostingDraft } from '@/services/postings';
 
-import { getLotItem, type StockItem, stockItemSchema } from './posting-start';
-
-/** Returns whether qty is a fraction of an item that has only whole units. */
-export const isForbiddenFraction = (item: StockItem, qty: string): boolean =>
-  item.hasIntegerQty && parseDecimal(qty)?.mod(1).gt(0) === true;
+import { getLotItem, isForbiddenFraction, type StockItem, stockItemSchema } from './stock-item';
 
 export const moveSchema = z
   .object({

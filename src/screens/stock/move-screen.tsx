@@ -20,8 +20,9 @@ import { describeProblem } from '@/services/problem';
 import { sumQty } from './lot-rows';
 import { buildMoveDraft, getNextStep, listSources, moveSchema, type MoveValues, selectSource } from './move-form';
 import { MoveSources } from './move-sources';
-import { PostingStart, toStockItem } from './posting-start';
+import { PostingStart } from './posting-start';
 import { useProjectedLots } from './projection/use-projected-lots';
+import { toStockItem } from './stock-item';
 import { useStockPosting } from './use-stock-posting';
 
 export function MoveScreen() {

@@ -49,6 +49,7 @@ export function MoveSources({ rows, values, onSelect }: MoveSourcesProps) {
               trailing={row.status === 'quarantine' && <StatusPill status={row.status} />}
               value={formatQty(row.qty, row.unit)}
               valueCaption={row.reservedQty && t('stock.move.reserved', { qty: formatQty(row.reservedQty) })}
+              isSelected={isSelected(row)}
               hasChevron={false}
               onPress={() => onSelect(row)}
             />

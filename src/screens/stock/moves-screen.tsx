@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { RecordList } from '@/components/record-list';
 import { Screen } from '@/components/screen';
-import { RowGroup, SegmentedControl, Text } from '@/components/ui';
+import { StatusFilterButton } from '@/components/status-filter';
+import { RowGroup, SummaryCard } from '@/components/ui';
 import { useSearch } from '@/hooks/use-search';
+import { useSite } from '@/hooks/use-session';
 import { joinParts } from '@/lib/format';
 import { useRouteParams } from '@/navigation/hooks';
 import type { StockMove, StockMoveReason } from '@/services/generated';
@@ -16,33 +18,27 @@ import { MoveRow, type MoveScope, toMoveFilter } from './move-rows';
 export function MovesScreen() {
   const { t } = useTranslation();
   const scope = useRouteParams<'StockMoves'>() ?? {};
-  const [reason, setReason] = useState<StockMoveReason | 'all'>('all');
+  const [reason, setReason] = useState<StockMoveReason>();
   const search = useSearch();
   const query = useStockMoves({
     ...toMoveFilter(scope),
     q: search.query,
-    reason: reason === 'all' ? undefined : reason,
+    reason,
   });
   const firstMove = query.data?.pages[0]?.data[0];
   const reasonOptions = zStockMoveReason.options.map((value) => ({ value, label: t(`stock.reasons.${value}`) }));
 
   return (
-    <Screen title={t('stock.moves')}>
+    <Screen
+      title={t('stock.moves')}
+      actions={<StatusFilterButton options={reasonOptions} value={reason} onChange={setReason} />}
+    >
       <RecordList
         query={query}
         search={search}
         searchPlaceholder={t('stock.movesSearchPlaceholder')}
-        isFiltered={reason !== 'all'}
-        header={
-          <>
-            {firstMove && <ScopeHeading scope={scope} move={firstMove} />}
-            <SegmentedControl<StockMoveReason | 'all'>
-              options={[{ value: 'all', label: t('common.all') }, ...reasonOptions]}
-              value={reason}
-              onChange={setReason}
-            />
-          </>
-        }
+        isFiltered={reason !== undefined}
+        header={(firstMove ?? reason) && <ScopeSummary scope={scope} move={firstMove} reason={reason} />}
         renderRow={(move) => (
           <RowGroup>
             <MoveRow move={move} scope={scope} />
@@ -54,10 +50,25 @@ export function MovesScreen() {
   );
 }
 
-/** Names the scope, from any move within it. */
-function ScopeHeading({ scope: { itemId, locationId, lot }, move }: { scope: MoveScope; move: StockMove }) {
+interface ScopeSummaryProps {
+  scope: MoveScope;
+  /** Any move within the scope, which supplies its names. */
+  move: StockMove | undefined;
+  reason: StockMoveReason | undefined;
+}
+
+function ScopeSummary({ scope: { itemId, locationId, lot }, move, reason }: ScopeSummaryProps) {
   const { t } = useTranslation();
-  const locationCode = move.to_location === locationId ? move.to_location_code : move.from_location_code;
-  const text = joinParts(itemId && move.item_name, lot && t('stock.lotCode', { lot }), locationId && locationCode);
-  return text ? <Text variant="title">{text}</Text> : null;
+  const site = useSite();
+  const locationCode = move?.to_location === locationId ? move?.to_location_code : move?.from_location_code;
+  return (
+    <SummaryCard
+      icon="history"
+      overline={joinParts(
+        reason ? t(`stock.reasons.${reason}`) : t('stock.allMoves'),
+        lot && t('stock.lotCode', { lot }),
+      )}
+      title={joinParts(itemId && move?.item_name, locationId && locationCode) || site.name}
+    />
+  );
 }

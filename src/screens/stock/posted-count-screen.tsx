@@ -1,6 +1,5 @@
 import Big from 'big.js';
 import partition from 'lodash/partition';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RecordDetail } from '@/components/record-detail';
@@ -8,6 +7,7 @@ import { RecordLinks } from '@/components/record-links';
 import { Button, Counter, CounterRow, ListRow, RowGroup, Section, SummaryCard } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
 import { useCan } from '@/hooks/use-session';
+import { useVisibleRows } from '@/hooks/use-visible-rows';
 import { formatDateTime, formatNumber, formatQty, joinParts } from '@/lib/format';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import { reverseStockCount, type StockCount } from '@/services/generated';
@@ -53,8 +53,8 @@ export function PostedCountScreen() {
 function CountContent({ count }: { count: StockCount }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [visibleCount, setVisibleCount] = useState(LINE_PAGE_SIZE);
   const [matches, differences] = partition(count.lines, (line) => Big(line.variance_qty).eq(0));
+  const { visibleRows, moreButton } = useVisibleRows([...differences, ...matches], LINE_PAGE_SIZE);
   return (
     <>
       <SummaryCard
@@ -72,7 +72,7 @@ function CountContent({ count }: { count: StockCount }) {
       <ReversalNotice posting={count} />
       <Section title={t('stock.count.lots')}>
         <RowGroup>
-          {[...differences, ...matches].slice(0, visibleCount).map((line) => (
+          {visibleRows.map((line) => (
             <ListRow
               key={line.id}
               title={line.item_name}
@@ -86,13 +86,7 @@ function CountContent({ count }: { count: StockCount }) {
             />
           ))}
         </RowGroup>
-        {count.lines.length > visibleCount && (
-          <Button
-            variant="text"
-            label={t('stock.showMore')}
-            onPress={() => setVisibleCount(visibleCount + LINE_PAGE_SIZE)}
-          />
-        )}
+        {moreButton}
       </Section>
       <RecordLinks type="stock_count" id={count.id} />
     </>

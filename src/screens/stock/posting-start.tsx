@@ -1,47 +1,18 @@
 import { useQueries } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { useLocationNamer } from '@/components/location-picker';
 import { Screen, ScrollContent } from '@/components/screen';
 import { LoadingState, StateView } from '@/components/state-view';
 import { useCan, useSite } from '@/hooks/use-session';
-import type { ScannedRecord } from '@/lib/scan/scanned-record';
 import type { Reference } from '@/lib/schemas';
-import type { Item, StockLot } from '@/services/generated';
 import { getItemOptions, getLocationOptions } from '@/services/generated/@tanstack/react-query.gen';
 import { listCachedCodes } from '@/services/scan-codes';
 
-/** What a posting needs to know of an item. */
-export const stockItemSchema = z.object({
-  id: z.string(),
-  name: z.string(),
-  unit: z.string(),
-  hasIntegerQty: z.boolean(),
-});
-export type StockItem = z.infer<typeof stockItemSchema>;
+import { type StockItem, toStockItem } from './stock-item';
 
-export const toStockItem = ({
-  id,
-  name,
-  unit = '',
-  has_integer_qty: hasIntegerQty = false,
-}: Item | ScannedRecord): StockItem => ({
-  id,
-  name,
-  unit,
-  hasIntegerQty,
-});
-
-export const getLotItem = (row: StockLot): StockItem => ({
-  id: row.item_id,
-  name: row.item_name,
-  unit: row.unit,
-  hasIntegerQty: row.has_integer_qty,
-});
-
-export interface RecordNames {
+interface RecordNames {
   getItem: (id: string) => StockItem;
   getLocation: (id: string) => Reference;
 }
@@ -56,8 +27,8 @@ interface PostingStartProps {
 }
 
 /**
- * Names the records that a posting starts with, from the prefetched codes or else from the server, and then shows
- * the form for good. A record that neither knows keeps a generic name, so that the work can go on offline.
+ * Names the records that a posting starts with, from the prefetched codes or else from the server, and then keeps
+ * the form mounted. A record that neither knows keeps a generic name, so that the work can go on offline.
  */
 export function PostingStart({ title, itemIds, locationIds, isLoading, children }: PostingStartProps) {
   const { t } = useTranslation();

@@ -62,11 +62,19 @@ export function StockScreen() {
         empty={{
           message: t('stock.emptyMessage'),
           actions: canPost && (
-            <Button
-              icon={RECORD_ICONS.stock_count}
-              label={t('stock.count.action')}
-              onPress={() => navigation.navigate('StockCount')}
-            />
+            <>
+              <Button
+                icon={RECORD_ICONS.stock_count}
+                label={t('stock.count.opening')}
+                onPress={() => navigation.navigate('StockCount')}
+              />
+              <Button
+                variant="text"
+                icon="file-upload"
+                label={t('stock.importOpeningStock')}
+                onPress={() => navigation.navigate('Imports', { type: 'opening_stock' })}
+              />
+            </>
           ),
         }}
       />

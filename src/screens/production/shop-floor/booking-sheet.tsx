@@ -70,7 +70,7 @@ function BookingFields({ refused, onClose, ...target }: BookingSheetProps) {
     scrap.field.onChange(value);
   };
 
-  const book = async (values: BookingOutput) => {
+  const submitBooking = async (values: BookingOutput) => {
     const answer = await askShortFinish(target, parseQty(values.good_qty), parseQty(values.scrap_qty));
     if (answer === 'cancel') return;
     const booking = { ...values, event, return_unused_material: answer === 'finish_and_return' };
@@ -120,7 +120,7 @@ function BookingFields({ refused, onClose, ...target }: BookingSheetProps) {
             : t(`production.shopFloor.plainLabels.${event}`)
         }
         isPending={posting.isPending}
-        onPress={() => void form.handleSubmit(book)()}
+        onPress={() => void form.handleSubmit(submitBooking)()}
       />
     </Column>
   );

@@ -30,7 +30,7 @@ export function ChoiceChip({ label, role, isSelected, onPress, style }: ChoiceCh
       onPress={onPress}
       style={[styles.chip, surface, style]}
     >
-      {isSelected && isRadio && <Icon name="check-circle" size={22} color="primary" />}
+      {isSelected && isRadio && <Icon name="check-circle" size={20} color="primary" />}
       <Text variant="title" color={isSelected ? 'primary' : 'text'} align="center" style={styles.label}>
         {label}
       </Text>
@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
+    gap: spacing.xs,
   },
   label: { flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import Big from 'big.js';
 
 import type { WorkOrder, WorkOrderOperation } from '@/services/generated';
 
-const clampAtZero = (value: Big): Big => (value.gt(0) ? value : Big(0));
+export const clampAtZero = (value: Big): Big => (value.gt(0) ? value : Big(0));
 
 export const getBookedQty = (operation: WorkOrderOperation): Big => Big(operation.good_qty).plus(operation.scrap_qty);
 
