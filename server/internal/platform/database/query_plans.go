@@ -25,57 +25,61 @@ func (tx *Tx) Query(ctx context.Context, sql string, arguments ...any) (pgx.Rows
 	return tx.Querier.Query(ctx, sql, arguments...)
 }
 
-// specializeStatement writes the outcome of each null test, the value of each flag and the row limit into sql, as
-// constants that the planner folds. The parameters stay in place, so their numbers and types do not change.
-//
-// A plan is not reusable for a filter by text, dates or an array, whose selectivity depends on its value.
+// specializeStatement writes which filters are present, the value of each flag and the row limit into sql.
+// The parameters stay in place, so their numbers and types do not change.
 func specializeStatement(sql string, arguments []any) (specializedSQL string, isPlanReusable bool) {
 	var builder strings.Builder
 	isPlanReusable = true
 	offset := 0
 	for _, clause := range listPlanClauses(sql) {
-		text, argument := sql[clause.start:clause.end], arguments[clause.argumentIndex]
-		if strings.HasSuffix(text, "IS NULL") {
-			text = foldCondition(text, isNullArgument(argument))
-			isPlanReusable = isPlanReusable && hasConstantSelectivity(argument)
-		} else if flag, isFlag := argument.(bool); isFlag {
-			text = foldCondition(text, flag)
-		} else if limit, isLimit := argument.(int32); isLimit {
-			text = fmt.Sprintf("LIMIT coalesce(%d, $%d)", limit, clause.argumentIndex+1)
-		}
-		builder.WriteString(sql[offset:clause.start] + text)
+		argument := arguments[clause.argumentIndex]
+		isPlanReusable = isPlanReusable && hasConstantSelectivity(argument)
+		builder.WriteString(sql[offset:clause.start] + specializeClause(sql[clause.start:clause.end], argument))
 		offset = clause.end
 	}
 	return builder.String() + sql[offset:], isPlanReusable
 }
 
-// isNullArgument relies on sqlc.yaml, which maps every nullable type to a pointer or a slice.
-func isNullArgument(argument any) bool {
+// specializeClause relies on the planner, which reduces a coalesce that starts with a constant to that constant.
+func specializeClause(clause string, argument any) string {
+	if parameter, _, isFilter := strings.Cut(clause, " IS NULL"); isFilter {
+		if isNull(argument) {
+			return "true OR " + clause
+		}
+		// Outside an OR, the planner can turn a filter's subquery into a join.
+		return parameter + " IS NOT NULL AND"
+	}
+	switch argument.(type) {
+	case bool:
+		return fmt.Sprintf("coalesce(%t, %s)", argument, clause)
+	case int32:
+		return fmt.Sprintf("LIMIT coalesce(%d, %s)", argument, strings.TrimPrefix(clause, "LIMIT "))
+	default:
+		return clause
+	}
+}
+
+// isNull relies on sqlc.yaml, which maps every nullable type to a pointer or a slice.
+func isNull(argument any) bool {
 	value := reflect.ValueOf(argument)
 	return (value.Kind() == reflect.Pointer || value.Kind() == reflect.Slice) && value.IsNil()
 }
 
-func hasConstantSelectivity(filter any) bool {
-	switch filter.(type) {
-	case *uuid.UUID, *bool:
+// hasConstantSelectivity is false for a filter by text, dates or an array, whose best plan depends on its value.
+func hasConstantSelectivity(argument any) bool {
+	switch argument.(type) {
+	case *uuid.UUID, *bool, bool, int32:
 		return true
 	default:
-		return isNullArgument(filter)
+		return isNull(argument)
 	}
 }
 
-func foldCondition(condition string, outcome bool) string {
-	if outcome {
-		return "(true OR " + condition + ")"
-	}
-	return "(false AND " + condition + ")"
-}
-
-// planClause is a null test, a flag or a row limit, as a range of a statement's text.
+// planClause is the start of an optional filter, a flag or a row limit, as a range of a statement's text.
 type planClause struct{ start, end, argumentIndex int }
 
 var (
-	planClausePattern = regexp.MustCompile(`\$\d+::[\w\[\]]+ IS NULL|\$\d+::boolean|LIMIT \$\d+`)
+	planClausePattern = regexp.MustCompile(`\$\d+::[\w\[\]]+ IS NULL\s+OR\b|\$\d+::boolean|LIMIT \$\d+`)
 	numberPattern     = regexp.MustCompile(`\d+`)
 	planClausesBySQL  sync.Map
 )
