@@ -13,6 +13,7 @@ CREATE TABLE quotes (
     total numeric NOT NULL,
     version integer NOT NULL DEFAULT 1,
     created_at timestamptz NOT NULL DEFAULT transaction_time(),
+    search_text text NOT NULL GENERATED ALWAYS AS (lower(number || ' ' || customer_reference)) STORED,
     PRIMARY KEY (id, company_id),
     UNIQUE (company_id, number),
     FOREIGN KEY (site_id, company_id) REFERENCES sites,
@@ -62,6 +63,7 @@ CREATE TABLE sales_orders (
     total numeric NOT NULL,
     version integer NOT NULL DEFAULT 1,
     created_at timestamptz NOT NULL DEFAULT transaction_time(),
+    search_text text NOT NULL GENERATED ALWAYS AS (lower(number || ' ' || customer_reference)) STORED,
     PRIMARY KEY (id, company_id),
     UNIQUE (company_id, number),
     FOREIGN KEY (site_id, company_id) REFERENCES sites,
@@ -118,6 +120,7 @@ CREATE TABLE shipments (
     reversed_at timestamptz,
     reversal_reason text NOT NULL DEFAULT '',
     version integer NOT NULL DEFAULT 1,
+    search_text text NOT NULL GENERATED ALWAYS AS (lower(number || ' ' || tracking_reference)) STORED,
     PRIMARY KEY (id, company_id),
     UNIQUE (company_id, number),
     FOREIGN KEY (sales_order_id, company_id) REFERENCES sales_orders

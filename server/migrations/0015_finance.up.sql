@@ -27,6 +27,7 @@ CREATE TABLE invoices (
     status text NOT NULL GENERATED ALWAYS AS (
         CASE WHEN paid_amount + credited_amount = amount THEN 'paid' WHEN paid_amount > 0 THEN 'partial' ELSE 'open' END) STORED,
     created_at timestamptz NOT NULL DEFAULT transaction_time(),
+    search_text text NOT NULL GENERATED ALWAYS AS (lower(number || ' ' || customer_name || ' ' || customer_reference)) STORED,
     PRIMARY KEY (id, company_id),
     UNIQUE (company_id, number),
     FOREIGN KEY (site_id, company_id) REFERENCES sites,
@@ -123,6 +124,7 @@ CREATE TABLE payments (
     unallocated_amount numeric NOT NULL GENERATED ALWAYS AS (
         CASE WHEN reversed_at IS NULL THEN amount - allocated_amount - refunded_amount ELSE 0 END) STORED CHECK (unallocated_amount >= 0),
     created_at timestamptz NOT NULL DEFAULT transaction_time(),
+    search_text text NOT NULL GENERATED ALWAYS AS (lower(reference)) STORED,
     PRIMARY KEY (id, company_id),
     CHECK (reversed_at IS NULL OR refunded_amount = 0),
     FOREIGN KEY (site_id, company_id) REFERENCES sites,

@@ -1,0 +1,14 @@
+-- Trigram indexes serve LIKE '%text%'. A document number is matched in upper case, and a search_text in lower case.
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+
+-- A short pending list keeps the posting that has to merge it fast.
+CREATE INDEX items_search_index ON items USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 128);
+CREATE INDEX stock_lots_search_index ON stock_lots USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 128);
+CREATE INDEX quotes_search_index ON quotes USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 128);
+CREATE INDEX sales_orders_search_index ON sales_orders USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 128);
+CREATE INDEX shipments_search_index ON shipments USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 128);
+CREATE INDEX invoices_search_index ON invoices USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 128);
+CREATE INDEX payments_search_index ON payments USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 128);
+CREATE INDEX purchase_orders_search_index ON purchase_orders USING gin (number gin_trgm_ops) WITH (gin_pending_list_limit = 128);
+CREATE INDEX receipts_search_index ON receipts USING gin (number gin_trgm_ops) WITH (gin_pending_list_limit = 128);
+CREATE INDEX work_orders_search_index ON work_orders USING gin (number gin_trgm_ops) WITH (gin_pending_list_limit = 128);
