@@ -27,6 +27,7 @@ captureScreen('Settings');
 captureScreen('CompanyEditor');
 captureScreen('ScrapReasons');
 captureScreen('SiteEditor');
+captureScreen('SiteEditor', { variant: 'timezone', prepare: (phone) => phone.tap(/^Time zone/) });
 captureScreen('Departments', { prepare: (phone) => phone.tap('New department') });
 captureScreen('DocumentNumbers');
 captureScreen('Profile');

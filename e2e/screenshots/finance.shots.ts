@@ -8,8 +8,12 @@ const role = 'Finance';
 const findInvoiceId = async ({ client }: Account) =>
   getFirstRow(await listInvoices({ client, query: { status: 'partial' } })).id;
 
+const findPaymentWithCredit = async ({ client }: Account) => ({
+  id: getFirstRow(await listPayments({ client, query: { status: 'unallocated' } })).id,
+});
+
 captureScreen('Finance', { role });
-captureScreen('Finance', { role, variant: 'bucket', prepare: (phone) => phone.tap(/^31–60 days overdue/) });
+captureScreen('Finance', { role, variant: 'filter', prepare: (phone) => phone.tap(/^Choose invoices by age/) });
 captureScreen('Finance', {
   role,
   variant: 'export',
@@ -31,8 +35,11 @@ captureScreen('CreditNoteEditor', {
   getParams: async (account) => ({ invoiceId: await findInvoiceId(account) }),
 });
 captureScreen('Payments', { role });
+captureScreen('Payment', { role, getParams: findPaymentWithCredit });
 captureScreen('Payment', {
   role,
-  getParams: async ({ client }) => ({ id: getFirstRow(await listPayments({ client })).id }),
+  variant: 'refund',
+  getParams: findPaymentWithCredit,
+  prepare: (phone) => phone.tap('Refund'),
 });
 captureScreen('PaymentEditor', { role, getParams: async (account) => ({ invoiceId: await findInvoiceId(account) }) });

@@ -3,6 +3,7 @@ import {
   createItem,
   createPartner,
   createSalesOrder,
+  createShipment,
   createStockCount,
   type Item,
   type SalesOrder,
@@ -53,4 +54,17 @@ export async function addLine(phone: Phone, itemName: string, qty: string): Prom
 export async function chooseAction(phone: Phone, label: string): Promise<void> {
   await phone.tap('More actions');
   await phone.page.getByRole('dialog').getByText(label, { exact: true }).click();
+}
+
+/** Ships 10 units at 100 with 20% tax to the new customer Acme, so 1,200 is due. */
+export async function shipOrder({ client, siteId }: Account) {
+  const customer = (await createPartner({ client, body: { name: 'Acme', kind: 'customer' } })).data;
+  const item = (await createItem({ client, body: { sku: 'FIT', name: 'Fitting', type: 'service', unit: 'ea' } })).data;
+  const lines = [{ item_id: item.id, qty: '10', price: '100', tax_rate_pct: '20' }];
+  const body = { site_id: siteId, customer_id: customer.id, promised_date: getDate(), lines };
+  const { id } = (await createSalesOrder({ client, body })).data;
+  const order = (await confirmSalesOrder({ client, path: { id } })).data;
+  const shipmentLines = order.lines.map((line) => ({ sales_order_line_id: line.id, qty: line.qty }));
+  await createShipment({ client, body: { sales_order_id: id, lines: shipmentLines } });
+  return order;
 }

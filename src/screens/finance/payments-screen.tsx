@@ -42,15 +42,13 @@ export function PaymentsScreen() {
         search={search}
         searchPlaceholder={t('finance.payments.searchPlaceholder')}
         isFiltered={filter !== 'all'}
-        header={
-          <>
-            <SegmentedControl
-              options={FILTERS.map((value) => ({ value, label: t(`finance.payments.filters.${value}`) }))}
-              value={filter}
-              onChange={setFilter}
-            />
-            <CustomerFilterNotice customerId={customerId} />
-          </>
+        header={<CustomerFilterNotice customerId={customerId} />}
+        filters={
+          <SegmentedControl
+            options={FILTERS.map((value) => ({ value, label: t(`finance.payments.filters.${value}`) }))}
+            value={filter}
+            onChange={setFilter}
+          />
         }
         renderRow={(payment) => (
           <AmountCard

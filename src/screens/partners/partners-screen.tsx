@@ -34,7 +34,7 @@ export function PartnersScreen() {
         search={search}
         searchPlaceholder={t('partners.searchPlaceholder')}
         isFiltered={filter === 'archived'}
-        header={
+        filters={
           <SegmentedControl
             options={FILTERS.map((value) => ({ value, label: t(`partners.filters.${value}`) }))}
             value={filter}

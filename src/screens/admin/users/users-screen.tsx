@@ -29,7 +29,7 @@ export function UsersScreen() {
         query={query}
         search={search}
         searchPlaceholder={t('admin.users.searchPlaceholder')}
-        header={
+        filters={
           <SegmentedControl
             options={zUserStatus.options.map((value) => ({ value, label: t(`admin.users.statuses.${value}`) }))}
             value={status}

@@ -72,9 +72,9 @@ export function OrdersScreen() {
           />
         }
         isFiltered={status !== 'open' && status !== undefined}
-        header={
+        header={<CustomerFilterNotice customerId={customerId} />}
+        filters={
           <>
-            <CustomerFilterNotice customerId={customerId} />
             {summary && <OrdersSummary summary={summary} status={appliedStatus} onChange={setStatus} />}
             {query.data && status && !hasCounter && (
               <FilterNotice filter={describeOrderStatus(status).label} onClear={() => setStatus(defaultStatus)} />

@@ -49,9 +49,9 @@ export function QuotesScreen() {
         search={search}
         searchPlaceholder={t('sales.quotes.searchPlaceholder')}
         isFiltered={status !== undefined}
-        header={
+        header={<CustomerFilterNotice customerId={customerId} />}
+        filters={
           <>
-            <CustomerFilterNotice customerId={customerId} />
             {summary && !customerId && <QuotesSummary summary={summary} status={status} onChange={setStatus} />}
             {status && (status === 'rejected' || customerId) ? (
               <FilterNotice filter={describeQuoteStatus(status).label} onClear={() => setStatus(undefined)} />
