@@ -2,11 +2,9 @@ package finance
 
 import (
 	"context"
-	"errors"
 	"strings"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	api "taktline/server/internal/finance/financeapi"
 	"taktline/server/internal/finance/internal/db"
@@ -53,11 +51,8 @@ func refundPayment(ctx context.Context, tx *database.Tx, paymentID uuid.UUID, in
 func reverseRefund(ctx context.Context, tx *database.Tx, id uuid.UUID, reason string) (api.Payment, error) {
 	queries := db.New(tx)
 	paymentID, err := queries.GetRefundPaymentID(ctx, db.GetRefundPaymentIDParams{ID: id, CompanyID: tx.Actor.CompanyID})
-	if errors.Is(err, pgx.ErrNoRows) {
-		return api.Payment{}, apperror.NotFound("refund", id)
-	}
 	if err != nil {
-		return api.Payment{}, err
+		return api.Payment{}, database.MapNoRows(err, "refund", id)
 	}
 	payment, err := lockPayment(ctx, tx, paymentID)
 	if err != nil {

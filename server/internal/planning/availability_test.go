@@ -11,6 +11,7 @@ import (
 
 	"taktline/server/internal/apptest"
 	"taktline/server/internal/planning/planningapi"
+	"taktline/server/internal/sales/salesapi"
 )
 
 func (p *testPlant) postShortages(salesOrderID uuid.UUID) *apptest.Response {
@@ -29,6 +30,16 @@ func TestCreateShortageWorkOrders_StockCoversAPart_MakesTheRest(t *testing.T) {
 	plant.AddStock(plant.productID, "4")
 
 	assert.Equal(t, []string{"6"}, plant.createShortageQtys(plant.sellItem(plant.productID, "10", 10).ID))
+}
+
+func TestCreateShortageWorkOrders_PutsTheSalesOrderInProduction(t *testing.T) {
+	plant := newPlant(t)
+	order := plant.sellItem(plant.productID, "10", 10)
+
+	plant.postShortages(order.ID).RequireSuccess()
+
+	actual := apptest.Decode[salesapi.SalesOrder](plant.Get("/sales-orders/" + order.ID.String()))
+	assert.Equal(t, salesapi.SalesOrderStatusInProduction, actual.Status)
 }
 
 func TestCreateShortageWorkOrders_EarlierOrderNeedsTheStock_MakesEverything(t *testing.T) {

@@ -73,6 +73,7 @@ func (p *plant) findShortages(lines []lineCoverage) (workOrders []production.New
 			Qty:              item.RoundOrderQty(shortQty),
 			StartDate:        startDate,
 			DueDate:          startDate.AddDays(item.LeadTimeDays),
+			SalesOrderID:     &line.SalesOrderID,
 			SalesOrderLineID: &line.ID,
 		})
 	}
