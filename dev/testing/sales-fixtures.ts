@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { SalesOrder, SalesOrderLine } from '@/services/generated';
+import type { SalesOrder, SalesOrderLine, Shipment } from '@/services/generated';
 
 import { TEST_SITE } from '../memory-server/account';
 
@@ -50,6 +50,29 @@ export function buildSalesOrder(overrides: Partial<SalesOrder> = {}): SalesOrder
     taxes: [],
     gross_total: '90',
     linked_records: [],
+    version: 1,
+    allowed_actions: [],
+    ...overrides,
+  };
+}
+
+export function buildShipment(overrides: Partial<Shipment> = {}): Shipment {
+  const { id, number, site_id, customer_id, customer_name } = buildSalesOrder();
+  return {
+    id: randomUUID(),
+    number: 'DN-2027-0001',
+    site_id,
+    sales_order_id: id,
+    sales_order_number: number,
+    customer_id,
+    customer_name,
+    customer_reference: '',
+    shipping_address: '',
+    carrier: '',
+    tracking_reference: '',
+    at: '2027-03-10T12:00:00Z',
+    reversal_reason: '',
+    lines: [],
     version: 1,
     allowed_actions: [],
     ...overrides,

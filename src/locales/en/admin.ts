@@ -79,6 +79,7 @@ const roles = {
     sales: 'Sales',
     stock: 'Stock',
   },
+  moreCount: '{{count}} more',
   new: 'New role',
   nothing: 'Tasks only',
   one: 'Role',

@@ -1,7 +1,7 @@
 export const partners = {
   title: 'Partners',
   one: 'Partner',
-  new: 'New partner',
+  new: { all: 'New partner', customer: 'New customer', supplier: 'New supplier' },
   edit: 'Edit partner',
   add: { all: 'Add a partner', customer: 'Add a customer', supplier: 'Add a supplier' },
   import: 'Import from a spreadsheet',

@@ -36,7 +36,9 @@ export function FinanceScreen() {
   const header = summary && (
     <>
       <CustomerFilterNotice customerId={customerId} />
-      <AgingCard summary={summary} selectedBucket={view} onPress={() => setIsFilterOpen(true)} />
+      {Big(summary.open_amount).gt(0) && (
+        <AgingCard summary={summary} selectedBucket={view} onPress={() => setIsFilterOpen(true)} />
+      )}
       {view === 'unpaid' ? (
         <PendingWork summary={summary} customerId={customerId} />
       ) : (

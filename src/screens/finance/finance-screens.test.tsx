@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { setUpApp } from '@dev/testing/render-app';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import type { Invoice } from '@/services/generated';
+import type { Invoice, Payment, Refund } from '@/services/generated';
+import { setUpApp } from '@dev/testing/render-app';
 
 const app = setUpApp();
 
@@ -83,4 +83,53 @@ test('a failed payment shows the error and keeps the amount', async () => {
 
   expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Amount received')).toHaveDisplayValue('60');
+});
+
+describe('a payment with 50 of credit', () => {
+  const refund: Refund = {
+    id: randomUUID(),
+    paid_date: '2027-01-06',
+    reference: '',
+    amount: '30',
+    allowed_actions: ['reverse'],
+  };
+  const payment: Payment = {
+    id: randomUUID(),
+    site_id: invoice.site_id,
+    customer_id: invoice.customer_id,
+    customer_name: invoice.customer_name,
+    received_date: '2027-01-05',
+    reference: '',
+    status: 'unallocated',
+    amount: '80',
+    unallocated_amount: '50',
+    refunded_amount: '30',
+    allocations: [],
+    refunds: [refund],
+    allowed_actions: ['refund'],
+  };
+
+  beforeEach(async () => {
+    app.server.setFixture(`GET /payments/${payment.id}`, payment);
+    await app.open('Payment', { id: payment.id });
+  });
+
+  test('a refund above the credit is refused beside its field', async () => {
+    fireEvent.press(await screen.findByRole('button', { name: 'Refund' }));
+    fireEvent.changeText(await screen.findByLabelText('Amount paid back'), '50.01');
+    fireEvent.press(screen.getByRole('button', { name: 'Record refund' }));
+
+    expect(await screen.findByText('Enter at most $50.00.')).toBeOnTheScreen();
+  });
+
+  test('reversing its refund sends the reason', async () => {
+    const route = `POST /refunds/${refund.id}/reverse` as const;
+    app.server.setFixture(route, payment);
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Reverse the refund of $30.00' }));
+    fireEvent.changeText(await screen.findByLabelText('Reason'), 'Wrong account');
+    fireEvent.press(screen.getByRole('button', { name: 'Reverse refund' }));
+
+    await waitFor(() => expect(app.server.listRequests(route)).toMatchObject([{ body: { reason: 'Wrong account' } }]));
+  });
 });

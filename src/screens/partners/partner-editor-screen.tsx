@@ -39,7 +39,7 @@ function PartnerEditor({ partner }: { partner: Partial<Partner> }) {
 
   return (
     <FormScreen
-      title={t(partner.id ? 'partners.edit' : 'partners.new')}
+      title={partner.id ? t('partners.edit') : t(`partners.new.${kind.value === 'both' ? 'all' : kind.value}`)}
       form={form}
       draftKey={`partner.${partner.id ?? 'new'}`}
       storedValues={storedValues}

@@ -27,7 +27,7 @@ export function PartnersScreen() {
   return (
     <Screen
       title={t('partners.title')}
-      actions={canWrite && <IconButton icon="plus" label={t('partners.new')} onPress={openEditor} />}
+      actions={canWrite && <IconButton icon="plus" label={t(`partners.new.${kind ?? 'all'}`)} onPress={openEditor} />}
     >
       <RecordList
         query={query}

@@ -1,10 +1,12 @@
-import { setUpApp } from '@dev/testing/render-app';
-import { buildSalesOrder, buildSalesOrderLine } from '@dev/testing/sales-fixtures';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import range from 'lodash/range';
 
 import * as lineCard from '@/components/priced-lines/priced-line-card';
 import type { SalesOrder } from '@/services/generated';
+import { buildItem } from '@dev/testing/item-fixtures';
+import { setUpApp } from '@dev/testing/render-app';
+import { buildSalesOrder, buildSalesOrderLine, buildShipment } from '@dev/testing/sales-fixtures';
+import { typeCode } from '@dev/testing/scanning';
 
 const app = setUpApp();
 
@@ -81,4 +83,63 @@ test('Dispatch refuses more than the open quantity without a request', async () 
 
   expect(screen.getByText(/^Only 10\sea is open/)).toBeOnTheScreen();
   expect(app.server.listRequests('POST /scan-events')).toEqual([]);
+});
+
+test('a scanned item becomes a line of the order', async () => {
+  const valve = buildItem({ sku: 'VALVE', name: 'Valve' });
+  app.server.setFixture(`GET /items/${valve.id}`, valve);
+  app.server.setFixture('GET /scan-results', {
+    matches: [{ type: 'item', id: valve.id, code: valve.sku, name: valve.name }],
+  });
+  await app.open('SalesOrderEditor', { id: serveOrder().id });
+
+  fireEvent.press(await findButton('Scan an item'));
+  await typeCode('VALVE');
+
+  expect(await screen.findByLabelText('Quantity of Valve')).toHaveDisplayValue('1');
+});
+
+test('a scanned carrier label fills the tracking reference', async () => {
+  await app.open('Dispatch', { salesOrderId: serveOrder().id });
+
+  fireEvent.press(await findButton('Scan the tracking label'));
+  await typeCode('JD0146000031');
+
+  await waitFor(() => expect(screen.getByLabelText('Tracking reference')).toHaveDisplayValue('JD0146000031'));
+});
+
+describe('on a server with mail', () => {
+  const mailable = { customer_email: 'buyer@acme.example', allowed_actions: ['send' as const] };
+
+  async function mailDocument(actionLabel: string): Promise<void> {
+    fireEvent.press(await findButton('More actions'));
+    fireEvent.press(await screen.findByText(actionLabel));
+    fireEvent.press(await findButton('Send by email'));
+    await screen.findByText('On its way to buyer@acme.example.');
+  }
+
+  beforeEach(() => app.server.setFixture('GET /healthz', { is_onboarding_open: false, is_mail_configured: true }));
+
+  test('an order confirmation goes to the customer’s address', async () => {
+    const order = serveOrder(mailable);
+    const route = `POST /sales-orders/${order.id}/send` as const;
+    app.server.setFixture(route, order);
+    await app.open('SalesOrder', { id: order.id });
+
+    await mailDocument('Email confirmation');
+
+    expect(app.server.listRequests(route)).toMatchObject([{ body: { email: 'buyer@acme.example' } }]);
+  });
+
+  test('a delivery note goes to the customer’s address', async () => {
+    const shipment = buildShipment(mailable);
+    const route = `POST /shipments/${shipment.id}/send` as const;
+    app.server.setFixture(`GET /shipments/${shipment.id}`, shipment);
+    app.server.setFixture(route, shipment);
+    await app.open('Shipment', { id: shipment.id });
+
+    await mailDocument('Email delivery note');
+
+    expect(app.server.listRequests(route)).toMatchObject([{ body: { email: 'buyer@acme.example' } }]);
+  });
 });

@@ -47,7 +47,7 @@ export function togglePermission(selected: Permission[], toggled: Permission): P
   return zPermission.options.filter((permission) => next.includes(permission));
 }
 
-/** Lists what a role can change. */
+/** Names the first thing that a role can change, and counts the others. */
 export function describePermissions(permissions: Permission[]): string {
   if (permissions.length === zPermission.options.length) return t('admin.roles.everything');
   // Nearly every role can change some shared records, so those permissions come last.
@@ -55,7 +55,7 @@ export function describePermissions(permissions: Permission[]): string {
   const writePermissions = [...Object.values(specificGroups).flat(), ...records].filter(
     (permission) => permissions.includes(permission) && !permission.endsWith('.read'),
   );
-  if (writePermissions.length > 0)
-    return joinParts(...writePermissions.map((permission) => t(`admin.permissions.${permission}`)));
-  return t(permissions.length > 0 ? 'admin.roles.viewOnly' : 'admin.roles.nothing');
+  if (writePermissions.length === 0) return t(permissions.length > 0 ? 'admin.roles.viewOnly' : 'admin.roles.nothing');
+  const [first, ...others] = writePermissions.map((permission) => t(`admin.permissions.${permission}`));
+  return joinParts(first, others.length > 0 && t('admin.roles.moreCount', { count: others.length }));
 }
