@@ -6,7 +6,7 @@ const URI_PATTERN = /^https?:\/\/[^/?#]+([^?#]*)(?:\?([^#]*))?/i;
 /** The qualifiers that may follow each primary key in the path, in their required order. */
 const QUALIFIERS = new Map([
   ['00', []],
-  ['01', ['22', '10', '21']],
+  ['01', ['22', '10', '21', '235']],
 ]);
 
 /** Parses a GS1 Digital Link URI. It returns undefined for any other text, and for a URI without a primary key. */

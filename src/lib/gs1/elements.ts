@@ -20,29 +20,29 @@ const defineFixed = (length: number): Format => ({ characters: DIGITS, maxLength
 const defineKey = (length: number): Format => ({ ...defineFixed(length), hasCheckDigit: true });
 const defineText = (maxLength: number): Format => ({ characters: CHARACTER_SET_82, maxLength });
 const COUNT: Format = { characters: DIGITS, maxLength: 8 };
+const UNUSED: Format = { characters: /^[!-~]+$/, maxLength: 90 };
 
 export const NET_WEIGHT_AIS = ['3100', '3101', '3102', '3103', '3104', '3105'];
 
-const FORMATS = new Map<string, Format>([
-  ['00', defineKey(18)], // SSCC
-  ['01', defineKey(14)], // GTIN
-  ['02', defineKey(14)], // GTIN of the contained items
-  ['10', defineText(20)], // lot
-  ['11', defineFixed(6)], // production date
-  ['15', defineFixed(6)], // best before date
-  ['17', defineFixed(6)], // expiry date
-  ['21', defineText(20)], // serial number
-  ['22', defineText(20)], // product variant
-  ['30', COUNT], // variable count
-  ['37', COUNT], // count of the contained items
-  ['400', defineText(30)], // the customer's order number
-  ...NET_WEIGHT_AIS.map((ai) => [ai, defineFixed(6)] as const),
-]);
+/** The formats of the AIs that each pattern matches at the start of data. The first match applies. */
+const FORMATS: [RegExp, Format][] = [
+  [/^00/, defineKey(18)], // SSCC
+  [/^0[1-3]/, defineKey(14)], // GTINs
+  [/^(10|21|22)/, defineText(20)], // lot, serial number and product variant
+  [/^1[1-35-7]/, defineFixed(6)], // dates
+  [/^20/, defineFixed(2)], // internal variant
+  [/^3[07]/, COUNT], // variable count and count of the contained items
+  [/^3[1-6]\d[0-5]/, defineFixed(6)], // measures
+  [/^400/, defineText(30)], // the customer's order number
+  [/^41\d/, defineKey(13)], // location numbers
+  // Every other AI ends at a separator, so only its own length is needed to skip it.
+  [/^(9\d|(2[3-5]|4[02]|71)\d|(39|43|7[02]|8[0-2])\d\d)/, UNUSED],
+];
 
 /** Validates `value` and stores it in `elements`. A repeated AI must repeat its value. */
 export function addElement(elements: Elements, ai: string, value: string): void {
-  const format = FORMATS.get(ai);
-  if (!format) throw new Gs1Error('unknown_ai', ai);
+  const [matchedAi, format] = findFormat(ai);
+  if (matchedAi !== ai) throw new Gs1Error('unknown_ai', ai);
   const minLength = format.isLengthPredefined ? format.maxLength : 1;
   if (value.length < minLength || value.length > format.maxLength) throw new Gs1Error('invalid_length', ai);
   if (!format.characters.test(value)) throw new Gs1Error('invalid_character', ai);
@@ -75,7 +75,9 @@ export function parsePrintedText(text: string): Elements {
 }
 
 function findFormat(data: string): [string, Format] {
-  const entry = [...FORMATS].find(([ai]) => data.startsWith(ai));
-  if (!entry) throw new Gs1Error('unknown_ai', data.slice(0, 2));
-  return entry;
+  for (const [pattern, format] of FORMATS) {
+    const [ai] = pattern.exec(data) ?? [];
+    if (ai) return [ai, format];
+  }
+  throw new Gs1Error('unknown_ai', data.slice(0, 2));
 }

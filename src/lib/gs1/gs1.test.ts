@@ -63,6 +63,24 @@ const ACCEPTED: [name: string, input: string, expected: Gs1Label][] = [
       expiryDate: '2028-06-30',
     },
   ],
+  [
+    'the lot between AIs of predefined length that the app does not use',
+    `]C101${GTIN}1327010533020012502007410952400000001910A1`,
+    {
+      elements: { '01': GTIN, '13': '270105', '3302': '001250', '20': '07', '410': '9524000000019', '10': 'A1' },
+      gtin: GTIN,
+      lot: 'A1',
+    },
+  ],
+  [
+    'the count between AIs of variable length that the app does not use',
+    `]d201${GTIN}240PART-7\u001d422276\u001d70032701051200\u001d3012\u001d91X#1`,
+    {
+      elements: { '01': GTIN, '240': 'PART-7', '422': '276', '7003': '2701051200', '30': '12', '91': 'X#1' },
+      gtin: GTIN,
+      count: '12',
+    },
+  ],
   ['an EAN-13 without an AI', ']E09524000123459', { elements: { '01': GTIN }, gtin: GTIN }],
 ];
 
