@@ -114,10 +114,12 @@ CREATE TABLE idempotency_keys (
     key uuid NOT NULL,
     company_id uuid NOT NULL,
     request_hash bytea NOT NULL,
+    is_permanent boolean NOT NULL,
     response_status integer NOT NULL DEFAULT 0,
     response_body bytea NOT NULL DEFAULT '',
     created_at timestamptz NOT NULL DEFAULT transaction_time(),
     PRIMARY KEY (key, company_id)
 );
+CREATE INDEX idempotency_keys_expiry_index ON idempotency_keys (created_at) WHERE NOT is_permanent;
 COMMENT ON TABLE idempotency_keys IS 'unaudited: request bookkeeping';
 COMMENT ON TABLE audit_entries IS 'unaudited: the audit trail itself';

@@ -13,7 +13,9 @@ import (
 	"taktline/server/internal/maintenance"
 	"taktline/server/internal/partners"
 	"taktline/server/internal/planning"
+	"taktline/server/internal/platform/idempotency"
 	"taktline/server/internal/platform/module"
+	"taktline/server/internal/platform/pdf"
 	"taktline/server/internal/production"
 	"taktline/server/internal/provisioning"
 	"taktline/server/internal/purchasing"
@@ -27,6 +29,9 @@ import (
 
 // registerModules registers from the lowest level up. Event subscribers run in this order.
 func registerModules(host *module.Host) {
+	host.Jobs.AddCleanup(idempotency.DeleteExpiredKeys)
+	pdf.RegisterMailWorker(host)
+
 	identity.Register(host)
 	partners.Register(host)
 	catalog.Register(host)

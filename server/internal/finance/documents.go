@@ -22,7 +22,7 @@ func mailInvoice(ctx context.Context, tx *database.Tx, host *module.Host, id uui
 	if err != nil {
 		return api.Invoice{}, err
 	}
-	if err := pdf.QueueMail(ctx, tx, host, recipient, document); err != nil {
+	if err := pdf.QueueMail(ctx, tx, host, id, recipient, document); err != nil {
 		return api.Invoice{}, err
 	}
 	return getInvoice(ctx, tx, id)
@@ -33,7 +33,7 @@ func mailCreditNote(ctx context.Context, tx *database.Tx, host *module.Host, id 
 	if err != nil {
 		return api.CreditNote{}, err
 	}
-	if err := pdf.QueueMail(ctx, tx, host, recipient, document); err != nil {
+	if err := pdf.QueueMail(ctx, tx, host, id, recipient, document); err != nil {
 		return api.CreditNote{}, err
 	}
 	return getCreditNote(ctx, tx, id)

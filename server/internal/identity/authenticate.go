@@ -24,28 +24,32 @@ func NewAuthenticator(pool *database.DB, secret []byte) httpserver.Authenticator
 		if strings.HasPrefix(token, apiKeyPrefix) {
 			return loadAPIKeyActor(ctx, tx, token)
 		}
-		userID, err := parseAccessToken(token, secret, tx.Now)
+		userID, signInID, err := parseAccessToken(token, secret, tx.Now)
 		if err != nil {
 			return nil, apperror.Unauthenticated("unauthenticated", "the access token is invalid or expired")
 		}
-		return LoadActor(ctx, tx, userID)
+		return loadActor(ctx, tx, db.ListActorRowsParams{UserID: userID, NeedsSignIn: true, SignInID: signInID})
 	}
 }
 
 // LoadActor reads an active user's current role and sites.
 func LoadActor(ctx context.Context, tx *database.Tx, userID uuid.UUID) (*access.Actor, error) {
-	rows, err := db.New(tx).ListActorRows(ctx, db.ListActorRowsParams{UserID: userID})
+	return loadActor(ctx, tx, db.ListActorRowsParams{UserID: userID})
+}
+
+func loadActor(ctx context.Context, tx *database.Tx, parameters db.ListActorRowsParams) (*access.Actor, error) {
+	rows, err := db.New(tx).ListActorRows(ctx, parameters)
 	if err != nil {
-		return nil, fmt.Errorf("load actor %s: %w", userID, err)
+		return nil, fmt.Errorf("load actor %s: %w", parameters.UserID, err)
 	}
 	if len(rows) == 0 {
-		return nil, apperror.Unauthenticated("unauthenticated", "the user is deactivated or does not exist")
+		return nil, apperror.Unauthenticated("unauthenticated", "the user is deactivated or does not exist, or the sign-in has ended")
 	}
 	actor, err := buildActor(rows[0].CompanyID, rows[0].Currency, rows[0].Permissions)
 	if err != nil {
 		return nil, err
 	}
-	actor.UserID = userID
+	actor.UserID = parameters.UserID
 	for _, row := range rows {
 		if row.SiteID == nil {
 			continue

@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"net/url"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/riverqueue/river"
 
@@ -14,6 +15,7 @@ import (
 	"taktline/server/internal/identity/internal/db"
 	"taktline/server/internal/platform/mail"
 	"taktline/server/internal/platform/module"
+	"taktline/server/internal/platform/outbox"
 )
 
 // maxLinkMailAttempts ends river's retries after about six minutes, when the user has stopped waiting.
@@ -22,6 +24,8 @@ const maxLinkMailAttempts = 5
 type linkMailJob struct {
 	Email   string                  `json:"email"`
 	Purpose identityapi.LinkPurpose `json:"purpose"`
+	// SenderID is the admin who sent an invitation.
+	SenderID uuid.UUID `json:"sender_id"`
 }
 
 func (linkMailJob) Kind() string { return "send_link_mail" }
@@ -56,7 +60,9 @@ func (w *linkMailWorker) Work(ctx context.Context, job *river.Job[linkMailJob]) 
 		return err
 	}
 	query := url.Values{"code": {code}, "purpose": {string(job.Args.Purpose)}}
-	return w.host.Mailer.Send(ctx, buildLinkMessage(recipient, job.Args.Purpose, w.host.Config.PublicURL+"/auth/link?"+query.Encode()))
+	message := buildLinkMessage(recipient, job.Args.Purpose, w.host.Config.PublicURL+"/auth/link?"+query.Encode())
+	origin := outbox.Origin{CompanyID: recipient.CompanyID, RecordID: recipient.ID, SenderID: job.Args.SenderID}
+	return outbox.Send(ctx, w.host, job.JobRow, origin, message)
 }
 
 func buildLinkMessage(recipient db.GetLinkRecipientRow, purpose identityapi.LinkPurpose, link string) mail.Message {

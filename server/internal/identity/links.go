@@ -43,7 +43,8 @@ func inviteUser(ctx context.Context, tx *database.Tx, host *module.Host, id uuid
 	if !user.Active {
 		return identityapi.User{}, apperror.InvalidStatus("invite", user.Name, identityapi.UserStatusDeactivated)
 	}
-	if err := queueLinkMail(ctx, tx, host, linkMailJob{Email: user.Email, Purpose: identityapi.LinkPurposeInvitation}); err != nil {
+	job := linkMailJob{Email: user.Email, Purpose: identityapi.LinkPurposeInvitation, SenderID: tx.Actor.UserID}
+	if err := queueLinkMail(ctx, tx, host, job); err != nil {
 		return identityapi.User{}, err
 	}
 	return getUser(ctx, tx, id)

@@ -2,8 +2,6 @@
 package identity
 
 import (
-	"time"
-
 	"taktline/server/internal/identity/identityapi"
 	"taktline/server/internal/platform/httpserver"
 	"taktline/server/internal/platform/jobs"
@@ -17,8 +15,7 @@ type handlers struct{ *module.Host }
 // Register adds the module to host.
 func Register(host *module.Host) {
 	jobs.AddWorker(host.Jobs, &linkMailWorker{host: host})
-	jobs.AddWorker(host.Jobs, &credentialCleanupWorker{pool: host.DB})
-	host.Jobs.Schedule(time.Hour, credentialCleanupJob{})
+	host.Jobs.AddCleanup(deleteExpiredCredentials)
 
 	server := identityapi.NewStrictHandlerWithOptions(handlers{host}, []identityapi.StrictMiddlewareFunc{addClientAddress}, identityapi.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  httpserver.WriteDecodingError,

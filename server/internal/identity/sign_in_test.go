@@ -188,6 +188,25 @@ func TestChangePassword_ReplacesEverySignInWithANewOne(t *testing.T) {
 	refreshTokens(company, current).RequireSuccess()
 }
 
+func TestChangePassword_EndsEarlierAccessTokens(t *testing.T) {
+	company := apptest.NewCompany(t)
+	otherPhone := withToken(company.Server, signInAsAdmin(company).AccessToken)
+
+	company.Put("/me/password", apptest.JSON{"current_password": apptest.Password, "password": "a new password"}).RequireSuccess()
+
+	otherPhone.Get("/me").RequireProblem(http.StatusUnauthorized, "unauthenticated")
+}
+
+func TestSignOut_EndsOnlyItsOwnAccessToken(t *testing.T) {
+	company := apptest.NewCompany(t)
+	tokens := signInAsAdmin(company)
+
+	company.Post("/auth/logout", apptest.JSON{"refresh_token": tokens.RefreshToken}).RequireSuccess()
+
+	withToken(company.Server, tokens.AccessToken).Get("/me").RequireProblem(http.StatusUnauthorized, "unauthenticated")
+	company.Get("/me").RequireSuccess()
+}
+
 func TestUpdateProfile_ChangesTheName(t *testing.T) {
 	operator := apptest.NewCompany(t).CreateUser("Operator")
 

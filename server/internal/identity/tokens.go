@@ -24,6 +24,12 @@ const (
 	rotationGracePeriod = time.Minute
 )
 
+// accessClaims name the sign-in, so that an access token ends with it.
+type accessClaims struct {
+	jwt.RegisteredClaims
+	SignInID uuid.UUID `json:"sid"`
+}
+
 var errInvalidRefreshToken = apperror.Unauthenticated("invalid_refresh_token", "the refresh token is unknown, expired or already used")
 
 // StartSignIn issues the first tokens of a new sign-in.
@@ -59,7 +65,10 @@ func endSignIn(ctx context.Context, tx *database.Tx, refreshToken string) error 
 }
 
 func issueTokens(ctx context.Context, tx *database.Tx, secret []byte, signIn db.RefreshToken) (identityapi.Tokens, error) {
-	claims := jwt.RegisteredClaims{Subject: signIn.UserID.String(), ExpiresAt: jwt.NewNumericDate(tx.Now.Add(accessTokenLifetime))}
+	claims := accessClaims{
+		RegisteredClaims: jwt.RegisteredClaims{Subject: signIn.UserID.String(), ExpiresAt: jwt.NewNumericDate(tx.Now.Add(accessTokenLifetime))},
+		SignInID:         signIn.SignInID,
+	}
 	accessToken, err := jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(secret)
 	if err != nil {
 		return identityapi.Tokens{}, err
@@ -74,16 +83,22 @@ func issueTokens(ctx context.Context, tx *database.Tx, secret []byte, signIn db.
 	})
 }
 
-func parseAccessToken(token string, secret []byte, now time.Time) (uuid.UUID, error) {
-	var claims jwt.RegisteredClaims
-	_, err := jwt.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return secret, nil },
+func parseAccessToken(token string, secret []byte, now time.Time) (userID, signInID uuid.UUID, err error) {
+	var claims accessClaims
+	_, err = jwt.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return secret, nil },
 		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}),
 		jwt.WithExpirationRequired(),
 		jwt.WithTimeFunc(func() time.Time { return now }))
 	if err != nil {
-		return uuid.Nil, err
+		return uuid.Nil, uuid.Nil, err
 	}
-	return uuid.Parse(claims.Subject)
+	userID, err = uuid.Parse(claims.Subject)
+	return userID, claims.SignInID, err
+}
+
+// deleteExpiredCredentials deletes expired refresh tokens, link codes and rate limit counters.
+func deleteExpiredCredentials(ctx context.Context, tx *database.Tx) error {
+	return db.New(tx).DeleteExpiredCredentials(ctx)
 }
 
 func hashToken(token string) []byte {

@@ -196,7 +196,7 @@ func buildRequirementRows(run db.InsertRunParams, items []*mrp.Item) ([]db.CopyR
 
 func storeRunOnce(ctx context.Context, tx *database.Tx, result runResult, key uuid.UUID) (run planningapi.MrpRun, err error) {
 	request := fmt.Appendf(nil, "/mrp-runs %s %d", result.run.SiteID, result.run.HorizonDays)
-	response, err := idempotency.RunOnce(ctx, tx, key, request, func() (idempotency.Response, error) {
+	response, err := idempotency.RunOnce(ctx, tx, idempotency.Key{ID: key}, request, func() (idempotency.Response, error) {
 		stored, err := storeRun(ctx, tx, result)
 		if err != nil {
 			return idempotency.Response{}, err

@@ -4,7 +4,6 @@ package purchasing
 import (
 	"taktline/server/internal/platform/httpserver"
 	"taktline/server/internal/platform/module"
-	"taktline/server/internal/platform/pdf"
 	"taktline/server/internal/purchasing/purchasingapi"
 )
 
@@ -14,7 +13,6 @@ type handlers struct{ *module.Host }
 
 // Register adds the module to host.
 func Register(host *module.Host) {
-	pdf.RegisterMailWorker(host)
 	server := purchasingapi.NewStrictHandlerWithOptions(handlers{host}, nil, purchasingapi.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  httpserver.WriteDecodingError,
 		ResponseErrorHandlerFunc: httpserver.WriteError,

@@ -53,7 +53,7 @@ func mailOrder(ctx context.Context, tx *database.Tx, host *module.Host, id uuid.
 	if err != nil {
 		return api.PurchaseOrder{}, err
 	}
-	return order, pdf.QueueMail(ctx, tx, host, recipient, document)
+	return order, pdf.QueueMail(ctx, tx, host, id, recipient, document)
 }
 
 func buildOrderDocument(ctx context.Context, tx *database.Tx, order api.PurchaseOrder) (pdf.Document, error) {

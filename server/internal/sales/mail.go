@@ -49,5 +49,5 @@ func mailDocument(ctx context.Context, tx *database.Tx, host *module.Host, id uu
 	if err != nil {
 		return err
 	}
-	return pdf.QueueMail(ctx, tx, host, recipient, document)
+	return pdf.QueueMail(ctx, tx, host, id, recipient, document)
 }

@@ -66,7 +66,9 @@ func postEvent(ctx context.Context, tx *database.Tx, event scanningapi.ScanEvent
 	if err != nil {
 		return result, false, err
 	}
-	response, err := idempotency.RunOnce(ctx, tx, event.ClientUUID, request, func() (idempotency.Response, error) {
+	// A phone may replay its queue after any time offline, and the stored response is only three short fields.
+	key := idempotency.Key{ID: event.ClientUUID, IsPermanent: true}
+	response, err := idempotency.RunOnce(ctx, tx, key, request, func() (idempotency.Response, error) {
 		id, err := postPayload(ctx, tx, event)
 		if err != nil {
 			return idempotency.Response{}, err

@@ -3,6 +3,7 @@ package tasks
 
 import (
 	"taktline/server/internal/platform/httpserver"
+	"taktline/server/internal/platform/jobs"
 	"taktline/server/internal/platform/module"
 	"taktline/server/internal/tasks/tasksapi"
 )
@@ -15,6 +16,7 @@ type handlers struct{ *module.Host }
 func Register(host *module.Host) {
 	host.DB.Subscribe(startWorkflows)
 	host.DB.Subscribe(deleteOrphanedTasks)
+	jobs.AddWorker(host.Jobs, &mailFailureWorker{pool: host.DB})
 
 	server := tasksapi.NewStrictHandlerWithOptions(handlers{host}, nil, tasksapi.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  httpserver.WriteDecodingError,

@@ -97,17 +97,6 @@ func recordAttempt(ctx context.Context, tx *database.Tx, delivery db.WebhookDeli
 	})
 }
 
-type deliveryCleanupJob struct{}
-
-func (deliveryCleanupJob) Kind() string { return "delete_old_webhook_deliveries" }
-
-type deliveryCleanupWorker struct {
-	river.WorkerDefaults[deliveryCleanupJob]
-	pool *database.DB
-}
-
-func (w *deliveryCleanupWorker) Work(ctx context.Context, _ *river.Job[deliveryCleanupJob]) error {
-	return w.pool.Transact(ctx, func(tx *database.Tx) error {
-		return db.New(tx).DeleteDeliveriesBefore(ctx, db.DeleteDeliveriesBeforeParams{CreatedBefore: tx.Now.Add(-deliveryRetention)})
-	})
+func deleteOldDeliveries(ctx context.Context, tx *database.Tx) error {
+	return db.New(tx).DeleteDeliveriesBefore(ctx, db.DeleteDeliveriesBeforeParams{CreatedBefore: tx.Now.Add(-deliveryRetention)})
 }

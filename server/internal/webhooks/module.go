@@ -3,7 +3,6 @@ package webhooks
 
 import (
 	"context"
-	"time"
 
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/event"
@@ -23,8 +22,7 @@ func Register(host *module.Host) {
 		return queueEvents(ctx, tx, host.Jobs, events)
 	})
 	jobs.AddWorker(host.Jobs, &deliveryWorker{pool: host.DB, client: newHTTPClient(host.Config.WebhookAllowedNetworks)})
-	jobs.AddWorker(host.Jobs, &deliveryCleanupWorker{pool: host.DB})
-	host.Jobs.Schedule(time.Hour, deliveryCleanupJob{})
+	host.Jobs.AddCleanup(deleteOldDeliveries)
 
 	server := webhooksapi.NewStrictHandlerWithOptions(handlers{host}, nil, webhooksapi.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  httpserver.WriteDecodingError,

@@ -11,6 +11,7 @@ LEFT JOIN roles ON roles.id = users.role_id
 LEFT JOIN sites ON sites.company_id = users.company_id AND sites.id = ANY (users.site_ids)
 LEFT JOIN locations ON locations.site_id = sites.id AND locations.is_default
 WHERE users.id = @user_id AND users.active
+  AND (NOT @needs_sign_in::boolean OR EXISTS (SELECT FROM refresh_tokens WHERE sign_in_id = @sign_in_id))
 ORDER BY sites.id;
 
 -- name: InsertRefreshToken :exec

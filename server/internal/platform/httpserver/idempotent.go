@@ -31,7 +31,7 @@ func (router *Router) serveOnce(w http.ResponseWriter, r *http.Request, keyText 
 	ctx := r.Context()
 	request := append([]byte(r.URL.RequestURI()+"\n"), body...)
 	response, err := database.Transact(ctx, router.db, func(tx *database.Tx) (idempotency.Response, error) {
-		return idempotency.RunOnce(ctx, tx, key, request, func() (idempotency.Response, error) {
+		return idempotency.RunOnce(ctx, tx, idempotency.Key{ID: key}, request, func() (idempotency.Response, error) {
 			buffer := &responseBuffer{header: http.Header{}, status: http.StatusOK}
 			handler(buffer, withBody(database.JoinTransaction(ctx, tx), r, body))
 			return idempotency.Response{Status: buffer.status, Body: buffer.Bytes()}, buffer.err

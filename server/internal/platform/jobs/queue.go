@@ -22,11 +22,12 @@ const (
 
 // Queue inserts and runs jobs.
 type Queue struct {
-	client  *river.Client[pgx.Tx]
-	workers *river.Workers
+	client   *river.Client[pgx.Tx]
+	workers  *river.Workers
+	cleanups []Cleanup
 }
 
-// NewQueue returns a queue without workers.
+// NewQueue returns a queue whose only job is the hourly cleanup.
 func NewQueue(db *database.DB, logger *slog.Logger) (*Queue, error) {
 	workers := river.NewWorkers()
 	client, err := river.NewClient(riverpgxv5.New(db.Pool), &river.Config{
@@ -37,7 +38,9 @@ func NewQueue(db *database.DB, logger *slog.Logger) (*Queue, error) {
 	if err != nil {
 		return nil, fmt.Errorf("create job queue: %w", err)
 	}
-	return &Queue{client: client, workers: workers}, nil
+	queue := &Queue{client: client, workers: workers}
+	queue.scheduleCleanups(db)
+	return queue, nil
 }
 
 // AddWorker registers the worker of one kind of job. Call it before Run.

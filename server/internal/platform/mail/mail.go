@@ -4,12 +4,16 @@ package mail
 import (
 	"bytes"
 	"context"
+	"errors"
 	"fmt"
 	"net/url"
+	"slices"
 	"strconv"
 
 	gomail "github.com/wneessen/go-mail"
 )
+
+const minPermanentReplyCode = 500
 
 // Message is a plain text email.
 type Message struct {
@@ -26,6 +30,9 @@ type Attachment struct {
 	Content  []byte
 }
 
+// ErrRefused marks a failure of one message that another attempt cannot cure, such as an unknown recipient.
+var ErrRefused = errors.New("the message was refused")
+
 // Mailer delivers messages.
 type Mailer interface {
 	Send(ctx context.Context, message Message) error
@@ -40,10 +47,11 @@ type SMTP struct {
 
 // NewSMTP parses smtps://user:password@host (TLS) or smtp://user:password@host:port (STARTTLS).
 // STARTTLS is mandatory with credentials, and used when offered without them.
-func NewSMTP(smtpURL, from string) (*SMTP, error) {
+// extraOptions apply after those of the URL.
+func NewSMTP(smtpURL, from string, extraOptions ...gomail.Option) (*SMTP, error) {
 	address, err := url.Parse(smtpURL)
 	if err != nil || address.Hostname() == "" || (address.Scheme != "smtp" && address.Scheme != "smtps") {
-		return nil, fmt.Errorf("SMTP_URL must have the form smtp[s]://user:password@host:port")
+		return nil, errors.New("SMTP_URL must have the form smtp[s]://user:password@host:port")
 	}
 	port, options := gomail.DefaultPortTLS, []gomail.Option{gomail.WithTLSPolicy(gomail.TLSOpportunistic)}
 	if password, hasPassword := address.User.Password(); hasPassword {
@@ -59,20 +67,24 @@ func NewSMTP(smtpURL, from string) (*SMTP, error) {
 	if explicitPort, err := strconv.Atoi(address.Port()); err == nil {
 		port = explicitPort
 	}
-	return &SMTP{host: address.Hostname(), from: from, options: append(options, gomail.WithPort(port))}, nil
+	return &SMTP{host: address.Hostname(), from: from, options: slices.Concat(options, []gomail.Option{gomail.WithPort(port)}, extraOptions)}, nil
 }
 
 // Send implements Mailer.
 func (s *SMTP) Send(ctx context.Context, message Message) error {
 	envelope, err := s.buildEnvelope(message)
 	if err != nil {
-		return fmt.Errorf("build message: %w", err)
+		return fmt.Errorf("%w: %w", ErrRefused, err)
 	}
 	client, err := gomail.NewClient(s.host, s.options...)
 	if err != nil {
 		return fmt.Errorf("create SMTP client: %w", err)
 	}
-	if err := client.DialAndSendWithContext(ctx, envelope); err != nil {
+	err = client.DialAndSendWithContext(ctx, envelope)
+	if refusal, ok := errors.AsType[*gomail.SendError](err); ok && refusal.ErrorCode() >= minPermanentReplyCode {
+		return fmt.Errorf("%w by SMTP server %s: %w", ErrRefused, s.host, refusal)
+	}
+	if err != nil {
 		return fmt.Errorf("send through SMTP server %s: %w", s.host, err)
 	}
 	return nil

@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"strings"
 
+	"github.com/google/uuid"
 	"github.com/riverqueue/river"
 
 	"taktline/server/internal/platform/apperror"
@@ -12,12 +13,15 @@ import (
 	"taktline/server/internal/platform/jobs"
 	"taktline/server/internal/platform/mail"
 	"taktline/server/internal/platform/module"
+	"taktline/server/internal/platform/outbox"
 )
 
+// maxMailAttemptCount ends river's retries after about 80 minutes.
 const maxMailAttemptCount = 8
 
 // mailJob carries the rendered file, so the recipient gets the document as it was when it was sent.
 type mailJob struct {
+	outbox.Origin
 	Message mail.Message `json:"message"`
 }
 
@@ -33,13 +37,13 @@ func RegisterMailWorker(host *module.Host) {
 		return
 	}
 	jobs.AddWorker(host.Jobs, river.WorkFunc(func(ctx context.Context, job *river.Job[mailJob]) error {
-		return host.Mailer.Send(ctx, job.Args.Message)
+		return outbox.Send(ctx, host, job.JobRow, job.Args.Origin, job.Args.Message)
 	}))
 }
 
-// QueueMail renders document and mails it to recipient if tx commits.
+// QueueMail renders the document of the record recordID, and mails it to recipient if tx commits.
 // Without a mailer it returns 409 mail_not_configured on the field email.
-func QueueMail(ctx context.Context, tx *database.Tx, host *module.Host, recipient string, document Document) error {
+func QueueMail(ctx context.Context, tx *database.Tx, host *module.Host, recordID uuid.UUID, recipient string, document Document) error {
 	if host.Mailer == nil {
 		return apperror.Conflict("mail_not_configured", "SMTP_URL is not set, so %s cannot be mailed", document.Number).WithField("email")
 	}
@@ -49,7 +53,8 @@ func QueueMail(ctx context.Context, tx *database.Tx, host *module.Host, recipien
 	}
 	company := document.Company
 	signature := joinNonEmpty("\n", company.Name, company.Phone, company.Email)
-	return host.Jobs.Insert(ctx, tx, mailJob{Message: mail.Message{
+	origin := outbox.Origin{CompanyID: tx.Actor.CompanyID, RecordID: recordID, SenderID: tx.Actor.UserID}
+	return host.Jobs.Insert(ctx, tx, mailJob{Origin: origin, Message: mail.Message{
 		To:      strings.TrimSpace(recipient),
 		ReplyTo: company.Email,
 		Subject: fmt.Sprintf("%s %s from %s", document.Title, document.Number, company.Name),

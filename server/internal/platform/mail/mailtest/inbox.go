@@ -7,26 +7,35 @@ import (
 	"mime/quotedprintable"
 	"net"
 	netmail "net/mail"
-	"net/textproto"
-	"strings"
+	"sync/atomic"
 	"testing"
 	"time"
 
+	"github.com/emersion/go-smtp"
 	"github.com/stretchr/testify/require"
 
 	"taktline/server/internal/platform/mail"
 )
 
 const (
+	// Sender is the address that an inbox's Mailer sends from.
+	Sender = "Taktline <taktline@test.example>"
+	// UnknownRecipient is the one address that an inbox refuses.
+	UnknownRecipient = "unknown@test.example"
+	// Password is the one password that an inbox accepts.
+	Password = "p@ss word"
+
 	receiveTimeout = 20 * time.Second
 	inboxCapacity  = 100
 )
 
-// Inbox accepts every message that its Mailer sends.
+// Inbox is an SMTP server that keeps the messages it receives.
 type Inbox struct {
 	// URL is the inbox's address as an SMTP_URL.
-	URL      string
-	Mailer   *mail.SMTP
+	URL    string
+	Mailer *mail.SMTP
+	// IsDown makes the inbox close each connection before its greeting.
+	IsDown   atomic.Bool
 	messages chan []byte
 	t        testing.TB
 }
@@ -37,24 +46,22 @@ type Message struct {
 	Body   string
 }
 
-// NewInbox listens on a free port until the test ends.
-func NewInbox(t testing.TB) *Inbox {
+// NewInbox listens on a free port until the test ends. Once options give it a TLSConfig, it offers STARTTLS and
+// requires authentication.
+func NewInbox(t testing.TB, options ...func(*smtp.Server)) *Inbox {
 	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(t, err)
-	t.Cleanup(func() { require.NoError(t, listener.Close()) })
-	smtpURL := "smtp://" + listener.Addr().String()
-	mailer, err := mail.NewSMTP(smtpURL, "Taktline <taktline@test.example>")
+	inbox := &Inbox{URL: "smtp://" + listener.Addr().String(), messages: make(chan []byte, inboxCapacity), t: t}
+	inbox.Mailer, err = mail.NewSMTP(inbox.URL, Sender)
 	require.NoError(t, err)
-	inbox := &Inbox{URL: smtpURL, Mailer: mailer, messages: make(chan []byte, inboxCapacity), t: t}
-	go func() {
-		for {
-			connection, err := listener.Accept()
-			if err != nil {
-				return
-			}
-			go inbox.serveConnection(textproto.NewConn(connection))
-		}
-	}()
+	server := smtp.NewServer(smtp.BackendFunc(func(connection *smtp.Conn) (smtp.Session, error) {
+		return &session{inbox: inbox, isAuthorized: connection.Server().TLSConfig == nil}, nil
+	}))
+	for _, option := range options {
+		option(server)
+	}
+	go func() { _ = server.Serve(faultyListener{listener, inbox}) }() // Returns when the listener closes.
+	t.Cleanup(func() { require.NoError(t, listener.Close()) })
 	return inbox
 }
 
@@ -78,27 +85,17 @@ func (i *Inbox) ReceiveMessage() Message {
 	return Message{Header: message.Header, Body: string(body)}
 }
 
-// serveConnection returns on any connection error, which the sender then reports.
-func (i *Inbox) serveConnection(connection *textproto.Conn) {
-	defer func() { _ = connection.Close() }()
-	for reply := "220 ready"; connection.PrintfLine("%s", reply) == nil; {
-		command, err := connection.ReadLine()
-		if err != nil {
-			return
+type faultyListener struct {
+	net.Listener
+	inbox *Inbox
+}
+
+func (l faultyListener) Accept() (net.Conn, error) {
+	for {
+		connection, err := l.Listener.Accept()
+		if err != nil || !l.inbox.IsDown.Load() {
+			return connection, err
 		}
-		reply = "250 ok"
-		switch strings.ToUpper(command) {
-		case "QUIT":
-			reply = "221 closing"
-		case "DATA":
-			if connection.PrintfLine("354 send the message") != nil {
-				return
-			}
-			content, err := connection.ReadDotBytes()
-			if err != nil {
-				return
-			}
-			i.messages <- content
-		}
+		_ = connection.Close() // The sender reports the failure.
 	}
 }

@@ -1,0 +1,68 @@
+package mail_test
+
+import (
+	"crypto/tls"
+	"crypto/x509"
+	"net/http/httptest"
+	"net/url"
+	"testing"
+
+	"github.com/emersion/go-smtp"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	gomail "github.com/wneessen/go-mail"
+
+	"taktline/server/internal/platform/mail"
+	"taktline/server/internal/platform/mail/mailtest"
+)
+
+// newTLSInbox returns an inbox with STARTTLS, and the client option that trusts its certificate.
+func newTLSInbox(t *testing.T) (*mailtest.Inbox, gomail.Option) {
+	certificateSource := httptest.NewTLSServer(nil)
+	certificateSource.Close()
+	roots := x509.NewCertPool()
+	roots.AddCert(certificateSource.Certificate())
+	inbox := mailtest.NewInbox(t, func(server *smtp.Server) {
+		server.TLSConfig = &tls.Config{Certificates: certificateSource.TLS.Certificates}
+	})
+	return inbox, gomail.WithTLSConfig(&tls.Config{RootCAs: roots, ServerName: "127.0.0.1"})
+}
+
+func sendWithPassword(t *testing.T, inbox *mailtest.Inbox, password string, options ...gomail.Option) error {
+	address, err := url.Parse(inbox.URL)
+	require.NoError(t, err)
+	address.User = url.UserPassword("taktline", password)
+	mailer, err := mail.NewSMTP(address.String(), mailtest.Sender, options...)
+	require.NoError(t, err)
+	return mailer.Send(t.Context(), mail.Message{To: "to@test.example", Subject: "Order"})
+}
+
+func TestSend_StartTLSAndPassword_Delivers(t *testing.T) {
+	inbox, trustOption := newTLSInbox(t)
+
+	require.NoError(t, sendWithPassword(t, inbox, mailtest.Password, trustOption))
+
+	assert.Equal(t, "Order", inbox.ReceiveMessage().Header.Get("Subject"))
+}
+
+func TestSend_WrongPassword_NamesTheCauseWithoutThePassword(t *testing.T) {
+	inbox, trustOption := newTLSInbox(t)
+
+	err := sendWithPassword(t, inbox, "mistyped", trustOption)
+
+	require.ErrorContains(t, err, "Authentication failed")
+	assert.NotContains(t, err.Error(), "mistyped")
+	assert.NotErrorIs(t, err, mail.ErrRefused)
+}
+
+func TestSend_UntrustedCertificate_Fails(t *testing.T) {
+	inbox, _ := newTLSInbox(t)
+
+	assert.ErrorContains(t, sendWithPassword(t, inbox, mailtest.Password), "certificate")
+}
+
+func TestSend_PasswordForAServerWithoutStartTLS_Fails(t *testing.T) {
+	inbox := mailtest.NewInbox(t, func(server *smtp.Server) { server.AllowInsecureAuth = true })
+
+	assert.ErrorContains(t, sendWithPassword(t, inbox, mailtest.Password), "STARTTLS")
+}
