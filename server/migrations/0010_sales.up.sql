@@ -91,6 +91,8 @@ CREATE TABLE sales_order_lines (
     -- The promised date at confirmation, which on-time delivery is measured against.
     first_promised_date date,
     qty_shipped numeric NOT NULL DEFAULT 0 CHECK (qty_shipped BETWEEN 0 AND qty),
+    -- The part of qty_shipped that left by first_promised_date.
+    qty_on_time numeric NOT NULL DEFAULT 0 CHECK (qty_on_time BETWEEN 0 AND qty_shipped),
     qty_invoiced numeric NOT NULL DEFAULT 0 CHECK (qty_invoiced BETWEEN 0 AND qty_shipped),
     -- Set by closing short or cancelling.
     closed boolean NOT NULL DEFAULT false,
@@ -116,6 +118,8 @@ CREATE TABLE shipments (
     -- Where the goods went. A later change of the customer's address leaves it as it is.
     shipping_address text NOT NULL DEFAULT '',
     at timestamptz NOT NULL,
+    -- The date of at in the site's timezone.
+    site_date date NOT NULL,
     invoice_id uuid,
     reversed_at timestamptz,
     reversal_reason text NOT NULL DEFAULT '',

@@ -33,6 +33,8 @@ CREATE TABLE purchase_order_lines (
     -- The expected date when the order was sent, which supplier on-time is measured against.
     first_expected_date date,
     qty_received numeric NOT NULL DEFAULT 0 CHECK (qty_received >= 0),
+    -- The part of qty_received that arrived by first_expected_date.
+    qty_on_time numeric NOT NULL DEFAULT 0 CHECK (qty_on_time BETWEEN 0 AND qty_received),
     -- Set by closing short or cancelling.
     closed boolean NOT NULL DEFAULT false,
     qty_open numeric NOT NULL GENERATED ALWAYS AS (
@@ -52,6 +54,8 @@ CREATE TABLE receipts (
     number text NOT NULL,
     purchase_order_id uuid NOT NULL,
     at timestamptz NOT NULL,
+    -- The date of at in the site's timezone.
+    site_date date NOT NULL,
     user_id uuid,
     reversed_at timestamptz,
     reversal_reason text NOT NULL DEFAULT '',

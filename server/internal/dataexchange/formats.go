@@ -8,7 +8,6 @@ import (
 	"taktline/server/internal/dataexchange/dataexchangeapi"
 	"taktline/server/internal/platform/access"
 	"taktline/server/internal/platform/commonapi"
-	"taktline/server/internal/platform/csvexport"
 	"taktline/server/internal/platform/database"
 )
 
@@ -54,8 +53,6 @@ type format struct {
 	tables string
 	// importRecords checks the records against the database, and writes them if the job has no errors.
 	importRecords func(ctx context.Context, tx *database.Tx, job *importJob) error
-	// exportRows returns one cell per field.
-	exportRows func(ctx context.Context, tx *database.Tx, site access.Site) ([][]csvexport.Cell, error)
 }
 
 const (
@@ -82,7 +79,7 @@ var parentSkuField = field{name: "parent_sku", isRequired: true, isKey: true, al
 var formats = map[dataexchangeapi.ImportType]format{
 	dataexchangeapi.ImportTypePartners: {
 		readPermission: commonapi.PermissionPartnerRead, writePermission: commonapi.PermissionPartnerWrite,
-		importRecords: importPartners, exportRows: exportPartners, tables: "partners",
+		importRecords: importPartners, tables: "partners",
 		fields: []field{
 			{name: "name", isRequired: true, isKey: true, aliases: "partner, company, company name, customer, supplier, vendor"},
 			{name: "kind", kind: kindChoice, aliases: "type, partner type", choices: buildChoices("customer, client", "supplier, vendor", "both")},
@@ -95,7 +92,7 @@ var formats = map[dataexchangeapi.ImportType]format{
 	},
 	dataexchangeapi.ImportTypeItems: {
 		readPermission: commonapi.PermissionItemRead, writePermission: commonapi.PermissionItemWrite,
-		importRecords: importItems, exportRows: exportItems, tables: "items",
+		importRecords: importItems, tables: "items",
 		fields: []field{
 			{name: "sku", isRequired: true, isKey: true, aliases: skuAliases},
 			{name: "name", aliases: "item name, product name, part name, description, long name, short name"},
@@ -116,7 +113,7 @@ var formats = map[dataexchangeapi.ImportType]format{
 	},
 	dataexchangeapi.ImportTypeWorkCentres: {
 		readPermission: commonapi.PermissionWoRead, writePermission: commonapi.PermissionBomWrite, needsSite: true,
-		importRecords: importWorkCentres, exportRows: exportWorkCentres, tables: "work_centres",
+		importRecords: importWorkCentres, tables: "work_centres",
 		fields: []field{
 			{name: "name", isRequired: true, isKey: true, aliases: "work centre, work center, machine"},
 			{name: "capacity_min_per_day", kind: kindInteger, isRequired: true, maximum: 1_000_000, aliases: "minutes per day, capacity"},
@@ -125,7 +122,7 @@ var formats = map[dataexchangeapi.ImportType]format{
 	},
 	dataexchangeapi.ImportTypeBomLines: {
 		readPermission: commonapi.PermissionBomRead, writePermission: commonapi.PermissionBomWrite,
-		importRecords: importBomLines, exportRows: exportBomLines, tables: "boms, bom_lines, bom_operations",
+		importRecords: importBomLines, tables: "boms, bom_lines, bom_operations",
 		fields: []field{
 			parentSkuField,
 			{name: "component_sku", isRequired: true, isKey: true, aliases: "component, child, sku, " + skuAliases},
@@ -135,7 +132,7 @@ var formats = map[dataexchangeapi.ImportType]format{
 	},
 	dataexchangeapi.ImportTypeBomOperations: {
 		readPermission: commonapi.PermissionBomRead, writePermission: commonapi.PermissionBomWrite, needsSite: true,
-		importRecords: importBomOperations, exportRows: exportBomOperations, tables: "boms, bom_lines, bom_operations",
+		importRecords: importBomOperations, tables: "boms, bom_lines, bom_operations",
 		fields: []field{
 			parentSkuField,
 			{name: "seq", kind: kindInteger, isRequired: true, isKey: true, minimum: 1, maximum: 99_999, aliases: "sequence, step, operation number"},
@@ -146,7 +143,7 @@ var formats = map[dataexchangeapi.ImportType]format{
 	},
 	dataexchangeapi.ImportTypeOpeningStock: {
 		readPermission: commonapi.PermissionStockRead, writePermission: commonapi.PermissionStockWrite, needsSite: true,
-		importRecords: importOpeningStock, exportRows: exportStock, tables: "locations, stock_totals, stock_lots",
+		importRecords: importOpeningStock, tables: "locations, stock_totals, stock_lots",
 		fields: []field{
 			{name: "sku", isRequired: true, isKey: true, aliases: skuAliases},
 			{name: "location", isKey: true, aliases: "location code, bin, shelf"},
@@ -156,7 +153,7 @@ var formats = map[dataexchangeapi.ImportType]format{
 	},
 	dataexchangeapi.ImportTypeSalesOrderLines: {
 		readPermission: commonapi.PermissionSoRead, writePermission: commonapi.PermissionSoWrite, needsSite: true,
-		importRecords: importSalesOrders, exportRows: exportSalesOrders, tables: "sales_orders, sales_order_lines",
+		importRecords: importSalesOrders, tables: "sales_orders, sales_order_lines",
 		fields: []field{
 			{name: "order_ref", isRequired: true, isKey: true, aliases: "order, order number, order no, order reference, reference"},
 			{name: "customer", isRequired: true, isKey: true, aliases: "customer name, client"},

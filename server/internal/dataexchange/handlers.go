@@ -85,10 +85,10 @@ func readParts(reader *multipart.Reader, upload *Request) error {
 }
 
 func (h handlers) GetImportTemplate(ctx context.Context, request dataexchangeapi.GetImportTemplateRequestObject) (dataexchangeapi.GetImportTemplateResponseObject, error) {
-	content, err := encodeFile(access.GetActor(ctx), formats[request.Params.Type], nil)
+	content := csvexport.NewFile(listHeader(access.GetActor(ctx), formats[request.Params.Type])).GetBytes()
 	response := dataexchangeapi.GetImportTemplate200TextCsvResponse{Body: bytes.NewReader(content), ContentLength: int64(len(content))}
 	response.Headers.ContentDisposition = csvexport.FormatDisposition(string(request.Params.Type) + "_template.csv")
-	return response, err
+	return response, nil
 }
 
 func (h handlers) GetExport(ctx context.Context, request dataexchangeapi.GetExportRequestObject) (dataexchangeapi.GetExportResponseObject, error) {

@@ -58,7 +58,7 @@ func CreateReceipt(ctx context.Context, tx *database.Tx, input api.ReceiptInput)
 	if _, err := inventory.PostStockIn(ctx, tx, posting, stockLines); err != nil {
 		return api.Receipt{}, err
 	}
-	if err := insertReceipt(ctx, tx, order, posting, stockLines, orderLines); err != nil {
+	if err := insertReceipt(ctx, tx, site, order, posting, stockLines, orderLines); err != nil {
 		return api.Receipt{}, err
 	}
 	if err := quality.RequestInspections(ctx, tx, inspections); err != nil {
@@ -146,7 +146,7 @@ func buildStockLines(
 }
 
 func insertReceipt(
-	ctx context.Context, tx *database.Tx, order db.PurchaseOrder, posting inventory.Posting,
+	ctx context.Context, tx *database.Tx, site access.Site, order db.PurchaseOrder, posting inventory.Posting,
 	stockLines []inventory.InLine, orderLines []db.ListReceivableLinesRow,
 ) error {
 	rows := db.InsertReceiptParams{
@@ -156,6 +156,7 @@ func insertReceipt(
 		Number:          posting.RefLabel,
 		PurchaseOrderID: order.ID,
 		At:              posting.At,
+		SiteDate:        site.GetDate(posting.At),
 		UserID:          optional.OmitZero(tx.Actor.UserID),
 	}
 	for index, line := range stockLines {

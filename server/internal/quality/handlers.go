@@ -139,11 +139,10 @@ func (h handlers) ExportLotTrace(ctx context.Context, request qualityapi.ExportL
 	if err != nil {
 		return nil, err
 	}
-	content, err := encodeTraceCSV(trace, access.GetActor(ctx))
 	return qualityapi.ExportLotTrace200TextCsvResponse{
-		Body:    bytes.NewReader(content),
+		Body:    bytes.NewReader(encodeTraceCSV(trace, access.GetActor(ctx))),
 		Headers: qualityapi.ExportLotTrace200ResponseHeaders{ContentDisposition: csvexport.FormatDisposition("lot-trace.csv")},
-	}, err
+	}, nil
 }
 
 func (h handlers) readLotTrace(ctx context.Context, itemID uuid.UUID, lot string) (qualityapi.LotTrace, error) {

@@ -90,8 +90,8 @@ func convertShipmentFlow(flow lotFlow, actor *access.Actor) qualityapi.AffectedS
 }
 
 // encodeTraceCSV writes one row per step. A step's date is the date at its site; a lot's own row has neither.
-func encodeTraceCSV(trace qualityapi.LotTrace, actor *access.Actor) ([]byte, error) {
-	var rows [][]csvexport.Cell
+func encodeTraceCSV(trace qualityapi.LotTrace, actor *access.Actor) []byte {
+	file := csvexport.NewFile([]string{"direction", "depth", "step", "date", "site", "record", "order", "partner", "sku", "item", "lot", "qty", "unit"})
 	for index, step := range slices.Concat(trace.Backward, trace.Forward) {
 		direction := "forward"
 		if index < len(trace.Backward) {
@@ -102,13 +102,12 @@ func encodeTraceCSV(trace qualityapi.LotTrace, actor *access.Actor) ([]byte, err
 		if step.At != nil && siteIndex >= 0 {
 			date = actor.Sites[siteIndex].GetDate(*step.At).String()
 		}
-		rows = append(rows, []csvexport.Cell{
+		file.AddRow(
 			csvexport.Text(direction), csvexport.Number(decimal.NewFromInt32(step.Depth)), csvexport.Text(string(step.Kind)),
 			csvexport.Text(date), csvexport.Text(optional.Get(step.SiteName)), csvexport.Text(optional.Get(step.Record).Label),
 			csvexport.Text(optional.Get(step.OrderNumber)), csvexport.Text(optional.Get(step.PartnerName)),
 			csvexport.Text(step.Sku), csvexport.Text(step.ItemName), csvexport.Text(step.Lot), csvexport.Number(step.Qty), csvexport.Text(step.Unit),
-		})
+		)
 	}
-	header := []string{"direction", "depth", "step", "date", "site", "record", "order", "partner", "sku", "item", "lot", "qty", "unit"}
-	return csvexport.Encode(header, rows)
+	return file.GetBytes()
 }

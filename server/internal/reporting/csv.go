@@ -1,54 +1,77 @@
 package reporting
 
 import (
+	"context"
 	"fmt"
 	"net/http"
+	"slices"
 
 	"taktline/server/internal/platform/csvexport"
+	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/optional"
 	"taktline/server/internal/reporting/reportingapi"
 )
 
+// exportBatchSize is the number of rows that an export reads at a time.
+const exportBatchSize = 10_000
+
 // csvResponse sends a report's rows as a download.
-type csvResponse struct{ report reportingapi.Report }
+type csvResponse struct {
+	fileName string
+	content  []byte
+}
 
 func (r csvResponse) VisitGetReportResponse(w http.ResponseWriter) error {
-	content, err := encodeReport(r.report)
-	if err != nil {
-		return err
-	}
 	w.Header().Set("Content-Type", "text/csv; charset=utf-8")
-	w.Header().Set("Content-Disposition", csvexport.FormatDisposition(fmt.Sprintf("%s-%s.csv", r.report.Name, r.report.To)))
-	_, err = w.Write(content)
+	w.Header().Set("Content-Disposition", csvexport.FormatDisposition(r.fileName))
+	_, err := w.Write(r.content)
 	return err
 }
 
-func encodeReport(report reportingapi.Report) ([]byte, error) {
-	defined := definitions[report.Name]
+type column struct {
+	header  string
+	isShown bool
+	getCell func(reportingapi.ReportRow) csvexport.Cell
+}
+
+func listColumns(defined definition) []column {
 	type row = reportingapi.ReportRow
-	columns := []struct {
-		header  string
-		isShown bool
-		getCell func(row) csvexport.Cell
-	}{
-		{"date", len(defined.groupings) == 0, func(r row) csvexport.Cell { return csvexport.Text(r.Date.String()) }},
+	return slices.DeleteFunc([]column{
+		{"date", defined.hasDatedRows(), func(r row) csvexport.Cell { return csvexport.Text(r.Date.String()) }},
 		{"name", true, func(r row) csvexport.Cell { return csvexport.Text(r.Label) }},
 		{"reference", true, func(r row) csvexport.Cell { return csvexport.Text(r.Reference) }},
 		{defined.amountHeader, true, func(r row) csvexport.Cell { return csvexport.Number(r.Figure.Amount) }},
 		{defined.baseHeader, defined.baseHeader != "", func(r row) csvexport.Cell { return csvexport.Number(r.Figure.Base) }},
-		{"percent", report.Unit == reportingapi.ReportUnitPercent, func(r row) csvexport.Cell { return csvexport.Number(optional.Get(r.Figure.Value)) }},
-	}
+		{"percent", defined.unit == reportingapi.ReportUnitPercent, func(r row) csvexport.Cell { return csvexport.Number(optional.Get(r.Figure.Value)) }},
+	}, func(candidate column) bool { return !candidate.isShown })
+}
 
-	var header []string
-	cells := make([][]csvexport.Cell, len(report.Data))
-	for _, column := range columns {
-		if !column.isShown {
-			continue
+func exportReport(ctx context.Context, tx *database.Tx, name reportingapi.ReportName, request reportingapi.GetReportParams) (csvResponse, error) {
+	report, err := openReport(ctx, tx, name, request)
+	if err != nil {
+		return csvResponse{}, err
+	}
+	defined := definitions[name]
+	columns := listColumns(defined)
+	header, cells := make([]string, len(columns)), make([]csvexport.Cell, len(columns))
+	for index, shown := range columns {
+		header[index] = shown.header
+	}
+	file := csvexport.NewFile(header)
+	for offset := int32(0); ; offset += exportBatchSize {
+		rows, err := report.loadRows(offset, exportBatchSize)
+		if err != nil {
+			return csvResponse{}, err
 		}
-		header = append(header, column.header)
-		for index, reportRow := range report.Data {
-			cells[index] = append(cells[index], column.getCell(reportRow))
+		for _, stored := range rows {
+			row := convertRow(defined, stored, tx.Actor)
+			for index, shown := range columns {
+				cells[index] = shown.getCell(row)
+			}
+			file.AddRow(cells...)
+		}
+		if len(rows) < exportBatchSize {
+			return csvResponse{fileName: fmt.Sprintf("%s-%s.csv", name, report.To), content: file.GetBytes()}, nil
 		}
 	}
-	return csvexport.Encode(header, cells)
 }

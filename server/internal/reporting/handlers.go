@@ -19,20 +19,18 @@ func (h handlers) GetWorkCounts(ctx context.Context, request reportingapi.GetWor
 }
 
 func (h handlers) GetReport(ctx context.Context, request reportingapi.GetReportRequestObject) (reportingapi.GetReportResponseObject, error) {
-	report, err := database.ReadSnapshot(ctx, h.DB, func(tx *database.Tx) (reportingapi.Report, error) {
-		return computeReport(ctx, tx, request.Name, request.Params)
+	return database.ReadSnapshot(ctx, h.DB, func(tx *database.Tx) (reportingapi.GetReportResponseObject, error) {
+		if optional.Get(request.Params.Format) == reportingapi.GetReportParamsFormatCsv {
+			return exportReport(ctx, tx, request.Name, request.Params)
+		}
+		report, err := getReportPage(ctx, tx, request.Name, request.Params)
+		return reportingapi.GetReport200JSONResponse(report), err
 	})
-	if err != nil {
-		return nil, err
-	}
-	if optional.Get(request.Params.Format) == reportingapi.GetReportParamsFormatCsv {
-		return csvResponse{report}, nil
-	}
-	report, err = cutReportPage(report, request.Params.Limit, request.Params.Cursor)
-	return reportingapi.GetReport200JSONResponse(report), err
 }
 
 func (h handlers) ListSearchResults(ctx context.Context, request reportingapi.ListSearchResultsRequestObject) (reportingapi.ListSearchResultsResponseObject, error) {
-	page, err := searchRecords(ctx, h.DB.Read(ctx), request.Params)
+	page, err := database.ReadSnapshot(ctx, h.DB, func(tx *database.Tx) (reportingapi.SearchResultPage, error) {
+		return searchRecords(ctx, tx, request.Params)
+	})
 	return reportingapi.ListSearchResults200JSONResponse(page), err
 }

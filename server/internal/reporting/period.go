@@ -41,6 +41,10 @@ func (p period) getPrevious() period {
 	return previous
 }
 
+func (p period) containsDate(date calendar.Date) bool {
+	return !date.Before(p.from) && !date.After(p.to)
+}
+
 func (p period) listMonthStarts() []calendar.Date {
 	var starts []calendar.Date
 	for start := getMonthStart(p.from, 0); !start.After(p.to); start = getMonthStart(start, 1) {

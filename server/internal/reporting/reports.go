@@ -4,6 +4,9 @@ import (
 	"context"
 	"slices"
 
+	"github.com/google/uuid"
+
+	"taktline/server/internal/platform/access"
 	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
@@ -13,73 +16,72 @@ import (
 	"taktline/server/internal/reporting/reportingapi"
 )
 
-// computeReport returns a report with all of its rows.
-func computeReport(ctx context.Context, tx *database.Tx, name reportingapi.ReportName, request reportingapi.GetReportParams) (reportingapi.Report, error) {
+// storedRow is a row as the database returns it. Its RowCount is that of the whole report.
+type storedRow = db.ListReportRowsRow
+
+// openedReport is a report's figures, with a function that reads its rows in the same snapshot.
+type openedReport struct {
+	reportingapi.Report
+	loadRows func(offset, limit int32) ([]storedRow, error)
+}
+
+func openReport(ctx context.Context, tx *database.Tx, name reportingapi.ReportName, request reportingapi.GetReportParams) (openedReport, error) {
 	defined := definitions[name]
 	if defined.needsCostRead && !tx.Actor.Can(commonapi.PermissionCostRead) {
-		return reportingapi.Report{}, apperror.Forbidden(commonapi.PermissionCostRead)
+		return openedReport{}, apperror.Forbidden(commonapi.PermissionCostRead)
 	}
 	if request.GroupBy != nil && !slices.Contains(defined.groupings, *request.GroupBy) {
-		return reportingapi.Report{}, apperror.Invalid("group_by", "invalid", "%s takes group_by in %v", name, defined.groupings)
+		return openedReport{}, apperror.Invalid("group_by", "invalid", "%s takes group_by in %v", name, defined.groupings)
 	}
 	covered, err := resolveScope(tx, request.SiteID)
 	if err != nil {
-		return reportingapi.Report{}, err
+		return openedReport{}, err
+	}
+	if err := useCustomPlans(ctx, tx); err != nil {
+		return openedReport{}, err
 	}
 	if name == reportingapi.ReportNameStockValue {
-		return computeStockValue(ctx, tx, covered, request)
+		return openStockValue(ctx, tx, covered, request)
 	}
+	return openPeriodReport(ctx, tx, name, covered, request)
+}
 
-	current, err := resolvePeriod(request.From, request.To, covered.today)
+// getReportPage returns a report with one page of its rows. They are computed, so the cursor holds an offset.
+func getReportPage(ctx context.Context, tx *database.Tx, name reportingapi.ReportName, request reportingapi.GetReportParams) (reportingapi.Report, error) {
+	opened, err := openReport(ctx, tx, name, request)
 	if err != nil {
 		return reportingapi.Report{}, err
 	}
-	previous := current.getPrevious()
-	filter := factFilter{ListDeliveryFactsParams: db.ListDeliveryFactsParams{
-		CompanyID: tx.Actor.CompanyID, SiteIds: covered.siteIDs, FirstDate: previous.from, LastDate: current.to, Now: tx.Now,
-	}}
-	if len(defined.groupings) > 0 {
-		filter.grouping = optional.GetOr(request.GroupBy, defined.groupings[0])
-	}
-	facts, err := defined.loadFacts(ctx, db.New(tx), filter)
+	page, err := paging.ParsePage[int32](request.Limit, request.Cursor)
 	if err != nil {
 		return reportingapi.Report{}, err
 	}
-
-	currentFacts := selectFacts(facts, current)
-	report := reportingapi.Report{
-		Name:          name,
-		Unit:          defined.unit,
-		From:          current.from,
-		To:            current.to,
-		Total:         sumFacts(defined.unit, currentFacts),
-		PreviousTotal: sumFacts(defined.unit, selectFacts(facts, previous)),
-		Points:        buildMonthlyPoints(defined.unit, current, currentFacts),
-		Data:          buildRows(defined, currentFacts, tx.Actor),
-	}
-	if name == reportingapi.ReportNameScrap {
-		shareScrapRows(&report, filter.grouping)
-	}
-	return report, nil
-}
-
-func selectFacts(facts []fact, covered period) []fact {
-	return slices.DeleteFunc(slices.Clone(facts), func(entry fact) bool {
-		return entry.Date.Before(covered.from) || entry.Date.After(covered.to)
-	})
-}
-
-// cutReportPage keeps one page of the rows. They are computed, so the cursor holds a row count.
-func cutReportPage(report reportingapi.Report, limit *int, cursor *string) (reportingapi.Report, error) {
-	page, err := paging.ParsePage[uint32](limit, cursor)
+	offset := max(optional.Get(page.AfterValue), 0)
+	rows, err := opened.loadRows(offset, page.RowLimit)
 	if err != nil {
-		return report, err
+		return reportingapi.Report{}, err
 	}
-	report.RowCount = len(report.Data)
-	skippedCount := optional.Get(page.AfterValue)
-	remaining := report.Data[min(int(skippedCount), report.RowCount):]
-	report.Data, report.NextCursor, err = paging.CutPage(page, remaining, func(reportingapi.ReportRow) paging.Key[uint32] {
-		return paging.Key[uint32]{Value: skippedCount + uint32(page.RowLimit-1)}
+	report := opened.Report
+	rows, report.NextCursor, err = paging.CutPage(page, rows, func(storedRow) paging.Key[int32] {
+		return paging.Key[int32]{Value: offset + page.RowLimit - 1}
 	})
+	report.Data = make([]reportingapi.ReportRow, len(rows))
+	for index, row := range rows {
+		report.Data[index], report.RowCount = convertRow(definitions[name], row, tx.Actor), int(row.RowCount)
+	}
 	return report, err
+}
+
+// convertRow links a row to its record only if actor may read that record.
+func convertRow(defined definition, stored storedRow, actor *access.Actor) reportingapi.ReportRow {
+	row := reportingapi.ReportRow{
+		Key: stored.Key, Label: stored.Label, Reference: stored.Reference, Figure: buildFigure(defined.unit, stored.Amount, stored.Base),
+	}
+	if recordType := commonapi.RecordType(stored.RecordType); stored.RecordID != uuid.Nil && actor.CanRead(recordType) {
+		row.RecordType, row.RecordID = &recordType, &stored.RecordID
+	}
+	if defined.hasDatedRows() {
+		row.Date = &stored.Date
+	}
+	return row
 }

@@ -57,6 +57,36 @@ func TestSalesByMonth_ComparesWithThePreviousPeriod(t *testing.T) {
 	assert.Equal(t, "9", report.PreviousTotal.Value.String())
 }
 
+func TestSalesByMonth_PagesAcrossDays_ListsEachRowOnceNewestFirst(t *testing.T) {
+	company := apptest.NewCompany(t)
+	item := createStockedItem(company, "A")
+	var expected []string
+	for _, invoiceCount := range []int{2, 3, 1} {
+		for range invoiceCount {
+			expected = slices.Insert(expected, 0, sellItem(company, item.ID, "1").Number)
+		}
+		company.Server.Clock.Advance(day)
+	}
+
+	var actual []string
+	for _, row := range listPagedRows(company.Client, "sales-by-month") {
+		actual = append(actual, row.Reference)
+	}
+
+	assert.Equal(t, expected, actual)
+}
+
+func TestSalesByMonth_RowCount_CoversEveryPage(t *testing.T) {
+	company := apptest.NewCompany(t)
+	item := createStockedItem(company, "A")
+	for range 3 {
+		sellItem(company, item.ID, "1")
+		company.Server.Clock.Advance(day)
+	}
+
+	assert.Equal(t, 3, getReport(company.Client, "sales-by-month?limit=1").RowCount)
+}
+
 func TestOnTimeDelivery_CountsPartialReversedAndOverdueLinesAsLate(t *testing.T) {
 	company := apptest.NewCompany(t)
 	item := createStockedItem(company, "A")
@@ -99,6 +129,16 @@ func TestSupplierOnTime_MeasuresAgainstTheExpectedDate(t *testing.T) {
 	company.ReceiveLine(order, 1, "5")
 
 	assert.Equal(t, "50", getReport(company.Client, "supplier-on-time").Total.Value.String())
+}
+
+func TestSupplierOnTime_ReversedReceipt_IsLate(t *testing.T) {
+	company := apptest.NewCompany(t)
+	lines := []json{apptest.BuildPurchaseLine(company.CreateItem("A").ID, "5", "1")}
+	order := company.CreateSentPurchaseOrder(company.CreatePartner("Supplier").ID, lines, json{"expected_date": company.GetDate(0)})
+	company.Post("/receipts/"+company.ReceiveLine(order, 0, "5").ID.String()+"/reverse", json{"reason": "Wrong order"}).RequireSuccess()
+	company.Server.Clock.Advance(day)
+
+	assert.Equal(t, "0", getReport(company.Client, "supplier-on-time").Total.Value.String())
 }
 
 func bookScrap(company *apptest.Company) {
@@ -224,13 +264,19 @@ func TestReports_ChartRowsAndCSVAgreeWithTheTotal(t *testing.T) {
 	}
 }
 
-func sumPagedRows(client *apptest.Client, name string) decimal.Decimal {
-	var sum decimal.Decimal
+func listPagedRows(client *apptest.Client, name string) []reportingapi.ReportRow {
+	var rows []reportingapi.ReportRow
 	for page := (reportingapi.Report{NextCursor: new("")}); page.NextCursor != nil; {
 		page = getReport(client, name+"?limit=2&cursor="+*page.NextCursor)
-		for _, row := range page.Data {
-			sum = sum.Add(row.Figure.Amount)
-		}
+		rows = append(rows, page.Data...)
+	}
+	return rows
+}
+
+func sumPagedRows(client *apptest.Client, name string) decimal.Decimal {
+	var sum decimal.Decimal
+	for _, row := range listPagedRows(client, name) {
+		sum = sum.Add(row.Figure.Amount)
 	}
 	return sum
 }

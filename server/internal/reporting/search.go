@@ -26,6 +26,9 @@ func searchRecords(ctx context.Context, tx *database.Tx, filter reportingapi.Lis
 	if err != nil {
 		return reportingapi.SearchResultPage{}, err
 	}
+	if err := useCustomPlans(ctx, tx); err != nil {
+		return reportingapi.SearchResultPage{}, err
+	}
 	readableTypes := []string{}
 	for _, recordType := range searchedTypes {
 		if tx.Actor.CanRead(recordType) {

@@ -4,8 +4,9 @@ import (
 	"context"
 	"time"
 
+	"github.com/shopspring/decimal"
+
 	"taktline/server/internal/platform/calendar"
-	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/optional"
 	"taktline/server/internal/reporting/internal/db"
@@ -16,54 +17,66 @@ const stockComparisonDays = 30
 
 var stockedItemTypes = []string{"raw", "part", "finished"}
 
-// computeStockValue values the stock at the end of the period, and compares it with the start.
-func computeStockValue(ctx context.Context, tx *database.Tx, covered scope, request reportingapi.GetReportParams) (reportingapi.Report, error) {
+// openStockValue values the stock at the end of the period, and compares it with the start.
+func openStockValue(ctx context.Context, tx *database.Tx, covered scope, request reportingapi.GetReportParams) (openedReport, error) {
 	defaultFrom := optional.GetOr(request.To, covered.today).AddDays(1 - stockComparisonDays)
 	current, err := resolvePeriod(new(optional.GetOr(request.From, defaultFrom)), request.To, covered.today)
 	if err != nil {
-		return reportingapi.Report{}, err
+		return openedReport{}, err
 	}
-	factsByType, err := loadStockFacts(ctx, tx, covered, current.to)
+	queries, atEnd := db.New(tx), buildStockFilter(tx, covered, current.to)
+	sums, err := queries.SumStockByType(ctx, db.SumStockByTypeParams(atEnd))
 	if err != nil {
-		return reportingapi.Report{}, err
+		return openedReport{}, err
 	}
-	previousFactsByType, err := loadStockFacts(ctx, tx, covered, current.from.AddDays(-1))
+	previous, err := queries.SumStock(ctx, buildStockFilter(tx, covered, current.from.AddDays(-1)))
 	if err != nil {
-		return reportingapi.Report{}, err
+		return openedReport{}, err
 	}
-	workInProgress, err := db.New(tx).GetWorkInProgressValue(ctx, db.GetWorkInProgressValueParams{
-		CompanyID: tx.Actor.CompanyID, SiteIds: covered.siteIDs, Cutoffs: covered.listDayEnds(current.to),
-	})
+	workInProgress, err := queries.GetWorkInProgressValue(ctx, db.GetWorkInProgressValueParams{CompanyID: atEnd.CompanyID, SiteIds: atEnd.SiteIds, Cutoffs: atEnd.Cutoffs})
+	if err != nil {
+		return openedReport{}, err
+	}
+	report := reportingapi.Report{
+		Name: reportingapi.ReportNameStockValue, Unit: reportingapi.ReportUnitMoney, From: current.from, To: current.to,
+		PreviousTotal: buildFigure(reportingapi.ReportUnitMoney, previous.Amount, previous.Base), WorkInProgressValue: &workInProgress,
+	}
+	report.Points, report.Total = buildStockFigures(sums)
 
-	defined := definitions[reportingapi.ReportNameStockValue]
-	report := reportingapi.Report{Name: reportingapi.ReportNameStockValue, Unit: defined.unit, From: current.from, To: current.to}
-	var facts, previousFacts []fact
-	for _, itemType := range stockedItemTypes {
-		report.Points = append(report.Points, reportingapi.ReportPoint{Key: itemType, Figure: sumFacts(defined.unit, factsByType[itemType])})
-		facts = append(facts, factsByType[itemType]...)
-		previousFacts = append(previousFacts, previousFactsByType[itemType]...)
-	}
-	report.Total, report.PreviousTotal = sumFacts(defined.unit, facts), sumFacts(defined.unit, previousFacts)
-	report.Data = buildRows(defined, facts, tx.Actor)
-	report.WorkInProgressValue = &workInProgress
-	return report, err
+	return openedReport{report, func(offset, limit int32) ([]storedRow, error) {
+		stockRows, err := queries.ListStockRows(ctx, db.ListStockRowsParams{
+			CompanyID: atEnd.CompanyID, SiteIds: atEnd.SiteIds, Cutoffs: atEnd.Cutoffs, EarliestCutoff: atEnd.EarliestCutoff,
+			LastDate: current.to, RowOffset: offset, RowLimit: limit,
+		})
+		rows := make([]storedRow, len(stockRows))
+		for index, row := range stockRows {
+			rows[index] = storedRow(row)
+		}
+		return rows, err
+	}}, nil
 }
 
-// loadStockFacts returns each item's value and quantity at the end of date, by item type.
-func loadStockFacts(ctx context.Context, tx *database.Tx, covered scope, date calendar.Date) (map[string][]fact, error) {
-	rows, err := db.New(tx).ListStockValues(ctx, db.ListStockValuesParams{
-		CompanyID: tx.Actor.CompanyID,
-		SiteIds:   covered.siteIDs,
-		Cutoffs:   covered.listDayEnds(date),
+// buildStockFilter selects the stock at the end of date.
+func buildStockFilter(tx *database.Tx, covered scope, date calendar.Date) db.SumStockParams {
+	return db.SumStockParams{
+		CompanyID: tx.Actor.CompanyID, SiteIds: covered.siteIDs, Cutoffs: covered.listDayEnds(date),
 		// No timezone ends a day before it has begun in UTC.
 		EarliestCutoff: date.StartIn(time.UTC),
-	})
-	factsByType := map[string][]fact{}
-	for _, row := range rows {
-		factsByType[row.Type] = append(factsByType[row.Type], fact{
-			Key: row.ID.String(), Label: row.Name, Reference: row.Sku,
-			RecordType: string(commonapi.RecordTypeItem), RecordID: row.ID, Amount: row.Value, Base: row.Qty,
-		})
 	}
-	return factsByType, err
+}
+
+// buildStockFigures returns one point per item type, and their total.
+func buildStockFigures(sums []db.SumStockByTypeRow) ([]reportingapi.ReportPoint, reportingapi.ReportFigure) {
+	sumsByType := map[string]db.SumStockByTypeRow{}
+	var value, qty decimal.Decimal
+	for _, sum := range sums {
+		sumsByType[sum.Type] = sum
+		value, qty = value.Add(sum.Amount), qty.Add(sum.Base)
+	}
+	var points []reportingapi.ReportPoint
+	for _, itemType := range stockedItemTypes {
+		sum := sumsByType[itemType]
+		points = append(points, reportingapi.ReportPoint{Key: itemType, Figure: buildFigure(reportingapi.ReportUnitMoney, sum.Amount, sum.Base)})
+	}
+	return points, buildFigure(reportingapi.ReportUnitMoney, value, qty)
 }

@@ -47,7 +47,8 @@ func CreateShipment(ctx context.Context, tx *database.Tx, input salesapi.Shipmen
 	if err != nil {
 		return salesapi.Shipment{}, err
 	}
-	if shipment.Number, err = numbering.TakeNumber(ctx, tx, numbering.Shipment, site.GetDate(shipment.At)); err != nil {
+	shipment.SiteDate = site.GetDate(shipment.At)
+	if shipment.Number, err = numbering.TakeNumber(ctx, tx, numbering.Shipment, shipment.SiteDate); err != nil {
 		return salesapi.Shipment{}, err
 	}
 	posting := inventory.Posting{

@@ -28,3 +28,11 @@ FROM sales_orders AS orders
 JOIN sales_order_lines AS lines ON lines.sales_order_id = orders.id
 WHERE orders.company_id = @company_id AND orders.site_id = @site_id AND orders.status <> 'cancelled'
   AND (lower(orders.customer_reference) IN (SELECT order_ref FROM order_refs) OR lower(orders.number) IN (SELECT order_ref FROM order_refs));
+
+-- name: ListWorkCentres :many
+SELECT id, name FROM work_centres WHERE company_id = @company_id AND site_id = @site_id;
+
+-- name: ListStock :many
+SELECT lots.item_id, lots.location_id, lots.lot, lots.qty
+FROM locations JOIN stock_lots AS lots ON lots.location_id = locations.id
+WHERE locations.company_id = @company_id AND locations.site_id = @site_id AND lots.is_stocked;

@@ -4,14 +4,11 @@ package csvexport
 import (
 	"bytes"
 	"encoding/csv"
-	"fmt"
 	"mime"
 	"strings"
 	"unicode"
 
 	"github.com/shopspring/decimal"
-
-	"taktline/server/internal/platform/money"
 )
 
 // Excel reads a file as UTF-8 only if it starts with a byte order mark.
@@ -46,31 +43,40 @@ func needsEscape(text string) bool {
 // Number returns a numeric cell with a decimal point and no grouping.
 func Number(number decimal.Decimal) Cell { return Cell{number.String()} }
 
-// Amount returns a numeric cell with the currency's decimal places.
-func Amount(currency money.Currency, amount decimal.Decimal) Cell {
-	return Cell{amount.StringFixed(currency.Digits)}
+// File is a UTF-8 file with a header row and CRLF line endings. It holds only the encoded bytes, and is sent once it
+// is complete, so a slow download holds no database connection and a failure never leaves a truncated file.
+type File struct {
+	content *bytes.Buffer
+	writer  *csv.Writer
+	record  []string
 }
 
-// Encode returns a UTF-8 file with a header row and CRLF line endings.
-func Encode(header []string, rows [][]Cell) ([]byte, error) {
-	records := make([][]string, 1, len(rows)+1)
-	for _, title := range header {
-		records[0] = append(records[0], Text(title).value)
-	}
-	for _, row := range rows {
-		record := make([]string, len(row))
-		for index, cell := range row {
-			record[index] = cell.value
-		}
-		records = append(records, record)
-	}
+// NewFile returns a file without rows.
+func NewFile(header []string) *File {
 	content := bytes.NewBufferString(byteOrderMark)
-	writer := csv.NewWriter(content)
-	writer.UseCRLF = true
-	if err := writer.WriteAll(records); err != nil {
-		return nil, fmt.Errorf("encode CSV: %w", err)
+	file := &File{content: content, writer: csv.NewWriter(content)}
+	file.writer.UseCRLF = true
+	titles := make([]Cell, len(header))
+	for index, title := range header {
+		titles[index] = Text(title)
 	}
-	return content.Bytes(), nil
+	file.AddRow(titles...)
+	return file
+}
+
+// AddRow appends one row.
+func (f *File) AddRow(cells ...Cell) {
+	f.record = f.record[:0]
+	for _, cell := range cells {
+		f.record = append(f.record, cell.value)
+	}
+	_ = f.writer.Write(f.record) // Writing to a bytes.Buffer cannot fail.
+}
+
+// GetBytes returns the file's content.
+func (f *File) GetBytes() []byte {
+	f.writer.Flush()
+	return f.content.Bytes()
 }
 
 // FormatDisposition returns the Content-Disposition header of a download named fileName.

@@ -7,8 +7,8 @@ WHERE lines.purchase_order_id = @order_id AND lines.company_id = @company_id;
 
 -- name: InsertReceipt :exec
 WITH receipt AS (
-    INSERT INTO receipts (id, company_id, site_id, number, purchase_order_id, at, user_id)
-    VALUES (@id, @company_id, @site_id, @number, @purchase_order_id, @at, @user_id)
+    INSERT INTO receipts (id, company_id, site_id, number, purchase_order_id, at, site_date, user_id)
+    VALUES (@id, @company_id, @site_id, @number, @purchase_order_id, @at, @site_date, @user_id)
 )
 INSERT INTO receipt_lines (company_id, receipt_id, id, purchase_order_line_id, qty, lot, location_id)
 SELECT @company_id, @id, unnest(@line_ids::uuid[]), unnest(@order_line_ids::uuid[]), unnest(@qtys::numeric[]),
@@ -18,8 +18,9 @@ SELECT @company_id, @id, unnest(@line_ids::uuid[]), unnest(@order_line_ids::uuid
 -- stay closed; on any other, a reversal or return reopens a line that was closed short.
 -- name: RefreshReceivedQty :exec
 UPDATE purchase_order_lines AS lines
-SET qty_received = (
-        SELECT coalesce(sum(receipt_lines.qty - receipt_lines.qty_returned), 0)
+SET (qty_received, qty_on_time) = (
+        SELECT coalesce(sum(receipt_lines.qty - receipt_lines.qty_returned), 0),
+               coalesce(sum(receipt_lines.qty - receipt_lines.qty_returned) FILTER (WHERE receipts.site_date <= lines.first_expected_date), 0)
         FROM receipt_lines
         JOIN receipts ON receipts.id = receipt_lines.receipt_id AND receipts.company_id = receipt_lines.company_id
         WHERE receipt_lines.purchase_order_line_id = lines.id AND receipts.reversed_at IS NULL),

@@ -47,8 +47,8 @@ SELECT * FROM shipment_lines WHERE shipment_id = @shipment_id AND company_id = @
 -- InsertShipment also adds the quantities to the order's lines, each of which appears once in order_line_ids.
 -- name: InsertShipment :exec
 WITH shipment AS (
-    INSERT INTO shipments (id, company_id, site_id, number, sales_order_id, carrier, tracking_reference, shipping_address, at)
-    SELECT @id, @company_id, @site_id, @number, @sales_order_id, @carrier, @tracking_reference, customers.delivery_address, @at
+    INSERT INTO shipments (id, company_id, site_id, number, sales_order_id, carrier, tracking_reference, shipping_address, at, site_date)
+    SELECT @id, @company_id, @site_id, @number, @sales_order_id, @carrier, @tracking_reference, customers.delivery_address, @at, @site_date::date
     FROM customer_details AS customers WHERE customers.id = @customer_id AND customers.company_id = @company_id
 ), inserted_lines AS (
     INSERT INTO shipment_lines (id, company_id, shipment_id, sales_order_line_id, qty, qty_reserved)
@@ -56,7 +56,9 @@ WITH shipment AS (
            unnest(@reserved_quantities::numeric[])
     RETURNING sales_order_line_id, qty
 )
-UPDATE sales_order_lines AS order_lines SET qty_shipped = order_lines.qty_shipped + inserted_lines.qty
+UPDATE sales_order_lines AS order_lines
+SET qty_shipped = order_lines.qty_shipped + inserted_lines.qty,
+    qty_on_time = order_lines.qty_on_time + CASE WHEN @site_date::date <= order_lines.first_promised_date THEN inserted_lines.qty ELSE 0 END
 FROM inserted_lines
 WHERE order_lines.id = inserted_lines.sales_order_line_id AND order_lines.company_id = @company_id;
 
@@ -69,9 +71,12 @@ WHERE id = @id AND company_id = @company_id;
 WITH shipment AS (
     UPDATE shipments SET reversed_at = transaction_time(), reversal_reason = @reason, version = shipments.version + 1
     WHERE shipments.id = @id AND shipments.company_id = @company_id
+    RETURNING site_date
 )
-UPDATE sales_order_lines AS order_lines SET qty_shipped = order_lines.qty_shipped - lines.qty, closed = false
-FROM shipment_lines AS lines
+UPDATE sales_order_lines AS order_lines
+SET qty_shipped = order_lines.qty_shipped - lines.qty, closed = false,
+    qty_on_time = order_lines.qty_on_time - CASE WHEN shipment.site_date <= order_lines.first_promised_date THEN lines.qty ELSE 0 END
+FROM shipment, shipment_lines AS lines
 WHERE lines.shipment_id = @id AND order_lines.id = lines.sales_order_line_id AND order_lines.company_id = @company_id;
 
 -- name: LinkShipmentsToInvoice :many

@@ -1,0 +1,78 @@
+package reporting
+
+import (
+	"context"
+	"slices"
+
+	"taktline/server/internal/platform/database"
+	"taktline/server/internal/platform/optional"
+	"taktline/server/internal/reporting/internal/db"
+	"taktline/server/internal/reporting/reportingapi"
+)
+
+// openPeriodReport opens a report that sums list_report_facts over a period.
+func openPeriodReport(
+	ctx context.Context, tx *database.Tx, name reportingapi.ReportName, covered scope, request reportingapi.GetReportParams,
+) (openedReport, error) {
+	current, err := resolvePeriod(request.From, request.To, covered.today)
+	if err != nil {
+		return openedReport{}, err
+	}
+	previous, defined := current.getPrevious(), definitions[name]
+	days, err := db.New(tx).SumFactsByDate(ctx, db.SumFactsByDateParams{
+		ReportName: string(name), CompanyID: tx.Actor.CompanyID, SiteIds: covered.siteIDs, FirstDate: previous.from, LastDate: current.to, Now: tx.Now,
+	})
+	if err != nil {
+		return openedReport{}, err
+	}
+	report := reportingapi.Report{Name: name, Unit: defined.unit, From: current.from, To: current.to, PreviousTotal: sumDays(defined.unit, days, previous)}
+	days = slices.DeleteFunc(days, func(day daySum) bool { return !current.containsDate(day.Date) })
+	report.Total, report.Points = sumDays(defined.unit, days, current), buildMonthlyPoints(defined.unit, days, current)
+
+	return openedReport{report, func(offset, limit int32) ([]storedRow, error) {
+		filter := db.ListReportRowsParams{
+			ReportName: string(name), CompanyID: tx.Actor.CompanyID, SiteIds: covered.siteIDs, FirstDate: current.from, LastDate: current.to,
+			Now: tx.Now, RowOffset: offset, RowLimit: limit,
+		}
+		if defined.hasDatedRows() {
+			return loadDatedRows(ctx, tx, filter, days)
+		}
+		filter.Grouping = string(optional.GetOr(request.GroupBy, defined.groupings[0]))
+		if name == reportingapi.ReportNameScrap {
+			return loadScrapRows(ctx, tx, filter, report.Total)
+		}
+		return db.New(tx).ListReportRows(ctx, filter)
+	}}, nil
+}
+
+// loadDatedRows reads only the days that hold the page's rows. Each fact is one row, and days is newest first.
+func loadDatedRows(ctx context.Context, tx *database.Tx, filter db.ListReportRowsParams, days []daySum) ([]storedRow, error) {
+	offset, rowCount := filter.RowOffset, int32(0)
+	for _, day := range days {
+		if rowCount <= offset {
+			filter.LastDate, filter.RowOffset = day.Date, offset-rowCount
+		}
+		if rowCount-offset < filter.RowLimit {
+			filter.FirstDate = day.Date
+		}
+		rowCount += day.FactCount
+	}
+	rows, err := db.New(tx).ListReportRows(ctx, filter)
+	for index := range rows {
+		rows[index].RowCount = rowCount
+	}
+	return rows, err
+}
+
+// loadScrapRows omits groups without scrap. Good output belongs to no reason and to only the last work centre,
+// so those rows are measured against the whole output, and their percentages add up to the total.
+func loadScrapRows(ctx context.Context, tx *database.Tx, filter db.ListReportRowsParams, total reportingapi.ReportFigure) ([]storedRow, error) {
+	filter.OmitsZeroAmounts = true
+	rows, err := db.New(tx).ListReportRows(ctx, filter)
+	if filter.Grouping != string(reportingapi.ReportGroupingItem) {
+		for index := range rows {
+			rows[index].Base = total.Base
+		}
+	}
+	return rows, err
+}
