@@ -127,6 +127,8 @@ CREATE TABLE stock_holds (
     site_id uuid NOT NULL,
     item_id uuid NOT NULL,
     lot text NOT NULL,
+    -- Where the hold quarantines and releases stock first, if it is known.
+    location_id uuid,
     qty numeric NOT NULL CHECK (qty >= 0),
     -- missing_qty is held stock that counts did not find. It is held again if it is found.
     missing_qty numeric NOT NULL DEFAULT 0 CHECK (missing_qty >= 0),

@@ -61,7 +61,7 @@ func ReleaseHolds(ctx context.Context, tx *database.Tx, refID uuid.UUID) error {
 		return err
 	}
 	for _, position := range set.positions {
-		position.EndHolds(refID)
+		position.ReleaseHolds(refID)
 	}
 	return set.save(ctx)
 }
@@ -80,9 +80,9 @@ func ReassignHolds(ctx context.Context, tx *database.Tx, fromRefID uuid.UUID, to
 			if maxQty != nil {
 				qty = decimal.Min(qty, maxQty.Sub(reassignedQty))
 			}
-			position.AddHold(key, qty, uuid.Nil)
+			position.AddHold(key, qty, hold.LocationID)
 			if maxQty == nil {
-				position.InheritCountDifferences(key, hold.HoldQtys)
+				position.InheritCountDifferences(key, hold.HoldState)
 			}
 			reassignedQty = reassignedQty.Add(qty)
 		}

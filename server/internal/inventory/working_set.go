@@ -12,6 +12,7 @@ import (
 	"taktline/server/internal/inventory/internal/ledger"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
+	"taktline/server/internal/platform/optional"
 )
 
 type positionKey struct{ itemID, siteID uuid.UUID }
@@ -120,8 +121,8 @@ func (s *workingSet) loadHolds(ctx context.Context, scope db.ListStockedLotsPara
 		if row.IsWholeLot {
 			position.WholeLotHolds = append(position.WholeLotHolds, key)
 		} else {
-			qtys := ledger.HoldQtys{Qty: row.Qty, MissingQty: row.MissingQty, SurplusQty: row.SurplusQty}
-			position.Holds = append(position.Holds, &ledger.Hold{HoldKey: key, HoldQtys: qtys, Stored: qtys})
+			state := ledger.HoldState{LocationID: optional.Get(row.LocationID), Qty: row.Qty, MissingQty: row.MissingQty, SurplusQty: row.SurplusQty}
+			position.Holds = append(position.Holds, &ledger.Hold{HoldKey: key, HoldState: state, Stored: state})
 		}
 	}
 	return err

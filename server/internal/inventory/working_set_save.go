@@ -132,6 +132,7 @@ func (s *workingSet) saveHolds(ctx context.Context) error {
 			rows.Qtys = append(rows.Qtys, hold.Qty)
 			rows.MissingQtys = append(rows.MissingQtys, hold.MissingQty)
 			rows.SurplusQtys = append(rows.SurplusQtys, hold.SurplusQty)
+			rows.LocationIds = append(rows.LocationIds, hold.LocationID)
 		}
 	}
 	if len(rows.ItemIds) == 0 {

@@ -166,3 +166,15 @@ func TestCreateOperationLog_MaterialRecalledAfterRelease_QuarantinesTheOutput(t 
 
 	assert.Equal(t, "10", plant.GetItem(plant.wheelID).QuarantineQty.String())
 }
+
+func TestCreateOperationLog_InspectionOfLaterOutput_QuarantinesItAtItsOwnLocation(t *testing.T) {
+	plant := newPlant(t, "20")
+	released := plant.ReleaseWorkOrder(plant.wheelID, "10")
+	plant.BookOperation(released, "pause", "6", apptest.JSON{"location_id": plant.CreateLocation("SHELF").ID})
+
+	plant.BookOperation(released, "complete", "4", apptest.JSON{"request_inspection": true})
+
+	lots := plant.ListStockLots(plant.wheelID)
+	assert.Len(t, lots, 2)
+	assert.Equal(t, "DEFAULT quarantine", lots[1].LocationCode+" "+string(lots[1].Status))
+}

@@ -72,20 +72,22 @@ func (o *order) postOutput(ctx context.Context, tx *database.Tx, log db.Operatio
 		LineID: log.ID, ItemID: o.ItemID, LocationID: optional.Get(input.LocationID), Lot: log.Lot,
 		Qty: log.GoodQty, Value: new(log.MaterialValue.Add(log.RoutingCost)),
 	}
-	var inspections []quality.InspectionRequest
-	if optional.Get(input.RequestInspection) {
-		inspections = []quality.InspectionRequest{{
-			SiteID: o.SiteID, ItemID: o.ItemID, Lot: log.Lot, Qty: log.GoodQty,
-			RefType: commonapi.RecordTypeWorkOrder, RefID: o.ID, RefLineID: log.ID,
-		}}
-	} else {
+	needsInspection := optional.Get(input.RequestInspection)
+	if !needsInspection {
 		line.ReserveFor = reservation
 	}
-	if _, err := inventory.PostStockIn(ctx, tx, o.buildPosting(inventory.ReasonOutput, log.At), []inventory.InLine{line}); err != nil {
+	moves, err := inventory.PostStockIn(ctx, tx, o.buildPosting(inventory.ReasonOutput, log.At), []inventory.InLine{line})
+	if err != nil {
 		return err
 	}
-	if err := quality.RequestInspections(ctx, tx, inspections); err != nil {
-		return err
+	if needsInspection && len(moves) > 0 {
+		err := quality.RequestInspections(ctx, tx, []quality.InspectionRequest{{
+			SiteID: o.SiteID, ItemID: o.ItemID, LocationID: moves[0].LocationID, Lot: log.Lot, Qty: log.GoodQty,
+			RefType: commonapi.RecordTypeWorkOrder, RefID: o.ID, RefLineID: log.ID,
+		}})
+		if err != nil {
+			return err
+		}
 	}
 	return quality.HoldRecalledStock(ctx, tx, o.ID)
 }

@@ -136,7 +136,7 @@ func buildStockLines(
 		}
 		if !orderLine.IsService && optional.Get(input.RequestInspection) {
 			inspections = append(inspections, quality.InspectionRequest{
-				SiteID: site.ID, ItemID: line.ItemID, Lot: line.Lot, Qty: line.Qty,
+				SiteID: site.ID, ItemID: line.ItemID, LocationID: line.LocationID, Lot: line.Lot, Qty: line.Qty,
 				RefType: posting.RefType, RefID: posting.RefID, RefLineID: line.LineID,
 			})
 		}

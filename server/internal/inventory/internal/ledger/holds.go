@@ -25,13 +25,15 @@ type HoldKey struct {
 // so stock that two records hold stays quarantined until both release it.
 type Hold struct {
 	HoldKey
-	HoldQtys
-	Stored HoldQtys
+	HoldState
+	Stored HoldState
 }
 
-// HoldQtys are the quantities of a hold.
-type HoldQtys struct {
-	Qty decimal.Decimal
+// HoldState is the part of a hold that changes.
+type HoldState struct {
+	// LocationID is where the hold quarantines and releases stock first. It is uuid.Nil for the oldest stock.
+	LocationID uuid.UUID
+	Qty        decimal.Decimal
 	// MissingQty is held stock that counts did not find.
 	MissingQty decimal.Decimal
 	// SurplusQty is the part of Qty that counts found before they missed it at its book location.
@@ -40,24 +42,32 @@ type HoldQtys struct {
 
 // IsChanged reports whether the hold differs from what is stored.
 func (h *Hold) IsChanged() bool {
-	return !h.Qty.Equal(h.Stored.Qty) || !h.MissingQty.Equal(h.Stored.MissingQty) || !h.SurplusQty.Equal(h.Stored.SurplusQty)
+	return h.LocationID != h.Stored.LocationID ||
+		!h.Qty.Equal(h.Stored.Qty) || !h.MissingQty.Equal(h.Stored.MissingQty) || !h.SurplusQty.Equal(h.Stored.SurplusQty)
 }
 
 // AddHold quarantines qty more of a lot code, at preferredLocationID first.
 func (p *Position) AddHold(key HoldKey, qty decimal.Decimal, preferredLocationID uuid.UUID) {
 	hold := p.ensureHold(key)
-	hold.Qty = hold.Qty.Add(qty)
+	hold.Qty, hold.LocationID = hold.Qty.Add(qty), preferredLocationID
 	p.settleQuarantine(key.Lot, preferredLocationID)
 }
 
-// EndHolds sets the holds of refID to 0, and returns them as they were.
+// ReleaseHolds ends the holds of refID, and releases their stock.
+func (p *Position) ReleaseHolds(refID uuid.UUID) {
+	for _, hold := range p.EndHolds(refID) {
+		p.settleQuarantine(hold.Lot, hold.LocationID)
+	}
+}
+
+// EndHolds sets the holds of refID to 0, and returns them as they were. Their stock is still quarantined.
 func (p *Position) EndHolds(refID uuid.UUID) []Hold {
 	p.WholeLotHolds = slices.DeleteFunc(p.WholeLotHolds, func(key HoldKey) bool { return key.Ref.ID == refID })
 	var ended []Hold
 	for _, hold := range p.Holds {
 		if hold.Ref.ID == refID && hold.Qty.Add(hold.MissingQty).IsPositive() {
 			ended = append(ended, *hold)
-			hold.HoldQtys = HoldQtys{}
+			hold.HoldState = HoldState{}
 		}
 	}
 	return ended
@@ -98,9 +108,18 @@ func (p *Position) shrinkHolds(code string, removedQty decimal.Decimal) []Hold {
 		lostQty := decimal.Max(decimal.Min(hold.Qty, excessQty), hold.Qty.Sub(lotQty))
 		hold.Qty, excessQty = hold.Qty.Sub(lostQty), clampToZero(excessQty.Sub(lostQty))
 		hold.SurplusQty = decimal.Min(hold.SurplusQty, hold.Qty)
-		losses = append(losses, Hold{HoldKey: hold.HoldKey, HoldQtys: HoldQtys{Qty: lostQty}})
+		losses = append(losses, Hold{HoldKey: hold.HoldKey, HoldState: HoldState{Qty: lostQty}})
 	}
 	return losses
+}
+
+// relocateHolds follows the last quarantined stock of source to another location of the site.
+func (p *Position) relocateHolds(source *Lot, targetLocationID uuid.UUID) {
+	for _, hold := range p.Holds {
+		if hold.Lot == source.Code && hold.LocationID == source.LocationID && source.QuarantineQty.IsZero() {
+			hold.LocationID = targetLocationID
+		}
+	}
 }
 
 func (p *Position) settleHolds() {
@@ -114,8 +133,7 @@ func (p *Position) settleHolds() {
 
 // settleQuarantine caps the holds of a lot code and spreads their sum over its locations.
 func (p *Position) settleQuarantine(code string, preferredLocationID uuid.UUID) {
-	lots := p.listLots(uuid.Nil, code)
-	lotQty, quarantineQty := sumLots(lots)
+	lotQty, quarantineQty := sumLots(p.listLots(uuid.Nil, code))
 	var heldQty decimal.Decimal
 	for _, hold := range p.Holds {
 		if hold.Lot == code {
@@ -125,7 +143,7 @@ func (p *Position) settleQuarantine(code string, preferredLocationID uuid.UUID) 
 		}
 	}
 	changeQty := decimal.Min(heldQty, lotQty).Sub(quarantineQty)
-	for _, lot := range slices.Concat(p.listLots(preferredLocationID, code), lots) {
+	for _, lot := range p.listLotsPreferring(preferredLocationID, code) {
 		stepQty := decimal.Max(decimal.Min(changeQty, lot.GetUsableQty()), lot.QuarantineQty.Neg())
 		if !stepQty.IsZero() {
 			lot.QuarantineQty, lot.IsChanged = lot.QuarantineQty.Add(stepQty), true

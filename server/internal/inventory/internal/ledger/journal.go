@@ -120,7 +120,7 @@ func (j *Journal) adjustAtValue(origin Origin, position *Position, lot *Lot, var
 func (j *Journal) RemoveHeld(origin Origin, position *Position, refID uuid.UUID, unitValue *decimal.Decimal) {
 	for _, hold := range position.EndHolds(refID) {
 		remainingQty := hold.Qty
-		for _, lot := range position.listLots(uuid.Nil, hold.Lot) {
+		for _, lot := range position.listLotsPreferring(hold.LocationID, hold.Lot) {
 			qty := decimal.Min(remainingQty, lot.QuarantineQty)
 			if !qty.IsPositive() {
 				continue

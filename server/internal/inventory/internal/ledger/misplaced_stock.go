@@ -6,7 +6,7 @@ import (
 )
 
 // InheritCountDifferences gives the hold of key the missing and surplus quantities of an ended hold.
-func (p *Position) InheritCountDifferences(key HoldKey, ended HoldQtys) {
+func (p *Position) InheritCountDifferences(key HoldKey, ended HoldState) {
 	hold := p.ensureHold(key)
 	hold.MissingQty, hold.SurplusQty = hold.MissingQty.Add(ended.MissingQty), hold.SurplusQty.Add(ended.SurplusQty)
 }

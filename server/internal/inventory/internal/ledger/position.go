@@ -77,6 +77,13 @@ func (p *Position) listLots(locationID uuid.UUID, code string) []*Lot {
 	return lots
 }
 
+// listLotsPreferring returns the lots of a code: the one at locationID, then the others, oldest first.
+func (p *Position) listLotsPreferring(locationID uuid.UUID, code string) []*Lot {
+	preferred := p.listLots(locationID, code)
+	others := slices.DeleteFunc(p.listLots(uuid.Nil, code), func(lot *Lot) bool { return slices.Contains(preferred, lot) })
+	return append(preferred, others...)
+}
+
 // GetQuarantineQty returns the quarantined quantity of all lots.
 func (p *Position) GetQuarantineQty() decimal.Decimal {
 	_, quarantineQty := sumLots(p.Lots)

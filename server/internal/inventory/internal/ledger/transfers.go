@@ -73,11 +73,14 @@ func carryStock(source, target *Position, part portion, targetLot *Lot, value de
 	targetLot.limitReceivedAt(part.lot.ReceivedAt)
 	targetLot.QuarantineQty = targetLot.QuarantineQty.Add(part.heldQty)
 	if source == target {
+		source.relocateHolds(part.lot, targetLot.LocationID)
 		return decimal.Zero
 	}
 	for _, loss := range source.shrinkHolds(part.lot.Code, part.heldQty) {
-		hold := target.ensureHold(loss.HoldKey)
-		hold.Qty = hold.Qty.Add(loss.Qty)
+		if loss.Qty.IsPositive() {
+			hold := target.ensureHold(loss.HoldKey)
+			hold.Qty, hold.LocationID = hold.Qty.Add(loss.Qty), targetLot.LocationID
+		}
 	}
 	return value
 }
