@@ -3,7 +3,10 @@ package faults
 import (
 	"context"
 	"net/http"
+	"net/http/httptest"
+	"slices"
 	"sync"
+	"sync/atomic"
 	"testing"
 	"time"
 
@@ -16,12 +19,13 @@ import (
 	"taktline/server/internal/apptest"
 )
 
-const hubTimeout = 30 * time.Second
+const eventTimeout = 30 * time.Second
 
 // startTwoProcesses returns one admin's clients of two processes on one database.
 func startTwoProcesses(t *testing.T) [2]*blackbox.Client {
 	t.Parallel()
 	installation := blackbox.Install(t)
+	installation.Variables = []string{"WEBHOOK_ALLOWED_NETWORKS=127.0.0.1/32"}
 	first := blackbox.Onboard(t, installation.Start())
 	t.Cleanup(installation.RequireInvariants)
 	return [2]*blackbox.Client{first, first.ConnectTo(installation.Start())}
@@ -49,11 +53,7 @@ func buildOrders(client *blackbox.Client, itemID string, orderCount int) []json 
 		"promised_date": time.Now().Format(time.DateOnly),
 		"lines":         []json{{"item_id": itemID, "qty": "1", "price": "5"}},
 	}
-	orders := make([]json, orderCount)
-	for index := range orders {
-		orders[index] = order
-	}
-	return orders
+	return slices.Repeat([]json{order}, orderCount)
 }
 
 func TestTwoProcesses_AssignNoNumberTwice(t *testing.T) {
@@ -86,9 +86,35 @@ func TestTwoProcesses_DoNotOversell(t *testing.T) {
 	assert.Equal(t, map[int]int{http.StatusCreated: 7, http.StatusConflict: 13}, countsByStatus)
 }
 
+func TestTwoProcesses_RunEachBackgroundJobOnce(t *testing.T) {
+	clients := startTwoProcesses(t)
+	var requestCount atomic.Int32
+	receiver := httptest.NewServer(http.HandlerFunc(func(http.ResponseWriter, *http.Request) { requestCount.Add(1) }))
+	defer receiver.Close()
+	webhookID := clients[0].Create("/webhooks", json{"url": receiver.URL, "events": []string{"sales_order.created"}})
+	orders := buildOrders(clients[0], createStockedItem(clients[0], "1"), 30)
+
+	postConcurrently(t, clients, "/sales-orders", orders)
+
+	require.Eventually(t, func() bool {
+		return len(clients[0].Get("/webhook-deliveries?webhook_id="+webhookID).Get(`data.#(status=="delivered")#`).Array()) == len(orders)
+	}, eventTimeout, retryInterval)
+	assert.EqualValues(t, len(orders), requestCount.Load())
+}
+
+func TestTwoProcesses_OpenOneJobForADuePlan(t *testing.T) {
+	clients := startTwoProcesses(t)
+	assetID := clients[0].Create("/assets", json{"site_id": clients[0].GetSiteID(), "name": "Saw"})
+	clients[0].Create("/maintenance-plans", json{"asset_id": assetID, "title": "Oil", "interval_hours": "100"})
+
+	postConcurrently(t, clients, "/meter-readings", slices.Repeat([]json{{"asset_id": assetID, "run_hours": "150"}}, 10))
+
+	assert.Len(t, clients[1].Get("/maintenance-jobs").Get("data").Array(), 1)
+}
+
 func TestTwoProcesses_BothAnnounceAChange(t *testing.T) {
 	clients := startTwoProcesses(t)
-	ctx, cancel := context.WithTimeout(t.Context(), hubTimeout)
+	ctx, cancel := context.WithTimeout(t.Context(), eventTimeout)
 	defer cancel()
 	firstHub, secondHub := clients[0].OpenHub(), clients[1].OpenHub()
 

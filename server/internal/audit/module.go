@@ -13,12 +13,6 @@ type handlers struct{ *module.Host }
 
 // Register adds the module to host.
 func Register(host *module.Host) {
-	server := auditapi.NewStrictHandlerWithOptions(handlers{host}, nil, auditapi.StrictHTTPServerOptions{
-		RequestErrorHandlerFunc:  httpserver.WriteDecodingError,
-		ResponseErrorHandlerFunc: httpserver.WriteError,
-	})
-	auditapi.HandlerWithOptions(server, auditapi.StdHTTPServerOptions{
-		BaseRouter:       host.Router,
-		ErrorHandlerFunc: httpserver.WriteDecodingError,
-	})
+	server := auditapi.NewStrictHandlerWithOptions(handlers{host}, nil, httpserver.StrictOptions)
+	auditapi.HandlerWithOptions(server, auditapi.StdHTTPServerOptions{BaseRouter: host.Router, ErrorHandlerFunc: httpserver.WriteDecodingError})
 }

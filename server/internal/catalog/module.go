@@ -13,12 +13,6 @@ type handlers struct{ *module.Host }
 
 // Register adds the module to host.
 func Register(host *module.Host) {
-	server := catalogapi.NewStrictHandlerWithOptions(handlers{host}, nil, catalogapi.StrictHTTPServerOptions{
-		RequestErrorHandlerFunc:  httpserver.WriteDecodingError,
-		ResponseErrorHandlerFunc: httpserver.WriteError,
-	})
-	catalogapi.HandlerWithOptions(server, catalogapi.StdHTTPServerOptions{
-		BaseRouter:       host.Router,
-		ErrorHandlerFunc: httpserver.WriteDecodingError,
-	})
+	server := catalogapi.NewStrictHandlerWithOptions(handlers{host}, nil, httpserver.StrictOptions)
+	catalogapi.HandlerWithOptions(server, catalogapi.StdHTTPServerOptions{BaseRouter: host.Router, ErrorHandlerFunc: httpserver.WriteDecodingError})
 }

@@ -13,12 +13,6 @@ type handlers struct{ *module.Host }
 
 // Register adds the module to host.
 func Register(host *module.Host) {
-	server := dataexchangeapi.NewStrictHandlerWithOptions(handlers{host}, nil, dataexchangeapi.StrictHTTPServerOptions{
-		RequestErrorHandlerFunc:  httpserver.WriteDecodingError,
-		ResponseErrorHandlerFunc: httpserver.WriteError,
-	})
-	dataexchangeapi.HandlerWithOptions(server, dataexchangeapi.StdHTTPServerOptions{
-		BaseRouter:       host.Router,
-		ErrorHandlerFunc: httpserver.WriteDecodingError,
-	})
+	server := dataexchangeapi.NewStrictHandlerWithOptions(handlers{host}, nil, httpserver.StrictOptions)
+	dataexchangeapi.HandlerWithOptions(server, dataexchangeapi.StdHTTPServerOptions{BaseRouter: host.Router, ErrorHandlerFunc: httpserver.WriteDecodingError})
 }

@@ -13,12 +13,6 @@ type handlers struct{ *module.Host }
 
 // Register adds the module to host.
 func Register(host *module.Host) {
-	server := documentsapi.NewStrictHandlerWithOptions(handlers{host}, nil, documentsapi.StrictHTTPServerOptions{
-		RequestErrorHandlerFunc:  httpserver.WriteDecodingError,
-		ResponseErrorHandlerFunc: httpserver.WriteError,
-	})
-	documentsapi.HandlerWithOptions(server, documentsapi.StdHTTPServerOptions{
-		BaseRouter:       host.Router,
-		ErrorHandlerFunc: httpserver.WriteDecodingError,
-	})
+	server := documentsapi.NewStrictHandlerWithOptions(handlers{host}, nil, httpserver.StrictOptions)
+	documentsapi.HandlerWithOptions(server, documentsapi.StdHTTPServerOptions{BaseRouter: host.Router, ErrorHandlerFunc: httpserver.WriteDecodingError})
 }

@@ -13,12 +13,6 @@ type handlers struct{ *module.Host }
 
 // Register adds the module to host.
 func Register(host *module.Host) {
-	server := engineeringapi.NewStrictHandlerWithOptions(handlers{host}, nil, engineeringapi.StrictHTTPServerOptions{
-		RequestErrorHandlerFunc:  httpserver.WriteDecodingError,
-		ResponseErrorHandlerFunc: httpserver.WriteError,
-	})
-	engineeringapi.HandlerWithOptions(server, engineeringapi.StdHTTPServerOptions{
-		BaseRouter:       host.Router,
-		ErrorHandlerFunc: httpserver.WriteDecodingError,
-	})
+	server := engineeringapi.NewStrictHandlerWithOptions(handlers{host}, nil, httpserver.StrictOptions)
+	engineeringapi.HandlerWithOptions(server, engineeringapi.StdHTTPServerOptions{BaseRouter: host.Router, ErrorHandlerFunc: httpserver.WriteDecodingError})
 }

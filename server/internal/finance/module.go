@@ -13,12 +13,6 @@ type handlers struct{ *module.Host }
 
 // Register adds the module to host.
 func Register(host *module.Host) {
-	server := financeapi.NewStrictHandlerWithOptions(handlers{host}, nil, financeapi.StrictHTTPServerOptions{
-		RequestErrorHandlerFunc:  httpserver.WriteDecodingError,
-		ResponseErrorHandlerFunc: httpserver.WriteError,
-	})
-	financeapi.HandlerWithOptions(server, financeapi.StdHTTPServerOptions{
-		BaseRouter:       host.Router,
-		ErrorHandlerFunc: httpserver.WriteDecodingError,
-	})
+	server := financeapi.NewStrictHandlerWithOptions(handlers{host}, nil, httpserver.StrictOptions)
+	financeapi.HandlerWithOptions(server, financeapi.StdHTTPServerOptions{BaseRouter: host.Router, ErrorHandlerFunc: httpserver.WriteDecodingError})
 }

@@ -17,12 +17,6 @@ func Register(host *module.Host) {
 	jobs.AddWorker(host.Jobs, &linkMailWorker{host: host})
 	host.Jobs.AddCleanup(deleteExpiredCredentials)
 
-	server := identityapi.NewStrictHandlerWithOptions(handlers{host}, []identityapi.StrictMiddlewareFunc{addClientAddress}, identityapi.StrictHTTPServerOptions{
-		RequestErrorHandlerFunc:  httpserver.WriteDecodingError,
-		ResponseErrorHandlerFunc: httpserver.WriteError,
-	})
-	identityapi.HandlerWithOptions(server, identityapi.StdHTTPServerOptions{
-		BaseRouter:       host.Router,
-		ErrorHandlerFunc: httpserver.WriteDecodingError,
-	})
+	server := identityapi.NewStrictHandlerWithOptions(handlers{host}, []identityapi.StrictMiddlewareFunc{addClientAddress}, httpserver.StrictOptions)
+	identityapi.HandlerWithOptions(server, identityapi.StdHTTPServerOptions{BaseRouter: host.Router, ErrorHandlerFunc: httpserver.WriteDecodingError})
 }

@@ -13,12 +13,6 @@ type handlers struct{ *module.Host }
 
 // Register adds the module to host.
 func Register(host *module.Host) {
-	server := inventoryapi.NewStrictHandlerWithOptions(handlers{host}, nil, inventoryapi.StrictHTTPServerOptions{
-		RequestErrorHandlerFunc:  httpserver.WriteDecodingError,
-		ResponseErrorHandlerFunc: httpserver.WriteError,
-	})
-	inventoryapi.HandlerWithOptions(server, inventoryapi.StdHTTPServerOptions{
-		BaseRouter:       host.Router,
-		ErrorHandlerFunc: httpserver.WriteDecodingError,
-	})
+	server := inventoryapi.NewStrictHandlerWithOptions(handlers{host}, nil, httpserver.StrictOptions)
+	inventoryapi.HandlerWithOptions(server, inventoryapi.StdHTTPServerOptions{BaseRouter: host.Router, ErrorHandlerFunc: httpserver.WriteDecodingError})
 }

@@ -25,12 +25,6 @@ func Register(host *module.Host) {
 	jobs.AddWorker(host.Jobs, &evaluationWorker{db: host.DB})
 	host.Jobs.Schedule(evaluationInterval, evaluationArguments{})
 
-	server := maintenanceapi.NewStrictHandlerWithOptions(handlers{host}, nil, maintenanceapi.StrictHTTPServerOptions{
-		RequestErrorHandlerFunc:  httpserver.WriteDecodingError,
-		ResponseErrorHandlerFunc: httpserver.WriteError,
-	})
-	maintenanceapi.HandlerWithOptions(server, maintenanceapi.StdHTTPServerOptions{
-		BaseRouter:       host.Router,
-		ErrorHandlerFunc: httpserver.WriteDecodingError,
-	})
+	server := maintenanceapi.NewStrictHandlerWithOptions(handlers{host}, nil, httpserver.StrictOptions)
+	maintenanceapi.HandlerWithOptions(server, maintenanceapi.StdHTTPServerOptions{BaseRouter: host.Router, ErrorHandlerFunc: httpserver.WriteDecodingError})
 }

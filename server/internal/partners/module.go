@@ -13,12 +13,6 @@ type handlers struct{ *module.Host }
 
 // Register adds the module to host.
 func Register(host *module.Host) {
-	server := partnersapi.NewStrictHandlerWithOptions(handlers{host}, nil, partnersapi.StrictHTTPServerOptions{
-		RequestErrorHandlerFunc:  httpserver.WriteDecodingError,
-		ResponseErrorHandlerFunc: httpserver.WriteError,
-	})
-	partnersapi.HandlerWithOptions(server, partnersapi.StdHTTPServerOptions{
-		BaseRouter:       host.Router,
-		ErrorHandlerFunc: httpserver.WriteDecodingError,
-	})
+	server := partnersapi.NewStrictHandlerWithOptions(handlers{host}, nil, httpserver.StrictOptions)
+	partnersapi.HandlerWithOptions(server, partnersapi.StdHTTPServerOptions{BaseRouter: host.Router, ErrorHandlerFunc: httpserver.WriteDecodingError})
 }

@@ -14,12 +14,6 @@ type handlers struct{ *module.Host }
 // Register adds the module to host.
 func Register(host *module.Host) {
 	host.DB.Subscribe(reserveInspectedOutput)
-	server := productionapi.NewStrictHandlerWithOptions(handlers{host}, nil, productionapi.StrictHTTPServerOptions{
-		RequestErrorHandlerFunc:  httpserver.WriteDecodingError,
-		ResponseErrorHandlerFunc: httpserver.WriteError,
-	})
-	productionapi.HandlerWithOptions(server, productionapi.StdHTTPServerOptions{
-		BaseRouter:       host.Router,
-		ErrorHandlerFunc: httpserver.WriteDecodingError,
-	})
+	server := productionapi.NewStrictHandlerWithOptions(handlers{host}, nil, httpserver.StrictOptions)
+	productionapi.HandlerWithOptions(server, productionapi.StdHTTPServerOptions{BaseRouter: host.Router, ErrorHandlerFunc: httpserver.WriteDecodingError})
 }

@@ -13,12 +13,6 @@ type handlers struct{ *module.Host }
 
 // Register adds the module to host.
 func Register(host *module.Host) {
-	server := provisioningapi.NewStrictHandlerWithOptions(handlers{host}, nil, provisioningapi.StrictHTTPServerOptions{
-		RequestErrorHandlerFunc:  httpserver.WriteDecodingError,
-		ResponseErrorHandlerFunc: httpserver.WriteError,
-	})
-	provisioningapi.HandlerWithOptions(server, provisioningapi.StdHTTPServerOptions{
-		BaseRouter:       host.Router,
-		ErrorHandlerFunc: httpserver.WriteDecodingError,
-	})
+	server := provisioningapi.NewStrictHandlerWithOptions(handlers{host}, nil, httpserver.StrictOptions)
+	provisioningapi.HandlerWithOptions(server, provisioningapi.StdHTTPServerOptions{BaseRouter: host.Router, ErrorHandlerFunc: httpserver.WriteDecodingError})
 }

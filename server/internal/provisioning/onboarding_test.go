@@ -53,7 +53,7 @@ func TestCreateCompany_EmailOfAnotherCompany_NamesTheField(t *testing.T) {
 func TestCreateCompany_InvalidValue_NamesTheField(t *testing.T) {
 	client := newSingleCompanyServer(t)
 	invalidValues := map[string]string{
-		"currency": "ABC", "timezone": "Mars/Olympus", "company_name": " ", "password": strings.Repeat("é", 40),
+		"currency": "DEM", "timezone": "Mars/Olympus", "company_name": " ", "password": strings.Repeat("é", 40),
 	}
 
 	for field, value := range invalidValues {

@@ -13,12 +13,6 @@ type handlers struct{ *module.Host }
 
 // Register adds the module to host.
 func Register(host *module.Host) {
-	server := purchasingapi.NewStrictHandlerWithOptions(handlers{host}, nil, purchasingapi.StrictHTTPServerOptions{
-		RequestErrorHandlerFunc:  httpserver.WriteDecodingError,
-		ResponseErrorHandlerFunc: httpserver.WriteError,
-	})
-	purchasingapi.HandlerWithOptions(server, purchasingapi.StdHTTPServerOptions{
-		BaseRouter:       host.Router,
-		ErrorHandlerFunc: httpserver.WriteDecodingError,
-	})
+	server := purchasingapi.NewStrictHandlerWithOptions(handlers{host}, nil, httpserver.StrictOptions)
+	purchasingapi.HandlerWithOptions(server, purchasingapi.StdHTTPServerOptions{BaseRouter: host.Router, ErrorHandlerFunc: httpserver.WriteDecodingError})
 }

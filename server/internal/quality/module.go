@@ -20,12 +20,6 @@ type handlers struct{ *module.Host }
 // Register adds the module to host.
 func Register(host *module.Host) {
 	host.DB.Subscribe(completeReworkOfTasks)
-	server := qualityapi.NewStrictHandlerWithOptions(handlers{host}, nil, qualityapi.StrictHTTPServerOptions{
-		RequestErrorHandlerFunc:  httpserver.WriteDecodingError,
-		ResponseErrorHandlerFunc: httpserver.WriteError,
-	})
-	qualityapi.HandlerWithOptions(server, qualityapi.StdHTTPServerOptions{
-		BaseRouter:       host.Router,
-		ErrorHandlerFunc: httpserver.WriteDecodingError,
-	})
+	server := qualityapi.NewStrictHandlerWithOptions(handlers{host}, nil, httpserver.StrictOptions)
+	qualityapi.HandlerWithOptions(server, qualityapi.StdHTTPServerOptions{BaseRouter: host.Router, ErrorHandlerFunc: httpserver.WriteDecodingError})
 }

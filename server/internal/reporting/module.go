@@ -13,12 +13,6 @@ type handlers struct{ *module.Host }
 
 // Register adds the module to host.
 func Register(host *module.Host) {
-	server := reportingapi.NewStrictHandlerWithOptions(handlers{host}, nil, reportingapi.StrictHTTPServerOptions{
-		RequestErrorHandlerFunc:  httpserver.WriteDecodingError,
-		ResponseErrorHandlerFunc: httpserver.WriteError,
-	})
-	reportingapi.HandlerWithOptions(server, reportingapi.StdHTTPServerOptions{
-		BaseRouter:       host.Router,
-		ErrorHandlerFunc: httpserver.WriteDecodingError,
-	})
+	server := reportingapi.NewStrictHandlerWithOptions(handlers{host}, nil, httpserver.StrictOptions)
+	reportingapi.HandlerWithOptions(server, reportingapi.StdHTTPServerOptions{BaseRouter: host.Router, ErrorHandlerFunc: httpserver.WriteDecodingError})
 }

@@ -13,12 +13,6 @@ type handlers struct{ *module.Host }
 
 // Register adds the module to host.
 func Register(host *module.Host) {
-	server := scanningapi.NewStrictHandlerWithOptions(handlers{host}, nil, scanningapi.StrictHTTPServerOptions{
-		RequestErrorHandlerFunc:  httpserver.WriteDecodingError,
-		ResponseErrorHandlerFunc: httpserver.WriteError,
-	})
-	scanningapi.HandlerWithOptions(server, scanningapi.StdHTTPServerOptions{
-		BaseRouter:       host.Router,
-		ErrorHandlerFunc: httpserver.WriteDecodingError,
-	})
+	server := scanningapi.NewStrictHandlerWithOptions(handlers{host}, nil, httpserver.StrictOptions)
+	scanningapi.HandlerWithOptions(server, scanningapi.StdHTTPServerOptions{BaseRouter: host.Router, ErrorHandlerFunc: httpserver.WriteDecodingError})
 }

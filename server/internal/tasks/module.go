@@ -18,12 +18,6 @@ func Register(host *module.Host) {
 	host.DB.Subscribe(deleteOrphanedTasks)
 	jobs.AddWorker(host.Jobs, &mailFailureWorker{pool: host.DB})
 
-	server := tasksapi.NewStrictHandlerWithOptions(handlers{host}, nil, tasksapi.StrictHTTPServerOptions{
-		RequestErrorHandlerFunc:  httpserver.WriteDecodingError,
-		ResponseErrorHandlerFunc: httpserver.WriteError,
-	})
-	tasksapi.HandlerWithOptions(server, tasksapi.StdHTTPServerOptions{
-		BaseRouter:       host.Router,
-		ErrorHandlerFunc: httpserver.WriteDecodingError,
-	})
+	server := tasksapi.NewStrictHandlerWithOptions(handlers{host}, nil, httpserver.StrictOptions)
+	tasksapi.HandlerWithOptions(server, tasksapi.StdHTTPServerOptions{BaseRouter: host.Router, ErrorHandlerFunc: httpserver.WriteDecodingError})
 }

@@ -24,12 +24,6 @@ func Register(host *module.Host) {
 	jobs.AddWorker(host.Jobs, &deliveryWorker{pool: host.DB, client: newHTTPClient(host.Config.WebhookAllowedNetworks)})
 	host.Jobs.AddCleanup(deleteOldDeliveries)
 
-	server := webhooksapi.NewStrictHandlerWithOptions(handlers{host}, nil, webhooksapi.StrictHTTPServerOptions{
-		RequestErrorHandlerFunc:  httpserver.WriteDecodingError,
-		ResponseErrorHandlerFunc: httpserver.WriteError,
-	})
-	webhooksapi.HandlerWithOptions(server, webhooksapi.StdHTTPServerOptions{
-		BaseRouter:       host.Router,
-		ErrorHandlerFunc: httpserver.WriteDecodingError,
-	})
+	server := webhooksapi.NewStrictHandlerWithOptions(handlers{host}, nil, httpserver.StrictOptions)
+	webhooksapi.HandlerWithOptions(server, webhooksapi.StdHTTPServerOptions{BaseRouter: host.Router, ErrorHandlerFunc: httpserver.WriteDecodingError})
 }

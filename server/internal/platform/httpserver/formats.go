@@ -2,16 +2,15 @@ package httpserver
 
 import (
 	"errors"
-	"net/mail"
 	"regexp"
 	"strings"
 	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/go-playground/validator/v10"
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
 
-	"taktline/server/internal/platform/calendar"
 	"taktline/server/internal/platform/money"
 )
 
@@ -32,17 +31,13 @@ func init() {
 	defineTimeFormat("date-time", time.RFC3339)
 	defineFormat("uuid", "a UUID", func(text string) bool { return uuid.Validate(text) == nil })
 	defineFormat("non-blank", "text that is not blank", func(text string) bool { return strings.TrimSpace(text) != "" })
-	defineFormat("email-address", "an email address", func(text string) bool {
-		address, err := mail.ParseAddress(text)
-		return err == nil && address.Address == strings.TrimSpace(text)
-	})
-	defineFormat("timezone", "an IANA timezone name", func(text string) bool {
-		_, err := calendar.LoadTimezone(text)
-		return err == nil
-	})
+	values := validator.New()
+	defineFormat("email-address", "an email address", func(text string) bool { return values.Var(strings.TrimSpace(text), "email") == nil })
+	defineFormat("timezone", "an IANA timezone name", func(text string) bool { return values.Var(text, "timezone") == nil })
 	defineFormat("currency", "an ISO 4217 currency code", func(text string) bool {
+		// ParseCurrency alone accepts withdrawn currencies.
 		_, err := money.ParseCurrency(text)
-		return err == nil
+		return err == nil && values.Var(strings.ToUpper(text), "iso4217") == nil
 	})
 }
 

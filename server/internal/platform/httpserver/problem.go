@@ -43,3 +43,9 @@ func convertError(err error) *apperror.Error {
 	}
 	return apperror.New(http.StatusInternalServerError, "internal_error", "the server log has the cause, under this response's X-Request-Id")
 }
+
+// StrictOptions is assignable to every generated StrictHTTPServerOptions, and makes its errors problems.
+var StrictOptions = struct {
+	RequestErrorHandlerFunc  func(w http.ResponseWriter, r *http.Request, err error)
+	ResponseErrorHandlerFunc func(w http.ResponseWriter, r *http.Request, err error)
+}{WriteDecodingError, WriteError}
