@@ -32,9 +32,11 @@ CREATE TABLE audit_entries (
     old_values jsonb,
     new_values jsonb,
     at timestamptz NOT NULL,
-    PRIMARY KEY (company_id, id)
+    PRIMARY KEY (company_id, at, id)
 );
 CREATE INDEX audit_entries_record_index ON audit_entries (record_id, id);
+CREATE INDEX audit_entries_type_index ON audit_entries (record_type, at, id);
+CREATE INDEX audit_entries_user_index ON audit_entries (user_id, at, id);
 
 -- write_audit_entry takes two trigger arguments: the record type and the column with the record's id.
 -- It runs once per INSERT statement, which keeps imports fast, and once per updated or deleted row.

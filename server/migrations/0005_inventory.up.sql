@@ -99,7 +99,7 @@ CREATE INDEX stock_moves_to_index ON stock_moves (to_location) WHERE to_location
 -- These three serve the history of a small site or a rare reason.
 CREATE INDEX stock_moves_from_site_index ON stock_moves (from_site_id) WHERE from_site_id IS NOT NULL;
 CREATE INDEX stock_moves_to_site_index ON stock_moves (to_site_id) WHERE to_site_id IS NOT NULL;
-CREATE INDEX stock_moves_reason_index ON stock_moves (reason) WHERE reason IN ('transfer', 'count', 'scrap', 'return');
+CREATE INDEX stock_moves_reason_index ON stock_moves (reason);
 CREATE UNIQUE INDEX stock_moves_reversed_move_id_key ON stock_moves (reversed_move_id) WHERE reversed_move_id IS NOT NULL;
 CALL enable_audit('stock_moves', 'stock_move');
 

@@ -37,7 +37,7 @@ CREATE TABLE inspections (
     FOREIGN KEY (item_id, company_id) REFERENCES items,
     FOREIGN KEY (inspector_id, company_id) REFERENCES users
 );
-CREATE INDEX inspections_site_index ON inspections (site_id, status);
+CREATE INDEX inspections_site_index ON inspections (site_id, status) INCLUDE (company_id);
 CREATE INDEX inspections_company_index ON inspections (company_id, id);
 CREATE INDEX inspections_item_index ON inspections (item_id);
 CREATE INDEX inspections_ref_index ON inspections (ref_id);

@@ -44,7 +44,7 @@ CREATE TABLE purchase_order_lines (
     FOREIGN KEY (item_id, company_id) REFERENCES items
 );
 CREATE INDEX purchase_order_lines_order_index ON purchase_order_lines (purchase_order_id);
-CREATE INDEX purchase_order_lines_item_index ON purchase_order_lines (item_id);
+CREATE INDEX purchase_order_lines_item_index ON purchase_order_lines (item_id, purchase_order_id);
 CALL enable_audit('purchase_order_lines', 'purchase_order', 'purchase_order_id');
 
 CREATE TABLE receipts (
@@ -83,5 +83,13 @@ CREATE TABLE receipt_lines (
     FOREIGN KEY (location_id, company_id) REFERENCES locations
 );
 CREATE INDEX receipt_lines_receipt_index ON receipt_lines (receipt_id);
+CREATE INDEX receipt_lines_location_index ON receipt_lines (location_id);
 CREATE INDEX receipt_lines_order_line_index ON receipt_lines (purchase_order_line_id);
 CALL enable_audit('receipt_lines', 'receipt', 'receipt_id');
+
+-- ordered_prices lists the prices that were sent to suppliers. The newest order has a supplier's last price.
+CREATE VIEW ordered_prices AS
+SELECT orders.company_id, orders.site_id, orders.supplier_id, lines.item_id, lines.purchase_order_id, lines.position, lines.price
+FROM purchase_order_lines AS lines
+JOIN purchase_orders AS orders ON orders.id = lines.purchase_order_id
+WHERE orders.status <> 'draft' AND (orders.status <> 'cancelled' OR lines.qty_received > 0);

@@ -37,10 +37,13 @@ CREATE TABLE work_orders (
     FOREIGN KEY (so_id, company_id) REFERENCES sales_orders ON DELETE SET NULL (so_id),
     FOREIGN KEY (sales_order_line_id, company_id) REFERENCES sales_order_lines ON DELETE SET NULL (sales_order_line_id)
 );
-CREATE INDEX work_orders_site_index ON work_orders (site_id, is_open, due_date, id);
+CREATE INDEX work_orders_open_index ON work_orders (site_id, due_date, id) WHERE is_open;
+CREATE INDEX work_orders_status_index ON work_orders (site_id, status);
 CREATE INDEX work_orders_company_index ON work_orders (company_id, id);
 CREATE INDEX work_orders_item_index ON work_orders (item_id);
+CREATE INDEX work_orders_bom_index ON work_orders (bom_id);
 CREATE INDEX work_orders_sales_order_index ON work_orders (so_id) WHERE so_id IS NOT NULL;
+CREATE INDEX work_orders_sales_line_index ON work_orders (sales_order_line_id) WHERE sales_order_line_id IS NOT NULL;
 CALL enable_audit('work_orders', 'work_order');
 
 -- One row per item: BOM lines of the same item are merged.

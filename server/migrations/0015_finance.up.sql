@@ -167,4 +167,3 @@ CREATE TABLE refunds (
 CREATE INDEX refunds_payment_index ON refunds (payment_id);
 CALL enable_audit('refunds', 'payment', 'payment_id');
 
-CREATE INDEX sales_order_lines_uninvoiced_index ON sales_order_lines (company_id, sales_order_id) WHERE qty_shipped > qty_invoiced;

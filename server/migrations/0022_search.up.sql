@@ -8,7 +8,15 @@ CREATE INDEX quotes_search_index ON quotes USING gin (search_text gin_trgm_ops) 
 CREATE INDEX sales_orders_search_index ON sales_orders USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 128);
 CREATE INDEX shipments_search_index ON shipments USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 128);
 CREATE INDEX invoices_search_index ON invoices USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 128);
-CREATE INDEX payments_search_index ON payments USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 128);
+CREATE INDEX inspections_search_index ON inspections USING gin (lower(lot) gin_trgm_ops) WITH (gin_pending_list_limit = 128);
 CREATE INDEX purchase_orders_search_index ON purchase_orders USING gin (number gin_trgm_ops) WITH (gin_pending_list_limit = 128);
 CREATE INDEX receipts_search_index ON receipts USING gin (number gin_trgm_ops) WITH (gin_pending_list_limit = 128);
 CREATE INDEX work_orders_search_index ON work_orders USING gin (number gin_trgm_ops) WITH (gin_pending_list_limit = 128);
+
+-- get_audit_search_text returns the names that an entry gave its record, so a search finds renamed and deleted records too.
+CREATE FUNCTION get_audit_search_text(new_values jsonb) RETURNS text LANGUAGE sql IMMUTABLE AS $$
+    SELECT lower(coalesce(new_values ->> 'number', new_values ->> 'name', new_values ->> 'title', new_values ->> 'code', '')
+        || coalesce(' ' || (new_values ->> 'sku'), ''))
+$$;
+CREATE INDEX audit_entries_search_index ON audit_entries USING gin (get_audit_search_text(new_values) gin_trgm_ops)
+    WITH (gin_pending_list_limit = 128) WHERE row_id = record_id AND new_values ?| '{number, name, title, code, sku}';

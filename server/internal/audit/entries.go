@@ -2,7 +2,6 @@ package audit
 
 import (
 	"context"
-	"math"
 	"slices"
 	"strconv"
 	"time"
@@ -23,11 +22,17 @@ import (
 // maxSearchedRecords bounds a search to the newest records that match.
 const maxSearchedRecords = 500
 
+// entryKey is the position of an entry in the log.
+type entryKey struct {
+	At time.Time
+	ID int64
+}
+
 func listEntries(ctx context.Context, tx *database.Tx, filter auditapi.ListAuditEntriesParams) (auditapi.AuditEntryPage, error) {
 	if err := checkAccess(ctx, tx, filter.RecordID); err != nil {
 		return auditapi.AuditEntryPage{}, err
 	}
-	page, err := paging.ParsePage[int64](filter.Limit, filter.Cursor)
+	page, err := paging.ParsePage[entryKey](filter.Limit, filter.Cursor)
 	if err != nil {
 		return auditapi.AuditEntryPage{}, err
 	}
@@ -35,12 +40,17 @@ func listEntries(ctx context.Context, tx *database.Tx, filter auditapi.ListAudit
 	if err != nil {
 		return auditapi.AuditEntryPage{}, err
 	}
-	parameters.BeforeID, parameters.RowLimit = optional.GetOr(page.AfterValue, math.MaxInt64), page.RowLimit
+	parameters.RowLimit = page.RowLimit
+	if after := page.AfterValue; after != nil {
+		parameters.AfterTime, parameters.AfterID = &after.At, after.ID
+	}
 	rows, err := db.New(tx).ListEntries(ctx, parameters)
 	if err != nil {
 		return auditapi.AuditEntryPage{}, err
 	}
-	rows, nextCursor, err := paging.CutPage(page, rows, func(row db.ListEntriesRow) paging.Key[int64] { return paging.Key[int64]{Value: row.ID} })
+	rows, nextCursor, err := paging.CutPage(page, rows, func(row db.ListEntriesRow) paging.Key[entryKey] {
+		return paging.Key[entryKey]{Value: entryKey{At: row.At, ID: row.ID}}
+	})
 	if err != nil {
 		return auditapi.AuditEntryPage{}, err
 	}
@@ -70,14 +80,11 @@ func buildParameters(ctx context.Context, tx *database.Tx, filter auditapi.ListA
 	if err != nil {
 		return db.ListEntriesParams{}, err
 	}
-	recordTypes := append(records.ListReadableTypes(tx.Actor), string(commonapi.RecordTypeTask), string(commonapi.RecordTypeDocument))
-	if filter.RecordType != nil {
-		recordTypes = slices.DeleteFunc(recordTypes, func(name string) bool { return name != string(*filter.RecordType) })
-	}
 	parameters := db.ListEntriesParams{
 		CompanyID:     tx.Actor.CompanyID,
 		SiteIds:       siteIDs,
-		RecordTypes:   recordTypes,
+		ReadableTypes: append(records.ListReadableTypes(tx.Actor), string(commonapi.RecordTypeTask), string(commonapi.RecordTypeDocument)),
+		RecordType:    (*string)(filter.RecordType),
 		UserID:        filter.UserID,
 		HiddenPattern: getHiddenColumns(tx.Actor).String(),
 	}
@@ -95,8 +102,6 @@ func buildParameters(ctx context.Context, tx *database.Tx, filter auditapi.ListA
 		parameters.RecordIds, err = db.New(tx).SearchRecordIDs(ctx, db.SearchRecordIDsParams{
 			CompanyID: tx.Actor.CompanyID, Pattern: *pattern, RowLimit: maxSearchedRecords,
 		})
-	default:
-		parameters.IncludesAllRecords = true
 	}
 	return parameters, err
 }

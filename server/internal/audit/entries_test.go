@@ -139,6 +139,25 @@ func TestListEntries_Search_MatchesTheDocumentNumber(t *testing.T) {
 	assert.Equal(t, listHistory(company.Client, order.ID), listEntries(company.Client, "q="+strings.ToLower(order.Number)))
 }
 
+func TestListEntries_Search_FindsADeletedRecord(t *testing.T) {
+	company := apptest.NewCompany(t)
+	former := company.CreatePartner("Former")
+	company.Delete("/partners/" + former.ID.String()).RequireSuccess()
+
+	actual := listEntries(company.Client, "q=former")
+
+	require.Len(t, actual, 2)
+	assert.Equal(t, auditapi.AuditActionDelete, actual[0].Action)
+}
+
+func TestListEntries_Search_FindsARenamedItemByItsOldSku(t *testing.T) {
+	company := apptest.NewCompany(t)
+	item := company.CreateItem("BOLT", apptest.JSON{"name": "Fastener"})
+	updateItem(company, item, apptest.JSON{"sku": "SCREW"})
+
+	assert.Equal(t, listHistory(company.Client, item.ID), listEntries(company.Client, "q=bolt"))
+}
+
 func TestListEntries_UserFilter_KeepsThatUsersChanges(t *testing.T) {
 	company := apptest.NewCompany(t)
 	buyer := company.CreateUser("Buyer")

@@ -78,29 +78,20 @@ func summarizeStock(ctx context.Context, tx *database.Tx, siteIDs []uuid.UUID) (
 // listCandidateItemIDs narrows a selective filter to its items, so that ListLots does not visit the whole catalog.
 // It returns nil for all items.
 func listCandidateItemIDs(ctx context.Context, tx *database.Tx, siteIDs []uuid.UUID, filter inventoryapi.ListStockLotsParams) ([]uuid.UUID, error) {
-	switch {
+	switch pattern := paging.BuildSearchPattern(filter.Q); {
 	case filter.ItemID != nil:
 		return []uuid.UUID{*filter.ItemID}, nil
 	case filter.LocationID != nil:
 		return db.New(tx).ListItemIDsAtLocation(ctx, db.ListItemIDsAtLocationParams{CompanyID: tx.Actor.CompanyID, LocationID: *filter.LocationID})
-	case paging.BuildSearchPattern(filter.Q) != nil:
-		return listMatchingItemIDs(ctx, tx, filter.Q)
+	case pattern != nil:
+		return keepIfSelective(db.New(tx).ListMatchingItemIDs(ctx, db.ListMatchingItemIDsParams{
+			CompanyID: tx.Actor.CompanyID, Pattern: *pattern, RowLimit: maxCandidateCount + 1,
+		}))
 	case filter.Status != nil && *filter.Status != inventoryapi.StockLotStatusAvailable:
 		return db.New(tx).ListItemIDsWithClaims(ctx, db.ListItemIDsWithClaimsParams{CompanyID: tx.Actor.CompanyID, SiteIds: siteIDs})
 	}
 	return keepIfSelective(db.New(tx).ListStockedItemIDs(ctx, db.ListStockedItemIDsParams{
 		CompanyID: tx.Actor.CompanyID, SiteIds: siteIDs, RowLimit: maxCandidateCount + 1,
-	}))
-}
-
-// listMatchingItemIDs returns the items that a search can match, or nil for all items.
-func listMatchingItemIDs(ctx context.Context, tx *database.Tx, query *string) ([]uuid.UUID, error) {
-	pattern := paging.BuildSearchPattern(query)
-	if pattern == nil {
-		return nil, nil
-	}
-	return keepIfSelective(db.New(tx).ListMatchingItemIDs(ctx, db.ListMatchingItemIDsParams{
-		CompanyID: tx.Actor.CompanyID, Pattern: *pattern, RowLimit: maxCandidateCount + 1,
 	}))
 }
 
@@ -122,14 +113,8 @@ func listStockMoves(ctx context.Context, tx *database.Tx, filter inventoryapi.Li
 	if err != nil {
 		return inventoryapi.StockMovePage{}, err
 	}
-	itemIDs := []uuid.UUID{optional.Get(filter.ItemID)}
-	if filter.ItemID == nil {
-		if itemIDs, err = listMatchingItemIDs(ctx, tx, filter.Q); err != nil {
-			return inventoryapi.StockMovePage{}, err
-		}
-	}
 	rows, err := db.New(tx).ListMoves(ctx, db.ListMovesParams{
-		CompanyID: tx.Actor.CompanyID, SiteIds: siteIDs, ItemIds: itemIDs, LocationID: filter.LocationID, RefID: filter.RefID,
+		CompanyID: tx.Actor.CompanyID, SiteIds: siteIDs, ItemID: filter.ItemID, LocationID: filter.LocationID, RefID: filter.RefID,
 		Lot: filter.Lot, Reason: (*string)(filter.Reason), Pattern: paging.BuildSearchPattern(filter.Q),
 		AfterID: page.AfterID, RowLimit: page.RowLimit,
 	})

@@ -3,9 +3,10 @@
 SELECT entries.id, entries.user_id, entries.table_name, entries.row_id, entries.record_type, entries.record_id,
        entries.action, entries.old_values, entries.new_values, entries.at
 FROM audit_entries AS entries
-WHERE entries.company_id = @company_id AND entries.id < @before_id::bigint
-  AND (@includes_all_records::boolean OR entries.record_id = ANY (@record_ids::uuid[]))
-  AND entries.record_type = ANY (@record_types::text[])
+WHERE entries.company_id = @company_id AND entries.record_type = ANY (@readable_types::text[])
+  AND (sqlc.narg(record_ids)::uuid[] IS NULL OR entries.record_id = ANY (sqlc.narg(record_ids)::uuid[]))
+  AND (sqlc.narg(record_type)::text IS NULL OR entries.record_type = sqlc.narg(record_type))
+  AND (sqlc.narg(after_time)::timestamptz IS NULL OR (entries.at, entries.id) < (sqlc.narg(after_time), @after_id::bigint))
   AND (sqlc.narg(user_id)::uuid IS NULL OR entries.user_id = sqlc.narg(user_id))
   AND (sqlc.narg(from_time)::timestamptz IS NULL OR entries.at >= sqlc.narg(from_time))
   AND (sqlc.narg(before_time)::timestamptz IS NULL OR entries.at < sqlc.narg(before_time))
@@ -26,17 +27,24 @@ WHERE entries.company_id = @company_id AND entries.id < @before_id::bigint
           ORDER BY creation.id
           LIMIT 1)
       END
-ORDER BY entries.id DESC
+ORDER BY entries.at DESC, entries.id DESC
 LIMIT @row_limit;
 
 -- name: SearchRecordIDs :many
-SELECT matches.id::uuid FROM (
-    SELECT records.id FROM records
-    WHERE records.company_id = @company_id AND records.record_type <> 'stock_move' AND records.label ILIKE @pattern::text
-    UNION ALL
-    SELECT items.id FROM items WHERE items.company_id = @company_id AND items.sku ILIKE @pattern::text
-) AS matches
-ORDER BY matches.id DESC
+-- A record without a name of its own matches by its item, customer or location.
+WITH named AS (
+    SELECT record_id FROM audit_entries
+    WHERE audit_entries.company_id = @company_id AND row_id = record_id AND new_values ?| '{number, name, title, code, sku}'
+      AND get_audit_search_text(new_values) LIKE lower(@pattern::text)
+    ORDER BY audit_entries.at DESC
+    LIMIT @row_limit
+)
+SELECT record_id FROM named
+UNION ALL SELECT boms.id FROM boms JOIN named ON named.record_id = boms.item_id
+UNION ALL SELECT inspections.id FROM inspections JOIN named ON named.record_id = inspections.item_id
+UNION ALL SELECT stock_transfers.id FROM stock_transfers JOIN named ON named.record_id = stock_transfers.item_id
+UNION ALL SELECT payments.id FROM payments JOIN named ON named.record_id = payments.customer_id
+UNION ALL SELECT stock_counts.id FROM stock_counts JOIN named ON named.record_id = stock_counts.location_id
 LIMIT @row_limit;
 
 -- name: ListDeletedLabels :many

@@ -56,8 +56,7 @@ WHERE invoices.company_id = @company_id AND invoices.site_id = ANY (@site_ids::u
   AND (sqlc.narg(min_days)::integer IS NULL OR due.days_past_due BETWEEN sqlc.narg(min_days) AND sqlc.narg(max_days)::integer)
   AND (sqlc.narg(customer_id)::uuid IS NULL OR invoices.customer_id = sqlc.narg(customer_id))
   AND (sqlc.narg(so_id)::uuid IS NULL OR invoices.so_id = sqlc.narg(so_id))
-  AND (sqlc.narg(pattern)::text IS NULL OR invoices.number ILIKE sqlc.narg(pattern)
-       OR invoices.customer_name ILIKE sqlc.narg(pattern) OR invoices.customer_reference ILIKE sqlc.narg(pattern))
+  AND (sqlc.narg(pattern)::text IS NULL OR invoices.search_text LIKE lower(sqlc.narg(pattern)))
   AND (sqlc.narg(after_id)::uuid IS NULL OR invoices.id < sqlc.narg(after_id))
 ORDER BY invoices.id DESC
 LIMIT @row_limit;
@@ -79,4 +78,5 @@ SELECT (SELECT coalesce(sum(payments.unallocated_amount), 0) FROM payments
         FROM sales_order_lines AS lines
         JOIN sales_orders AS orders ON orders.id = lines.sales_order_id AND orders.company_id = lines.company_id
         WHERE lines.company_id = @company_id AND lines.qty_shipped > lines.qty_invoiced AND orders.site_id = ANY (@site_ids::uuid[])
+          AND orders.status IN ('partially_shipped', 'shipped')
           AND (sqlc.narg(customer_id)::uuid IS NULL OR orders.customer_id = sqlc.narg(customer_id))) AS uninvoiced_order_count;

@@ -7,7 +7,9 @@ FROM sales_order_lines AS lines
 JOIN sales_orders AS orders ON orders.id = lines.sales_order_id AND orders.company_id = lines.company_id
 JOIN partners AS customers ON customers.id = orders.customer_id AND customers.company_id = orders.company_id
 WHERE lines.company_id = @company_id AND lines.qty_shipped > lines.qty_invoiced AND orders.site_id = ANY (@site_ids::uuid[])
-  AND (sqlc.narg(pattern)::text IS NULL OR orders.number ILIKE sqlc.narg(pattern) OR customers.name ILIKE sqlc.narg(pattern))
+  AND orders.status IN ('partially_shipped', 'shipped')
+  AND (sqlc.narg(pattern)::text IS NULL OR orders.search_text LIKE lower(sqlc.narg(pattern))
+       OR orders.customer_id IN (SELECT partners.id FROM partners WHERE partners.company_id = @company_id AND partners.name ILIKE sqlc.narg(pattern)))
   AND (sqlc.narg(after_id)::uuid IS NULL OR orders.id > sqlc.narg(after_id))
 GROUP BY orders.id, orders.company_id, customers.name
 ORDER BY orders.id
@@ -27,7 +29,8 @@ JOIN partners AS customers ON customers.id = orders.customer_id AND customers.co
 WHERE orders.company_id = @company_id AND orders.site_id = ANY (@site_ids::uuid[])
   AND EXISTS (SELECT FROM invoices WHERE invoices.so_id = orders.id)
   AND (sqlc.narg(so_id)::uuid IS NULL OR orders.id = sqlc.narg(so_id))
-  AND (sqlc.narg(pattern)::text IS NULL OR orders.number ILIKE sqlc.narg(pattern) OR customers.name ILIKE sqlc.narg(pattern))
+  AND (sqlc.narg(pattern)::text IS NULL OR orders.search_text LIKE lower(sqlc.narg(pattern))
+       OR orders.customer_id IN (SELECT partners.id FROM partners WHERE partners.company_id = @company_id AND partners.name ILIKE sqlc.narg(pattern)))
   AND (sqlc.narg(after_id)::uuid IS NULL OR orders.id < sqlc.narg(after_id))
 ORDER BY orders.id DESC
 LIMIT @row_limit;

@@ -58,7 +58,8 @@ WHERE payments.company_id = @company_id AND payments.site_id = ANY (@site_ids::u
   AND (sqlc.narg(id)::uuid IS NULL OR payments.id = sqlc.narg(id))
   AND (sqlc.narg(status)::text IS NULL OR derived.status = sqlc.narg(status))
   AND (sqlc.narg(customer_id)::uuid IS NULL OR payments.customer_id = sqlc.narg(customer_id))
-  AND (sqlc.narg(pattern)::text IS NULL OR payments.reference ILIKE sqlc.narg(pattern) OR customers.name ILIKE sqlc.narg(pattern))
+  AND (sqlc.narg(pattern)::text IS NULL OR payments.search_text LIKE lower(sqlc.narg(pattern))
+       OR payments.customer_id IN (SELECT partners.id FROM partners WHERE partners.company_id = @company_id AND partners.name ILIKE sqlc.narg(pattern)))
   AND (sqlc.narg(after_id)::uuid IS NULL OR payments.id < sqlc.narg(after_id))
 ORDER BY payments.id DESC
 LIMIT @row_limit;

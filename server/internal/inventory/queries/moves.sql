@@ -43,6 +43,26 @@ GROUP BY 1, 2, 3, 4;
 -- ListMoves reads names through scalar subqueries, because planning as many joins takes longer than running the query.
 -- It selects the page's ids first, so that it reads no names for the moves beyond the limit.
 -- name: ListMoves :many
+WITH listed AS NOT MATERIALIZED (
+    SELECT stock_moves.* FROM stock_moves
+    WHERE stock_moves.company_id = @company_id
+      AND (stock_moves.from_site_id = ANY (@site_ids::uuid[]) OR stock_moves.to_site_id = ANY (@site_ids::uuid[]))
+      AND (sqlc.narg(id)::uuid IS NULL OR stock_moves.id = sqlc.narg(id))
+      AND (sqlc.narg(item_id)::uuid IS NULL OR stock_moves.item_id = sqlc.narg(item_id))
+      AND (sqlc.narg(ref_id)::uuid IS NULL OR stock_moves.ref_id = sqlc.narg(ref_id))
+      AND (sqlc.narg(lot)::text IS NULL OR stock_moves.lot = sqlc.narg(lot))
+      AND (sqlc.narg(reason)::text IS NULL OR stock_moves.reason = sqlc.narg(reason))
+      AND (sqlc.narg(location_id)::uuid IS NULL OR sqlc.narg(location_id) IN (stock_moves.from_location, stock_moves.to_location))
+      AND (sqlc.narg(after_id)::uuid IS NULL OR stock_moves.id < sqlc.narg(after_id))
+), page AS (
+    (SELECT id FROM listed WHERE (sqlc.narg(pattern)::text IS NULL OR
+       item_id IN (SELECT items.id FROM items WHERE items.company_id = @company_id AND items.search_text LIKE lower(sqlc.narg(pattern))))
+     ORDER BY id DESC LIMIT @row_limit)
+    UNION
+    (SELECT id FROM listed WHERE sqlc.narg(pattern)::text IS NOT NULL
+       AND (item_id, lot) IN (SELECT lots.item_id, lots.lot FROM stock_lots AS lots WHERE lots.search_text LIKE lower(sqlc.narg(pattern)))
+     ORDER BY id DESC LIMIT @row_limit)
+)
 SELECT sqlc.embed(moves), items.sku, items.name AS item_name, items.unit,
        coalesce((SELECT users.name FROM users WHERE users.id = moves.user_id), '')::text AS user_name,
        coalesce((SELECT locations.code FROM locations WHERE locations.id = moves.from_location), '')::text AS from_location_code,
@@ -50,25 +70,8 @@ SELECT sqlc.embed(moves), items.sku, items.name AS item_name, items.unit,
        coalesce((SELECT sites.name FROM sites WHERE sites.id = moves.from_site_id), '')::text AS from_site_name,
        coalesce((SELECT sites.name FROM sites WHERE sites.id = moves.to_site_id), '')::text AS to_site_name,
        EXISTS (SELECT FROM stock_moves AS reversals WHERE reversals.reversed_move_id = moves.id) AS is_reversed
-FROM stock_moves AS moves
-JOIN items ON items.id = moves.item_id AND items.company_id = moves.company_id
-WHERE moves.company_id = @company_id AND moves.id IN (
-    SELECT page.id FROM stock_moves AS page
-    WHERE page.company_id = @company_id
-      AND (page.from_site_id = ANY (@site_ids::uuid[]) OR page.to_site_id = ANY (@site_ids::uuid[]))
-      AND (sqlc.narg(id)::uuid IS NULL OR page.id = sqlc.narg(id))
-      AND (sqlc.narg(item_ids)::uuid[] IS NULL OR page.item_id = ANY (sqlc.narg(item_ids)::uuid[]))
-      AND (sqlc.narg(ref_id)::uuid IS NULL OR page.ref_id = sqlc.narg(ref_id))
-      AND (sqlc.narg(lot)::text IS NULL OR page.lot = sqlc.narg(lot))
-      AND (sqlc.narg(reason)::text IS NULL OR page.reason = sqlc.narg(reason))
-      AND (sqlc.narg(location_id)::uuid IS NULL
-           OR page.from_location = sqlc.narg(location_id) OR page.to_location = sqlc.narg(location_id))
-      AND (sqlc.narg(pattern)::text IS NULL OR page.item_id IN (
-           SELECT matches.id FROM items AS matches
-           WHERE matches.company_id = @company_id AND matches.search_text LIKE lower(sqlc.narg(pattern)))
-           OR page.lot ILIKE sqlc.narg(pattern))
-      AND (sqlc.narg(after_id)::uuid IS NULL OR page.id < sqlc.narg(after_id))
-    ORDER BY page.id DESC
-    LIMIT @row_limit
-)
-ORDER BY moves.id DESC;
+FROM page
+JOIN stock_moves AS moves ON moves.id = page.id
+JOIN items ON items.id = moves.item_id
+ORDER BY moves.id DESC
+LIMIT @row_limit;

@@ -13,20 +13,14 @@ SELECT DISTINCT item_id FROM boms WHERE company_id = @company_id AND status = 'd
 
 -- name: ListItemSourcing :many
 -- The cost is the supplier's last price, or else the item's cost. NULL supplier_id selects each item's own supplier.
-WITH last_prices AS MATERIALIZED (
-    SELECT DISTINCT ON (lines.item_id, orders.supplier_id) lines.item_id, orders.supplier_id, lines.price
-    FROM purchase_order_lines AS lines
-    JOIN purchase_orders AS orders ON orders.id = lines.purchase_order_id
-    WHERE lines.item_id = ANY (@item_ids::uuid[]) AND orders.site_id = ANY (@site_ids::uuid[])
-      AND orders.status <> 'draft' AND (orders.status <> 'cancelled' OR lines.qty_received > 0)
-    ORDER BY lines.item_id, orders.supplier_id, orders.sent_at DESC, orders.id DESC, lines.position DESC
-)
-SELECT items.id, suppliers.id AS supplier_id, suppliers.name AS supplier_name, coalesce(last_prices.price, items.cost)::numeric AS unit_cost
+SELECT items.id, suppliers.id AS supplier_id, suppliers.name AS supplier_name,
+       coalesce((SELECT prices.price FROM ordered_prices AS prices
+                 WHERE prices.item_id = items.id AND prices.supplier_id = suppliers.id AND prices.site_id = ANY (@site_ids::uuid[])
+                 ORDER BY prices.purchase_order_id DESC, prices.position DESC LIMIT 1), items.cost)::numeric AS unit_cost
 FROM items
 LEFT JOIN partners AS suppliers
     ON suppliers.id = coalesce(sqlc.narg(supplier_id)::uuid, items.supplier_id) AND suppliers.company_id = items.company_id
    AND NOT suppliers.archived AND suppliers.kind <> 'customer'
-LEFT JOIN last_prices ON last_prices.item_id = items.id AND last_prices.supplier_id = suppliers.id
 WHERE items.company_id = @company_id AND items.id = ANY (@item_ids::uuid[]);
 
 -- name: SupersedeRun :exec

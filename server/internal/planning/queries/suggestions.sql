@@ -6,16 +6,16 @@ WITH page AS (
     FROM mrp_suggestions AS candidates
     WHERE candidates.company_id = @company_id AND candidates.run_id = ANY (@run_ids::uuid[])
       AND (sqlc.narg(action)::text IS NULL OR candidates.action = sqlc.narg(action)::text)
-      AND (sqlc.narg(state)::text IS NULL OR (
-          SELECT sqlc.narg(state)::text =
-              CASE WHEN candidates.state = 'open' AND NOT mrp_runs.is_current THEN 'superseded' ELSE candidates.state END
-          FROM mrp_runs WHERE mrp_runs.id = candidates.run_id))
+      AND (sqlc.narg(state)::text IS NULL OR sqlc.narg(state)::text = CASE
+          WHEN candidates.state <> 'open' THEN candidates.state
+          WHEN candidates.run_id = ANY (ARRAY(SELECT id FROM mrp_runs WHERE id = ANY (@run_ids::uuid[]) AND is_current)) THEN 'open'
+          ELSE 'superseded' END)
       AND (sqlc.narg(is_overdue)::boolean IS NULL OR (
           SELECT (candidates.need_by < mrp_runs.run_date) = sqlc.narg(is_overdue)::boolean
           FROM mrp_runs WHERE mrp_runs.id = candidates.run_id))
       AND (sqlc.narg(pattern)::text IS NULL
           OR candidates.item_id IN (
-              SELECT items.id FROM items WHERE items.company_id = @company_id AND items.search_text ILIKE sqlc.narg(pattern)::text)
+              SELECT items.id FROM items WHERE items.company_id = @company_id AND items.search_text LIKE lower(sqlc.narg(pattern)::text))
           OR candidates.supplier_id IN (
               SELECT partners.id FROM partners WHERE partners.company_id = @company_id AND partners.name ILIKE sqlc.narg(pattern)::text))
       AND (SELECT true FROM items WHERE items.id = candidates.item_id)

@@ -49,6 +49,9 @@ func specializeClause(clause string, argument any) string {
 		// Outside an OR, the planner can turn a filter's subquery into a join.
 		return parameter + " IS NOT NULL AND"
 	}
+	if strings.HasSuffix(clause, "IS NOT NULL") {
+		return fmt.Sprintf("coalesce(%t, %s)", !isNull(argument), clause)
+	}
 	switch argument.(type) {
 	case bool:
 		return fmt.Sprintf("coalesce(%t, %s)", argument, clause)
@@ -75,11 +78,11 @@ func hasConstantSelectivity(argument any) bool {
 	}
 }
 
-// planClause is the start of an optional filter, a flag or a row limit, as a range of a statement's text.
+// planClause is a null test, a flag, a row limit or a LIKE pattern, as a range of a statement's text.
 type planClause struct{ start, end, argumentIndex int }
 
 var (
-	planClausePattern = regexp.MustCompile(`\$\d+::[\w\[\]]+ IS NULL\s+OR\b|\$\d+::boolean|LIMIT \$\d+`)
+	planClausePattern = regexp.MustCompile(`\$\d+::[\w\[\]]+ IS (NULL\s+OR\b|NOT NULL)|\$\d+::boolean|LIMIT \$\d+|LIKE [a-z(]*\$\d+`)
 	numberPattern     = regexp.MustCompile(`\d+`)
 	planClausesBySQL  sync.Map
 )

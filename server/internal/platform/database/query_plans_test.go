@@ -18,6 +18,7 @@ func TestSpecializeStatement(t *testing.T) {
 		"absent array":   {"($1::text[] IS NULL OR x)", []string(nil), "(true OR $1::text[] IS NULL OR x)"},
 		"empty array":    {"($1::text[] IS NULL OR x)", []string{}, "($1::text[] IS NOT NULL AND x)"},
 		"false filter":   {"($1::boolean IS NULL OR x)", new(false), "($1::boolean IS NOT NULL AND x)"},
+		"presence test":  {"$1::text IS NOT NULL", (*string)(nil), "coalesce(false, $1::text IS NOT NULL)"},
 		"flag":           {"NOT $1::boolean", true, "NOT coalesce(true, $1::boolean)"},
 		"nullable flag":  {"archived = $1::boolean", (*bool)(nil), "archived = $1::boolean"},
 		"row limit":      {"LIMIT $1", int32(51), "LIMIT coalesce(51, $1)"},
@@ -35,6 +36,12 @@ func TestSpecializeStatement_FilterByID_ReusesThePlan(t *testing.T) {
 	_, isPlanReusable := specializeStatement("($1::uuid IS NULL OR x) AND ($2::text IS NULL OR y)", []any{new(uuid.New()), (*string)(nil)})
 
 	assert.True(t, isPlanReusable)
+}
+
+func TestSpecializeStatement_RequiredPattern_PlansEachCall(t *testing.T) {
+	_, isPlanReusable := specializeStatement("search_text LIKE lower($1::text)", []any{"%bolt%"})
+
+	assert.False(t, isPlanReusable)
 }
 
 func TestSpecializeStatement_FilterByText_PlansEachCall(t *testing.T) {

@@ -11,23 +11,28 @@ WHERE work_orders.company_id = @company_id AND work_orders.site_id = ANY (@site_
 ORDER BY array_position(@ids::uuid[], work_orders.id);
 
 -- name: SearchWorkOrders :many
-SELECT orders.id, orders.due_date
-FROM work_orders AS orders
-WHERE orders.company_id = @company_id AND orders.site_id = ANY (@site_ids::uuid[])
-  AND (NOT @only_open::boolean OR orders.is_open)
-  AND (sqlc.narg(statuses)::text[] IS NULL OR orders.status = ANY (sqlc.narg(statuses)::text[]))
-  AND (NOT @only_late::boolean OR orders.due_date < (@site_dates::date[])[array_position(@site_ids::uuid[], orders.site_id)])
-  AND (sqlc.narg(item_id)::uuid IS NULL OR orders.item_id = sqlc.narg(item_id))
-  AND (sqlc.narg(so_id)::uuid IS NULL OR orders.so_id = sqlc.narg(so_id))
-  AND (sqlc.narg(pattern)::text IS NULL OR orders.number ILIKE sqlc.narg(pattern) OR orders.item_id IN (
-      SELECT items.id FROM items WHERE items.company_id = @company_id AND items.search_text LIKE lower(sqlc.narg(pattern))))
-  AND (sqlc.narg(after_id)::uuid IS NULL OR CASE
-      WHEN @only_open::boolean THEN (orders.due_date, orders.id) > (sqlc.narg(after_due_date)::date, sqlc.narg(after_id)::uuid)
-      ELSE orders.id < sqlc.narg(after_id)::uuid END)
-ORDER BY CASE WHEN @only_open::boolean THEN orders.due_date END,
-         CASE WHEN @only_open::boolean THEN orders.id END,
-         orders.id DESC
-LIMIT @row_limit;
+WITH listed AS NOT MATERIALIZED (
+    SELECT orders.*, (CASE WHEN @only_open::boolean THEN orders.due_date END)::date AS open_due_date,
+           (CASE WHEN @only_open::boolean THEN orders.id END)::uuid AS open_id
+    FROM work_orders AS orders
+    WHERE orders.company_id = @company_id AND orders.site_id = ANY (@site_ids::uuid[])
+      AND (NOT @only_open::boolean OR orders.is_open)
+      AND (sqlc.narg(statuses)::text[] IS NULL OR orders.status = ANY (sqlc.narg(statuses)::text[]))
+      AND (NOT @only_late::boolean OR orders.due_date < (@site_dates::date[])[array_position(@site_ids::uuid[], orders.site_id)])
+      AND (sqlc.narg(item_id)::uuid IS NULL OR orders.item_id = sqlc.narg(item_id))
+      AND (sqlc.narg(so_id)::uuid IS NULL OR orders.so_id = sqlc.narg(so_id))
+      AND (sqlc.narg(after_id)::uuid IS NULL OR CASE
+          WHEN @only_open::boolean THEN (orders.due_date, orders.id) > (sqlc.narg(after_due_date)::date, sqlc.narg(after_id)::uuid)
+          ELSE orders.id < sqlc.narg(after_id)::uuid END)
+), page AS (
+    (SELECT id, due_date, open_due_date, open_id FROM listed WHERE (sqlc.narg(pattern)::text IS NULL OR number LIKE upper(sqlc.narg(pattern)))
+     ORDER BY open_due_date, open_id, id DESC LIMIT @row_limit)
+    UNION
+    (SELECT id, due_date, open_due_date, open_id FROM listed WHERE sqlc.narg(pattern)::text IS NOT NULL
+       AND item_id IN (SELECT items.id FROM items WHERE items.company_id = @company_id AND items.search_text LIKE lower(sqlc.narg(pattern)))
+     ORDER BY open_due_date, open_id, id DESC LIMIT @row_limit)
+)
+SELECT id, due_date FROM page ORDER BY open_due_date, open_id, id DESC LIMIT @row_limit;
 
 -- name: CountOpenWorkOrders :one
 SELECT count(*)::integer AS open_count,

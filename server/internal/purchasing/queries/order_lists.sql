@@ -1,15 +1,20 @@
 -- name: ListOrderIDs :many
-SELECT orders.id
-FROM purchase_orders AS orders
-JOIN partners AS suppliers ON suppliers.id = orders.supplier_id AND suppliers.company_id = orders.company_id
-WHERE orders.company_id = @company_id AND orders.site_id = ANY (@site_ids::uuid[])
-  AND (sqlc.narg(status)::text IS NULL OR orders.status = sqlc.narg(status))
-  AND (sqlc.narg(supplier_id)::uuid IS NULL OR orders.supplier_id = sqlc.narg(supplier_id))
-  AND (sqlc.narg(item_id)::uuid IS NULL
-       OR orders.id IN (SELECT purchase_order_id FROM purchase_order_lines WHERE item_id = sqlc.narg(item_id)))
-  AND (sqlc.narg(pattern)::text IS NULL OR orders.number ILIKE sqlc.narg(pattern) OR suppliers.name ILIKE sqlc.narg(pattern))
-  AND (sqlc.narg(after_id)::uuid IS NULL OR orders.id < sqlc.narg(after_id))
-ORDER BY orders.id DESC
+WITH listed AS NOT MATERIALIZED (
+    SELECT orders.* FROM purchase_orders AS orders
+    WHERE orders.company_id = @company_id AND orders.site_id = ANY (@site_ids::uuid[])
+      AND (sqlc.narg(status)::text IS NULL OR orders.status = sqlc.narg(status))
+      AND (sqlc.narg(supplier_id)::uuid IS NULL OR orders.supplier_id = sqlc.narg(supplier_id))
+      AND (sqlc.narg(item_id)::uuid IS NULL
+           OR orders.id IN (SELECT purchase_order_id FROM purchase_order_lines WHERE item_id = sqlc.narg(item_id)))
+      AND (sqlc.narg(after_id)::uuid IS NULL OR orders.id < sqlc.narg(after_id))
+)
+(SELECT id FROM listed WHERE (sqlc.narg(pattern)::text IS NULL OR number LIKE upper(sqlc.narg(pattern)))
+ ORDER BY id DESC LIMIT @row_limit)
+UNION
+(SELECT id FROM listed WHERE sqlc.narg(pattern)::text IS NOT NULL
+   AND supplier_id IN (SELECT partners.id FROM partners WHERE partners.company_id = @company_id AND partners.name ILIKE sqlc.narg(pattern))
+ ORDER BY id DESC LIMIT @row_limit)
+ORDER BY id DESC
 LIMIT @row_limit;
 
 -- name: ListOpenOrderKeys :many
@@ -78,13 +83,10 @@ WHERE orders.id = ANY (@order_ids::uuid[]) AND orders.company_id = @company_id
 ORDER BY lines.position;
 
 -- name: ListLastPrices :many
-SELECT DISTINCT ON (orders.supplier_id, lines.item_id) orders.supplier_id, lines.item_id, lines.price
-FROM purchase_orders AS orders
-JOIN purchase_order_lines AS lines ON lines.purchase_order_id = orders.id
-WHERE orders.company_id = @company_id AND orders.site_id = ANY (@site_ids::uuid[])
-  AND orders.supplier_id = ANY (@supplier_ids::uuid[])
-  AND orders.status <> 'draft' AND (orders.status <> 'cancelled' OR lines.qty_received > 0)
-ORDER BY orders.supplier_id, lines.item_id, orders.sent_at DESC, orders.id DESC, lines.position DESC;
+SELECT DISTINCT ON (supplier_id, item_id) supplier_id, item_id, price
+FROM ordered_prices
+WHERE company_id = @company_id AND site_id = ANY (@site_ids::uuid[]) AND supplier_id = ANY (@supplier_ids::uuid[])
+ORDER BY supplier_id, item_id, purchase_order_id DESC, position DESC;
 
 -- name: GetSiteAddress :one
 SELECT address FROM sites WHERE id = @id AND company_id = @company_id;

@@ -51,16 +51,24 @@ ORDER BY receipts.id DESC;
 SELECT id FROM receipts WHERE purchase_order_id = @order_id AND company_id = @company_id;
 
 -- name: ListReceiptIDs :many
-SELECT receipts.id
-FROM receipts
-JOIN purchase_orders AS orders ON orders.id = receipts.purchase_order_id AND orders.company_id = receipts.company_id
-JOIN partners AS suppliers ON suppliers.id = orders.supplier_id AND suppliers.company_id = orders.company_id
-WHERE receipts.company_id = @company_id AND receipts.site_id = ANY (@site_ids::uuid[])
-  AND (sqlc.narg(order_id)::uuid IS NULL OR receipts.purchase_order_id = sqlc.narg(order_id))
-  AND (sqlc.narg(pattern)::text IS NULL OR receipts.number ILIKE sqlc.narg(pattern)
-       OR orders.number ILIKE sqlc.narg(pattern) OR suppliers.name ILIKE sqlc.narg(pattern))
-  AND (sqlc.narg(after_id)::uuid IS NULL OR receipts.id < sqlc.narg(after_id))
-ORDER BY receipts.id DESC
+WITH listed AS NOT MATERIALIZED (
+    SELECT receipts.* FROM receipts
+    WHERE receipts.company_id = @company_id AND receipts.site_id = ANY (@site_ids::uuid[])
+      AND (sqlc.narg(order_id)::uuid IS NULL OR receipts.purchase_order_id = sqlc.narg(order_id))
+      AND (sqlc.narg(after_id)::uuid IS NULL OR receipts.id < sqlc.narg(after_id))
+)
+(SELECT id FROM listed WHERE (sqlc.narg(pattern)::text IS NULL OR number LIKE upper(sqlc.narg(pattern)))
+ ORDER BY id DESC LIMIT @row_limit)
+UNION
+(SELECT id FROM listed WHERE sqlc.narg(pattern)::text IS NOT NULL
+   AND purchase_order_id IN (SELECT orders.id FROM purchase_orders AS orders WHERE orders.number LIKE upper(sqlc.narg(pattern)))
+ ORDER BY id DESC LIMIT @row_limit)
+UNION
+(SELECT id FROM listed WHERE sqlc.narg(pattern)::text IS NOT NULL
+   AND purchase_order_id IN (SELECT orders.id FROM purchase_orders AS orders JOIN partners ON partners.id = orders.supplier_id
+                             WHERE partners.company_id = @company_id AND partners.name ILIKE sqlc.narg(pattern))
+ ORDER BY id DESC LIMIT @row_limit)
+ORDER BY id DESC
 LIMIT @row_limit;
 
 -- name: ListReceiptLines :many

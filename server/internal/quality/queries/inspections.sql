@@ -1,25 +1,41 @@
 -- name: ListInspections :many
+WITH listed AS NOT MATERIALIZED (
+    SELECT inspections.* FROM inspections
+    WHERE inspections.company_id = @company_id AND inspections.site_id = ANY (@site_ids::uuid[])
+      AND (sqlc.narg(id)::uuid IS NULL OR inspections.id = sqlc.narg(id))
+      AND (sqlc.narg(statuses)::text[] IS NULL OR inspections.status = ANY (sqlc.narg(statuses)::text[]))
+      AND (sqlc.narg(item_id)::uuid IS NULL OR inspections.item_id = sqlc.narg(item_id))
+      AND (sqlc.narg(ref_id)::uuid IS NULL OR inspections.ref_id = sqlc.narg(ref_id))
+      AND (sqlc.narg(after_id)::uuid IS NULL OR inspections.id < sqlc.narg(after_id))
+), page AS (
+    (SELECT id FROM listed WHERE (sqlc.narg(pattern)::text IS NULL OR lower(lot) LIKE lower(sqlc.narg(pattern)))
+     ORDER BY id DESC LIMIT @row_limit)
+    UNION
+    (SELECT id FROM listed WHERE sqlc.narg(pattern)::text IS NOT NULL
+       AND item_id IN (SELECT items.id FROM items WHERE items.company_id = @company_id AND items.search_text LIKE lower(sqlc.narg(pattern)))
+     ORDER BY id DESC LIMIT @row_limit)
+    UNION
+    (SELECT id FROM listed WHERE sqlc.narg(pattern)::text IS NOT NULL
+       AND ref_id IN (SELECT receipts.id FROM receipts WHERE receipts.number LIKE upper(sqlc.narg(pattern)))
+     ORDER BY id DESC LIMIT @row_limit)
+    UNION
+    (SELECT id FROM listed WHERE sqlc.narg(pattern)::text IS NOT NULL
+       AND ref_id IN (SELECT work_orders.id FROM work_orders WHERE work_orders.number LIKE upper(sqlc.narg(pattern)))
+     ORDER BY id DESC LIMIT @row_limit)
+)
 SELECT sqlc.embed(inspections), items.sku, items.name AS item_name, items.unit, items.has_integer_qty,
        inspectors.name AS inspector_name, findings.id AS non_conformance_id, findings.number AS non_conformance_number,
-       coalesce(receipts.number, work_orders.number, reworks.number, '')::text AS ref_label,
+       coalesce((SELECT number FROM receipts WHERE receipts.id = inspections.ref_id),
+                (SELECT number FROM work_orders WHERE work_orders.id = inspections.ref_id),
+                (SELECT number FROM non_conformances WHERE non_conformances.id = inspections.ref_id), '')::text AS ref_label,
        ARRAY(SELECT documents.id FROM documents
              WHERE documents.ref_id = inspections.id AND documents.status = 'current' AND documents.content_type LIKE 'image/%'
              ORDER BY documents.id)::uuid[] AS photo_ids
-FROM inspections
-JOIN items ON items.id = inspections.item_id AND items.company_id = inspections.company_id
-LEFT JOIN users AS inspectors ON inspectors.id = inspections.inspector_id AND inspectors.company_id = inspections.company_id
+FROM page
+JOIN inspections ON inspections.id = page.id
+JOIN items ON items.id = inspections.item_id
+LEFT JOIN users AS inspectors ON inspectors.id = inspections.inspector_id
 LEFT JOIN non_conformances AS findings ON findings.inspection_id = inspections.id
-LEFT JOIN receipts ON receipts.id = inspections.ref_id AND receipts.company_id = inspections.company_id
-LEFT JOIN work_orders ON work_orders.id = inspections.ref_id AND work_orders.company_id = inspections.company_id
-LEFT JOIN non_conformances AS reworks ON reworks.id = inspections.ref_id AND reworks.company_id = inspections.company_id
-WHERE inspections.company_id = @company_id AND inspections.site_id = ANY (@site_ids::uuid[])
-  AND (sqlc.narg(id)::uuid IS NULL OR inspections.id = sqlc.narg(id))
-  AND (sqlc.narg(statuses)::text[] IS NULL OR inspections.status = ANY (sqlc.narg(statuses)::text[]))
-  AND (sqlc.narg(item_id)::uuid IS NULL OR inspections.item_id = sqlc.narg(item_id))
-  AND (sqlc.narg(ref_id)::uuid IS NULL OR inspections.ref_id = sqlc.narg(ref_id))
-  AND (sqlc.narg(pattern)::text IS NULL
-       OR concat_ws(' ', items.search_text, inspections.lot, receipts.number, work_orders.number) ILIKE sqlc.narg(pattern))
-  AND (sqlc.narg(after_id)::uuid IS NULL OR inspections.id < sqlc.narg(after_id))
 ORDER BY inspections.id DESC
 LIMIT @row_limit;
 

@@ -58,19 +58,30 @@ ORDER BY stock_lots.site_id, locations.code;
 
 -- A lot's first stock row at a site stands for all of its rows there.
 -- name: ListTraceableLots :many
-SELECT stock_lots.id, stock_lots.site_id, stock_lots.item_id, items.sku, items.name AS item_name, items.unit, stock_lots.lot,
-       stock.on_hand_qty, stock.quarantine_qty
-FROM stock_lots
-JOIN items ON items.id = stock_lots.item_id AND items.company_id = stock_lots.company_id
-CROSS JOIN LATERAL (
-    SELECT sum(siblings.qty)::numeric AS on_hand_qty, sum(siblings.quarantine_qty)::numeric AS quarantine_qty,
-           bool_and(siblings.id >= stock_lots.id) AS is_first
-    FROM stock_lots AS siblings
-    WHERE siblings.item_id = stock_lots.item_id AND siblings.lot = stock_lots.lot AND siblings.site_id = stock_lots.site_id
-) AS stock
-WHERE stock_lots.company_id = @company_id AND stock_lots.site_id = ANY (@site_ids::uuid[]) AND stock.is_first
-  AND (sqlc.narg(in_stock)::boolean IS NULL OR (stock.on_hand_qty > 0) = sqlc.narg(in_stock))
-  AND (sqlc.narg(pattern)::text IS NULL OR concat_ws(' ', stock_lots.lot, items.search_text) ILIKE sqlc.narg(pattern))
-  AND (sqlc.narg(after_id)::uuid IS NULL OR stock_lots.id < sqlc.narg(after_id))
-ORDER BY stock_lots.id DESC
+-- A lot is listed once per site, as its first row there.
+WITH listed AS NOT MATERIALIZED (
+    SELECT lots.*, stock.on_hand_qty, stock.held_qty
+    FROM stock_lots AS lots
+    CROSS JOIN LATERAL (
+        SELECT sum(siblings.qty)::numeric AS on_hand_qty, sum(siblings.quarantine_qty)::numeric AS held_qty,
+               bool_and(siblings.id >= lots.id) AS is_first
+        FROM stock_lots AS siblings
+        WHERE siblings.item_id = lots.item_id AND siblings.lot = lots.lot AND siblings.site_id = lots.site_id
+    ) AS stock
+    WHERE lots.company_id = @company_id AND lots.site_id = ANY (@site_ids::uuid[]) AND stock.is_first
+      AND (sqlc.narg(in_stock)::boolean IS NULL
+           OR ((stock.on_hand_qty > 0) = sqlc.narg(in_stock) AND (sqlc.narg(in_stock) OR NOT lots.is_stocked)))
+      AND (sqlc.narg(after_id)::uuid IS NULL OR lots.id < sqlc.narg(after_id))
+), page AS (
+    (SELECT id, site_id, item_id, lot, on_hand_qty, held_qty FROM listed WHERE (sqlc.narg(pattern)::text IS NULL OR search_text LIKE lower(sqlc.narg(pattern)))
+     ORDER BY id DESC LIMIT @row_limit)
+    UNION
+    (SELECT id, site_id, item_id, lot, on_hand_qty, held_qty FROM listed WHERE sqlc.narg(pattern)::text IS NOT NULL
+       AND item_id IN (SELECT items.id FROM items WHERE items.company_id = @company_id AND items.search_text LIKE lower(sqlc.narg(pattern)))
+     ORDER BY id DESC LIMIT @row_limit)
+)
+SELECT page.id, page.site_id, page.item_id, items.sku, items.name AS item_name, items.unit, page.lot,
+       page.on_hand_qty, page.held_qty AS quarantine_qty
+FROM page JOIN items ON items.id = page.item_id
+ORDER BY page.id DESC
 LIMIT @row_limit;

@@ -15,8 +15,7 @@ WHERE orders.company_id = @company_id AND orders.site_id = ANY (@site_ids::uuid[
   AND (sqlc.narg(quote_id)::uuid IS NULL OR orders.quote_id = sqlc.narg(quote_id))
   AND (sqlc.narg(item_id)::uuid IS NULL
        OR orders.id IN (SELECT lines.sales_order_id FROM sales_order_lines AS lines WHERE lines.item_id = sqlc.narg(item_id)))
-  AND (sqlc.narg(pattern)::text IS NULL OR orders.number ILIKE sqlc.narg(pattern)
-       OR orders.customer_reference ILIKE sqlc.narg(pattern)
+  AND (sqlc.narg(pattern)::text IS NULL OR orders.search_text LIKE lower(sqlc.narg(pattern))
        OR orders.customer_id IN (SELECT id FROM partners WHERE partners.company_id = @company_id AND name ILIKE sqlc.narg(pattern)))
   AND (sqlc.narg(after_id)::uuid IS NULL
        OR (orders.promised_date, orders.id) > (sqlc.narg(after_date)::date, sqlc.narg(after_id)::uuid))
@@ -24,19 +23,23 @@ ORDER BY orders.promised_date, orders.id
 LIMIT @row_limit;
 
 -- name: ListNewestOrderIDs :many
-SELECT orders.id, orders.promised_date
-FROM sales_orders AS orders
-WHERE orders.company_id = @company_id AND orders.site_id = ANY (@site_ids::uuid[])
-  AND (sqlc.narg(status)::text IS NULL OR orders.status = sqlc.narg(status))
-  AND (sqlc.narg(customer_id)::uuid IS NULL OR orders.customer_id = sqlc.narg(customer_id))
-  AND (sqlc.narg(quote_id)::uuid IS NULL OR orders.quote_id = sqlc.narg(quote_id))
-  AND (sqlc.narg(item_id)::uuid IS NULL
-       OR orders.id IN (SELECT lines.sales_order_id FROM sales_order_lines AS lines WHERE lines.item_id = sqlc.narg(item_id)))
-  AND (sqlc.narg(pattern)::text IS NULL OR orders.number ILIKE sqlc.narg(pattern)
-       OR orders.customer_reference ILIKE sqlc.narg(pattern)
-       OR orders.customer_id IN (SELECT id FROM partners WHERE partners.company_id = @company_id AND name ILIKE sqlc.narg(pattern)))
-  AND (sqlc.narg(after_id)::uuid IS NULL OR orders.id < sqlc.narg(after_id))
-ORDER BY orders.id DESC
+WITH listed AS NOT MATERIALIZED (
+    SELECT orders.* FROM sales_orders AS orders
+    WHERE orders.company_id = @company_id AND orders.site_id = ANY (@site_ids::uuid[])
+      AND (sqlc.narg(status)::text IS NULL OR orders.status = sqlc.narg(status))
+      AND (sqlc.narg(customer_id)::uuid IS NULL OR orders.customer_id = sqlc.narg(customer_id))
+      AND (sqlc.narg(quote_id)::uuid IS NULL OR orders.quote_id = sqlc.narg(quote_id))
+      AND (sqlc.narg(item_id)::uuid IS NULL
+           OR orders.id IN (SELECT lines.sales_order_id FROM sales_order_lines AS lines WHERE lines.item_id = sqlc.narg(item_id)))
+      AND (sqlc.narg(after_id)::uuid IS NULL OR orders.id < sqlc.narg(after_id))
+)
+(SELECT id, promised_date FROM listed WHERE (sqlc.narg(pattern)::text IS NULL OR search_text LIKE lower(sqlc.narg(pattern)))
+ ORDER BY id DESC LIMIT @row_limit)
+UNION
+(SELECT id, promised_date FROM listed WHERE sqlc.narg(pattern)::text IS NOT NULL
+   AND customer_id IN (SELECT partners.id FROM partners WHERE partners.company_id = @company_id AND partners.name ILIKE sqlc.narg(pattern))
+ ORDER BY id DESC LIMIT @row_limit)
+ORDER BY id DESC
 LIMIT @row_limit;
 
 -- name: ListOrderRows :many

@@ -10,8 +10,8 @@ WHERE quotes.company_id = @company_id AND quotes.site_id = ANY (@site_ids::uuid[
   AND (cardinality(@statuses::text[]) = 0 OR derive_quote_status(
        quotes.status, quotes.valid_until, (@site_dates::date[])[array_position(@site_ids::uuid[], quotes.site_id)]) = ANY (@statuses::text[]))
   AND (sqlc.narg(customer_id)::uuid IS NULL OR quotes.customer_id = sqlc.narg(customer_id))
-  AND (sqlc.narg(pattern)::text IS NULL
-       OR concat_ws(' ', quotes.number, quotes.customer_reference, customers.name) ILIKE sqlc.narg(pattern))
+  AND (sqlc.narg(pattern)::text IS NULL OR quotes.search_text LIKE lower(sqlc.narg(pattern))
+       OR quotes.customer_id IN (SELECT partners.id FROM partners WHERE partners.company_id = @company_id AND partners.name ILIKE sqlc.narg(pattern)))
   AND (sqlc.narg(after_id)::uuid IS NULL OR quotes.id < sqlc.narg(after_id))
 ORDER BY quotes.id DESC
 LIMIT @row_limit;

@@ -1,13 +1,27 @@
 -- name: ListShipments :many
+WITH listed AS NOT MATERIALIZED (
+    SELECT shipments.* FROM shipments
+    WHERE shipments.company_id = @company_id AND shipments.site_id = ANY (@site_ids::uuid[])
+      AND (sqlc.narg(sales_order_id)::uuid IS NULL OR shipments.sales_order_id = sqlc.narg(sales_order_id))
+      AND (sqlc.narg(after_id)::uuid IS NULL OR shipments.id < sqlc.narg(after_id))
+), page AS (
+    (SELECT id FROM listed WHERE (sqlc.narg(pattern)::text IS NULL OR search_text LIKE lower(sqlc.narg(pattern)))
+     ORDER BY id DESC LIMIT @row_limit)
+    UNION
+    (SELECT id FROM listed WHERE sqlc.narg(pattern)::text IS NOT NULL
+       AND sales_order_id IN (SELECT sales_orders.id FROM sales_orders WHERE sales_orders.search_text LIKE lower(sqlc.narg(pattern)))
+     ORDER BY id DESC LIMIT @row_limit)
+    UNION
+    (SELECT id FROM listed WHERE sqlc.narg(pattern)::text IS NOT NULL
+       AND sales_order_id IN (SELECT sales_orders.id FROM sales_orders JOIN partners ON partners.id = sales_orders.customer_id
+                              WHERE partners.company_id = @company_id AND partners.name ILIKE sqlc.narg(pattern))
+     ORDER BY id DESC LIMIT @row_limit)
+)
 SELECT sqlc.embed(shipments), orders.number AS sales_order_number, orders.customer_id, customers.name AS customer_name
-FROM shipments
+FROM page
+JOIN shipments ON shipments.id = page.id
 JOIN sales_orders AS orders ON orders.id = shipments.sales_order_id AND orders.company_id = shipments.company_id
 JOIN partners AS customers ON customers.id = orders.customer_id AND customers.company_id = orders.company_id
-WHERE shipments.company_id = @company_id AND shipments.site_id = ANY (@site_ids::uuid[])
-  AND (sqlc.narg(sales_order_id)::uuid IS NULL OR shipments.sales_order_id = sqlc.narg(sales_order_id))
-  AND (sqlc.narg(pattern)::text IS NULL
-       OR concat_ws(' ', shipments.number, shipments.tracking_reference, orders.number, customers.name) ILIKE sqlc.narg(pattern))
-  AND (sqlc.narg(after_id)::uuid IS NULL OR shipments.id < sqlc.narg(after_id))
 ORDER BY shipments.id DESC
 LIMIT @row_limit;
 
