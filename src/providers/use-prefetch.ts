@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import throttle from 'lodash/throttle';
 import { useEffect } from 'react';
 
@@ -5,20 +6,29 @@ import { useMe, useSite } from '@/hooks/use-session';
 import type { HubMessage, ScanType } from '@/services/generated';
 import { subscribeToHub } from '@/services/hub';
 import { prefetchType } from '@/services/prefetch';
-import { CODE_TYPES, getCodesAgeMs } from '@/services/scan-codes';
+import { CODE_TYPES, getCachedStock, getCodesAgeMs } from '@/services/scan-codes';
 import { useIsOnline } from '@/stores/connection';
 
 /** The first screen's own requests go first. */
 const START_DELAY_MS = 1_500;
 const MIN_INTERVAL_MS = 20_000;
-/** Covers what the hub did not announce, and the lots, which change with every posting. */
+/** Covers what the hub did not announce, and a large site's stock. */
 const FULL_REFRESH_INTERVAL_MS = 15 * 60 * 1000;
-const ORDER_TYPES = ['work_order', 'purchase_order', 'sales_order'] as const;
+/** A site with at most this many stock rows refetches them after every change. */
+const MAX_LIVE_STOCK_ROW_COUNT = 1_000;
+
+const hasLiveStock = (siteId: string): boolean =>
+  (getCachedStock(siteId)?.rows.length ?? Infinity) <= MAX_LIVE_STOCK_ROW_COUNT;
+
+/** Returns the types that are small enough to refetch whenever changes may have been missed. */
+const listLiveTypes = (siteId: string): ScanType[] =>
+  compact(['location', 'work_order', 'purchase_order', 'sales_order', hasLiveStock(siteId) && 'lot']);
 
 function getChangedType({ record_type: recordType, site_id: changedSiteId }: HubMessage, siteId: string) {
+  if ((changedSiteId ?? siteId) !== siteId) return undefined;
   // A change to an item at a site is a change of its stock, not of its codes.
-  const isRelevant = recordType === 'item' ? !changedSiteId : (changedSiteId ?? siteId) === siteId;
-  return isRelevant ? CODE_TYPES.find((type) => type === recordType) : undefined;
+  if (recordType === 'item' && changedSiteId) return hasLiveStock(siteId) ? 'lot' : undefined;
+  return CODE_TYPES.find((type) => type === recordType);
 }
 
 /** Keeps the site's open orders, locations and codes on the phone, for work without a network. */
@@ -48,7 +58,7 @@ export function usePrefetch(): void {
     const startTimer = setTimeout(() => {
       // A network that drops every few minutes must not download the whole catalogue each time.
       markStale([
-        ...ORDER_TYPES,
+        ...listLiveTypes(siteId),
         ...CODE_TYPES.filter((type) => getCodesAgeMs(siteId, type) > FULL_REFRESH_INTERVAL_MS),
       ]);
       scheduleFetch.flush();
@@ -58,7 +68,7 @@ export function usePrefetch(): void {
     const unsubscribe = subscribeToHub((message) => {
       const changedType = getChangedType(message, siteId);
       if (changedType) markStale([changedType]);
-      if (message.type === 'ready' && hasConnected) markStale(ORDER_TYPES);
+      if (message.type === 'ready' && hasConnected) markStale(listLiveTypes(siteId));
       hasConnected = true;
     });
     return () => {

@@ -27,7 +27,7 @@ export function LabelSheet({ onClose, children, ...subject }: LabelSheetProps) {
   };
 
   return (
-    <Sheet title={subject.name} onClose={onClose}>
+    <Sheet title={subject.id ? subject.name : t('stock.printLabels')} onClose={onClose}>
       <Column gap="md">
         {children}
         <SegmentedControl

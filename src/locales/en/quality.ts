@@ -125,6 +125,7 @@ export const quality = {
   scanLotLabel: 'Scan a label that has a lot on it.',
   searchInspections: 'Item, lot or order number',
   searchLots: 'Lot, item or SKU',
+  setUpChecks: 'Set up checks',
   start: 'Start an inspection',
   startHint: 'This quantity stays in quarantine until it passes.',
   statuses: { pending: 'Pending', passed: 'Passed', failed: 'Failed', cancelled: 'Cancelled' },

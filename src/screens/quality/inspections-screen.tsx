@@ -40,6 +40,7 @@ export function InspectionsScreen() {
   const query = useInspections({ status, q: search.query });
   const summary = query.data?.pages[0]?.summary;
   const openPicker = () => setIsPicking(true);
+  const openTemplates = () => navigation.navigate('InspectionTemplates');
 
   // A label with one listed inspection opens it. Any other narrows the list.
   const applyScan = ({ id, code, lot }: ScannedRecord) => {
@@ -60,7 +61,7 @@ export function InspectionsScreen() {
               {
                 icon: 'ruler',
                 label: t('quality.templates'),
-                onPress: () => navigation.navigate('InspectionTemplates'),
+                onPress: openTemplates,
               },
               {
                 icon: RECORD_ICONS.non_conformance,
@@ -104,7 +105,12 @@ export function InspectionsScreen() {
           icon: 'check',
           title: t('quality.emptyTitle'),
           message: t('quality.emptyMessage'),
-          actions: canWrite && <Button icon="plus" label={t('quality.start')} onPress={openPicker} />,
+          actions: canWrite && (
+            <>
+              <Button icon="plus" label={t('quality.start')} onPress={openPicker} />
+              <Button variant="text" icon="ruler" label={t('quality.setUpChecks')} onPress={openTemplates} />
+            </>
+          ),
         }}
       />
       {isPicking && <StockedLotPicker onPick={setPickedLot} onClose={() => setIsPicking(false)} />}

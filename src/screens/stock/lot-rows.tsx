@@ -5,13 +5,15 @@ import { StaleDataNotice } from '@/components/record-list';
 import { LoadingState } from '@/components/state-view';
 import { Button, ListRow, Notice, Pill, RowGroup, Section } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
+import { useSite } from '@/hooks/use-session';
 import { getSiteDate } from '@/lib/dates';
 import { formatDate, formatQty, joinParts } from '@/lib/format';
 import { sumDecimals } from '@/lib/totals';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { StockLot, StockLotStatus } from '@/services/generated';
-import { describeError } from '@/services/problem';
-import { type LotFilter, useStockLots } from '@/services/stock';
+import { describeError, isNetworkError } from '@/services/problem';
+import { getCachedStock } from '@/services/scan-codes';
+import { type LotFilter, matchesLotFilter, useStockLots } from '@/services/stock';
 
 const SECTION_ROW_LIMIT = 20;
 
@@ -69,7 +71,9 @@ export function LotsSection({ title, filter }: { title: string; filter: LotFilte
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const query = useStockLots({ ...filter, limit: SECTION_ROW_LIMIT });
-  const rows = query.data?.pages.flatMap((page) => page.data);
+  const site = useSite();
+  const cachedRows = isNetworkError(query.error) ? getCachedStock(site.id)?.rows : undefined;
+  const rows = query.data?.pages.flatMap((page) => page.data) ?? cachedRows?.filter((row) => matchesLotFilter(row, filter));
   const openRow = ({ item_id: itemId, lot, location_id: id }: StockLot) =>
     filter.lot ? navigation.push('Location', { id }) : navigation.push('Lot', { itemId, lot });
 
