@@ -2,7 +2,6 @@ import { confirmSalesOrder, createItem, createPartner, createSalesOrder } from '
 
 import { type Account, createColleague, getDate } from '../support/api';
 import { showCodeToCamera } from '../support/camera';
-import { waitForPrefetch } from '../support/network';
 import { expect, test } from '../support/phone';
 import { sendTireOrder } from '../support/purchasing';
 import { chooseAction } from '../support/sales';
@@ -87,8 +86,8 @@ test('a storekeeper sets up shelves, then receives, moves, counts, reverses and 
   });
 
   await test.step('without a network, move 30 and count their new shelf', async () => {
-    await page.goto('/scan');
-    await waitForPrefetch(phone, 'T1');
+    // A start refreshes the phone's copy of the site at once, and the lots last.
+    await Promise.all([page.waitForResponse(/scan-codes.*type=lot/), page.goto('/scan')]);
     await context.setOffline(true);
     await showCodeToCamera(phone, 'TIRE');
     await phone.tap('Move');

@@ -10,11 +10,7 @@ export async function reconnectServer({ page }: Phone): Promise<void> {
   await page.unroute(`${serverUrl}/**`);
 }
 
-/** Waits until the site's codes are stored, with `lot` among them if it is given. The lots are fetched last. */
-export async function waitForPrefetch({ page }: Phone, lot = ''): Promise<void> {
-  await page.waitForFunction(
-    (expectedLot) =>
-      Object.entries(localStorage).some(([key, value]) => /scanCodes.*"lot"/.test(key) && String(value).includes(expectedLot)),
-    lot && `"lot":"${lot}"`,
-  );
+/** Waits until the site's codes are stored. The lots are fetched last. */
+export async function waitForPrefetch({ page }: Phone): Promise<void> {
+  await page.waitForFunction(() => Object.keys(localStorage).some((key) => /scanCodes.*"lot"/.test(key)));
 }

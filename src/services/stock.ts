@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useSite } from '@/hooks/use-session';
+import { useIsOnline } from '@/stores/connection';
 
 import { useAllRows } from './all-pages';
 import {
@@ -50,20 +51,24 @@ export interface AllStockLots {
   /** When the rows were fetched. */
   updatedAt: number;
   isLoading: boolean;
+  /** True while newer rows are on their way, so a form should not take its defaults from these. */
+  isOutdated: boolean;
 }
 
 /** Loads every page. While the server cannot be reached, the site's prefetched stock is used if it is newer. */
 export function useAllStockLots(filter: LotFilter, isEnabled = true): AllStockLots {
   const site = useSite();
   const query = useStockLots({ ...filter, limit: MAX_PAGE_SIZE }, isEnabled);
-  const { isError, dataUpdatedAt } = query;
+  const { isError, isFetching, dataUpdatedAt } = query;
+  const isUnreachable = !useIsOnline() || isNetworkError(query.error);
   const rows = useAllRows(query);
   const isOtherSite = rows?.some((row) => row.site_id !== site.id);
-  const cached = isNetworkError(query.error) && !isOtherSite ? getCachedStock(site.id) : undefined;
+  const cached = isEnabled && isUnreachable && !isOtherSite ? getCachedStock(site.id) : undefined;
   if (cached && (!rows || cached.updatedAt > dataUpdatedAt)) {
-    return { ...cached, rows: cached.rows.filter((row) => matchesLotFilter(row, filter)), isLoading: false };
+    return { ...cached, rows: cached.rows.filter((row) => matchesLotFilter(row, filter)), isLoading: false, isOutdated: false };
   }
-  return { rows, updatedAt: dataUpdatedAt, isLoading: isEnabled && !rows && !isError };
+  const isLoading = isEnabled && !rows && !isError;
+  return { rows, updatedAt: dataUpdatedAt, isLoading, isOutdated: isLoading || (isFetching && !isUnreachable) };
 }
 
 export const matchesLotFilter = (

@@ -43,7 +43,7 @@ export function CountScreen() {
   const site = useSite();
   const { itemId, queuedEventId, ...params } = useRouteParams<'StockCount'>() ?? {};
   const queued = useQueuedPosting('stock_count', queuedEventId);
-  const { rows, isLoading } = useProjectedLots({ item_id: itemId }, { isEnabled: Boolean(itemId) });
+  const { rows, isOutdated } = useProjectedLots({ item_id: itemId }, { isEnabled: Boolean(itemId) });
   const locationId =
     queued?.payload.location_id ?? params.locationId ?? rows?.[0]?.location_id ?? site.default_location_id;
   const isItemBooked = rows?.some((row) => row.location_id === locationId);
@@ -54,7 +54,7 @@ export function CountScreen() {
       title={t('stock.count.title')}
       itemIds={uniq(startLines.map((line) => line.item_id))}
       locationIds={compact([locationId])}
-      isLoading={isLoading}
+      isLoading={isOutdated}
     >
       {({ getItem, getLocation }) => (
         <CountForm

@@ -73,7 +73,8 @@ export function LotsSection({ title, filter }: { title: string; filter: LotFilte
   const query = useStockLots({ ...filter, limit: SECTION_ROW_LIMIT });
   const site = useSite();
   const cachedRows = isNetworkError(query.error) ? getCachedStock(site.id)?.rows : undefined;
-  const rows = query.data?.pages.flatMap((page) => page.data) ?? cachedRows?.filter((row) => matchesLotFilter(row, filter));
+  const rows =
+    query.data?.pages.flatMap((page) => page.data) ?? cachedRows?.filter((row) => matchesLotFilter(row, filter));
   const openRow = ({ item_id: itemId, lot, location_id: id }: StockLot) =>
     filter.lot ? navigation.push('Location', { id }) : navigation.push('Lot', { itemId, lot });
 

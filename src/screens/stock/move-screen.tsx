@@ -31,7 +31,7 @@ export function MoveScreen() {
   const queued = useQueuedPosting('stock_transfer', params.queuedEventId);
   const payload = queued?.payload;
   const { itemId = payload?.item_id, locationId = payload?.from_location_id, lot = payload?.lot } = params;
-  const { rows, isLoading } = useProjectedLots({ item_id: itemId }, { isEnabled: Boolean(itemId) && !queued });
+  const { rows, isOutdated } = useProjectedLots({ item_id: itemId }, { isEnabled: Boolean(itemId) && !queued });
   const [onlyRow, ...otherRows] = listSources(rows ?? []).filter(
     (row) => (!lot || row.lot === lot) && (!locationId || row.location_id === locationId),
   );
@@ -41,7 +41,7 @@ export function MoveScreen() {
       title={t('stock.move.action')}
       itemIds={compact([itemId])}
       locationIds={compact([locationId, payload?.to_location_id])}
-      isLoading={isLoading}
+      isLoading={isOutdated}
     >
       {({ getItem, getLocation }) => (
         <MoveForm

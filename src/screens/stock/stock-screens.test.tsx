@@ -143,3 +143,21 @@ describe('Count', () => {
     expect(await screen.findByText('No access')).toBeOnTheScreen();
   });
 });
+
+describe('Move', () => {
+  const app = setUpApp();
+
+  test('the source starts at where the item is now, not at where the cache last had it', async () => {
+    app.server.setFixture('GET /items/{id}', buildItem({ id: itemId, name: 'Bolt' }));
+    app.server.setList('GET /stock-lots', [buildStockLot()]);
+    const firstRun = await app.open('StockMove', { itemId });
+    await screen.findByRole('button', { name: 'From: A-01' });
+    firstRun.unmount();
+    app.server.setList('GET /stock-lots', [buildStockLot({ location_id: buildLocation().id, location_code: 'B-02' })]);
+    await queryClient.invalidateQueries();
+
+    await app.open('StockMove', { itemId });
+
+    expect(await screen.findByRole('button', { name: 'From: B-02' })).toBeOnTheScreen();
+  });
+});
