@@ -65,7 +65,12 @@ export function useAllStockLots(filter: LotFilter, isEnabled = true): AllStockLo
   const isOtherSite = rows?.some((row) => row.site_id !== site.id);
   const cached = isEnabled && isUnreachable && !isOtherSite ? getCachedStock(site.id) : undefined;
   if (cached && (!rows || cached.updatedAt > dataUpdatedAt)) {
-    return { ...cached, rows: cached.rows.filter((row) => matchesLotFilter(row, filter)), isLoading: false, isOutdated: false };
+    return {
+      ...cached,
+      rows: cached.rows.filter((row) => matchesLotFilter(row, filter)),
+      isLoading: false,
+      isOutdated: false,
+    };
   }
   const isLoading = isEnabled && !rows && !isError;
   return { rows, updatedAt: dataUpdatedAt, isLoading, isOutdated: isLoading || (isFetching && !isUnreachable) };
