@@ -224,7 +224,7 @@ paths:
       - $ref: './common.yaml#/components/parameters/ID'
     post:
       operationId: startMaintenanceJob
-      summary: Start a job and assign it to the caller
+      summary: Start a job, and assign it and its task to the caller
       x-permission: maintenance.write
       requestBody:
         required: true
@@ -355,6 +355,8 @@ components:
         interval_hours: { $ref: './common.yaml#/components/schemas/PositiveDecimal' }
         # The default is now, or the stored value.
         last_done: { type: string, format: date-time }
+        # Replaces last_done with the start of this day at the asset's site.
+        last_done_date: { $ref: './common.yaml#/components/schemas/Date' }
         # The default is the asset's run_hours, or the stored value.
         last_done_run_hours: { $ref: './common.yaml#/components/schemas/NonNegativeDecimal' }
         checklist: { type: array, maxItems: 100, items: { $ref: './common.yaml#/components/schemas/Name' } }
@@ -430,14 +432,14 @@ components:
         item_id: { type: string, format: uuid }
         qty: { $ref: './common.yaml#/components/schemas/PositiveDecimal' }
     MaintenanceWorkInput:
-      description: An absent field keeps its stored value.
+      description: An absent field keeps its stored value, except that saving clears downtime_min and expected_up_date.
       type: object
       additionalProperties: false
       properties:
         checklist: { type: array, maxItems: 100, items: { $ref: '#/components/schemas/ChecklistEntry' } }
         parts: { type: array, maxItems: 100, items: { $ref: '#/components/schemas/MaintenancePartInput' } }
         notes: { $ref: './common.yaml#/components/schemas/LongText' }
-        # On completion the default is the time since the asset stopped.
+        # On completion the default is the saved value, or else the time since the asset stopped.
         downtime_min: { type: integer, format: int32, minimum: 0, maximum: 5256000 }
         # The day on which the schedule expects a stopped asset to run again.
         expected_up_date: { $ref: './common.yaml#/components/schemas/Date' }

@@ -94,17 +94,6 @@ func checkWorkCentre(ctx context.Context, tx *database.Tx, siteID uuid.UUID, wor
 	return err
 }
 
-func checkAssignee(ctx context.Context, tx *database.Tx, siteID uuid.UUID, assigneeID *uuid.UUID) error {
-	if assigneeID == nil {
-		return nil
-	}
-	exists, err := db.New(tx).HasSiteUser(ctx, db.HasSiteUserParams{ID: *assigneeID, CompanyID: tx.Actor.CompanyID, SiteID: siteID})
-	if err == nil && !exists {
-		return apperror.NotFound(commonapi.RecordTypeUser, *assigneeID).WithField("assignee_id")
-	}
-	return err
-}
-
 func lockAssets(ctx context.Context, tx *database.Tx, ids ...uuid.UUID) ([]db.Asset, error) {
 	return db.New(tx).LockAssets(ctx, db.LockAssetsParams{Ids: ids, CompanyID: tx.Actor.CompanyID, SiteIds: tx.Actor.GetSiteIDs()})
 }

@@ -36,6 +36,10 @@ func listOpenTasks(client *apptest.Client) []tasksapi.Task {
 	return apptest.Decode[tasksapi.TaskPage](client.Get("/tasks?status=open")).Data
 }
 
+func listOwnTasks(client *apptest.Client) []tasksapi.Task {
+	return apptest.Decode[tasksapi.TaskPage](client.Get("/tasks?status=open&scope=mine")).Data
+}
+
 func postReading(company *apptest.Company, assetID uuid.UUID, runHours string, overrides ...JSON) *apptest.Response {
 	return company.Post("/meter-readings", JSON{"asset_id": assetID, "run_hours": runHours}.With(overrides...))
 }

@@ -38,6 +38,9 @@ func startJob(ctx context.Context, tx *database.Tx, id uuid.UUID, isDown bool) (
 	if err != nil {
 		return job, err
 	}
+	if err := tasks.TakeTasksOf(ctx, tx, commonapi.RecordTypeMaintenanceJob, id); err != nil {
+		return job, err
+	}
 	tx.Publish(commonapi.RecordTypeMaintenanceJob, verbStarted, id, job.SiteID)
 	tx.Publish(commonapi.RecordTypeAsset, event.Updated, job.AssetID, job.SiteID)
 	return getJob(ctx, tx, id)
@@ -64,9 +67,8 @@ func CompleteJob(ctx context.Context, tx *database.Tx, id uuid.UUID, input maint
 	if err := apperror.CheckVersion(cmp.Or(input.Version, &job.Version), job.Version); err != nil {
 		return job, err
 	}
-	if input.DowntimeMin == nil && job.DowntimeMin == 0 && job.DownSince != nil {
-		input.DowntimeMin = new(int32(tx.Now.Sub(*job.DownSince).Round(time.Minute).Minutes()))
-	}
+	input.DowntimeMin = cmp.Or(input.DowntimeMin, new(getDefaultDowntime(job, tx.Now)))
+	input.ExpectedUpDate = cmp.Or(input.ExpectedUpDate, job.ExpectedUpDate)
 	if job, err = saveWork(ctx, tx, job, input); err != nil {
 		return job, err
 	}
@@ -81,6 +83,14 @@ func CompleteJob(ctx context.Context, tx *database.Tx, id uuid.UUID, input maint
 		tx.Publish(commonapi.RecordTypeMaintenancePlan, event.Updated, *job.PlanID, job.SiteID)
 	}
 	return closeJob(ctx, tx, job, maintenanceapi.MaintenanceJobStatusDone)
+}
+
+// getDefaultDowntime returns the saved downtime_min, or else the minutes since the asset stopped.
+func getDefaultDowntime(job maintenanceapi.MaintenanceJob, now time.Time) int32 {
+	if job.DowntimeMin > 0 || job.DownSince == nil {
+		return job.DowntimeMin
+	}
+	return int32(now.Sub(*job.DownSince).Round(time.Minute).Minutes())
 }
 
 func cancelJob(ctx context.Context, tx *database.Tx, id uuid.UUID) (maintenanceapi.MaintenanceJob, error) {
@@ -118,7 +128,7 @@ func saveWork(ctx context.Context, tx *database.Tx, job maintenanceapi.Maintenan
 	}
 	err = db.New(tx).SaveJobWork(ctx, db.SaveJobWorkParams{
 		ID: job.ID, CompanyID: tx.Actor.CompanyID, Checklist: checklist, Notes: strings.TrimSpace(optional.GetOr(input.Notes, job.Notes)),
-		DowntimeMin: optional.GetOr(input.DowntimeMin, job.DowntimeMin), ExpectedUpDate: cmp.Or(input.ExpectedUpDate, job.ExpectedUpDate),
+		DowntimeMin: optional.Get(input.DowntimeMin), ExpectedUpDate: input.ExpectedUpDate,
 	})
 	if err == nil && input.Parts != nil {
 		err = replaceParts(ctx, tx, job.ID, *input.Parts)

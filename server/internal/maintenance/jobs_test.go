@@ -67,6 +67,48 @@ func TestStartJob_StoppingTheAsset_MarksItDown(t *testing.T) {
 	assert.Equal(t, maintenanceapi.AssetStatusDown, getAsset(company, plan.AssetID).Status)
 }
 
+func TestUpdateJob_WithoutExpectedUpDate_ClearsIt(t *testing.T) {
+	company := apptest.NewCompany(t)
+	path := "/maintenance-jobs/" + createOverduePlan(company).OpenJobID.String()
+	company.Put(path, JSON{"version": 1, "expected_up_date": company.GetDate(3)}).RequireSuccess()
+
+	job := apptest.Decode[maintenanceapi.MaintenanceJob](company.Put(path, JSON{"version": 2}))
+
+	assert.Nil(t, job.ExpectedUpDate)
+}
+
+func TestCompleteJob_WithoutDowntime_KeepsTheSavedValue(t *testing.T) {
+	company := apptest.NewCompany(t)
+	jobID := *createOverduePlan(company).OpenJobID
+	runJobCommand(company, jobID, "start", JSON{"is_down": true}).RequireSuccess()
+	company.Put("/maintenance-jobs/"+jobID.String(), JSON{"version": 2, "downtime_min": 45}).RequireSuccess()
+
+	job := apptest.Decode[maintenanceapi.MaintenanceJob](runJobCommand(company, jobID, "complete", JSON{}))
+
+	assert.EqualValues(t, 45, job.DowntimeMin)
+}
+
+func TestStartJob_TakesItsTaskFromTheOtherTechnicians(t *testing.T) {
+	company := apptest.NewCompany(t)
+	jobID := *createOverduePlan(company).OpenJobID
+	starter, other := company.CreateUser("Maintenance technician"), company.CreateUser("Maintenance technician")
+
+	starter.Post("/maintenance-jobs/"+jobID.String()+"/start", JSON{}).RequireSuccess()
+
+	assert.Len(t, listOwnTasks(starter), 1)
+	assert.Empty(t, listOwnTasks(other))
+}
+
+func TestReassignTask_OfAJob_ReassignsTheJob(t *testing.T) {
+	company := apptest.NewCompany(t)
+	createOverduePlan(company)
+	technicianID := company.CreateUser("Maintenance technician").UserID
+
+	company.Post("/tasks/"+listOpenTasks(company.Client)[0].ID.String()+"/reassign", JSON{"assignee_id": technicianID}).RequireSuccess()
+
+	assert.Equal(t, &technicianID, listJobs(company, "status=open")[0].AssigneeID)
+}
+
 func TestCancelJob_OfADuePlan_IsRefused(t *testing.T) {
 	company := apptest.NewCompany(t)
 

@@ -22,6 +22,7 @@ type handlers struct{ *module.Host }
 
 // Register adds the module to host.
 func Register(host *module.Host) {
+	host.DB.Subscribe(copyTaskAssignees)
 	jobs.AddWorker(host.Jobs, &evaluationWorker{db: host.DB})
 	host.Jobs.Schedule(evaluationInterval, evaluationArguments{})
 

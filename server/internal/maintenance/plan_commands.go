@@ -53,6 +53,13 @@ func savePlan(ctx context.Context, tx *database.Tx, id uuid.UUID, asset db.Asset
 	if input.IntervalDays == nil && input.IntervalHours == nil {
 		return maintenanceapi.MaintenancePlan{}, apperror.Invalid("interval_days", "required", "interval_days or interval_hours is required")
 	}
+	if input.LastDoneDate != nil {
+		site, err := tx.Actor.GetSite(asset.SiteID)
+		if err != nil {
+			return maintenanceapi.MaintenancePlan{}, err
+		}
+		input.LastDone = new(input.LastDoneDate.StartIn(site.Timezone))
+	}
 	if input.LastDone.Before(time.Unix(0, 0)) {
 		return maintenanceapi.MaintenancePlan{}, apperror.Invalid("last_done", "out_of_range", "last_done is before 1970")
 	}

@@ -148,3 +148,11 @@ func TestPeriodicEvaluation_OpensTheJobOfAPlanThatBecameDue(t *testing.T) {
 
 	assert.Eventually(t, func() bool { return len(listJobs(company, "")) == 1 }, time.Minute, 100*time.Millisecond)
 }
+
+func TestCreatePlan_LastDoneDate_IsADayAtTheSite(t *testing.T) {
+	company := apptest.NewCompany(t, JSON{"timezone": "America/Chicago"})
+
+	plan := createOverduePlan(company, JSON{"last_done_date": company.GetDate(-10)})
+
+	assert.Equal(t, company.GetDate(20), *plan.NextDueDate)
+}

@@ -16,10 +16,10 @@ import (
 	"taktline/server/internal/tasks/internal/db"
 )
 
-const (
-	verbAssigned  = "assigned"
-	verbCompleted = "completed"
-)
+// VerbAssigned is the event of a task whose assignee or department changed.
+const VerbAssigned = "assigned"
+
+const verbCompleted = "completed"
 
 // NewTask describes a task that the server creates for a record.
 type NewTask struct {
@@ -60,6 +60,17 @@ func CompleteTasksOf(ctx context.Context, tx *database.Tx, refType commonapi.Rec
 	})
 	for _, row := range rows {
 		tx.Publish(commonapi.RecordTypeTask, verbCompleted, row.ID, optional.Get(row.SiteID))
+	}
+	return err
+}
+
+// TakeTasksOf assigns a record's open tasks from CreateTask to the actor.
+func TakeTasksOf(ctx context.Context, tx *database.Tx, refType commonapi.RecordType, refID uuid.UUID) error {
+	rows, err := db.New(tx).AssignRecordTasks(ctx, db.AssignRecordTasksParams{
+		CompanyID: tx.Actor.CompanyID, UserID: tx.Actor.UserID, RefType: string(refType), RefID: refID,
+	})
+	for _, row := range rows {
+		tx.Publish(commonapi.RecordTypeTask, VerbAssigned, row.ID, optional.Get(row.SiteID))
 	}
 	return err
 }

@@ -155,7 +155,7 @@ func saveTask(ctx context.Context, tx *database.Tx, task db.Task, assignment tas
 	if err != nil {
 		return tasksapi.Task{}, err
 	}
-	verb := verbAssigned
+	verb := VerbAssigned
 	if optional.Get(assignment.AssigneeID) == optional.Get(task.AssigneeID) && optional.Get(assignment.DepartmentID) == optional.Get(task.DepartmentID) {
 		verb = event.Updated
 	}

@@ -58,6 +58,16 @@ SET status = 'in_progress', assignee_id = @assignee_id, started_at = transaction
     down_since = coalesce(down_since, sqlc.narg(down_since)), version = version + 1
 WHERE id = @id AND company_id = @company_id;
 
+-- CopyTaskAssignees keeps the version, because saving the work does not write the assignee.
+-- name: CopyTaskAssignees :many
+UPDATE maintenance_jobs AS jobs SET assignee_id = tasks.assignee_id
+FROM tasks
+WHERE tasks.id = ANY (@task_ids::uuid[]) AND tasks.company_id = @company_id
+  AND tasks.created_by IS NULL AND tasks.workflow_step IS NULL
+  AND jobs.id = tasks.ref_id AND jobs.company_id = tasks.company_id AND jobs.is_open
+  AND jobs.assignee_id IS DISTINCT FROM tasks.assignee_id
+RETURNING jobs.id, jobs.site_id;
+
 -- name: SaveJobWork :exec
 UPDATE maintenance_jobs
 SET checklist = @checklist, notes = @notes, downtime_min = @downtime_min, expected_up_date = @expected_up_date,

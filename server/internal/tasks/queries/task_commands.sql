@@ -20,6 +20,12 @@ WHERE company_id = @company_id AND ref_type = @ref_type::text AND ref_id = @ref_
   AND created_by IS NULL AND workflow_step IS NULL
 RETURNING id, site_id;
 
+-- name: AssignRecordTasks :many
+UPDATE tasks SET assignee_id = @user_id::uuid, department_id = NULL, version = version + 1
+WHERE company_id = @company_id AND ref_type = @ref_type::text AND ref_id = @ref_id::uuid AND status = 'open'
+  AND created_by IS NULL AND workflow_step IS NULL AND assignee_id IS DISTINCT FROM @user_id::uuid
+RETURNING id, site_id;
+
 -- name: InsertTask :one
 INSERT INTO tasks (company_id, site_id, title, notes, assignee_id, department_id, due, ref_type, ref_id, created_by)
 VALUES (@company_id, @site_id, @title, @notes, @assignee_id, @department_id, @due, @ref_type, @ref_id, @created_by)
