@@ -34,7 +34,12 @@ async function startOverdueJob({ client }: Account) {
 
 captureScreen('Assets', { role });
 captureScreen('Asset', { role, getParams: findLathe });
-captureScreen('Asset', { role, variant: 'reading', getParams: findLathe, prepare: (phone) => phone.tap('Reading') });
+captureScreen('Asset', {
+  role,
+  variant: 'reading',
+  getParams: findLathe,
+  prepare: (phone) => phone.tap('Add reading'),
+});
 captureScreen('Asset', {
   role,
   variant: 'breakdown',

@@ -9,7 +9,7 @@ import { type Search, useSearch } from '@/hooks/use-search';
 import { useTheme } from '@/hooks/use-theme';
 
 import { type EmptyContent, ListPlaceholder, type ListQuery } from './record-list';
-import { Button, Icon, type IconName, ListRow, Row, SearchField, Sheet, Text } from './ui';
+import { Button, Icon, IconButton, type IconName, ListRow, Row, SearchField, Sheet, Text } from './ui';
 
 export interface PickerRow {
   title: string;
@@ -17,6 +17,13 @@ export interface PickerRow {
   icon?: IconName;
   value?: string;
   valueTone?: Tone;
+}
+
+export interface CreationControls<Choice> {
+  /** The search text, which the new record's name starts as. */
+  name: string;
+  onCreated: (choice: Choice) => void;
+  onClose: () => void;
 }
 
 interface PickerListProps<Choice> {
@@ -29,6 +36,8 @@ interface PickerListProps<Choice> {
   /** Called with one choice on a tap, or with all when isMultiple. */
   onPick: (choices: [Choice, ...Choice[]]) => void;
   isMultiple?: boolean;
+  /** Lets the user create a missing choice in a sheet, which then counts as picked. */
+  creation?: { label: string; renderSheet: (controls: CreationControls<Choice>) => ReactNode } | false;
 }
 
 interface PickerSheetProps {
@@ -59,11 +68,16 @@ export function PickerList<Choice extends { id: string }>({
   empty,
   onPick,
   isMultiple,
+  creation,
 }: PickerListProps<Choice>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [selection, setSelection] = useState<Choice[]>([]);
+  const [isCreating, setIsCreating] = useState(false);
   const [firstSelected, ...otherSelected] = selection;
+  const createProps =
+    creation && ({ icon: 'plus', label: creation.label, onPress: () => setIsCreating(true) } as const);
+  const emptyContent = createProps ? { ...empty, actions: <Button {...createProps} /> } : empty;
 
   const renderChoice = (choice: Choice) => {
     const { value, valueTone, ...row } = describeRow(choice);
@@ -99,6 +113,7 @@ export function PickerList<Choice extends { id: string }>({
       <Row>
         <SearchField search={search} placeholder={t('common.search')} />
         {searchAccessory}
+        {createProps && <IconButton isTonal {...createProps} />}
       </Row>
       <View style={styles.list}>
         <FlashList
@@ -108,7 +123,9 @@ export function PickerList<Choice extends { id: string }>({
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
-          ListEmptyComponent={<ListPlaceholder query={query} isNarrowed={search.query !== undefined} empty={empty} />}
+          ListEmptyComponent={
+            <ListPlaceholder query={query} isNarrowed={search.query !== undefined} empty={emptyContent} />
+          }
         />
       </View>
       {isMultiple && (
@@ -118,6 +135,13 @@ export function PickerList<Choice extends { id: string }>({
           onPress={() => firstSelected && onPick([firstSelected, ...otherSelected])}
         />
       )}
+      {isCreating &&
+        creation &&
+        creation.renderSheet({
+          name: search.text.trim(),
+          onCreated: (created) => onPick(firstSelected ? [firstSelected, ...otherSelected, created] : [created]),
+          onClose: () => setIsCreating(false),
+        })}
     </>
   );
 }

@@ -12,16 +12,20 @@ export function RecordLinks({ type, id }: { type: RecordType; id: string }) {
   const record = { refType: type, refId: id };
   return (
     <RowGroup>
-      <ListRow
-        icon="paperclip"
-        title={t('common.documents')}
-        onPress={() => navigation.push('RecordDocuments', record)}
-      />
-      <ListRow
-        icon="clipboard-check"
-        title={t('common.tasks')}
-        onPress={() => navigation.push('RecordTasks', record)}
-      />
+      {type !== 'document' && (
+        <ListRow
+          icon="paperclip"
+          title={t('common.documents')}
+          onPress={() => navigation.push('RecordDocuments', record)}
+        />
+      )}
+      {type !== 'task' && (
+        <ListRow
+          icon="clipboard-check"
+          title={t('common.tasks')}
+          onPress={() => navigation.push('RecordTasks', record)}
+        />
+      )}
       <ListRow icon="history" title={t('common.history')} onPress={() => navigation.push('RecordHistory', record)} />
     </RowGroup>
   );

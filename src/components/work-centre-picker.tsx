@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { RECORD_ICONS } from '@/constants/icons';
-import { useCreateButton } from '@/hooks/use-create-button';
 import type { Search } from '@/hooks/use-search';
+import { useCan, useSite } from '@/hooks/use-session';
 import { formatMinutes } from '@/lib/durations';
-import { useWorkCentres } from '@/services/engineering';
-import type { WorkCentre } from '@/services/generated';
+import { DEFAULT_CAPACITY_MIN, useWorkCentres } from '@/services/engineering';
+import { createWorkCentre, type WorkCentre } from '@/services/generated';
 
-import { PickerList, PickerSheet } from './picker-sheet';
-import type { EmptyContent } from './record-list';
+import { NewRecordSheet } from './new-record-sheet';
+import { type CreationControls, PickerList, PickerSheet } from './picker-sheet';
 
 interface WorkCentrePickerProps {
   /** The default is the current site. */
@@ -19,32 +19,39 @@ interface WorkCentrePickerProps {
 
 export function WorkCentrePicker(props: WorkCentrePickerProps) {
   const { t } = useTranslation();
-  const actions = useCreateButton('WorkCentreEditor', t('engineering.workCentre.add'), props.onClose);
-  const message = t(actions ? 'engineering.workCentre.emptyMessage' : 'engineering.workCentre.noneToChoose');
   return (
     <PickerSheet title={t('engineering.workCentre.choose')} onClose={props.onClose}>
-      {(search) => <WorkCentreChoices {...props} search={search} empty={{ message, actions }} />}
+      {(search) => <WorkCentreChoices {...props} search={search} />}
     </PickerSheet>
   );
 }
 
-interface WorkCentreChoicesProps extends WorkCentrePickerProps {
-  search: Search;
-  empty: EmptyContent;
-}
-
-function WorkCentreChoices({ siteId, onPick, search, empty }: WorkCentreChoicesProps) {
+function WorkCentreChoices({ siteId, onPick, search }: WorkCentrePickerProps & { search: Search }) {
   const { t } = useTranslation();
+  const site = useSite();
+  const canCreate = useCan()('bom.write');
+  const site_id = siteId ?? site.id;
+  const renderSheet = (controls: CreationControls<WorkCentre>) => (
+    <NewRecordSheet
+      {...controls}
+      title={t('engineering.workCentre.new')}
+      hint={t('engineering.workCentre.newHint', { time: formatMinutes(DEFAULT_CAPACITY_MIN) })}
+      create={({ name }, options) =>
+        createWorkCentre({ body: { name, site_id, capacity_min_per_day: DEFAULT_CAPACITY_MIN }, ...options })
+      }
+    />
+  );
   return (
     <PickerList
-      query={useWorkCentres({ q: search.query, ...(siteId && { site_id: siteId }) })}
+      query={useWorkCentres({ site_id, q: search.query })}
       search={search}
       describeRow={({ name, queued_minutes: minutes }) => ({
         title: name,
         subtitle: t('engineering.workCentre.queuedTime', { time: formatMinutes(minutes) }),
         icon: RECORD_ICONS.work_centre,
       })}
-      empty={empty}
+      empty={{ message: t(canCreate ? 'engineering.workCentre.emptyMessage' : 'engineering.workCentre.noneToChoose') }}
+      creation={canCreate && { label: t('engineering.workCentre.new'), renderSheet }}
       onPick={([workCentre]) => onPick(workCentre)}
     />
   );

@@ -22,6 +22,9 @@ import {
 import { usePagedQuery } from './paging';
 import type { CommandOptions } from './use-command';
 
+/** One 8-hour shift. */
+export const DEFAULT_CAPACITY_MIN = 480;
+
 export function useWorkCentres(filter: ListWorkCentresData['query']) {
   const site = useSite();
   return usePagedQuery(listWorkCentresInfiniteOptions({ query: { site_id: site.id, ...filter } }));

@@ -30,11 +30,12 @@ export function useOpenTaskCount(): number | undefined {
   return useTasks({ scope: 'mine', status: 'open' }).data?.pages[0]?.summary?.mine_count;
 }
 
-export const useRecordTasks = (refId: string) => usePagedQuery(listTasksInfiniteOptions({ query: { ref_id: refId } }));
+export const useRecordTasks = (refId: string, q: string | undefined) =>
+  usePagedQuery(listTasksInfiniteOptions({ query: { ref_id: refId, q } }));
 
 export const useTask = (id: string) => useQuery(getTaskOptions({ path: { id } }));
 
-export const useWorkflows = () => usePagedQuery(listWorkflowsInfiniteOptions());
+export const useWorkflows = (q: string | undefined) => usePagedQuery(listWorkflowsInfiniteOptions({ query: { q } }));
 
 export const useWorkflow = (id: string) => useQuery(getWorkflowOptions({ path: { id } }));
 

@@ -9,4 +9,5 @@ export {
 } from './fields';
 export { FormError, FormScreen } from './form-screen';
 export { ReasonSheet } from './reason-sheet';
+export { removeWithUndo } from './remove-with-undo';
 export { markFormSaved, showRequestError, useSubmit } from './use-submit';

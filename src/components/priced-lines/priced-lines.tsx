@@ -1,16 +1,12 @@
-import { useState } from 'react';
 import { useFieldArray, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { sizes } from '@/constants/metrics';
-import { useSite } from '@/hooks/use-session';
-import { getItem, type Item } from '@/services/generated';
+import type { Item } from '@/services/generated';
 import { showErrorToast } from '@/services/use-command';
-import { showToast } from '@/stores/overlays';
 
-import { ItemPicker } from '../item-picker';
-import { ScanButton } from '../scan/scan-button';
-import { Button, FieldMessage, Row } from '../ui';
+import { AddItemsRow } from '../add-items-row';
+import { removeWithUndo } from '../form';
+import { FieldMessage } from '../ui';
 import {
   buildNewLine,
   type DocumentControl,
@@ -31,8 +27,6 @@ export function PricedLines<Values extends { lines: PricedLineValues[] }>(props:
   const { isSale = false, dateLabel, loadTerms } = props;
   const control = selectLinesControl(props.control);
   const { t } = useTranslation();
-  const site = useSite();
-  const [isPicking, setIsPicking] = useState(false);
   const { fields, append, insert, remove } = useFieldArray({ control, name: 'lines', keyName: 'key' });
 
   const addItems = async (items: Item[]) => {
@@ -43,18 +37,8 @@ export function PricedLines<Values extends { lines: PricedLineValues[] }>(props:
     append(lines, { shouldFocus: false });
   };
 
-  const addScannedItem = async (id: string) => {
-    const { data: item } = await getItem({ path: { id }, query: { site_id: site.id } });
-    await addItems([item]);
-  };
-
-  const removeLine = (index: number, line: PricedLineValues) => {
-    remove(index);
-    showToast({
-      message: t('sales.lines.removed', { item: line.item.name }),
-      action: { label: t('common.undo'), onPress: () => insert(index, line, { shouldFocus: false }) },
-    });
-  };
+  const removeLine = (index: number, line: PricedLineValues) =>
+    removeWithUndo({ insert, remove }, index, line, t('sales.lines.removed', { item: line.item.name }));
 
   return (
     <>
@@ -68,24 +52,8 @@ export function PricedLines<Values extends { lines: PricedLineValues[] }>(props:
           onRemove={removeLine}
         />
       ))}
-      <Row>
-        <Button flex={1} variant="tonal" icon="plus" label={t('sales.lines.add')} onPress={() => setIsPicking(true)} />
-        <ScanButton
-          isTonal
-          size={sizes.control}
-          title={t('sales.lines.scan')}
-          types={['item', 'lot']}
-          onScan={({ id }) => void addScannedItem(id).catch(showErrorToast)}
-        />
-      </Row>
+      <AddItemsRow label={t('sales.lines.add')} onAdd={(items) => void addItems(items).catch(showErrorToast)} />
       <LinesError control={props.control} />
-      {isPicking && (
-        <ItemPicker
-          isMultiple
-          onPick={(items) => void addItems(items).catch(showErrorToast)}
-          onClose={() => setIsPicking(false)}
-        />
-      )}
     </>
   );
 }

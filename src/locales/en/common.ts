@@ -91,6 +91,7 @@ export const common = {
   shortage: 'Not enough {{item}}: {{required}} needed, {{available}} available.',
   shortageAtLocation: 'Not enough {{item}} in {{location}}: {{required}} needed, {{available}} available.',
   showFilters: 'Show filters',
+  showMore: 'Show more',
   tasks: 'Tasks',
   thousands: '{{value}}k',
   today: 'Today',

@@ -75,6 +75,8 @@ export const tasks = {
   notice_other: '{{count}} new tasks',
   one: 'Task',
   open: 'Open',
+  openJob: 'Open job',
+  openJobOf: 'Open the job of {{title}}',
   people: 'People',
   reassign: 'Reassign',
   reassigned: 'Reassigned to {{name}}.',

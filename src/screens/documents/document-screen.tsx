@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { DocumentThumbnail } from '@/components/files/document-thumbnail';
 import { RecordDetail } from '@/components/record-detail';
+import { RecordLinks } from '@/components/record-links';
 import {
   Button,
   IconButton,
@@ -24,7 +25,7 @@ import { linkToRecord } from '@/navigation/open-record';
 import { describeDocumentFile, isImage, useRevisions } from '@/services/documents';
 import type { Document } from '@/services/generated';
 
-import { formatFileSize } from './labels';
+import { formatFileSize } from './file-size';
 import { useUploadFlow } from './upload-flow';
 
 export function DocumentScreen() {
@@ -41,7 +42,7 @@ export function DocumentScreen() {
       query={query}
       renderActions={({ shown }) => <ShareButton document={shown} />}
       renderFooter={({ shown, current }) => (
-        <Row>
+        <Row align="stretch">
           {current.allowed_actions.includes('revise') && (
             <Button
               flex={1}
@@ -73,30 +74,12 @@ export function DocumentScreen() {
               icon={RECORD_ICONS[shown.ref_type]}
               tone="blue"
               title={shown.ref_label}
-              subtitle={t('documents.linkedRecord')}
+              subtitle={t(`common.recordTypes.${shown.ref_type}`)}
               onPress={linkToRecord(navigation, shown.ref_type, shown.ref_id)}
             />
           </RowGroup>
-          <Section title={t('documents.revisions')} aside={String(revisions.length)}>
-            <RowGroup>
-              {revisions.map((revision) => (
-                <ListRow
-                  key={revision.id}
-                  icon={revision.id === shown.id ? 'eye' : 'history'}
-                  tone={revision.id === shown.id ? 'blue' : 'slate'}
-                  title={t('documents.revision', { revision: revision.revision })}
-                  subtitle={joinParts(revision.uploaded_by_name, formatDateTime(revision.uploaded_at))}
-                  trailing={
-                    <Pill
-                      tone={revision.status === 'current' ? 'green' : 'slate'}
-                      label={t(`documents.statuses.${revision.status}`)}
-                    />
-                  }
-                  onPress={() => showRevision(revision)}
-                />
-              ))}
-            </RowGroup>
-          </Section>
+          <RevisionList revisions={revisions} shown={shown} onShow={showRevision} />
+          <RecordLinks type="document" id={shown.id} />
           {upload.sheets}
         </>
       )}
@@ -121,6 +104,38 @@ function DocumentSummary({ document }: { document: Document }) {
         <DocumentThumbnail document={document} isLarge style={isImage(document) ? styles.image : styles.icon} />
       </Touchable>
     </SummaryCard>
+  );
+}
+
+interface RevisionListProps {
+  revisions: Document[];
+  shown: Document;
+  onShow: (revision: Document) => void;
+}
+
+function RevisionList({ revisions, shown, onShow }: RevisionListProps) {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('documents.revisions')} aside={String(revisions.length)}>
+      <RowGroup>
+        {revisions.map((revision) => (
+          <ListRow
+            key={revision.id}
+            icon={revision.id === shown.id ? 'eye' : 'history'}
+            tone={revision.id === shown.id ? 'blue' : 'slate'}
+            title={t('documents.revision', { revision: revision.revision })}
+            subtitle={joinParts(revision.uploaded_by_name, formatDateTime(revision.uploaded_at))}
+            trailing={
+              <Pill
+                tone={revision.status === 'current' ? 'green' : 'slate'}
+                label={t(`documents.statuses.${revision.status}`)}
+              />
+            }
+            onPress={() => onShow(revision)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
   );
 }
 

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DocumentThumbnail } from '@/components/files/document-thumbnail';
-import { ItemPicker } from '@/components/item-picker';
 import { RecordList } from '@/components/record-list';
 import { Screen } from '@/components/screen';
 import { Button, IconButton, ListRow, Pill, RowGroup } from '@/components/ui';
@@ -11,14 +10,10 @@ import { useCan, useSite } from '@/hooks/use-session';
 import { formatDateTime, joinParts } from '@/lib/format';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import { useDocuments } from '@/services/documents';
-import type { Document, RecordType } from '@/services/generated';
+import type { Document } from '@/services/generated';
 
+import { type LinkedRecord, RecordPicker } from './record-picker';
 import { useUploadFlow } from './upload-flow';
-
-interface LinkedRecord {
-  ref_type: RecordType;
-  ref_id: string;
-}
 
 export function DocumentsScreen() {
   return <DocumentList />;
@@ -29,16 +24,16 @@ export function RecordDocumentsScreen() {
   return <DocumentList record={{ ref_type: refType, ref_id: refId }} />;
 }
 
-/** Lists one record's documents, or else the site's. There, a new document is attached to an item. */
+/** Lists one record's documents, or else the site's. */
 function DocumentList({ record }: { record?: LinkedRecord }) {
   const { t } = useTranslation();
   const site = useSite();
   const canWrite = useCan()('document.write');
   const search = useSearch();
   const query = useDocuments({ ...(record ?? { site_id: site.id }), q: search.query });
-  const [isPickingItem, setIsPickingItem] = useState(false);
+  const [isPickingRecord, setIsPickingRecord] = useState(false);
   const upload = useUploadFlow();
-  const addDocument = () => (record ? upload.start(record) : setIsPickingItem(true));
+  const addDocument = () => (record ? upload.start(record) : setIsPickingRecord(true));
 
   return (
     <Screen
@@ -56,12 +51,7 @@ function DocumentList({ record }: { record?: LinkedRecord }) {
           actions: canWrite && <Button icon="plus" label={t('documents.addFirst')} onPress={addDocument} />,
         }}
       />
-      {isPickingItem && (
-        <ItemPicker
-          onPick={([item]) => upload.start({ ref_type: 'item', ref_id: item.id })}
-          onClose={() => setIsPickingItem(false)}
-        />
-      )}
+      {isPickingRecord && <RecordPicker onPick={upload.start} onClose={() => setIsPickingRecord(false)} />}
       {upload.sheets}
     </Screen>
   );

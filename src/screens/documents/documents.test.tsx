@@ -34,6 +34,17 @@ test('an upload sends the file with its title and record', async () => {
   });
 });
 
+test('an upload shows its progress until the server answers', async () => {
+  app.server.delayRoute('POST /documents', 1000);
+  await chooseFile();
+
+  await pressButton('Upload');
+
+  expect(await screen.findByText('Uploading, 100%')).toBeOnTheScreen();
+  await screen.findByText('Rev 1');
+  expect(screen.queryByText(/^Uploading/)).toBeNull();
+});
+
 test('a failed upload keeps the file for another try', async () => {
   app.server.failRoute('POST /documents', {}, { times: 1 });
   await chooseFile();

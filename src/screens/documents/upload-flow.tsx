@@ -15,7 +15,7 @@ import type { Document } from '@/services/generated';
 import { selectIsOnline, useConnectionStore } from '@/stores/connection';
 import { showToast } from '@/stores/overlays';
 
-import { formatFileSize } from './labels';
+import { formatFileSize } from './file-size';
 
 const uploadSchema = z.object({ title: requiredText });
 

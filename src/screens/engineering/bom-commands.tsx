@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionMenu } from '@/components/action-menu';
-import { FooterFigure } from '@/components/screen';
-import { Button, IconButton, Notice, Row } from '@/components/ui';
-import { RECORD_ICONS } from '@/constants/icons';
+import { TotalFooter } from '@/components/total-footer';
+import { Button, IconButton, Notice } from '@/components/ui';
+import { useDeletion } from '@/hooks/use-deletion';
 import { formatMoney } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import { type Bom, deleteBom, releaseBom } from '@/services/generated';
@@ -16,19 +16,11 @@ export function BomActions({ bom }: { bom: Bom }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const allowed = bom.allowed_actions;
-  const remove = useCommand(() => deleteBom({ path: { id: bom.id } }), { onSuccess: () => navigation.goBack() });
+  const deletion = useDeletion(() => deleteBom({ path: { id: bom.id } }), {
+    title: t('engineering.bom.deleteTitle'),
+    message: t('engineering.bom.deleteMessage', { revision: bom.revision, name: bom.item_name }),
+  });
   const openHistory = () => navigation.push('BomRevisions', { itemId: bom.item_id });
-
-  const confirmDeletion = async () => {
-    const isConfirmed = await askConfirmation({
-      title: t('engineering.bom.deleteTitle'),
-      message: t('engineering.bom.deleteMessage', { revision: bom.revision, name: bom.item_name }),
-      confirmLabel: t('engineering.bom.deleteDraft'),
-      isDestructive: true,
-    });
-    if (isConfirmed) remove.run();
-  };
-
   const canEdit = allowed.includes('edit');
   return (
     <>
@@ -44,22 +36,15 @@ export function BomActions({ bom }: { bom: Bom }) {
       <ActionMenu
         actions={[
           canEdit && { icon: 'history', label: t('engineering.bom.history'), onPress: openHistory },
-          allowed.includes('create_work_order') && {
-            icon: RECORD_ICONS.work_order,
-            label: t('engineering.bom.createWorkOrder'),
-            onPress: () => navigation.navigate('WorkOrderEditor', { itemId: bom.item_id }),
-          },
-          allowed.includes('delete') && {
-            icon: 'delete',
-            label: t('engineering.bom.deleteDraft'),
-            isDestructive: true,
-            onPress: () => void confirmDeletion(),
-          },
+          allowed.includes('delete') && { ...deletion, label: t('engineering.bom.deleteDraft') },
         ]}
       />
     </>
   );
 }
+
+export const hasFooter = ({ rolled_up_cost: cost, allowed_actions: allowed }: Bom): boolean =>
+  cost !== undefined || allowed.includes('release') || allowed.includes('revise');
 
 export function BomFooter({ bom }: { bom: Bom }) {
   const { t } = useTranslation();
@@ -79,24 +64,26 @@ export function BomFooter({ bom }: { bom: Bom }) {
     if (isConfirmed) release.run();
   };
 
+  const nextStep = bom.allowed_actions.includes('release') ? (
+    <Button
+      icon="lock"
+      label={t('engineering.bom.release')}
+      isPending={release.isPending}
+      onPress={() => void confirmRelease()}
+    />
+  ) : (
+    bom.allowed_actions.includes('revise') && <ReviseButton bom={bom} />
+  );
   return (
     <>
       {refusal?.version === bom.version && <Notice tone="red" message={refusal.message} />}
-      <Row gap="lg">
-        {bom.rolled_up_cost !== undefined && (
-          <FooterFigure label={t('engineering.bom.rolledUpCost')} value={formatMoney(bom.rolled_up_cost)} />
-        )}
-        {bom.allowed_actions.includes('release') && (
-          <Button
-            flex={1}
-            icon="lock"
-            label={t('engineering.bom.release')}
-            isPending={release.isPending}
-            onPress={() => void confirmRelease()}
-          />
-        )}
-        {bom.allowed_actions.includes('revise') && <ReviseButton bom={bom} />}
-      </Row>
+      {bom.rolled_up_cost === undefined ? (
+        nextStep
+      ) : (
+        <TotalFooter label={t('engineering.bom.rolledUpCost')} value={formatMoney(bom.rolled_up_cost)}>
+          {nextStep}
+        </TotalFooter>
+      )}
     </>
   );
 }
@@ -107,7 +94,6 @@ function ReviseButton({ bom: { id, draft_bom_id: draftId, next_revision: revisio
   const navigation = useAppNavigation();
   return (
     <Button
-      flex={1}
       icon="pencil"
       label={draftId ? t('engineering.bom.continueDraft') : t('engineering.bom.draftRevision', { revision })}
       onPress={() => (draftId ? navigation.push('Bom', { id: draftId }) : navigation.navigate('BomEditor', { id }))}

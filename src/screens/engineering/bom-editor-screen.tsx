@@ -1,16 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Big from 'big.js';
+import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormReferenceField, FormScreen, useSubmit } from '@/components/form';
 import { ItemPicker } from '@/components/item-picker';
 import { RecordLoader } from '@/components/record-detail';
-import { FooterFigure } from '@/components/screen';
-import { Button, Card, Row, SummaryCard } from '@/components/ui';
+import { TotalFooter } from '@/components/total-footer';
+import { Button, Card, SummaryCard } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
 import { formatMinutes } from '@/lib/durations';
 import { parseDecimal } from '@/lib/schemas';
+import { sumDecimals } from '@/lib/totals';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import { saveBom, useBom } from '@/services/engineering';
 import type { Bom } from '@/services/generated';
@@ -66,16 +67,9 @@ function BomEditor({ source, storedValues }: { source?: Bom; storedValues: BomVa
       draftKey={`bom.${source?.id ?? storedValues.item?.id ?? 'new'}`}
       storedValues={storedValues}
       footer={
-        <Row gap="lg">
-          <BomTotals control={form.control} />
-          <Button
-            flex={1}
-            icon="check"
-            label={t('engineering.editor.saveDraft')}
-            isPending={isPending}
-            onPress={submit}
-          />
-        </Row>
+        <RoutingTimeFooter control={form.control}>
+          <Button icon="check" label={t('engineering.editor.saveDraft')} isPending={isPending} onPress={submit} />
+        </RoutingTimeFooter>
       }
     >
       {source ? (
@@ -86,7 +80,9 @@ function BomEditor({ source, storedValues }: { source?: Bom; storedValues: BomVa
             control={form.control}
             name="item"
             label={t('engineering.editor.product')}
-            renderPicker={({ onPick, onClose }) => <ItemPicker onPick={([item]) => onPick(item)} onClose={onClose} />}
+            renderPicker={({ onPick, onClose }) => (
+              <ItemPicker newItemType="finished" onPick={([item]) => onPick(item)} onClose={onClose} />
+            )}
           />
         </Card>
       )}
@@ -96,12 +92,13 @@ function BomEditor({ source, storedValues }: { source?: Bom; storedValues: BomVa
   );
 }
 
-function BomTotals({ control }: { control: BomControl }) {
+function RoutingTimeFooter({ control, children }: { control: BomControl; children: ReactNode }) {
   const { t } = useTranslation();
   const operations = useWatch({ control, name: 'operations' });
-  const minutes = operations.reduce(
-    (sum, operation) => sum.plus(parseDecimal(operation.minutes_per_unit) ?? 0),
-    Big(0),
+  const minutes = sumDecimals(operations.map((operation) => parseDecimal(operation.minutes_per_unit) ?? 0));
+  return (
+    <TotalFooter label={t('engineering.editor.routingTime')} value={formatMinutes(minutes)}>
+      {children}
+    </TotalFooter>
   );
-  return <FooterFigure label={t('engineering.editor.routingTime')} value={formatMinutes(minutes)} />;
 }

@@ -1,10 +1,9 @@
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormDecimalField, FormReferenceField, FormTextField } from '@/components/form';
+import { FormDecimalField, FormReferenceField, FormTextField, removeWithUndo } from '@/components/form';
 import { Button, Card, IconButton, Row, Section, Text } from '@/components/ui';
 import { WorkCentrePicker } from '@/components/work-centre-picker';
-import { showToast } from '@/stores/overlays';
 
 import { type BomControl, getNextSeq } from './bom-form';
 
@@ -22,15 +21,13 @@ export function BomOperationFields({ control }: { control: BomControl }) {
   const getOperationName = (index: number) =>
     operations[index]?.name || t('production.operation.unnamed', { seq: operations[index]?.seq ?? '' });
 
-  const removeOperation = (index: number) => {
-    const operation = operations[index];
-    if (!operation) return;
-    showToast({
-      message: t('engineering.editor.removed', { name: getOperationName(index) }),
-      action: { label: t('common.undo'), onPress: () => insert(index, operation, { shouldFocus: false }) },
-    });
-    remove(index);
-  };
+  const removeOperation = (index: number) =>
+    removeWithUndo(
+      { insert, remove },
+      index,
+      operations[index],
+      t('items.lineRemoved', { name: getOperationName(index) }),
+    );
 
   return (
     <Section title={t('engineering.bom.routing')} aside={fields.length > 0 ? String(fields.length) : undefined}>
@@ -53,7 +50,7 @@ export function BomOperationFields({ control }: { control: BomControl }) {
             <IconButton
               icon="delete"
               color="textSecondary"
-              label={t('engineering.editor.remove', { name: getOperationName(index) })}
+              label={t('items.removeLine', { name: getOperationName(index) })}
               onPress={() => removeOperation(index)}
             />
           </Row>

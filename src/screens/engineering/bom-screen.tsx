@@ -1,4 +1,3 @@
-import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 
 import { RecordDetail } from '@/components/record-detail';
@@ -10,11 +9,12 @@ import { useCan } from '@/hooks/use-session';
 import { getSiteDate } from '@/lib/dates';
 import { formatMinutes } from '@/lib/durations';
 import { formatDate, formatMoney, joinParts } from '@/lib/format';
+import { sumDecimals } from '@/lib/totals';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import { useBom } from '@/services/engineering';
 import type { Bom } from '@/services/generated';
 
-import { BomActions, BomFooter } from './bom-commands';
+import { BomActions, BomFooter, hasFooter } from './bom-commands';
 import { BomStatusPill } from './bom-list-row';
 import { BomTree } from './bom-tree';
 import { CostedRow } from './costed-row';
@@ -26,9 +26,7 @@ export function BomScreen() {
       title={t('engineering.bom.one')}
       query={useBom(useRouteParams<'Bom'>().id)}
       renderActions={(bom) => <BomActions bom={bom} />}
-      renderFooter={(bom) =>
-        (bom.allowed_actions.length > 0 || bom.rolled_up_cost !== undefined) && <BomFooter bom={bom} />
-      }
+      renderFooter={(bom) => hasFooter(bom) && <BomFooter bom={bom} />}
     >
       {(bom) => (
         <>
@@ -101,7 +99,7 @@ function Routing({ bom: { operations, routing_cost: cost } }: { bom: Bom }) {
       </Section>
     );
   }
-  const minutes = operations.reduce((sum, operation) => sum.plus(operation.minutes_per_unit), Big(0));
+  const minutes = sumDecimals(operations.map((operation) => operation.minutes_per_unit));
   return (
     <Section title={t('engineering.bom.routing')} aside={joinParts(formatMinutes(minutes), cost && formatMoney(cost))}>
       <RowGroup>
@@ -129,6 +127,14 @@ function RelatedRecords({ bom }: { bom: Bom }) {
   const count = bom.used_in_count;
   return (
     <RowGroup>
+      {bom.allowed_actions.includes('create_work_order') && (
+        <ListRow
+          icon={RECORD_ICONS.work_order}
+          tone="violet"
+          title={t('engineering.bom.createWorkOrder')}
+          onPress={() => navigation.navigate('WorkOrderEditor', { itemId: bom.item_id })}
+        />
+      )}
       {bom.revision > 1 && (
         <ListRow
           icon="compare-horizontal"

@@ -1,17 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CounterFilter } from '@/components/counter-filter';
 import { RecordList } from '@/components/record-list';
 import { Screen } from '@/components/screen';
-import { Button, Card, Counter, CounterRow, IconButton, RowGroup } from '@/components/ui';
+import { Button, IconButton, RowGroup, SummaryCard } from '@/components/ui';
+import { RECORD_ICONS } from '@/constants/icons';
 import { useSearch } from '@/hooks/use-search';
 import { useCan } from '@/hooks/use-session';
-import { formatNumber } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useBoms } from '@/services/engineering';
 import type { BomListSummary, BomStatusFilter } from '@/services/generated';
 
 import { BOM_STATUS_TONES, BomListRow } from './bom-list-row';
+
+const STATUS_FILTERS = ['released', 'draft', 'obsolete'] as const;
 
 export function BomsScreen() {
   const { t } = useTranslation();
@@ -33,7 +36,7 @@ export function BomsScreen() {
         search={search}
         searchPlaceholder={t('engineering.bom.searchPlaceholder')}
         isFiltered={status !== 'current'}
-        header={summary && <StatusCounters summary={summary} status={status} onChange={setStatus} />}
+        header={summary && <BomsSummary summary={summary} status={status} onChange={setStatus} />}
         renderRow={(bom) => (
           <RowGroup>
             <BomListRow bom={bom} />
@@ -58,36 +61,32 @@ export function BomsScreen() {
   );
 }
 
-interface StatusCountersProps {
+interface BomsSummaryProps {
   summary: BomListSummary;
   status: BomStatusFilter;
   onChange: (status: BomStatusFilter) => void;
 }
 
-function StatusCounters({ summary, status, onChange }: StatusCountersProps) {
+function BomsSummary({ summary, status, onChange }: BomsSummaryProps) {
   const { t } = useTranslation();
   const currentCount = summary.released_count + summary.draft_count;
   if (currentCount === 0) return null;
-  const counters = [
-    { filter: 'current', count: currentCount, tone: 'blue' },
-    { filter: 'released', count: summary.released_count, tone: BOM_STATUS_TONES.released },
-    { filter: 'draft', count: summary.draft_count, tone: BOM_STATUS_TONES.draft },
-    { filter: 'obsolete', count: summary.obsolete_count, tone: BOM_STATUS_TONES.obsolete },
-  ] as const;
   return (
-    <Card>
-      <CounterRow>
-        {counters.map(({ filter, count, tone }) => (
-          <Counter
-            key={filter}
-            tone={tone}
-            label={t(`engineering.bom.filters.${filter}`)}
-            value={formatNumber(count)}
-            isSelected={filter === status}
-            onPress={() => onChange(filter)}
-          />
-        ))}
-      </CounterRow>
-    </Card>
+    <SummaryCard
+      icon={RECORD_ICONS.bom}
+      overline={t('engineering.bom.overline')}
+      title={t('engineering.bom.heading', { count: currentCount })}
+    >
+      <CounterFilter
+        options={STATUS_FILTERS.map((value) => ({
+          value,
+          tone: BOM_STATUS_TONES[value],
+          label: t(`engineering.bom.filters.${value}`),
+          count: summary[`${value}_count`],
+        }))}
+        value={status}
+        onChange={(value) => onChange(value ?? 'current')}
+      />
+    </SummaryCard>
   );
 }

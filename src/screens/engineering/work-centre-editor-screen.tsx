@@ -9,10 +9,8 @@ import { Button, Card } from '@/components/ui';
 import { useCan, useSite } from '@/hooks/use-session';
 import { allowBlank, nonNegativeDecimal, requiredText, wholeNumber } from '@/lib/schemas';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
-import { saveWorkCentre, useWorkCentre } from '@/services/engineering';
+import { DEFAULT_CAPACITY_MIN, saveWorkCentre, useWorkCentre } from '@/services/engineering';
 import type { WorkCentre } from '@/services/generated';
-
-const SHIFT_MINUTES = 480;
 
 const workCentreSchema = z.object({
   name: requiredText,
@@ -42,7 +40,7 @@ function WorkCentreEditor({ stored }: { stored?: WorkCentre }) {
   const can = useCan();
   const storedValues = {
     name: stored?.name ?? '',
-    capacity_min_per_day: String(stored?.capacity_min_per_day ?? SHIFT_MINUTES),
+    capacity_min_per_day: String(stored?.capacity_min_per_day ?? DEFAULT_CAPACITY_MIN),
     hourly_rate: stored?.hourly_rate ?? '',
     ...(stored && { version: stored.version }),
   };

@@ -1,16 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
 import { ArchiveMenu } from '@/components/archive-menu';
+import { PagedSection } from '@/components/paged-section';
 import { RecordDetail } from '@/components/record-detail';
 import { RecordLinks } from '@/components/record-links';
-import { Button, Counter, CounterRow, FactRow, IconButton, RowGroup, Section, SummaryCard } from '@/components/ui';
+import { Button, Counter, CounterRow, FactRow, IconButton, RowGroup, SummaryCard } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
 import { useCan } from '@/hooks/use-session';
 import { formatMinutes } from '@/lib/durations';
 import { formatNumber, formatPrice, joinParts } from '@/lib/format';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
+import { AssetRow } from '@/screens/maintenance/asset-row';
 import { useBoms, useWorkCentre } from '@/services/engineering';
 import { archiveWorkCentre, deleteWorkCentre, restoreWorkCentre, type WorkCentre } from '@/services/generated';
+import { useAssets } from '@/services/maintenance';
 
 import { BomListRow } from './bom-list-row';
 
@@ -39,6 +42,7 @@ export function WorkCentreScreen() {
       {(workCentre) => (
         <>
           <WorkCentreSummary workCentre={workCentre} />
+          {can('maintenance.read') && <WorkCentreAssets workCentre={workCentre} />}
           {can('bom.read') && <RoutedProducts workCentreId={id} />}
           <RecordLinks type="work_centre" id={id} />
         </>
@@ -87,27 +91,25 @@ function WorkCentreSummary({ workCentre }: { workCentre: WorkCentre }) {
   );
 }
 
+function WorkCentreAssets({ workCentre: { id, site_id } }: { workCentre: WorkCentre }) {
+  const { t } = useTranslation();
+  return (
+    <PagedSection
+      title={t('engineering.workCentre.assets')}
+      query={useAssets({ work_centre_id: id, site_id })}
+      renderRow={(asset) => <AssetRow asset={asset} />}
+    />
+  );
+}
+
 function RoutedProducts({ workCentreId }: { workCentreId: string }) {
   const { t } = useTranslation();
-  const query = useBoms({ work_centre_id: workCentreId, status: 'released', limit: ROUTED_PAGE_SIZE });
-  const boms = query.data?.pages.flatMap((page) => page.data) ?? [];
-  if (boms.length === 0) return null;
   return (
-    <Section title={t('engineering.workCentre.routedProducts')}>
-      <RowGroup>
-        {boms.map((bom) => (
-          <BomListRow key={bom.id} bom={bom} />
-        ))}
-      </RowGroup>
-      {query.hasNextPage && (
-        <Button
-          variant="text"
-          label={t('engineering.workCentre.showMore')}
-          isPending={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
-    </Section>
+    <PagedSection
+      title={t('engineering.workCentre.routedProducts')}
+      query={useBoms({ work_centre_id: workCentreId, status: 'released', limit: ROUTED_PAGE_SIZE })}
+      renderRow={(bom) => <BomListRow bom={bom} />}
+    />
   );
 }
 

@@ -39,7 +39,7 @@ export function WorkCentresScreen() {
         header={<SegmentedControl options={filters} value={status} onChange={setStatus} />}
         renderRow={(workCentre) => <WorkCentreCard workCentre={workCentre} />}
         empty={{
-          message: t('engineering.workCentre.emptyMessage'),
+          message: t(canWrite ? 'engineering.workCentre.emptyMessage' : 'engineering.workCentre.noneToChoose'),
           actions: canWrite && <Button icon="plus" label={t('engineering.workCentre.addFirst')} onPress={openEditor} />,
         }}
       />
@@ -50,7 +50,7 @@ export function WorkCentresScreen() {
 function WorkCentreCard({ workCentre }: { workCentre: WorkCentre }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const runningCount = workCentre.running_operation_count;
+  const { running_operation_count: runningCount, queued_operation_count: queuedCount } = workCentre;
   return (
     <RowGroup>
       <ListRow
@@ -60,9 +60,10 @@ function WorkCentreCard({ workCentre }: { workCentre: WorkCentre }) {
         subtitle={joinParts(
           t('engineering.workCentre.perDay', { time: formatMinutes(workCentre.capacity_min_per_day) }),
           runningCount > 0 && t('engineering.workCentre.runningCount', { count: runningCount }),
+          queuedCount === 0 && t('engineering.workCentre.idle'),
         )}
-        value={formatMinutes(workCentre.queued_minutes)}
-        valueCaption={t('engineering.workCentre.queuedCount', { count: workCentre.queued_operation_count })}
+        value={queuedCount > 0 ? formatMinutes(workCentre.queued_minutes) : undefined}
+        valueCaption={t('engineering.workCentre.queuedCount', { count: queuedCount })}
         onPress={() => navigation.navigate('WorkCentre', { id: workCentre.id })}
       />
     </RowGroup>

@@ -1,28 +1,31 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { type Control, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { BarcodeField } from '@/components/barcode-field';
 import {
   FormDecimalField,
-  FormOptionField,
   FormReferenceField,
   FormScreen,
   FormSwitch,
   FormTextField,
   useSubmit,
 } from '@/components/form';
+import { ItemIdentityFields } from '@/components/item-identity-fields';
 import { PartnerPicker } from '@/components/partner-picker';
 import { RecordLoader } from '@/components/record-detail';
 import { Button, Card, Row, Section } from '@/components/ui';
-import { ITEM_TYPE_ICONS } from '@/constants/icons';
 import { useCan } from '@/hooks/use-session';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
-import type { Item } from '@/services/generated';
-import { zItemType } from '@/services/generated/zod.gen';
+import type { Item, ItemInput } from '@/services/generated';
 import { saveItem, useItem } from '@/services/items';
 
-import { buildItemValues, itemSchema } from './item-form';
+import { buildItemValues, itemSchema, type ItemValues } from './item-form';
+
+const PLANNING_QTY_ROWS = [
+  ['reorder_point', 'safety_stock'],
+  ['min_order_qty', 'order_multiple'],
+] as const;
 
 export function ItemEditorScreen() {
   const { id, barcode } = useRouteParams<'ItemEditor'>() ?? {};
@@ -50,11 +53,6 @@ function ItemEditor({ item }: { item: Partial<Item> }) {
     (body, options) => saveItem(item.id, body, options),
     ({ id }) => (item.id ? navigation.goBack() : navigation.replace('Item', { id })),
   );
-  const typeOptions = zItemType.options.map((value) => ({
-    value,
-    label: t(`items.types.${value}`),
-    icon: ITEM_TYPE_ICONS[value],
-  }));
 
   return (
     <FormScreen
@@ -65,26 +63,8 @@ function ItemEditor({ item }: { item: Partial<Item> }) {
       footer={<Button icon="check" label={t('common.save')} isPending={isPending} onPress={submit} />}
     >
       <Card>
-        <FormTextField control={control} name="name" label={t('common.name')} />
-        <FormTextField
-          control={control}
-          name="sku"
-          label={t('items.sku')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
+        <ItemIdentityFields control={control} />
         <BarcodeField control={control} name="barcode" />
-        <Row align="flex-start">
-          <FormOptionField flex={2} control={control} name="type" label={t('items.type')} options={typeOptions} />
-          <FormTextField
-            flex={1}
-            control={control}
-            name="unit"
-            label={t('items.unit')}
-            autoCapitalize="none"
-            autoCorrect={false}
-          />
-        </Row>
         {item.id ? (
           <FormSwitch
             control={control}
@@ -104,57 +84,49 @@ function ItemEditor({ item }: { item: Partial<Item> }) {
           </Row>
         </Card>
       </Section>
-      <Section title={t('items.planning')}>
-        <Card>
-          <FormReferenceField
-            isOptional
-            control={control}
-            name="supplier"
-            label={t('items.supplier')}
-            placeholder={t('common.none')}
-            renderPicker={(controls) => <PartnerPicker kind="supplier" {...controls} />}
-          />
-          <FormTextField
-            control={control}
-            name="lead_time_days"
-            label={t('items.leadTimeDays')}
-            inputMode="numeric"
-            placeholder="0"
-          />
-          <Row align="flex-start">
-            <FormDecimalField
-              flex={1}
-              control={control}
-              name="reorder_point"
-              label={t('items.reorderPoint')}
-              placeholder="0"
-            />
-            <FormDecimalField
-              flex={1}
-              control={control}
-              name="safety_stock"
-              label={t('items.safetyStock')}
-              placeholder="0"
-            />
-          </Row>
-          <Row align="flex-start">
-            <FormDecimalField
-              flex={1}
-              control={control}
-              name="min_order_qty"
-              label={t('items.minOrderQty')}
-              placeholder="0"
-            />
-            <FormDecimalField
-              flex={1}
-              control={control}
-              name="order_multiple"
-              label={t('items.orderMultiple')}
-              placeholder="0"
-            />
-          </Row>
-        </Card>
-      </Section>
+      <PlanningFields control={control} />
     </FormScreen>
+  );
+}
+
+function PlanningFields({ control }: { control: Control<ItemValues, unknown, ItemInput> }) {
+  const { t } = useTranslation();
+  const isStocked = useWatch({ control, name: 'type' }) !== 'service';
+  return (
+    <Section title={t('items.planning')}>
+      <Card>
+        <FormReferenceField
+          isOptional
+          control={control}
+          name="supplier"
+          label={t('items.supplier')}
+          placeholder={t('common.none')}
+          renderPicker={(controls) => <PartnerPicker kind="supplier" {...controls} />}
+        />
+        <FormTextField
+          control={control}
+          name="lead_time_days"
+          label={t('items.leadTime')}
+          suffix={t('items.dayUnit')}
+          inputMode="numeric"
+          placeholder="0"
+        />
+        {isStocked &&
+          PLANNING_QTY_ROWS.map((names) => (
+            <Row key={names[0]} align="flex-start">
+              {names.map((name) => (
+                <FormDecimalField
+                  key={name}
+                  flex={1}
+                  control={control}
+                  name={name}
+                  label={t(`items.quantities.${name}`)}
+                  placeholder="0"
+                />
+              ))}
+            </Row>
+          ))}
+      </Card>
+    </Section>
   );
 }

@@ -1,24 +1,13 @@
 import { z } from 'zod';
 
-import {
-  allowBlank,
-  nonNegativeDecimal,
-  optionalReference,
-  optionalText,
-  requiredText,
-  wholeNumber,
-} from '@/lib/schemas';
+import { DEFAULT_UNIT, itemIdentitySchema } from '@/components/item-identity-fields';
+import { allowBlank, nonNegativeDecimal, optionalReference, optionalText, wholeNumber } from '@/lib/schemas';
 import type { Item, ItemInput } from '@/services/generated';
-import { zItemType } from '@/services/generated/zod.gen';
 
 const optionalDecimal = allowBlank(nonNegativeDecimal);
 
-export const itemSchema = z
-  .object({
-    sku: requiredText,
-    name: requiredText,
-    type: zItemType,
-    unit: requiredText,
+export const itemSchema = itemIdentitySchema
+  .extend({
     has_integer_qty: z.boolean().optional(),
     barcode: optionalText,
     price: optionalDecimal,
@@ -33,15 +22,17 @@ export const itemSchema = z
   })
   .transform(({ supplier, ...fields }): ItemInput => ({ ...fields, supplier_id: supplier?.id }));
 
+export type ItemValues = z.input<typeof itemSchema>;
+
 const omitZero = (value: string | number | undefined): string => (Number(value ?? 0) === 0 ? '' : String(value));
 
 /** A new item has no has_integer_qty, so the server derives it from the unit. */
-export function buildItemValues(item: Partial<Item>): z.input<typeof itemSchema> {
+export function buildItemValues(item: Partial<Item>): ItemValues {
   return {
     sku: item.sku ?? '',
     name: item.name ?? '',
     type: item.type ?? 'raw',
-    unit: item.unit ?? 'ea',
+    unit: item.unit ?? DEFAULT_UNIT,
     barcode: item.barcode ?? '',
     price: omitZero(item.price),
     cost: omitZero(item.cost),

@@ -18,6 +18,7 @@ import { archiveItem, deleteItem, type Item, restoreItem } from '@/services/gene
 import { useItem, useItemSupply } from '@/services/items';
 
 import { ItemFacts } from './item-facts';
+import { ItemLinks } from './item-links';
 import { ItemSupplyRows } from './item-supply';
 
 export function ItemScreen() {
@@ -43,6 +44,7 @@ export function ItemScreen() {
             {hasStockSections && <LotsSection title={t('stock.byLocationAndLot')} filter={{ item_id: id }} />}
             <LabelCard type="item" id={id} name={item.sku} />
             {supply && <ItemSupplyRows entries={supply.entries} />}
+            <ItemLinks item={item} />
             {hasStockSections && <RecentMoves itemId={id} />}
             <ItemFacts item={item} />
             <RecordLinks type="item" id={id} />

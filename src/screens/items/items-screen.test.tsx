@@ -32,3 +32,14 @@ test('a 403 shows the permission message', async () => {
 
   expect(await screen.findByText(/doesn’t have permission/)).toBeOnTheScreen();
 });
+
+test('the empty item picker tells a role without item.write whom to ask', async () => {
+  app.server.updateMe({ permissions: ['item.read', 'po.write'] });
+  app.server.setList('GET /items', []);
+  await app.open('PurchaseOrderEditor');
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Add item' }));
+
+  expect(await screen.findByText(/^Ask a buyer/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'New item' })).toBeNull();
+});

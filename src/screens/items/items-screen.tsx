@@ -24,6 +24,7 @@ export function ItemsScreen() {
   const [isPrinting, setIsPrinting] = useState(false);
   const search = useSearch();
   const query = useItems({ status, q: search.query });
+  const hasRows = Boolean(query.data?.pages[0]?.data.length);
   const openEditor = () => navigation.navigate('ItemEditor');
 
   return (
@@ -31,7 +32,7 @@ export function ItemsScreen() {
       title={t('items.title')}
       actions={
         <>
-          <IconButton icon="printer" label={t('stock.printLabels')} onPress={() => setIsPrinting(true)} />
+          {hasRows && <IconButton icon="printer" label={t('stock.printLabels')} onPress={() => setIsPrinting(true)} />}
           {canWrite && <IconButton icon="plus" label={t('items.add')} onPress={openEditor} />}
         </>
       }
@@ -51,7 +52,7 @@ export function ItemsScreen() {
         }
         renderRow={(item) => <ItemCard item={item} onPress={() => navigation.navigate('Item', { id: item.id })} />}
         empty={{
-          message: t('items.emptyMessage'),
+          message: t(canWrite ? 'items.emptyMessage' : 'items.emptyReaderMessage'),
           actions: canWrite && (
             <>
               <Button icon="plus" label={t('items.addFirst')} onPress={openEditor} />

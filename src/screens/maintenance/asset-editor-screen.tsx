@@ -21,7 +21,7 @@ import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import type { Asset } from '@/services/generated';
 import { saveAsset, useAsset } from '@/services/maintenance';
 
-const schema = z.object({
+const assetSchema = z.object({
   name: requiredText,
   barcode: optionalText,
   work_centre: optionalReference,
@@ -30,7 +30,7 @@ const schema = z.object({
   version: z.number().optional(),
 });
 
-function buildAssetValues(asset: Asset | undefined): z.input<typeof schema> {
+function buildAssetValues(asset: Asset | undefined): z.input<typeof assetSchema> {
   return {
     name: asset?.name ?? '',
     barcode: asset?.barcode ?? '',
@@ -60,7 +60,7 @@ function AssetEditor({ asset }: { asset?: Asset }) {
   const navigation = useAppNavigation();
   const site = useSite();
   const storedValues = buildAssetValues(asset);
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: storedValues });
+  const form = useForm({ resolver: zodResolver(assetSchema), defaultValues: storedValues });
   const { control } = form;
   const hasWorkCentre = useWatch({ control, name: 'work_centre' }) !== null;
   const { submit, isPending } = useSubmit(

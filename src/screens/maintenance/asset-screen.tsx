@@ -2,11 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionMenu } from '@/components/action-menu';
+import { FactSection } from '@/components/fact-section';
 import { RecordDetail } from '@/components/record-detail';
 import { RecordLinks } from '@/components/record-links';
 import { LabelCard } from '@/components/scan/label-card';
 import { Button, Counter, CounterRow, IconButton, Notice, Pill, Row, SummaryCard } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
+import { useRecordLink } from '@/hooks/use-record-link';
 import { useCan } from '@/hooks/use-session';
 import { formatDateTime, formatNumber, joinParts } from '@/lib/format';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
@@ -39,6 +41,7 @@ export function AssetScreen() {
               <AssetPlans asset={asset} />
               <JobHistory asset={asset} />
               <ReadingHistory asset={asset} />
+              <AssetFacts asset={asset} />
               <LabelCard type="asset" id={asset.id} name={asset.name} />
               <RecordLinks type="asset" id={asset.id} />
             </>
@@ -81,6 +84,23 @@ function AssetHeading({ asset }: { asset: Asset }) {
   );
 }
 
+function AssetFacts({ asset: { work_centre_id: workCentreId, ...asset } }: { asset: Asset }) {
+  const { t } = useTranslation();
+  const linkToWorkCentre = useRecordLink('wo.read', 'work_centre');
+  return (
+    <FactSection
+      facts={[
+        {
+          label: t('maintenance.workCentre'),
+          value: asset.work_centre_name,
+          onPress: workCentreId ? linkToWorkCentre(workCentreId) : undefined,
+        },
+        { label: t('items.barcode'), value: asset.barcode },
+      ]}
+    />
+  );
+}
+
 function AssetActions({ asset: { id, allowed_actions: allowed } }: { asset: Asset }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -118,15 +138,16 @@ function AssetFooter({ asset }: { asset: Asset }) {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<'reading' | 'breakdown'>();
   const close = () => setSheet(undefined);
+  const hasReadingButton = asset.allowed_actions.includes('add_reading');
   return (
-    <Row>
-      {asset.allowed_actions.includes('add_reading') && (
+    <Row align="stretch">
+      {hasReadingButton && (
         <Button flex={1} variant="outlined" label={t('maintenance.addReading')} onPress={() => setSheet('reading')} />
       )}
       <Button
-        flex={2.4}
+        flex={1.5}
         variant="danger"
-        icon="alert-octagon"
+        icon={hasReadingButton ? undefined : 'alert-octagon'}
         label={t('maintenance.reportBreakdown')}
         onPress={() => setSheet('breakdown')}
       />

@@ -7,16 +7,16 @@ import { RecordList } from '@/components/record-list';
 import { LabelSheet } from '@/components/scan/label-sheet';
 import { ScanButton } from '@/components/scan/scan-button';
 import { Screen } from '@/components/screen';
-import { Button, IconButton, ListRow, Pill, RowGroup, SummaryCard } from '@/components/ui';
+import { Button, IconButton, RowGroup, SummaryCard } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
 import { useSearch } from '@/hooks/use-search';
 import { useCan } from '@/hooks/use-session';
-import { joinParts } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { AssetStatusFilter } from '@/services/generated';
 import { useAssets } from '@/services/maintenance';
 
-import { ASSET_TONES, formatRunHours } from './descriptions';
+import { AssetRow } from './asset-row';
+import { ASSET_TONES } from './descriptions';
 
 const FILTERS = ['running', 'due', 'down'] as const;
 
@@ -92,14 +92,7 @@ export function AssetsScreen() {
         }
         renderRow={(asset) => (
           <RowGroup tone={asset.status === 'down' ? 'red' : undefined}>
-            <ListRow
-              icon={RECORD_ICONS.asset}
-              tone={ASSET_TONES[asset.status]}
-              title={asset.name}
-              subtitle={joinParts(asset.work_centre_name, formatRunHours(asset.run_hours))}
-              trailing={<Pill tone={ASSET_TONES[asset.status]} label={t(`maintenance.statuses.${asset.status}`)} />}
-              onPress={() => navigation.navigate('Asset', { id: asset.id })}
-            />
+            <AssetRow asset={asset} />
           </RowGroup>
         )}
         empty={{

@@ -4,6 +4,7 @@ import compact from 'lodash/compact';
 import type { IconName } from '@/components/ui';
 import type { Tone } from '@/constants/colors';
 import { RECORD_ICONS } from '@/constants/icons';
+import { countDaysBetween, getToday } from '@/lib/dates';
 import { describeDueDate, formatDate, formatNumber } from '@/lib/format';
 import type {
   AssetStatus,
@@ -28,15 +29,6 @@ export const JOB_ICONS: Record<MaintenanceJobKind, IconName> = {
 
 export const formatRunHours = (hours: string): string => t('maintenance.hours', { hours: formatNumber(hours, 1) });
 
-export function formatDowntime(totalMinutes: number): string {
-  const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];
-  const parts = [
-    hours > 0 && formatRunHours(String(hours)),
-    (minutes > 0 || hours === 0) && t('maintenance.minutes', { minutes }),
-  ];
-  return compact(parts).join(' ');
-}
-
 export function describeInterval({ interval_days: dayCount, interval_hours: hours }: MaintenancePlan): string {
   const intervals = compact([dayCount && t('common.days', { count: dayCount }), hours && formatRunHours(hours)]);
   return t('maintenance.every', { interval: intervals.join(t('maintenance.or')) });
@@ -48,6 +40,14 @@ export function describeNextService({ next_due_date: date, remaining_hours: hour
     hours && t('maintenance.inHours', { hours: formatRunHours(hours) }),
   ]);
   return t('maintenance.next', { when: moments.join(t('maintenance.or')) });
+}
+
+/** Returns how much of the interval has passed, from 0. Of two intervals, the one that is further along counts. */
+export function getElapsedShare(plan: MaintenancePlan): number {
+  const { interval_days: dayCount, next_due_date: date, interval_hours: hours, remaining_hours: remainingHours } = plan;
+  const dayShare = dayCount && date ? 1 - countDaysBetween(getToday(), date) / dayCount : 0;
+  const hourShare = hours && remainingHours ? 1 - Number(remainingHours) / Number(hours) : 0;
+  return Math.max(dayShare, hourShare, 0);
 }
 
 export function describeJobState(job: MaintenanceJob): { label: string; tone: Tone } {

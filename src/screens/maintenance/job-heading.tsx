@@ -1,13 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { ActionMenu } from '@/components/action-menu';
 import { Pill, Row, SummaryCard } from '@/components/ui';
 import { formatDateTime, joinParts } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import { linkToRecord } from '@/navigation/open-record';
-import { cancelMaintenanceJob, type MaintenanceJob } from '@/services/generated';
-import { useCommand } from '@/services/use-command';
-import { askConfirmation } from '@/stores/overlays';
+import type { MaintenanceJob } from '@/services/generated';
 
 import { describeJobState, JOB_ICONS } from './descriptions';
 
@@ -34,30 +31,5 @@ export function JobHeading({ job }: { job: MaintenanceJob }) {
         ) : null}
       </Row>
     </SummaryCard>
-  );
-}
-
-export function JobActions({ job: { id, allowed_actions: allowed } }: { job: MaintenanceJob }) {
-  const { t } = useTranslation();
-  const cancel = useCommand((_: void, options) => cancelMaintenanceJob({ path: { id }, ...options }));
-  const confirmCancellation = async () => {
-    const confirmation = {
-      title: t('maintenance.cancelTitle'),
-      message: t('maintenance.cancelMessage'),
-      confirmLabel: t('maintenance.cancelJob'),
-    };
-    if (await askConfirmation({ ...confirmation, isDestructive: true })) cancel.run();
-  };
-  return (
-    <ActionMenu
-      actions={[
-        allowed.includes('cancel') && {
-          icon: 'close-circle',
-          label: t('maintenance.cancelJob'),
-          isDestructive: true,
-          onPress: () => void confirmCancellation(),
-        },
-      ]}
-    />
   );
 }

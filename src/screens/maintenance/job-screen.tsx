@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { FactSection } from '@/components/fact-section';
 import { RecordDetail } from '@/components/record-detail';
 import { RecordLinks } from '@/components/record-links';
-import { Button, Card, FactRow, Icon, ListRow, RowGroup, Section, Text } from '@/components/ui';
-import { useCan } from '@/hooks/use-session';
+import { Button, Card, Icon, ListRow, RowGroup, Section, Text } from '@/components/ui';
+import { useRecordLink } from '@/hooks/use-record-link';
+import { formatMinutes } from '@/lib/durations';
 import { formatDate, formatDateTime, formatQty } from '@/lib/format';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import { linkToRecord } from '@/navigation/open-record';
@@ -12,8 +14,9 @@ import { useMaintenanceJob } from '@/services/maintenance';
 import { useCommand } from '@/services/use-command';
 import { askChoice } from '@/stores/overlays';
 
-import { describeProgress, formatDowntime } from './descriptions';
-import { JobActions, JobHeading } from './job-heading';
+import { describeProgress } from './descriptions';
+import { JobActions } from './job-actions';
+import { JobHeading } from './job-heading';
 import { WorkEditor } from './work-editor';
 
 export function JobScreen() {
@@ -31,8 +34,8 @@ export function JobScreen() {
       {(job) => (
         <>
           <JobHeading job={job} />
-          <JobFacts job={job} />
           <RecordedWork job={job} />
+          <JobFacts job={job} />
           <RecordLinks type="maintenance_job" id={job.id} />
         </>
       )}
@@ -43,32 +46,32 @@ export function JobScreen() {
 function JobFacts({ job }: { job: MaintenanceJob }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { completed_at: completedAt, reported_by_name: reporter } = job;
+  const { status, completed_at: completedAt, expected_up_date: upDate } = job;
   return (
-    <RowGroup>
-      <FactRow
-        label={t('maintenance.asset')}
-        value={job.asset_name}
-        onPress={linkToRecord(navigation, 'asset', job.asset_id)}
-      />
-      <FactRow label={t('maintenance.due')} value={formatDate(job.due_date)} />
-      {reporter ? <FactRow label={t('maintenance.reportedBy')} value={reporter} /> : null}
-      <FactRow
-        label={t(job.status === 'done' ? 'maintenance.doneBy' : 'maintenance.assignee')}
-        value={job.assignee_name ?? t('maintenance.anyTechnician')}
-      />
-      {completedAt ? (
-        <FactRow label={t(`maintenance.jobStatuses.${job.status}`)} value={formatDateTime(completedAt)} />
-      ) : null}
-      {job.status === 'done' && <FactRow label={t('maintenance.downtime')} value={formatDowntime(job.downtime_min)} />}
-    </RowGroup>
+    <FactSection
+      facts={[
+        {
+          label: t('maintenance.asset'),
+          value: job.asset_name,
+          onPress: linkToRecord(navigation, 'asset', job.asset_id),
+        },
+        { label: t('maintenance.due'), value: formatDate(job.due_date) },
+        { label: t('maintenance.expectedUp'), value: upDate && !completedAt ? formatDate(upDate) : undefined },
+        { label: t('maintenance.reportedBy'), value: job.reported_by_name },
+        {
+          label: t(status === 'done' ? 'maintenance.doneBy' : 'maintenance.assignee'),
+          value: job.assignee_name ?? t('maintenance.anyTechnician'),
+        },
+        { label: t(`maintenance.jobStatuses.${status}`), value: completedAt && formatDateTime(completedAt) },
+        { label: t('maintenance.downtime'), value: status === 'done' ? formatMinutes(job.downtime_min) : undefined },
+      ]}
+    />
   );
 }
 
-function RecordedWork({ job: { notes, checklist, parts } }: { job: MaintenanceJob }) {
+function RecordedWork({ job: { status, notes, checklist, parts } }: { job: MaintenanceJob }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const canOpenItem = useCan()('item.read');
+  const linkToItem = useRecordLink('item.read', 'item');
   return (
     <>
       {notes ? (
@@ -88,6 +91,7 @@ function RecordedWork({ job: { notes, checklist, parts } }: { job: MaintenanceJo
                   <Icon name={done ? 'check-circle' : 'circle-outline'} size={24} tone={done ? 'green' : 'slate'} />
                 }
                 title={title}
+                subtitle={status === 'done' && !done && t('maintenance.skipped')}
               />
             ))}
           </RowGroup>
@@ -103,7 +107,7 @@ function RecordedWork({ job: { notes, checklist, parts } }: { job: MaintenanceJo
                 title={part.item_name}
                 subtitle={part.sku}
                 value={formatQty(part.qty, part.unit)}
-                onPress={canOpenItem ? linkToRecord(navigation, 'item', part.item_id) : undefined}
+                onPress={linkToItem(part.item_id)}
               />
             ))}
           </RowGroup>

@@ -4,16 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { CounterFilter } from '@/components/counter-filter';
 import { RecordList } from '@/components/record-list';
 import { Screen } from '@/components/screen';
-import { Button, IconButton, ListRow, Pill, RowGroup, SummaryCard } from '@/components/ui';
+import { Button, IconButton, RowGroup, SummaryCard } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
 import { useSearch } from '@/hooks/use-search';
 import { useCan } from '@/hooks/use-session';
-import { joinParts } from '@/lib/format';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import type { MaintenanceJobStatusFilter } from '@/services/generated';
 import { useMaintenanceJobs } from '@/services/maintenance';
 
-import { describeJobState, JOB_ICONS } from './descriptions';
+import { JobRow } from './job-row';
 
 const FILTERS = [
   { value: 'active', tone: 'blue' },
@@ -32,11 +31,21 @@ export function JobsScreen() {
   const query = useMaintenanceJobs({ status, q: search.query });
   const summary = query.data?.pages[0]?.summary;
   const openEditor = () => navigation.navigate('MaintenanceJobEditor');
+  const assetsProps = {
+    icon: RECORD_ICONS.asset,
+    label: t('maintenance.assetsAndPlans'),
+    onPress: () => navigation.navigate('Assets'),
+  };
 
   return (
     <Screen
       title={t('maintenance.jobs')}
-      actions={canWrite && <IconButton icon="plus" label={t('maintenance.addJob')} onPress={openEditor} />}
+      actions={
+        <>
+          <IconButton {...assetsProps} />
+          {canWrite && <IconButton icon="plus" label={t('maintenance.addJob')} onPress={openEditor} />}
+        </>
+      }
     >
       <RecordList
         query={query}
@@ -65,21 +74,19 @@ export function JobsScreen() {
         }
         renderRow={(job) => (
           <RowGroup>
-            <ListRow
-              icon={JOB_ICONS[job.kind]}
-              tone={describeJobState(job).tone}
-              title={job.title}
-              subtitle={joinParts(job.asset_name, job.assignee_name)}
-              trailing={<Pill {...describeJobState(job)} />}
-              onPress={() => navigation.navigate('MaintenanceJob', { id: job.id })}
-            />
+            <JobRow job={job} context={job.asset_name} />
           </RowGroup>
         )}
         empty={{
           icon: 'check',
           title: t('maintenance.noJobsTitle'),
           message: t('maintenance.noJobs'),
-          actions: canWrite && <Button icon="plus" label={t('maintenance.addJob')} onPress={openEditor} />,
+          actions: (
+            <>
+              {canWrite && <Button icon="plus" label={t('maintenance.addJob')} onPress={openEditor} />}
+              <Button variant="text" {...assetsProps} />
+            </>
+          ),
         }}
       />
     </Screen>

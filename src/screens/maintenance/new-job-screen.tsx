@@ -4,22 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { FormDateField, FormReferenceField, FormScreen, FormTextField, useSubmit } from '@/components/form';
-import { PickerList, PickerSheet } from '@/components/picker-sheet';
 import { RecordLoader } from '@/components/record-detail';
-import type { EmptyContent } from '@/components/record-list';
 import { Button, Card } from '@/components/ui';
-import { RECORD_ICONS } from '@/constants/icons';
-import { useCreateButton } from '@/hooks/use-create-button';
-import type { Search } from '@/hooks/use-search';
 import { getToday } from '@/lib/dates';
 import { optionalReference, optionalText, type Reference, requiredReference, requiredText } from '@/lib/schemas';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import { createMaintenanceJob } from '@/services/generated';
-import { useAsset, useAssets } from '@/services/maintenance';
+import { useAsset } from '@/services/maintenance';
 
+import { AssetPicker } from './asset-picker';
 import { AssigneeField } from './assignee-field';
 
-const schema = z.object({
+const jobSchema = z.object({
   asset: requiredReference,
   title: requiredText,
   notes: optionalText,
@@ -45,7 +41,7 @@ function NewJobEditor({ asset }: { asset: Reference | null }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: zodResolver(jobSchema),
     defaultValues: { asset, title: '', notes: '', due_date: getToday(), assignee: null },
   });
   const { control } = form;
@@ -75,35 +71,5 @@ function NewJobEditor({ asset }: { asset: Reference | null }) {
         <FormTextField multiline control={control} name="notes" label={t('maintenance.notes')} />
       </Card>
     </FormScreen>
-  );
-}
-
-function AssetPicker({ onPick, onClose }: { onPick: (asset: Reference) => void; onClose: () => void }) {
-  const { t } = useTranslation();
-  const actions = useCreateButton('AssetEditor', t('maintenance.addAsset'), onClose);
-  return (
-    <PickerSheet title={t('maintenance.chooseAsset')} onClose={onClose}>
-      {(search) => (
-        <AssetChoices search={search} empty={{ message: t('maintenance.noAssets'), actions }} onPick={onPick} />
-      )}
-    </PickerSheet>
-  );
-}
-
-interface AssetChoicesProps {
-  search: Search;
-  empty: EmptyContent;
-  onPick: (asset: Reference) => void;
-}
-
-function AssetChoices({ search, empty, onPick }: AssetChoicesProps) {
-  return (
-    <PickerList
-      query={useAssets({ q: search.query })}
-      search={search}
-      describeRow={(asset) => ({ icon: RECORD_ICONS.asset, title: asset.name, subtitle: asset.work_centre_name })}
-      empty={empty}
-      onPick={([asset]) => onPick(asset)}
-    />
   );
 }

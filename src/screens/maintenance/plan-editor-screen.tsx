@@ -7,11 +7,12 @@ import { FormDateField, FormDecimalField, FormScreen, FormTextField, useSubmit }
 import { RecordLoader } from '@/components/record-detail';
 import { Button, Card, Row, Section } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
+import { useConfirmedCommand } from '@/hooks/use-confirmed-command';
+import { useHistoryAction } from '@/hooks/use-history-action';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import { archiveMaintenancePlan, createMaintenanceJob, type MaintenancePlan } from '@/services/generated';
 import { saveMaintenancePlan, useMaintenancePlan } from '@/services/maintenance';
 import { useCommand } from '@/services/use-command';
-import { askConfirmation } from '@/stores/overlays';
 
 import { AssigneeField } from './assignee-field';
 import { buildPlanInput, buildPlanValues, planSchema } from './plan-form';
@@ -104,17 +105,17 @@ function PlanActions({ plan: { id, asset_id: assetId, allowed_actions: allowed }
       onSuccess: (job) => navigation.replace('MaintenanceJob', { id: job.id }),
     },
   );
-  const archive = useCommand((_: void, options) => archiveMaintenancePlan({ path: { id }, ...options }), {
-    onSuccess: () => navigation.goBack(),
-  });
-  const confirmStopping = async () => {
-    const confirmation = {
+  const history = useHistoryAction('maintenance_plan', id);
+  const archive = useConfirmedCommand(
+    {
       title: t('maintenance.stopPlanTitle'),
       message: t('maintenance.stopPlanMessage'),
       confirmLabel: t('maintenance.stopPlan'),
-    };
-    if (await askConfirmation({ ...confirmation, isDestructive: true })) archive.run();
-  };
+      isDestructive: true,
+    },
+    (_, options) => archiveMaintenancePlan({ path: { id }, ...options }),
+    () => navigation.goBack(),
+  );
   return (
     <ActionMenu
       actions={[
@@ -123,16 +124,12 @@ function PlanActions({ plan: { id, asset_id: assetId, allowed_actions: allowed }
           label: t('maintenance.doEarly'),
           onPress: openJob.run,
         },
-        {
-          icon: 'history',
-          label: t('common.history'),
-          onPress: () => navigation.push('RecordHistory', { refType: 'maintenance_plan', refId: id }),
-        },
+        history,
         allowed.includes('archive') && {
           icon: 'stop-circle',
           label: t('maintenance.stopPlan'),
           isDestructive: true,
-          onPress: () => void confirmStopping(),
+          onPress: archive.run,
         },
       ]}
     />

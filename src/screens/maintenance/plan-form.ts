@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import compact from 'lodash/compact';
 import { z } from 'zod';
 
-import { getSiteDate, getToday, parseDate } from '@/lib/dates';
+import { getSiteDate, getToday } from '@/lib/dates';
 import {
   allowBlank,
   nonNegativeDecimal,
@@ -48,13 +48,13 @@ export function buildPlanValues(plan: MaintenancePlan | undefined): z.input<type
   };
 }
 
-/** An unchanged date is left out, so the server keeps the exact time. A chosen date counts from its start. */
+/** An unchanged date is left out, so the server keeps the exact time. */
 export function buildPlanInput(
   assetId: string,
   values: z.output<typeof planSchema>,
   storedDate: string,
 ): MaintenancePlanInput {
   const { assignee, last_done: date, ...fields } = values;
-  const lastDone = date === storedDate ? undefined : parseDate(date).toISOString();
-  return { ...fields, asset_id: assetId, assignee_id: assignee?.id, last_done: lastDone };
+  const changedDate = date === storedDate ? undefined : date;
+  return { ...fields, asset_id: assetId, assignee_id: assignee?.id, last_done_date: changedDate };
 }

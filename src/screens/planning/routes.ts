@@ -1,11 +1,11 @@
 import type { ScreenTable } from '@/navigation/screen-table';
 
-import { ExpediteScreen } from './expedite-screen';
-import { LevellingScreen } from './levelling-screen';
-import { MrpScreen } from './mrp-screen';
-import { ScheduleScreen } from './schedule-screen';
-import { SuggestionScreen } from './suggestion-screen';
-import { WorkingDaysScreen } from './working-days-screen';
+import { ExpediteScreen } from './mrp/expedite-screen';
+import { LevellingScreen } from './schedule/levelling-screen';
+import { MrpScreen } from './mrp/mrp-screen';
+import { ScheduleScreen } from './schedule/schedule-screen';
+import { SuggestionScreen } from './mrp/suggestion-screen';
+import { WorkingDaysScreen } from './schedule/working-days-screen';
 
 export type PlanningRoutes = {
   Mrp: undefined;

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { GroupedRow } from '@/components/grouped-row';
 import { RecordList } from '@/components/record-list';
 import { Card, Column, Icon, IconButton, Row, Text, Touchable } from '@/components/ui';
+import { RECORD_ICONS } from '@/constants/icons';
 import { sizes, spacing } from '@/constants/metrics';
 import { useMe } from '@/hooks/use-session';
 import { countDaysBetween, getToday } from '@/lib/dates';
@@ -14,6 +15,7 @@ import type { Task } from '@/services/generated';
 
 import { describeAssignee, getAssignee } from './assignee';
 import { TaskPill } from './task-pill';
+import { useJobLink } from './use-job-link';
 import { useTaskCompletion } from './use-task-completion';
 
 const WEEK_DAY_COUNT = 7;
@@ -48,23 +50,12 @@ function getGroup({ status, due }: Task) {
 }
 
 function TaskCard({ task, onComplete }: { task: Task; onComplete: () => void }) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isOwn = task.assignee_id === useMe().id;
   const context = joinParts(task.ref_label, task.workflow_name);
   return (
     <Card style={styles.card}>
-      {task.allowed_actions.includes('complete') ? (
-        <IconButton icon="circle-outline" label={t('tasks.completeTask', { title: task.title })} onPress={onComplete} />
-      ) : (
-        <View style={styles.status}>
-          {task.status === 'done' ? (
-            <Icon name="check-circle" size={24} tone="green" />
-          ) : (
-            <Icon name="clock-outline" size={24} />
-          )}
-        </View>
-      )}
+      <TaskMarker task={task} onComplete={onComplete} />
       <Touchable style={styles.content} onPress={() => navigation.push('Task', { id: task.id })}>
         <Column gap="none">
           <Text weight="semibold" numberOfLines={2}>
@@ -84,6 +75,29 @@ function TaskCard({ task, onComplete }: { task: Task; onComplete: () => void }) 
         </Row>
       </Touchable>
     </Card>
+  );
+}
+
+/** The button that finishes a task, or its status if the user cannot. */
+function TaskMarker({ task, onComplete }: { task: Task; onComplete: () => void }) {
+  const { t } = useTranslation();
+  const openJob = useJobLink(task);
+  const { title, status } = task;
+  if (!task.allowed_actions.includes('complete')) {
+    return (
+      <View style={styles.status}>
+        {status === 'done' ? (
+          <Icon name="check-circle" size={24} tone="green" />
+        ) : (
+          <Icon name="clock-outline" size={24} />
+        )}
+      </View>
+    );
+  }
+  return openJob ? (
+    <IconButton icon={RECORD_ICONS.maintenance_job} label={t('tasks.openJobOf', { title })} onPress={openJob} />
+  ) : (
+    <IconButton icon="circle-outline" label={t('tasks.completeTask', { title })} onPress={onComplete} />
   );
 }
 

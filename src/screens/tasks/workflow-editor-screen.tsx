@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { z } from 'zod';
 
 import { ActionMenu } from '@/components/action-menu';
-import { FormOptionField, FormScreen, FormSwitch, FormTextField, useSubmit } from '@/components/form';
+import { FormOptionField, FormScreen, FormSwitch, FormTextField, removeWithUndo, useSubmit } from '@/components/form';
 import type { AnyForm } from '@/components/form/use-submit';
 import { RecordLoader } from '@/components/record-detail';
 import { Button, Card, IconButton, Row, Section, Text } from '@/components/ui';
@@ -19,7 +19,6 @@ import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import { deleteWorkflow, type Workflow } from '@/services/generated';
 import { zEventName } from '@/services/generated/zod.gen';
 import { saveWorkflow, useWorkflow } from '@/services/tasks';
-import { showToast } from '@/stores/overlays';
 
 import { FormAssigneeField } from './assignee-picker';
 import { BLANK_STEP, buildWorkflowValues, workflowSchema, type WorkflowValues } from './workflow-form';
@@ -103,14 +102,8 @@ function StepList({ form }: { form: AnyForm<WorkflowValues, z.output<typeof work
   const { t } = useTranslation();
   const { control } = form;
   const { fields, append, insert, remove, swap } = useFieldArray({ control, name: 'steps' });
-  const removeStep = (index: number) => {
-    const step = form.getValues(`steps.${index}`);
-    remove(index);
-    showToast({
-      message: t('tasks.workflows.stepRemoved'),
-      action: { label: t('common.undo'), onPress: () => insert(index, step) },
-    });
-  };
+  const removeStep = (index: number) =>
+    removeWithUndo({ insert, remove }, index, form.getValues(`steps.${index}`), t('tasks.workflows.stepRemoved'));
   return (
     <Section title={t('tasks.workflows.steps')} aside={formatNumber(fields.length)}>
       {fields.map(({ id }, index) => (
@@ -128,7 +121,7 @@ function StepList({ form }: { form: AnyForm<WorkflowValues, z.output<typeof work
             )}
             {fields.length > 1 && (
               <IconButton
-                icon="close"
+                icon="delete"
                 color="textSecondary"
                 label={t('tasks.workflows.removeStep', { step: index + 1 })}
                 onPress={() => removeStep(index)}
@@ -149,12 +142,7 @@ function StepList({ form }: { form: AnyForm<WorkflowValues, z.output<typeof work
         </Card>
       ))}
       {fields.length < MAX_STEP_COUNT && (
-        <Button
-          variant="outlined"
-          icon="plus"
-          label={t('tasks.workflows.addStep')}
-          onPress={() => append(BLANK_STEP)}
-        />
+        <Button variant="tonal" icon="plus" label={t('tasks.workflows.addStep')} onPress={() => append(BLANK_STEP)} />
       )}
     </Section>
   );

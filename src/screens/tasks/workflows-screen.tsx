@@ -6,6 +6,7 @@ import { Screen } from '@/components/screen';
 import { Button, Column, IconButton, ListRow, Pill, Row, RowGroup, Text } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
 import { sizes } from '@/constants/metrics';
+import { useSearch } from '@/hooks/use-search';
 import { formatNumber, joinParts } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { Workflow } from '@/services/generated';
@@ -16,7 +17,8 @@ import { describeAssignee, getAssignee } from './assignee';
 export function WorkflowsScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const query = useWorkflows();
+  const search = useSearch();
+  const query = useWorkflows(search.query);
   const openEditor = (id?: string) => navigation.navigate('WorkflowEditor', { id });
   return (
     <Screen
@@ -25,6 +27,7 @@ export function WorkflowsScreen() {
     >
       <RecordList
         query={query}
+        search={search}
         renderRow={(workflow) => <WorkflowCard workflow={workflow} onPress={() => openEditor(workflow.id)} />}
         empty={{
           message: t('tasks.workflows.emptyMessage'),

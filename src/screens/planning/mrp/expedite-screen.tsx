@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { RecordList } from '@/components/record-list';
 import { Screen } from '@/components/screen';
-import { Column, ListRow, Pill, Row, RowGroup, Text, Touchable } from '@/components/ui';
-import { sizes, spacing } from '@/constants/metrics';
+import { Column, Counter, CounterRow, ListRow, Pill, RowGroup, SummaryCard, Text } from '@/components/ui';
+import { spacing } from '@/constants/metrics';
 import { countDaysBetween } from '@/lib/dates';
 import { formatDate, formatQty, joinParts } from '@/lib/format';
 import { useRouteParams } from '@/navigation/hooks';
@@ -14,16 +14,27 @@ import { useExpediteNotices } from '@/services/planning';
 import { SOURCE_BADGES } from './source-rows';
 import { useSourceLink } from './use-source-link';
 
-const MAX_NAMED_ORDER_COUNT = 3;
+const MAX_LISTED_ORDER_COUNT = 3;
 
 export function ExpediteScreen() {
   const { t } = useTranslation();
-  const { runId } = useRouteParams<'Expedite'>();
+  const query = useExpediteNotices(useRouteParams<'Expedite'>().runId);
+  const hasNotices = Boolean(query.data?.pages[0]?.data.length);
   return (
     <Screen title={t('planning.expedite.title')}>
       <RecordList
-        query={useExpediteNotices(runId)}
+        query={query}
         getKey={({ item_id, supply, need_date }) => joinParts(item_id, supply.id, supply.date, supply.qty, need_date)}
+        header={
+          hasNotices && (
+            <SummaryCard
+              icon="truck-fast"
+              overline={t('planning.expedite.overline')}
+              title={t('planning.expedite.heading')}
+              subtitle={t('planning.expedite.guidance')}
+            />
+          )
+        }
         renderRow={(notice) => <NoticeCard notice={notice} />}
         empty={{
           icon: 'check',
@@ -38,56 +49,51 @@ export function ExpediteScreen() {
 function NoticeCard({ notice }: { notice: ExpediteNotice }) {
   const { t } = useTranslation();
   const getLink = useSourceLink();
-  const { supply, customer_orders: orders } = notice;
-  const otherNumbers = orders.slice(MAX_NAMED_ORDER_COUNT).map(({ number }) => number);
+  const { supply, need_date: needDate, customer_orders: orders } = notice;
+  const otherNumbers = orders.slice(MAX_LISTED_ORDER_COUNT).map(({ number }) => number);
   return (
     <RowGroup>
-      <ListRow
-        {...SOURCE_BADGES[supply.type]}
-        title={notice.item_name}
-        subtitle={joinParts(supply.label, supply.type === 'purchase_order' && supply.description)}
-        onPress={getLink(supply.type, supply.id)}
-      />
-      <Row style={styles.dates}>
-        <Text variant="meta" weight="medium" style={styles.fill}>
-          {t('planning.expedite.dates', {
-            qty: formatQty(notice.late_qty, notice.unit),
-            needDate: formatDate(notice.need_date),
-            dueDate: formatDate(supply.date),
-          })}
-        </Text>
-        <Pill tone="red" label={t('common.daysLate', { count: countDaysBetween(notice.need_date, supply.date) })} />
-      </Row>
-      <Column gap="none" style={styles.orders}>
-        <Text variant="caption" color="textSecondary">
-          {t(orders.length > 0 ? 'planning.expedite.atRisk' : 'planning.expedite.noneAtRisk')}
-        </Text>
-        {orders.slice(0, MAX_NAMED_ORDER_COUNT).map(({ id, number, customer_name, promised_date }) => (
-          <Touchable key={id} onPress={getLink('sales_order', id)} style={styles.order}>
-            <Text variant="meta" weight="semibold" color="primary" isNumeric>
-              {number}
-            </Text>
-            <Text variant="meta" numberOfLines={1} style={styles.fill}>
-              {customer_name}
-            </Text>
-            <Text variant="meta" color="textSecondary" isNumeric>
-              {formatDate(promised_date)}
-            </Text>
-          </Touchable>
-        ))}
-        {otherNumbers.length > 0 && (
-          <Text variant="caption" weight="regular" color="textSecondary">
-            {t('planning.expedite.others', { numbers: otherNumbers.join(', ') })}
-          </Text>
-        )}
+      <Column gap="none">
+        <ListRow
+          {...SOURCE_BADGES[supply.type]}
+          title={notice.item_name}
+          subtitle={joinParts(supply.label, supply.type === 'purchase_order' && supply.description)}
+          value={formatQty(notice.late_qty, notice.unit)}
+          onPress={getLink(supply.type, supply.id)}
+        />
+        <Column style={styles.dates}>
+          <CounterRow>
+            <Counter tone="slate" label={t('planning.expedite.needed')} value={formatDate(needDate)} />
+            <Counter tone="slate" label={t('planning.expedite.arrives')} value={formatDate(supply.date)} />
+            <Counter
+              tone="red"
+              label={t('planning.expedite.lateDays')}
+              value={formatQty(countDaysBetween(needDate, supply.date))}
+            />
+          </CounterRow>
+        </Column>
       </Column>
+      {orders.slice(0, MAX_LISTED_ORDER_COUNT).map(({ id, number, customer_name, promised_date }) => (
+        <ListRow
+          key={id}
+          title={customer_name}
+          subtitle={joinParts(number, t('planning.expedite.promised', { date: formatDate(promised_date) }))}
+          trailing={<Pill tone="amber" label={t('planning.expedite.atRisk')} />}
+          onPress={getLink('sales_order', id)}
+        />
+      ))}
+      {(orders.length === 0 || otherNumbers.length > 0) && (
+        <Text variant="meta" color="textSecondary" style={styles.note}>
+          {orders.length === 0
+            ? t('planning.expedite.noneAtRisk')
+            : t('planning.expedite.others', { numbers: otherNumbers.join(', ') })}
+        </Text>
+      )}
     </RowGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  dates: { paddingHorizontal: 14, paddingVertical: 10 },
-  orders: { paddingHorizontal: 14, paddingVertical: spacing.sm },
-  order: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  dates: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  note: { paddingHorizontal: 14, paddingVertical: spacing.md },
 });

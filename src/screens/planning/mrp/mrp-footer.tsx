@@ -1,6 +1,7 @@
 import type { BigSource } from 'big.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Footer } from '@/components/screen';
 import { Button, Column, Row, Text } from '@/components/ui';
@@ -9,8 +10,7 @@ import type { MrpAcceptance, MrpRun, MrpSuggestion, MrpSuggestionAction } from '
 import { askConfirmation } from '@/stores/overlays';
 
 import { CreatedOrdersSheet } from './created-orders-sheet';
-import { countOpenSuggestions } from './mrp-header';
-import { summarizeSelection } from './suggestions';
+import { countOpenSuggestions, summarizeSelection } from './suggestions';
 import { useAcceptance, useDismissal } from './use-acceptance';
 
 interface MrpFooterProps {
@@ -89,8 +89,8 @@ export function MrpFooter({ run, action, offersAll, selection }: MrpFooterProps)
 
 function Total({ title, caption, cost }: { title: string; caption: string; cost: BigSource | undefined }) {
   return (
-    <Row>
-      <Column gap="none" flex={1}>
+    <Row wrap justify="space-between">
+      <Column gap="none" style={styles.caption}>
         <Text weight="semibold">{title}</Text>
         <Text variant="caption" weight="regular" color="textSecondary">
           {caption}
@@ -104,3 +104,5 @@ function Total({ title, caption, cost }: { title: string; caption: string; cost:
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ caption: { flexGrow: 1, flexBasis: 110 } });

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button, Column, Notice, Row, SegmentedControl, SelectField } from '@/components/ui';
 import { formatNumber } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
-import type { MrpRun, MrpSuggestionAction } from '@/services/generated';
+import type { MrpRun } from '@/services/generated';
 
-export type ActionFilter = MrpSuggestionAction | 'all';
+import { type ActionFilter, countOpenSuggestions } from './suggestions';
 
 const ACTION_FILTERS = ['all', 'buy', 'make'] as const;
 const MAX_NAMED_ITEM_COUNT = 3;
-const HORIZON_WIDTH = 118;
 
 interface MrpHeaderProps {
   run: MrpRun;
@@ -18,10 +18,6 @@ interface MrpHeaderProps {
   actionFilter: ActionFilter;
   onActionFilterChange: (filter: ActionFilter) => void;
   onHorizonPress: (() => void) | undefined;
-}
-
-export function countOpenSuggestions({ open_buy_count: buy, open_make_count: make }: MrpRun, filter: ActionFilter) {
-  return { all: buy + make, buy, make }[filter];
 }
 
 export function MrpHeader({ run, hasCounts, actionFilter, onActionFilterChange, onHorizonPress }: MrpHeaderProps) {
@@ -33,11 +29,11 @@ export function MrpHeader({ run, hasCounts, actionFilter, onActionFilterChange, 
   });
   return (
     <>
-      <Row>
-        <Column flex={1}>
+      <Row wrap>
+        <Column style={styles.filters}>
           <SegmentedControl options={options} value={actionFilter} onChange={onActionFilterChange} />
         </Column>
-        <Column style={{ width: HORIZON_WIDTH }}>
+        <Column style={styles.horizon}>
           <SelectField
             label={t('planning.mrp.horizon')}
             text={t('common.days', { count: run.horizon_days })}
@@ -74,3 +70,9 @@ function RunNotices({ run }: { run: MrpRun }) {
     </>
   );
 }
+
+// The horizon moves to its own line when the filters need the width.
+const styles = StyleSheet.create({
+  filters: { flexGrow: 100, flexShrink: 1 },
+  horizon: { flexGrow: 1, flexBasis: 124 },
+});

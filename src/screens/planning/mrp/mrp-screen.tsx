@@ -15,9 +15,9 @@ import { showToast } from '@/stores/overlays';
 
 import { HorizonSheet } from './horizon-sheet';
 import { MrpFooter } from './mrp-footer';
-import { type ActionFilter, MrpHeader } from './mrp-header';
+import { MrpHeader } from './mrp-header';
 import { SuggestionRow } from './suggestion-row';
-import { getGroupKey } from './suggestions';
+import { type ActionFilter, getGroupKey } from './suggestions';
 
 const DEFAULT_HORIZON_DAYS = 30;
 const VIEWS = ['open', 'overdue', 'accepted', 'dismissed'] as const;
@@ -44,7 +44,7 @@ export function MrpScreen() {
   const groups = groupBy(suggestions, getGroupKey);
   const isNarrowed = view !== 'open' || search.query !== undefined;
 
-  const planner = useCommand(
+  const runCreation = useCommand(
     (horizon_days: number, options) => createMrpRun({ body: { site_id: site.id, horizon_days }, ...options }),
     {
       onSuccess: ({ suggestion_count }) =>
@@ -70,8 +70,8 @@ export function MrpScreen() {
     <IconButton
       icon="refresh"
       label={t('planning.mrp.rerun')}
-      disabled={planner.isPending}
-      onPress={() => planner.run(horizonDays)}
+      disabled={runCreation.isPending}
+      onPress={() => runCreation.run(horizonDays)}
     />
   );
 
@@ -112,7 +112,7 @@ export function MrpScreen() {
                 <Button
                   icon="play"
                   label={t('planning.mrp.run')}
-                  isPending={planner.isPending}
+                  isPending={runCreation.isPending}
                   onPress={() => setOpenSheet('horizon')}
                 />
               )}
@@ -131,7 +131,9 @@ export function MrpScreen() {
           selection={suggestions.filter(({ id, state }) => state === 'open' && selectedIds.has(id))}
         />
       )}
-      {openSheet === 'horizon' && <HorizonSheet horizonDays={horizonDays} onRun={planner.run} onClose={closeSheet} />}
+      {openSheet === 'horizon' && (
+        <HorizonSheet horizonDays={horizonDays} onRun={runCreation.run} onClose={closeSheet} />
+      )}
       {openSheet === 'view' && (
         <OptionSheet
           title={t('planning.mrp.show')}

@@ -3,7 +3,14 @@ import { t } from 'i18next';
 
 import { getToday } from '@/lib/dates';
 import { formatDate, formatQty, joinParts } from '@/lib/format';
-import type { MrpSuggestion } from '@/services/generated';
+import { sumDecimals } from '@/lib/totals';
+import type { MrpRun, MrpSuggestion, MrpSuggestionAction } from '@/services/generated';
+
+export type ActionFilter = MrpSuggestionAction | 'all';
+
+export function countOpenSuggestions({ open_buy_count: buy, open_make_count: make }: MrpRun, filter: ActionFilter) {
+  return { all: buy + make, buy, make }[filter];
+}
 
 /** Suggestions with one key become one purchase order, or are all made in house. */
 export const getGroupKey = ({ action, supplier_id }: MrpSuggestion): string => `${action}:${supplier_id ?? ''}`;
@@ -45,6 +52,6 @@ export function summarizeSelection(suggestions: MrpSuggestion[]): { orders: stri
   const costs = buys.flatMap(({ total_cost }) => total_cost ?? []);
   return {
     orders: describeOrderCounts(new Set(buys.map(getGroupKey)).size, suggestions.length - buys.length),
-    cost: costs.length > 0 ? costs.reduce((sum, cost) => sum.plus(cost), Big(0)) : undefined,
+    cost: costs.length > 0 ? sumDecimals(costs) : undefined,
   };
 }

@@ -27,7 +27,7 @@ export function useAcceptance(
   onSuccess?: (acceptance: MrpAcceptance) => void,
 ): Command<Selection> & { supplierPicker: ReactNode } {
   const { t } = useTranslation();
-  const [unsupplied, setUnsupplied] = useState<Selection>();
+  const [awaitingSupplier, setAwaitingSupplier] = useState<Selection>();
 
   const handleError = async (error: unknown, selection: Selection) => {
     const problem = getProblem(error);
@@ -40,32 +40,30 @@ export function useAcceptance(
       }),
       confirmLabel: t('planning.accept.supplierConfirm'),
     });
-    if (isConfirmed) setUnsupplied(selection);
+    if (isConfirmed) setAwaitingSupplier(selection);
   };
   const command = useCommand(sendAcceptance, {
     onSuccess,
     onError: (error, selection) => void handleError(error, selection),
   });
 
-  const supplierPicker = unsupplied && (
+  const supplierPicker = awaitingSupplier && (
     <PartnerPicker
       kind="supplier"
-      onClose={() => setUnsupplied(undefined)}
+      onClose={() => setAwaitingSupplier(undefined)}
       onPick={({ id }) => {
-        setUnsupplied(undefined);
-        command.run({ ...unsupplied, supplier_id: id });
+        setAwaitingSupplier(undefined);
+        command.run({ ...awaitingSupplier, supplier_id: id });
       }}
     />
   );
   return { ...command, supplierPicker };
 }
 
-export function useDismissal(onSuccess?: () => void): Command<string[]> {
+export function useDismissal(): Command<string[]> {
   const { t } = useTranslation();
   return useCommand((ids: string[], options) => dismissMrpSuggestions({ body: { ids }, ...options }), {
-    onSuccess: ({ dismissed_count }) => {
-      showToast({ message: t('planning.accept.dismissed', { count: dismissed_count }) });
-      onSuccess?.();
-    },
+    onSuccess: ({ dismissed_count }) =>
+      showToast({ message: t('planning.accept.dismissed', { count: dismissed_count }) }),
   });
 }

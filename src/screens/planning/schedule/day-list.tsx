@@ -7,17 +7,15 @@ import ReorderableList from 'react-native-reorderable-list';
 import { useBottomPadding } from '@/components/screen';
 import { Column, Text } from '@/components/ui';
 import { radii, spacing } from '@/constants/metrics';
-import { useSite } from '@/hooks/use-session';
 import { useTheme } from '@/hooks/use-theme';
-import { reorderSchedule, type ScheduleDay, type ScheduleLoad } from '@/services/generated';
-import { queryClient } from '@/services/query-cache';
-import { showErrorToast, useCommand } from '@/services/use-command';
+import { useAppNavigation } from '@/navigation/hooks';
+import type { ScheduleDay, ScheduleEntry, ScheduleLoad } from '@/services/generated';
 
-import { type DayRow, listDayRows, moveEntry } from './day-rows';
+import { EntrySheet } from './entry-sheet';
 import { LoadBar, LoadHeading } from './load-heading';
 import { formatLoad } from './schedule-days';
 import { LONG_PRESS_MS, ScheduleEntryRow } from './schedule-entry-row';
-import { useEntryActions } from './use-entry-actions';
+import { useDayRows, useStartChange } from './use-schedule-commands';
 
 /** The pan starts just after a row's long press, which leaves scrolling and pull to refresh alone. */
 const createPanGesture = () => Gesture.Pan().activateAfterLongPress(LONG_PRESS_MS + 20);
@@ -34,36 +32,16 @@ interface DayListProps {
 
 /** The work of one day as a card per work centre. It is one list, and a row cannot leave its card. */
 export function DayList({ day, canEdit, header, refreshControl }: DayListProps) {
-  const site = useSite();
+  const navigation = useAppNavigation();
   const paddingBottom = useBottomPadding();
   const [panGesture] = useState(createPanGesture);
-  // Keeps a dropped row where it is until a refetch replaces the day.
-  const [pending, setPending] = useState<{ day: ScheduleDay; load: ScheduleLoad }>();
-  const pendingLoad = pending?.day === day ? pending.load : undefined;
-  const rows = listDayRows(
-    day.loads.map((load) => (load.work_centre_id === pendingLoad?.work_centre_id ? pendingLoad : load)),
-  );
-
-  const reordering = useCommand(
-    ({ work_centre_id, entries }: ScheduleLoad, options) => {
-      const operation_ids = entries.map(({ operation_id }) => operation_id);
-      return reorderSchedule({ body: { site_id: site.id, work_centre_id, date: day.date, operation_ids }, ...options });
-    },
-    {
-      onError: (error) => {
-        setPending(undefined);
-        showErrorToast(error);
-        void queryClient.invalidateQueries();
-      },
-    },
-  );
-  const moveRow = (row: DayRow | undefined, offset: number) => {
-    if (!row?.entry || reordering.isPending) return;
-    const load = moveEntry(row.load, row.entry, offset);
-    setPending({ day, load });
-    reordering.run(load);
-  };
-  const entryActions = useEntryActions(rows, canEdit, moveRow);
+  const [openOperationId, setOpenOperationId] = useState<string>();
+  const { rows, moveRow, isReordering } = useDayRows(day);
+  const startChange = useStartChange();
+  const openRow = rows.find(({ entry }) => entry && entry.operation_id === openOperationId);
+  const openEntry = openRow?.entry;
+  const pressEntry = ({ operation_id, wo_id }: ScheduleEntry) =>
+    canEdit ? setOpenOperationId(operation_id) : navigation.navigate('WorkOrder', { id: wo_id });
 
   return (
     <>
@@ -72,7 +50,7 @@ export function DayList({ day, canEdit, header, refreshControl }: DayListProps) 
         keyExtractor={({ load, entry }) => entry?.operation_id ?? load.work_centre_id}
         shouldUpdateActiveItem
         panGesture={panGesture}
-        dragEnabled={!reordering.isPending}
+        dragEnabled={!isReordering}
         cellAnimations={CELL_ANIMATIONS}
         onReorder={({ from, to }) => moveRow(rows[from], to - from)}
         refreshControl={refreshControl}
@@ -85,14 +63,22 @@ export function DayList({ day, canEdit, header, refreshControl }: DayListProps) 
               isLast={entry === load.entries.at(-1)}
               isOverloaded={load.is_overloaded}
               isDraggable={canEdit && load.entries.length > 1}
-              onPress={() => entryActions.open(entry)}
+              onPress={() => pressEntry(entry)}
             />
           ) : (
             <CardHeading load={load} />
           )
         }
       />
-      {entryActions.sheet}
+      {openEntry && (
+        <EntrySheet
+          entry={openEntry}
+          load={openRow.load}
+          onMove={(offset) => moveRow(openRow, offset)}
+          onChangeStart={(date) => startChange.run({ entry: openEntry, date })}
+          onClose={() => setOpenOperationId(undefined)}
+        />
+      )}
     </>
   );
 }

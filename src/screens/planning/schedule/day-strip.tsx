@@ -7,7 +7,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { formatDate } from '@/lib/format';
 import type { Schedule } from '@/services/generated';
 
-import { formatLongDay, hasOverload } from './schedule-days';
+import { formatLongDay, hasOverload, hasWork } from './schedule-days';
 
 interface DayStripProps {
   schedule: Schedule;
@@ -25,7 +25,6 @@ export function DayStrip({ schedule, selectedDate, onSelect }: DayStripProps) {
         const { date } = day;
         const isSelected = date === selectedDate;
         const isOverloaded = hasOverload(day);
-        const hasWork = day.loads.some(({ entries }) => entries.length > 0);
         const unselectedColor = day.is_working_day ? 'text' : 'textSecondary';
         return (
           <Touchable
@@ -50,7 +49,7 @@ export function DayStrip({ schedule, selectedDate, onSelect }: DayStripProps) {
             </Text>
             <View style={styles.mark}>
               {isOverloaded && <Icon name="alert" size={14} color={isSelected ? 'onPrimary' : 'danger'} />}
-              {hasWork && !isOverloaded && (
+              {hasWork(day) && !isOverloaded && (
                 <View style={[styles.dot, { backgroundColor: isSelected ? colors.onPrimary : tones.green.bar }]} />
               )}
             </View>

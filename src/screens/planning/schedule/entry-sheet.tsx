@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateSheet } from '@/components/date-sheet';
@@ -6,62 +6,38 @@ import { ListRow, RowGroup, Sheet, Text } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
 import { formatDate, joinParts } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
-import { moveScheduledOrder, type ScheduleEntry } from '@/services/generated';
-import { useCommand } from '@/services/use-command';
-import { showToast } from '@/stores/overlays';
+import type { ScheduleEntry, ScheduleLoad } from '@/services/generated';
 
-import type { DayRow } from './day-rows';
-
-interface DateChange {
+interface EntrySheetProps {
   entry: ScheduleEntry;
-  date: string;
+  load: ScheduleLoad;
+  onMove: (offset: number) => void;
+  onChangeStart: (date: string) => void;
+  onClose: () => void;
 }
 
-/** Opens a tapped entry: its actions for a user who may edit, and otherwise its work order. The caller renders sheet. */
-export function useEntryActions(
-  rows: DayRow[],
-  canEdit: boolean,
-  onMove: (row: DayRow, offset: number) => void,
-): { open: (entry: ScheduleEntry) => void; sheet: ReactNode } {
+/** The actions of a tapped entry, which include the moves that a drag makes. */
+export function EntrySheet({ entry, load, onMove, onChangeStart, onClose }: EntrySheetProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [opened, setOpened] = useState<{ operationId: string; isPickingDate?: boolean }>();
-  const dateChange = useCommand(
-    ({ entry, date }: DateChange, options) =>
-      moveScheduledOrder({ body: { wo_id: entry.wo_id, start_date: date }, ...options }),
-    {
-      onSuccess: (_, { entry, date }) =>
-        showToast({ message: t('planning.schedule.moved', { number: entry.number, date: formatDate(date) }) }),
-    },
-  );
-  const openOrder = ({ wo_id }: ScheduleEntry) => navigation.navigate('WorkOrder', { id: wo_id });
-  const open = (entry: ScheduleEntry) => (canEdit ? setOpened({ operationId: entry.operation_id }) : openOrder(entry));
-  const close = () => setOpened(undefined);
+  const [isPickingDate, setIsPickingDate] = useState(false);
   const closeThen = (action: () => void) => () => {
-    close();
+    onClose();
     action();
   };
 
-  const row = opened && rows.find(({ entry }) => entry?.operation_id === opened.operationId);
-  if (!opened || !row?.entry) return { open, sheet: null };
-  const { entry, load } = row;
-  if (opened.isPickingDate) {
-    const onChange = (date: string) => dateChange.run({ entry, date });
-    return {
-      open,
-      sheet: (
-        <DateSheet
-          title={t('planning.schedule.startDate')}
-          value={entry.start_date}
-          onChange={onChange}
-          onClose={close}
-        />
-      ),
-    };
+  if (isPickingDate) {
+    return (
+      <DateSheet
+        title={t('planning.schedule.startDate')}
+        value={entry.start_date}
+        onChange={onChangeStart}
+        onClose={onClose}
+      />
+    );
   }
-
-  const sheet = (
-    <Sheet title={entry.number} onClose={close}>
+  return (
+    <Sheet title={entry.number} onClose={onClose}>
       <Text color="textSecondary">
         {joinParts(entry.item_name, entry.operation_name, t('common.dueOn', { date: formatDate(entry.due_date) }))}
       </Text>
@@ -71,7 +47,7 @@ export function useEntryActions(
           tone="blue"
           title={t('planning.schedule.changeStart')}
           subtitle={t('planning.schedule.starts', { date: formatDate(entry.start_date) })}
-          onPress={() => setOpened({ operationId: entry.operation_id, isPickingDate: true })}
+          onPress={() => setIsPickingDate(true)}
         />
         {entry !== load.entries[0] && (
           <ListRow
@@ -79,7 +55,7 @@ export function useEntryActions(
             tone="blue"
             title={t('planning.schedule.moveUp')}
             hasChevron={false}
-            onPress={closeThen(() => onMove(row, -1))}
+            onPress={closeThen(() => onMove(-1))}
           />
         )}
         {entry !== load.entries.at(-1) && (
@@ -88,17 +64,16 @@ export function useEntryActions(
             tone="blue"
             title={t('planning.schedule.moveDown')}
             hasChevron={false}
-            onPress={closeThen(() => onMove(row, 1))}
+            onPress={closeThen(() => onMove(1))}
           />
         )}
         <ListRow
           icon={RECORD_ICONS.work_order}
           tone="violet"
           title={t('planning.schedule.openOrder')}
-          onPress={closeThen(() => openOrder(entry))}
+          onPress={closeThen(() => navigation.navigate('WorkOrder', { id: entry.wo_id }))}
         />
       </RowGroup>
     </Sheet>
   );
-  return { open, sheet };
 }

@@ -1,21 +1,25 @@
 import { FlashList } from '@shopify/flash-list';
-import { t } from 'i18next';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RecordLoader } from '@/components/record-detail';
-import { Footer, Screen } from '@/components/screen';
+import { StaleDataNotice } from '@/components/record-list';
+import { Footer, Screen, useBottomPadding } from '@/components/screen';
 import { OfflineBanner, StateView } from '@/components/state-view';
-import { Button, Column, Counter, CounterRow, ListRow, Pill, RowGroup, SummaryCard, Text } from '@/components/ui';
+import { Button, Column, Counter, CounterRow, SummaryCard } from '@/components/ui';
 import { spacing } from '@/constants/metrics';
+import { useRefreshControl } from '@/hooks/use-refresh-control';
 import { useCan, useSite } from '@/hooks/use-session';
-import { getToday } from '@/lib/dates';
 import { formatDate, formatNumber } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import { applyLevelling, type LevelledOrder, type LevellingPlan } from '@/services/generated';
 import { useLevellingPlan } from '@/services/planning';
 import { showErrorToast, useCommand } from '@/services/use-command';
 import { showToast } from '@/stores/overlays';
+
+import { LevelledOrderCard } from './levelled-order-card';
 
 const FILTERS = [
   { name: 'moved', tone: 'blue', matches: (order: LevelledOrder) => order.is_moved },
@@ -24,6 +28,7 @@ const FILTERS = [
 ] as const;
 
 export function LevellingScreen() {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const site = useSite();
   const canWrite = useCan()('wo.write');
@@ -45,7 +50,7 @@ export function LevellingScreen() {
     <RecordLoader title={t('planning.levelling.title')} query={query}>
       {(plan) => (
         <Screen title={t('planning.levelling.title')}>
-          <PlanList plan={plan} updatedAt={query.dataUpdatedAt} />
+          <PlanList plan={plan} query={query} />
           {canWrite && plan.moved_count > 0 && (
             <Footer>
               <Button
@@ -62,7 +67,10 @@ export function LevellingScreen() {
   );
 }
 
-function PlanList({ plan, updatedAt }: { plan: LevellingPlan; updatedAt: number }) {
+function PlanList({ plan, query }: { plan: LevellingPlan; query: UseQueryResult<LevellingPlan, unknown> }) {
+  const { t } = useTranslation();
+  const refreshControl = useRefreshControl(query.refetch);
+  const paddingBottom = useBottomPadding();
   const [selected, setSelected] = useState<(typeof FILTERS)[number]>();
   const heading =
     plan.blocked_count > 0
@@ -70,7 +78,8 @@ function PlanList({ plan, updatedAt }: { plan: LevellingPlan; updatedAt: number 
       : t('planning.levelling.heading', { count: plan.overload_count });
   const header = (
     <Column style={styles.row}>
-      <OfflineBanner updatedAt={updatedAt} />
+      <OfflineBanner updatedAt={query.dataUpdatedAt} />
+      <StaleDataNotice error={query.error} onRetry={() => void query.refetch()} />
       <SummaryCard
         icon="chart-gantt"
         overline={t('planning.levelling.overline')}
@@ -99,9 +108,14 @@ function PlanList({ plan, updatedAt }: { plan: LevellingPlan; updatedAt: number 
     <FlashList
       data={selected ? plan.orders.filter(selected.matches) : plan.orders}
       keyExtractor={({ wo_id }) => wo_id}
-      renderItem={({ item }) => <OrderCard order={item} />}
+      renderItem={({ item }) => (
+        <View style={styles.row}>
+          <LevelledOrderCard order={item} />
+        </View>
+      )}
+      refreshControl={refreshControl}
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.list}
+      contentContainerStyle={{ ...styles.list, paddingBottom }}
       ListHeaderComponent={header}
       ListEmptyComponent={
         <StateView
@@ -114,42 +128,7 @@ function PlanList({ plan, updatedAt }: { plan: LevellingPlan; updatedAt: number 
   );
 }
 
-function describeStart({ start_date, previous_start_date, blocking_work_centre_name: name }: LevelledOrder): string {
-  const dates = { start: formatDate(start_date), previous: formatDate(previous_start_date) };
-  if (name) return t('planning.levelling.blocked', { name });
-  if (start_date !== previous_start_date) return t('planning.levelling.movedDates', dates);
-  return t(start_date < getToday() ? 'planning.levelling.started' : 'planning.levelling.sameStart', dates);
-}
-
-function OrderCard({ order }: { order: LevelledOrder }) {
-  const navigation = useAppNavigation();
-  const outcome = (
-    <Column gap="xs" align="flex-end">
-      {order.late_days > 0 ? (
-        <Pill tone="red" label={t('common.daysLate', { count: order.late_days })} />
-      ) : (
-        <Pill tone="green" label={t('planning.levelling.onTime')} />
-      )}
-      <Text variant="caption" weight="regular" color="textSecondary">
-        {t('planning.levelling.end', { date: formatDate(order.end_date) })}
-      </Text>
-    </Column>
-  );
-  return (
-    <View style={styles.row}>
-      <RowGroup>
-        <ListRow
-          title={order.item_name}
-          subtitle={`${order.number}\n${describeStart(order)}`}
-          trailing={!order.blocking_work_centre_name && outcome}
-          onPress={() => navigation.navigate('WorkOrder', { id: order.wo_id })}
-        />
-      </RowGroup>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.xl },
+  list: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   row: { paddingBottom: spacing.sm },
 });

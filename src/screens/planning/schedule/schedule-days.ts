@@ -21,6 +21,8 @@ export const formatLongDay = (date: string): string =>
 /** Rounds up, so that a load above capacity never reads as equal to it. */
 export const formatLoad = (minutes: BigSource): string => formatNumber(Big(minutes).round(0, Big.roundUp));
 
+export const hasWork = ({ loads }: ScheduleDay): boolean => loads.some(({ entries }) => entries.length > 0);
+
 export const hasOverload = ({ loads }: ScheduleDay): boolean => loads.some(({ is_overloaded }) => is_overloaded);
 
 /** Returns "4 × 55 min", or "part of 1,200 min" for an operation that spans several days. */

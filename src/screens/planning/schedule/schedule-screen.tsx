@@ -13,11 +13,11 @@ import { useRefreshControl } from '@/hooks/use-refresh-control';
 import { useCan } from '@/hooks/use-session';
 import { addDays, getToday } from '@/lib/dates';
 import { useAppNavigation } from '@/navigation/hooks';
-import type { Schedule } from '@/services/generated';
 import { useScheduleWeek } from '@/services/planning';
 
 import { DayList } from './day-list';
 import { DayStrip } from './day-strip';
+import { LoadNotice } from './load-notice';
 import { DAYS_PER_WEEK, formatWeek, getMonday, hasOverload } from './schedule-days';
 import { WeekLoadCards } from './week-load-cards';
 
@@ -117,7 +117,9 @@ export function ScheduleScreen() {
           {schedule && (
             <>
               {connectionNotices}
-              <LoadNotice isOverloaded={schedule.days.some(hasOverload)} schedule={schedule} onShowDay={showDay} />
+              {hasWorkCentres && (
+                <LoadNotice isOverloaded={schedule.days.some(hasOverload)} schedule={schedule} onShowDay={showDay} />
+              )}
               {hasWorkCentres ? <WeekLoadCards days={schedule.days} onShowDay={showDay} /> : <NoWorkCentres />}
             </>
           )}
@@ -133,27 +135,6 @@ export function ScheduleScreen() {
       )}
     </Screen>
   );
-}
-
-interface LoadNoticeProps {
-  schedule: Schedule;
-  isOverloaded: boolean;
-  onShowDay: (date: string) => void;
-}
-
-function LoadNotice({ schedule, isOverloaded, onShowDay }: LoadNoticeProps) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { first_backlog_date: backlogDate, backlog_order_count: backlogCount } = schedule;
-  if (schedule.can_edit && isOverloaded) {
-    const action = (
-      <Button variant="text" label={t('planning.schedule.level')} onPress={() => navigation.navigate('Levelling')} />
-    );
-    return <Notice icon="chart-gantt" message={t('planning.schedule.overload')} action={action} />;
-  }
-  if (!backlogDate) return null;
-  const action = <Button variant="text" label={t('planning.mrp.view')} onPress={() => onShowDay(backlogDate)} />;
-  return <Notice icon="history" message={t('planning.schedule.backlog', { count: backlogCount })} action={action} />;
 }
 
 function NoWorkCentres() {

@@ -10,6 +10,7 @@ import { Column, ListRow, Row, Text, Touchable } from '@/components/ui';
 import { spacing } from '@/constants/metrics';
 import { useTheme } from '@/hooks/use-theme';
 import { formatDate, formatPercent, joinParts } from '@/lib/format';
+import { sumDecimals } from '@/lib/totals';
 import type { ScheduleDay, ScheduleLoad } from '@/services/generated';
 
 import { LoadHeading } from './load-heading';
@@ -52,7 +53,7 @@ export function WeekLoadCards({ days, onShowDay }: WeekLoadCardsProps) {
 }
 
 function WeekHeading({ loads, onShowDay }: { loads: DatedLoad[]; onShowDay: (date: string) => void }) {
-  const totalLoad = loads.reduce((sum, { load_min }) => sum.plus(load_min), Big(0));
+  const totalLoad = sumDecimals(loads.map(({ load_min }) => load_min));
   return (
     <Column style={styles.heading}>
       <LoadHeading name={loads[0]?.work_centre_name ?? ''} load={totalLoad} capacity={sumBy(loads, 'capacity_min')} />

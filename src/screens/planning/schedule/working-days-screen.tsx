@@ -5,7 +5,7 @@ import xor from 'lodash/xor';
 import { useController, useFieldArray, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { FormDateField, FormScreen, FormTextField, useSubmit } from '@/components/form';
+import { FormDateField, FormScreen, FormTextField, removeWithUndo, useSubmit } from '@/components/form';
 import { RecordLoader } from '@/components/record-detail';
 import { Button, Card, FieldMessage, IconButton, Row, Section, SwitchRow, Text } from '@/components/ui';
 import { useSite } from '@/hooks/use-session';
@@ -44,6 +44,8 @@ function CalendarEditor({ calendar }: { calendar: SiteCalendar }) {
     (body) => updateSiteCalendar({ path: { id: site.id }, body }),
     () => navigation.goBack(),
   );
+  const removeHoliday = (index: number) =>
+    removeWithUndo(holidays, index, form.getValues(`holidays.${index}`), t('planning.calendar.holidayRemoved'));
   const week = range(DAYS_PER_WEEK).map((dayOffset) => addDays(getMonday(getToday()), dayOffset));
 
   return (
@@ -82,10 +84,10 @@ function CalendarEditor({ calendar }: { calendar: SiteCalendar }) {
               />
               <FormTextField flex={1} control={control} name={`holidays.${index}.name`} label={t('common.name')} />
               <IconButton
-                icon="close"
+                icon="delete"
                 color="textSecondary"
                 label={t('planning.calendar.removeHoliday')}
-                onPress={() => holidays.remove(index)}
+                onPress={() => removeHoliday(index)}
               />
             </Row>
           ))}

@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionMenu } from '@/components/action-menu';
-import { FooterFigure } from '@/components/screen';
 import { SendSheet, useIsMailConfigured } from '@/components/send-sheet';
-import { Button, IconButton, Row } from '@/components/ui';
+import { TotalFooter } from '@/components/total-footer';
+import { Button, IconButton } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
 import { useConfirmedCommand } from '@/hooks/use-confirmed-command';
+import { useDeletion } from '@/hooks/use-deletion';
 import { formatMoney } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import {
@@ -44,16 +45,10 @@ export function OrderActions({ order }: { order: PurchaseOrder }) {
     },
     (_, options) => cancelPurchaseOrder({ path, ...options }),
   );
-  const remove = useConfirmedCommand(
-    {
-      title: t('purchasing.orders.deleteTitle', { number }),
-      message: t('purchasing.orders.deleteMessage'),
-      confirmLabel: t('purchasing.orders.delete'),
-      isDestructive: true,
-    },
-    () => deletePurchaseOrder({ path }),
-    () => navigation.goBack(),
-  );
+  const deletion = useDeletion(() => deletePurchaseOrder({ path }), {
+    title: t('purchasing.orders.deleteTitle', { number }),
+    message: t('purchasing.orders.deleteMessage'),
+  });
 
   return (
     <>
@@ -85,12 +80,7 @@ export function OrderActions({ order }: { order: PurchaseOrder }) {
             isDestructive: true,
             onPress: cancel.run,
           },
-          allowed.includes('delete') && {
-            icon: 'delete',
-            label: t('purchasing.orders.delete'),
-            isDestructive: true,
-            onPress: remove.run,
-          },
+          allowed.includes('delete') && { ...deletion, label: t('purchasing.orders.delete') },
         ]}
       />
       {isSending && <OrderSendSheet order={order} onClose={() => setIsSending(false)} />}
@@ -103,34 +93,44 @@ export const hasFooter = ({ total, allowed_actions: allowed }: PurchaseOrder): b
 
 export function OrderFooter({ order }: { order: PurchaseOrder }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const [isSending, setIsSending] = useState(false);
+  const nextStep = <NextStepButton order={order} onSend={() => setIsSending(true)} />;
   return (
-    <Row>
-      {order.total ? <FooterFigure label={t('purchasing.orders.total')} value={formatMoney(order.total)} /> : null}
-      {order.allowed_actions.includes('send') && (
-        <Button flex={1} icon="send" label={t('purchasing.orders.send')} onPress={() => setIsSending(true)} />
+    <>
+      {order.total ? (
+        <TotalFooter label={t('purchasing.orders.total')} value={formatMoney(order.total)}>
+          {nextStep}
+        </TotalFooter>
+      ) : (
+        nextStep
       )}
-      {order.allowed_actions.includes('receive') && (
-        <Button
-          flex={1}
-          icon={RECORD_ICONS.receipt}
-          label={t('purchasing.receive.title')}
-          onPress={() => navigation.navigate('Receive', { purchaseOrderId: order.id })}
-        />
-      )}
-      {isAwaitingGoods(order) &&
-        order.allowed_actions.includes('amend') &&
-        !order.allowed_actions.includes('receive') && (
-          <Button
-            flex={1}
-            variant="tonal"
-            label={t('purchasing.orders.amend')}
-            onPress={() => navigation.navigate('PurchaseOrderEditor', { id: order.id })}
-          />
-        )}
       {isSending && <OrderSendSheet order={order} onClose={() => setIsSending(false)} />}
-    </Row>
+    </>
+  );
+}
+
+function NextStepButton({ order, onSend }: { order: PurchaseOrder; onSend: () => void }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { id, allowed_actions: allowed } = order;
+  if (allowed.includes('send')) return <Button icon="send" label={t('purchasing.orders.send')} onPress={onSend} />;
+  if (allowed.includes('receive')) {
+    return (
+      <Button
+        icon={RECORD_ICONS.receipt}
+        label={t('purchasing.receive.title')}
+        onPress={() => navigation.navigate('Receive', { purchaseOrderId: id })}
+      />
+    );
+  }
+  if (!isAwaitingGoods(order) || !allowed.includes('amend')) return null;
+  return (
+    <Button
+      variant="tonal"
+      icon="pencil"
+      label={t('purchasing.orders.amend')}
+      onPress={() => navigation.navigate('PurchaseOrderEditor', { id })}
+    />
   );
 }
 

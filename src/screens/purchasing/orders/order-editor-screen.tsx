@@ -7,7 +7,8 @@ import { FormDateField, FormReferenceField, FormScreen, FormTextField, useSubmit
 import { PartnerPicker } from '@/components/partner-picker';
 import { PricedLines, PricedLinesTotal } from '@/components/priced-lines';
 import { RecordLoader } from '@/components/record-detail';
-import { Button, Card, Notice, Row } from '@/components/ui';
+import { Button, Card, Notice, SummaryCard } from '@/components/ui';
+import { RECORD_ICONS } from '@/constants/icons';
 import { useSite } from '@/hooks/use-session';
 import { parseDecimal, type Reference } from '@/lib/schemas';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
@@ -124,15 +125,17 @@ function OrderEditor({ draftId, order, values }: { draftId: string; order?: Purc
         </>
       }
     >
-      {isPlaced && <Notice tone="blue" message={t('purchasing.orders.amendNotice')} />}
+      {isPlaced && (
+        <SummaryCard icon={RECORD_ICONS.purchase_order} overline={t('purchasing.supplier')} title={order.supplier_name}>
+          <Notice tone="blue" message={t('purchasing.orders.amendNotice')} />
+        </SummaryCard>
+      )}
       <Card>
-        <Row align="flex-start">
+        {!isPlaced && (
           <FormReferenceField
-            flex={1.5}
             control={control}
             name="supplier"
             label={t('purchasing.supplier')}
-            disabled={isPlaced}
             renderPicker={({ onPick, onClose }) => (
               <PartnerPicker
                 kind="supplier"
@@ -144,8 +147,8 @@ function OrderEditor({ draftId, order, values }: { draftId: string; order?: Purc
               />
             )}
           />
-          <FormDateField flex={1} control={control} name="expected_date" label={t('purchasing.orders.expected')} />
-        </Row>
+        )}
+        <FormDateField control={control} name="expected_date" label={t('purchasing.orders.expected')} />
       </Card>
       <PricedLines control={control} dateLabel={t('purchasing.orders.expected')} loadTerms={loadTerms} />
       <Card>

@@ -3,33 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import {
-  Button,
-  Counter,
-  CounterRow,
-  ListRow,
-  ProgressBar,
-  Row,
-  RowGroup,
-  Section,
-  Sheet,
-  Text,
-  Touchable,
-} from '@/components/ui';
-import { RECORD_ICONS } from '@/constants/icons';
+import { ProgressBar, Row, RowGroup, Section, Text, Touchable } from '@/components/ui';
 import { spacing } from '@/constants/metrics';
-import { useConfirmedCommand } from '@/hooks/use-confirmed-command';
-import { useCan } from '@/hooks/use-session';
-import { describeDueDate, formatDateTime, formatMoney, formatPrice, formatQty, joinParts } from '@/lib/format';
-import { useAppNavigation } from '@/navigation/hooks';
-import { closePurchaseOrderShort, type PurchaseOrder, type PurchaseOrderLine } from '@/services/generated';
+import { describeDueDate, formatMoney, formatPrice, formatQty, joinParts } from '@/lib/format';
+import type { PurchaseOrder } from '@/services/generated';
 
 import { isAwaitingGoods } from '../order-status';
-
-interface LineProps {
-  order: PurchaseOrder;
-  line: PurchaseOrderLine;
-}
+import { type LineProps, LineSheet } from './line-sheet';
 
 export function OrderLines({ order }: { order: PurchaseOrder }) {
   const { t } = useTranslation();
@@ -69,11 +49,11 @@ function LineRow({ order, line, onPress }: LineProps & { onPress: () => void }) 
         </Text>
       </Row>
       {!isDraft && <ProgressBar height={8} total={line.qty} segments={[{ value: line.qty_received, tone: 'green' }]} />}
-      <Row align="flex-start">
-        <Text variant="meta" color={isLate ? 'danger' : 'textSecondary'} style={styles.fill}>
+      <Row wrap justify="space-between" style={styles.details}>
+        <Text variant="meta" color={isLate ? 'danger' : 'textSecondary'} style={styles.progress}>
           {joinParts(
             isDraft ? line.sku : progress,
-            isOpen && line.expected_date !== order.next_expected_date && due.text,
+            isOpen && (isLate || line.expected_date !== order.next_expected_date) && due.text,
           )}
         </Text>
         <Text variant="meta" color="textSecondary" isNumeric>
@@ -84,76 +64,9 @@ function LineRow({ order, line, onPress }: LineProps & { onPress: () => void }) 
   );
 }
 
-/** Shows a line's receipts, and closes it short. */
-function LineSheet({ order, line, onClose }: LineProps & { onClose: () => void }) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const can = useCan();
-  const closeShort = useConfirmedCommand(
-    {
-      title: t('purchasing.orders.closeTitle'),
-      message: t('purchasing.orders.closeLineMessage', {
-        qty: formatQty(line.qty_open, line.unit),
-        item: line.item_name,
-      }),
-      confirmLabel: t('purchasing.orders.closeShort'),
-    },
-    (_, options) => closePurchaseOrderShort({ path: { id: order.id }, body: { line_ids: [line.id] }, ...options }),
-    onClose,
-  );
-  const open = (route: 'Receipt' | 'Item', id: string) => {
-    onClose();
-    navigation.push(route, { id });
-  };
-  const receiptRows = order.receipts?.flatMap((receipt) =>
-    receipt.lines
-      .filter((each) => each.purchase_order_line_id === line.id && !receipt.reversed_at)
-      .map(({ id, lot, qty, qty_returned: returned }) => (
-        <ListRow
-          key={id}
-          icon={RECORD_ICONS.receipt}
-          tone="green"
-          title={receipt.number}
-          subtitle={joinParts(formatDateTime(receipt.at), lot !== receipt.number && lot)}
-          value={formatQty(qty, line.unit)}
-          valueCaption={Big(returned).gt(0) ? t('purchasing.receipts.returned', { qty: formatQty(returned) }) : ''}
-          onPress={() => open('Receipt', receipt.id)}
-        />
-      )),
-  );
-
-  return (
-    <Sheet title={line.item_name} onClose={onClose}>
-      <CounterRow>
-        <Counter tone="slate" label={t('purchasing.orders.lineOrdered')} value={formatQty(line.qty)} />
-        <Counter tone="green" label={t('purchasing.statuses.received')} value={formatQty(line.qty_received)} />
-        <Counter tone="cyan" label={t('purchasing.orders.expected')} value={formatQty(line.qty_open)} />
-      </CounterRow>
-      <RowGroup>
-        {receiptRows}
-        {can('item.read') && (
-          <ListRow
-            icon={RECORD_ICONS.item}
-            title={t('purchasing.orders.viewItem')}
-            subtitle={line.sku}
-            onPress={() => open('Item', line.item_id)}
-          />
-        )}
-      </RowGroup>
-      {order.allowed_actions.includes('close_short') && Big(line.qty_open).gt(0) && (
-        <Button
-          variant="outlined"
-          icon="flag-checkered"
-          label={t('purchasing.orders.closeLine')}
-          isPending={closeShort.isPending}
-          onPress={closeShort.run}
-        />
-      )}
-    </Sheet>
-  );
-}
-
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, gap: 6 },
   fill: { flex: 1 },
+  details: { rowGap: 0 },
+  progress: { flexShrink: 1 },
 });

@@ -14,9 +14,9 @@ import { getPurchaseOrderPdf, type PurchaseOrder } from '@/services/generated';
 import { usePurchaseOrder } from '@/services/purchasing';
 
 import { describeOrderDate, describeStatus } from '../order-status';
-import { ReceiptRow } from '../receipt-row';
 import { hasFooter, OrderActions, OrderFooter } from './order-actions';
 import { OrderLines } from './order-lines';
+import { ReceiptRow } from './receipt-row';
 
 export function OrderScreen() {
   const { t } = useTranslation();

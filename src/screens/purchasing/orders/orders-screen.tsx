@@ -15,7 +15,8 @@ import type { PurchaseOrderStatusFilter } from '@/services/generated';
 import { zPurchaseOrderStatus } from '@/services/generated/zod.gen';
 import { usePurchaseOrders } from '@/services/purchasing';
 
-import { OrderCard, OrderCounters } from '../order-card';
+import { OrderCard } from '../order-card';
+import { OrderCounters } from '../order-counters';
 import { describeStatus } from '../order-status';
 
 const FILTERS = ['open', ...zPurchaseOrderStatus.options] as const;
@@ -23,7 +24,8 @@ const FILTERS = ['open', ...zPurchaseOrderStatus.options] as const;
 export function OrdersScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const canWrite = useCan()('po.write');
+  const can = useCan();
+  const canWrite = can('po.write');
   const [chosenStatus, setStatus] = useState<PurchaseOrderStatusFilter | undefined>('open');
   const search = useSearch();
   // A search from the default filter also finds finished orders.
@@ -84,7 +86,19 @@ export function OrdersScreen() {
           icon: RECORD_ICONS.purchase_order,
           title: t('purchasing.orders.emptyTitle'),
           message: t('purchasing.orders.emptyMessage'),
-          actions: canWrite && <Button {...createProps} />,
+          actions: (
+            <>
+              {canWrite && <Button {...createProps} />}
+              {can('mrp.read') && (
+                <Button
+                  variant="text"
+                  icon={RECORD_ICONS.mrp_run}
+                  label={t('purchasing.orders.openMrp')}
+                  onPress={() => navigation.navigate('Mrp')}
+                />
+              )}
+            </>
+          ),
         }}
       />
     </Screen>

@@ -1,13 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
+import { DocumentCard } from '@/components/document-card';
 import { RecordList } from '@/components/record-list';
 import { Screen } from '@/components/screen';
-import { RowGroup } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
 import { useSearch } from '@/hooks/use-search';
+import { formatDateTime } from '@/lib/format';
+import { useAppNavigation } from '@/navigation/hooks';
+import type { Receipt } from '@/services/generated';
 import { useReceipts } from '@/services/purchasing';
 
-import { ReceiptRow } from '../receipt-row';
+import { LinesSummary } from '../lines-summary';
+import { describeStatus } from '../order-status';
 
 export function ReceiptsScreen() {
   const { t } = useTranslation();
@@ -18,13 +22,27 @@ export function ReceiptsScreen() {
         query={useReceipts(search.query)}
         search={search}
         searchPlaceholder={t('purchasing.receipts.searchPlaceholder')}
-        renderRow={(receipt) => (
-          <RowGroup>
-            <ReceiptRow receipt={receipt} title={receipt.supplier_name} />
-          </RowGroup>
-        )}
+        renderRow={(receipt) => <ReceiptCard receipt={receipt} />}
         empty={{ icon: RECORD_ICONS.receipt, message: t('purchasing.receipts.emptyMessage') }}
       />
     </Screen>
+  );
+}
+
+function ReceiptCard({ receipt }: { receipt: Receipt }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <DocumentCard
+      partnerName={receipt.supplier_name}
+      number={receipt.number}
+      dateText={formatDateTime(receipt.at)}
+      status={
+        receipt.reversed_at ? { tone: 'slate', label: t('purchasing.receipts.reversed') } : describeStatus('received')
+      }
+      onPress={() => navigation.push('Receipt', { id: receipt.id })}
+    >
+      <LinesSummary lines={receipt.lines} />
+    </DocumentCard>
   );
 }

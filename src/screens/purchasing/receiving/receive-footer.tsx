@@ -2,8 +2,8 @@ import Big from 'big.js';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FooterFigure } from '@/components/screen';
-import { Button, Row } from '@/components/ui';
+import { TotalFooter } from '@/components/total-footer';
+import { Button } from '@/components/ui';
 import { formatQty } from '@/lib/format';
 import { sumDecimals } from '@/lib/totals';
 import type { PurchaseOrderLine } from '@/services/generated';
@@ -36,19 +36,17 @@ export function ReceiveFooter({ form, lines, isPending, onPost }: ReceiveFooterP
   const isCompleting = short.length === 0 && entered.length > 0;
 
   return (
-    <Row>
-      <FooterFigure
-        label={isCompleting ? t('purchasing.receive.completesOrder') : shortText}
-        value={unit ? formatQty(sumDecimals(entered.map(({ qty }) => qty)), unit) : lineCount}
-      />
+    <TotalFooter
+      label={isCompleting ? t('purchasing.receive.completesOrder') : shortText}
+      value={unit ? formatQty(sumDecimals(entered.map(({ qty }) => qty)), unit) : lineCount}
+    >
       <Button
-        flex={1}
         icon="check"
         label={t('purchasing.receive.post')}
         disabled={entered.length === 0}
         isPending={isPending}
         onPress={onPost}
       />
-    </Row>
+    </TotalFooter>
   );
 }

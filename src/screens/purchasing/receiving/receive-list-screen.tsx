@@ -15,7 +15,8 @@ import { useAppNavigation } from '@/navigation/hooks';
 import type { PurchaseOrder, PurchaseOrderStatusFilter } from '@/services/generated';
 import { usePurchaseOrders } from '@/services/purchasing';
 
-import { OrderCard, OrderCounters } from '../order-card';
+import { OrderCard } from '../order-card';
+import { OrderCounters } from '../order-counters';
 
 const expectsItem = (order: PurchaseOrder, itemId: string): boolean =>
   order.lines.some((line) => line.item_id === itemId && Big(line.qty_open).gt(0));
