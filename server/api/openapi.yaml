@@ -2145,7 +2145,7 @@ paths:
           description: The job.
         default:
           $ref: '#/components/responses/Problem'
-      summary: Start a job and assign it to the caller
+      summary: Start a job, and assign it and its task to the caller
       tags:
         - maintenance
       x-permission: maintenance.write
@@ -9222,6 +9222,8 @@ components:
         last_done:
           format: date-time
           type: string
+        last_done_date:
+          $ref: '#/components/schemas/Date'
         last_done_run_hours:
           $ref: '#/components/schemas/NonNegativeDecimal'
         title:
@@ -9251,7 +9253,7 @@ components:
       type: object
     MaintenanceWorkInput:
       additionalProperties: false
-      description: An absent field keeps its stored value.
+      description: An absent field keeps its stored value, except that saving clears downtime_min and expected_up_date.
       properties:
         checklist:
           items:
