@@ -24,7 +24,7 @@ export function useConflictMerge<Values extends FieldValues, Output>(
   const [conflict, setConflict] = useState<Conflict<Values>>();
   const { reset, getValues } = form;
   const isRefused = errors.root?.type === 'version_conflict';
-  const isOutdated = storedValues !== undefined && storedValues.version > (getValues() as FieldValues).version;
+  const isOutdated = storedValues !== undefined && storedValues.version > (defaultValues as FieldValues).version;
 
   useEffect(() => {
     if (isRefused) void queryClient.invalidateQueries();

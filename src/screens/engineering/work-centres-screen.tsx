@@ -36,7 +36,7 @@ export function WorkCentresScreen() {
         query={query}
         search={search}
         isFiltered={status !== 'active'}
-        header={<SegmentedControl options={filters} value={status} onChange={setStatus} />}
+        filters={<SegmentedControl options={filters} value={status} onChange={setStatus} />}
         renderRow={(workCentre) => <WorkCentreCard workCentre={workCentre} />}
         empty={{
           message: t(canWrite ? 'engineering.workCentre.emptyMessage' : 'engineering.workCentre.noneToChoose'),

@@ -52,7 +52,7 @@ export function JobsScreen() {
         search={search}
         searchPlaceholder={t('maintenance.searchJobs')}
         isFiltered={status === 'overdue' || status === 'done'}
-        header={
+        filters={
           summary && (
             <SummaryCard
               icon={RECORD_ICONS.maintenance_job}

@@ -39,7 +39,7 @@ export function OrdersScreen() {
     onPress: () => navigation.navigate('PurchaseOrderEditor'),
   } as const;
 
-  const header = summary && (
+  const filters = summary && (
     <SummaryCard
       icon={RECORD_ICONS.purchase_order}
       overline={t('purchasing.orders.onOrder')}
@@ -74,7 +74,7 @@ export function OrdersScreen() {
     >
       <RecordList
         query={query}
-        header={header}
+        filters={filters}
         search={search}
         searchPlaceholder={t('purchasing.searchPlaceholder')}
         searchAccessory={

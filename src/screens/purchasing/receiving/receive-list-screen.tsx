@@ -90,7 +90,7 @@ export function ReceiveListScreen() {
     >
       <RecordList
         query={query}
-        header={header}
+        header={(isFiltered || summary?.receivable_count !== 0) && header}
         search={search}
         searchPlaceholder={t('purchasing.searchPlaceholder')}
         searchAccessory={
