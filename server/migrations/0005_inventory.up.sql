@@ -55,6 +55,7 @@ CREATE TABLE stock_lots (
     FOREIGN KEY (item_id, company_id) REFERENCES items,
     FOREIGN KEY (location_id, company_id) REFERENCES locations
 ) WITH (fillfactor = 80);
+CREATE INDEX stock_lots_stocked_index ON stock_lots (item_id, lot) WHERE is_stocked;
 CREATE INDEX stock_lots_location_index ON stock_lots (location_id, is_stocked, item_id);
 COMMENT ON TABLE stock_lots IS 'unaudited: derived from stock_moves and stock_holds';
 
@@ -195,7 +196,7 @@ CREATE TABLE stock_counts (
     PRIMARY KEY (id, company_id),
     FOREIGN KEY (location_id, company_id) REFERENCES locations
 );
-CREATE INDEX stock_counts_location_index ON stock_counts (location_id, id);
+CREATE INDEX stock_counts_location_index ON stock_counts (location_id, at);
 CALL enable_audit('stock_counts', 'stock_count');
 
 CREATE TABLE stock_count_lines (

@@ -12,9 +12,11 @@ SELECT 'location', id, company_id, site_id, code, '', barcode, '', '', false, lo
 FROM locations
 UNION ALL
 SELECT 'lot', lots.item_id, lots.company_id, lots.site_id, items.sku, items.name, NULL, lots.lot, items.unit,
-       items.has_integer_qty, lower(lots.lot), lots.qty > 0
-FROM (SELECT company_id, site_id, item_id, lot, sum(qty) AS qty FROM stock_lots GROUP BY company_id, site_id, item_id, lot) AS lots
+       items.has_integer_qty, lower(lots.lot), lots.is_stocked
+FROM stock_lots AS lots
 JOIN items ON items.id = lots.item_id AND items.company_id = lots.company_id
+WHERE lots.id = (
+    SELECT id FROM stock_lots WHERE item_id = lots.item_id AND lot = lots.lot AND site_id = lots.site_id ORDER BY qty DESC, id LIMIT 1)
 UNION ALL
 SELECT 'work_order', id, company_id, site_id, number, (SELECT name FROM items WHERE items.id = work_orders.item_id),
        NULL, '', '', false, number, is_open

@@ -1,6 +1,12 @@
 -- Trigram indexes serve LIKE '%text%'. A document number is matched in upper case, and a search_text in lower case.
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 
+-- narrow_code_pattern adapts a search pattern to lots and document numbers. Text of under three characters has no
+-- trigram in the middle of a code, so two characters match a code's end, and one character the whole code.
+CREATE FUNCTION narrow_code_pattern(pattern text) RETURNS text LANGUAGE sql IMMUTABLE AS $$
+    SELECT CASE length(pattern) WHEN 3 THEN substr(pattern, 2, 1) WHEN 4 THEN left(pattern, 3) ELSE pattern END
+$$;
+
 -- A short pending list keeps the posting that has to merge it fast.
 CREATE INDEX items_search_index ON items USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 128);
 CREATE INDEX stock_lots_search_index ON stock_lots USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 128);

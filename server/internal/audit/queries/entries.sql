@@ -3,7 +3,7 @@
 SELECT entries.id, entries.user_id, entries.table_name, entries.row_id, entries.record_type, entries.record_id,
        entries.action, entries.old_values, entries.new_values, entries.at
 FROM audit_entries AS entries
-WHERE entries.company_id = @company_id AND entries.record_type = ANY (@readable_types::text[])
+WHERE entries.company_id = @company_id AND array_position(@readable_types::text[], entries.record_type) IS NOT NULL
   AND (sqlc.narg(record_ids)::uuid[] IS NULL OR entries.record_id = ANY (sqlc.narg(record_ids)::uuid[]))
   AND (sqlc.narg(record_type)::text IS NULL OR entries.record_type = sqlc.narg(record_type))
   AND (sqlc.narg(after_time)::timestamptz IS NULL OR (entries.at, entries.id) < (sqlc.narg(after_time), @after_id::bigint))
@@ -44,7 +44,8 @@ UNION ALL SELECT boms.id FROM boms JOIN named ON named.record_id = boms.item_id
 UNION ALL SELECT inspections.id FROM inspections JOIN named ON named.record_id = inspections.item_id
 UNION ALL SELECT stock_transfers.id FROM stock_transfers JOIN named ON named.record_id = stock_transfers.item_id
 UNION ALL SELECT payments.id FROM payments JOIN named ON named.record_id = payments.customer_id
-UNION ALL SELECT stock_counts.id FROM stock_counts JOIN named ON named.record_id = stock_counts.location_id
+UNION ALL SELECT counts.id FROM named, LATERAL (
+    SELECT id FROM stock_counts WHERE location_id = named.record_id ORDER BY stock_counts.at DESC LIMIT @row_limit) AS counts
 LIMIT @row_limit;
 
 -- name: ListDeletedLabels :many

@@ -10,7 +10,7 @@ RETURNING totals.*;
 -- name: ListStockedLots :many
 SELECT item_id, site_id, location_id, lot, qty, quarantine_qty, received_at
 FROM stock_lots
-WHERE company_id = @company_id AND item_id = ANY (@item_ids::uuid[]) AND site_id = ANY (@site_ids::uuid[]) AND qty > 0;
+WHERE company_id = @company_id AND item_id = ANY (@item_ids::uuid[]) AND site_id = ANY (@site_ids::uuid[]) AND is_stocked;
 
 -- name: ListReservations :many
 SELECT item_id, site_id, sales_order_id, sales_order_line_id, qty

@@ -13,7 +13,7 @@ CROSS JOIN LATERAL (
 ) AS stock
 LEFT JOIN stock_counts AS last_count ON last_count.id = (
     SELECT counts.id FROM stock_counts AS counts
-    WHERE counts.location_id = locations.id AND counts.reversed_at IS NULL ORDER BY counts.id DESC LIMIT 1)
+    WHERE counts.location_id = locations.id AND counts.reversed_at IS NULL ORDER BY counts.at DESC LIMIT 1)
 WHERE locations.company_id = @company_id AND locations.site_id = ANY (@site_ids::uuid[])
   AND (sqlc.narg(id)::uuid IS NULL OR locations.id = sqlc.narg(id))
   AND (sqlc.narg(archived)::boolean IS NULL OR locations.archived = sqlc.narg(archived))

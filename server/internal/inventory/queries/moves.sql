@@ -60,7 +60,8 @@ WITH listed AS NOT MATERIALIZED (
      ORDER BY id DESC LIMIT @row_limit)
     UNION
     (SELECT id FROM listed WHERE sqlc.narg(pattern)::text IS NOT NULL
-       AND (item_id, lot) IN (SELECT lots.item_id, lots.lot FROM stock_lots AS lots WHERE lots.search_text LIKE lower(sqlc.narg(pattern)))
+       AND (item_id, lot) IN (
+           SELECT lots.item_id, lots.lot FROM stock_lots AS lots WHERE lots.search_text LIKE lower(narrow_code_pattern(sqlc.narg(pattern))))
      ORDER BY id DESC LIMIT @row_limit)
 )
 SELECT sqlc.embed(moves), items.sku, items.name AS item_name, items.unit,

@@ -82,7 +82,7 @@ func hasConstantSelectivity(argument any) bool {
 type planClause struct{ start, end, argumentIndex int }
 
 var (
-	planClausePattern = regexp.MustCompile(`\$\d+::[\w\[\]]+ IS (NULL\s+OR\b|NOT NULL)|\$\d+::boolean|LIMIT \$\d+|LIKE [a-z(]*\$\d+`)
+	planClausePattern = regexp.MustCompile(`\$\d+::[\w\[\]]+ IS (NULL\s+OR\b|NOT NULL)|\$\d+::boolean|LIMIT \$\d+|LIKE [a-z_(]*\$\d+`)
 	numberPattern     = regexp.MustCompile(`\d+`)
 	planClausesBySQL  sync.Map
 )

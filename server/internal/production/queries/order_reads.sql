@@ -25,7 +25,7 @@ WITH listed AS NOT MATERIALIZED (
           WHEN @only_open::boolean THEN (orders.due_date, orders.id) > (sqlc.narg(after_due_date)::date, sqlc.narg(after_id)::uuid)
           ELSE orders.id < sqlc.narg(after_id)::uuid END)
 ), page AS (
-    (SELECT id, due_date, open_due_date, open_id FROM listed WHERE (sqlc.narg(pattern)::text IS NULL OR number LIKE upper(sqlc.narg(pattern)))
+    (SELECT id, due_date, open_due_date, open_id FROM listed WHERE (sqlc.narg(pattern)::text IS NULL OR number LIKE upper(narrow_code_pattern(sqlc.narg(pattern))))
      ORDER BY open_due_date, open_id, id DESC LIMIT @row_limit)
     UNION
     (SELECT id, due_date, open_due_date, open_id FROM listed WHERE sqlc.narg(pattern)::text IS NOT NULL

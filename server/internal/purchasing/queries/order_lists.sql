@@ -8,7 +8,7 @@ WITH listed AS NOT MATERIALIZED (
            OR orders.id IN (SELECT purchase_order_id FROM purchase_order_lines WHERE item_id = sqlc.narg(item_id)))
       AND (sqlc.narg(after_id)::uuid IS NULL OR orders.id < sqlc.narg(after_id))
 )
-(SELECT id FROM listed WHERE (sqlc.narg(pattern)::text IS NULL OR number LIKE upper(sqlc.narg(pattern)))
+(SELECT id FROM listed WHERE (sqlc.narg(pattern)::text IS NULL OR number LIKE upper(narrow_code_pattern(sqlc.narg(pattern))))
  ORDER BY id DESC LIMIT @row_limit)
 UNION
 (SELECT id FROM listed WHERE sqlc.narg(pattern)::text IS NOT NULL

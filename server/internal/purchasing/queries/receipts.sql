@@ -57,11 +57,11 @@ WITH listed AS NOT MATERIALIZED (
       AND (sqlc.narg(order_id)::uuid IS NULL OR receipts.purchase_order_id = sqlc.narg(order_id))
       AND (sqlc.narg(after_id)::uuid IS NULL OR receipts.id < sqlc.narg(after_id))
 )
-(SELECT id FROM listed WHERE (sqlc.narg(pattern)::text IS NULL OR number LIKE upper(sqlc.narg(pattern)))
+(SELECT id FROM listed WHERE (sqlc.narg(pattern)::text IS NULL OR number LIKE upper(narrow_code_pattern(sqlc.narg(pattern))))
  ORDER BY id DESC LIMIT @row_limit)
 UNION
 (SELECT id FROM listed WHERE sqlc.narg(pattern)::text IS NOT NULL
-   AND purchase_order_id IN (SELECT orders.id FROM purchase_orders AS orders WHERE orders.number LIKE upper(sqlc.narg(pattern)))
+   AND purchase_order_id IN (SELECT orders.id FROM purchase_orders AS orders WHERE orders.number LIKE upper(narrow_code_pattern(sqlc.narg(pattern))))
  ORDER BY id DESC LIMIT @row_limit)
 UNION
 (SELECT id FROM listed WHERE sqlc.narg(pattern)::text IS NOT NULL

@@ -8,7 +8,7 @@ WITH listed AS NOT MATERIALIZED (
       AND (sqlc.narg(ref_id)::uuid IS NULL OR inspections.ref_id = sqlc.narg(ref_id))
       AND (sqlc.narg(after_id)::uuid IS NULL OR inspections.id < sqlc.narg(after_id))
 ), page AS (
-    (SELECT id FROM listed WHERE (sqlc.narg(pattern)::text IS NULL OR lower(lot) LIKE lower(sqlc.narg(pattern)))
+    (SELECT id FROM listed WHERE (sqlc.narg(pattern)::text IS NULL OR lower(lot) LIKE lower(narrow_code_pattern(sqlc.narg(pattern))))
      ORDER BY id DESC LIMIT @row_limit)
     UNION
     (SELECT id FROM listed WHERE sqlc.narg(pattern)::text IS NOT NULL
@@ -16,11 +16,11 @@ WITH listed AS NOT MATERIALIZED (
      ORDER BY id DESC LIMIT @row_limit)
     UNION
     (SELECT id FROM listed WHERE sqlc.narg(pattern)::text IS NOT NULL
-       AND ref_id IN (SELECT receipts.id FROM receipts WHERE receipts.number LIKE upper(sqlc.narg(pattern)))
+       AND ref_id IN (SELECT receipts.id FROM receipts WHERE receipts.number LIKE upper(narrow_code_pattern(sqlc.narg(pattern))))
      ORDER BY id DESC LIMIT @row_limit)
     UNION
     (SELECT id FROM listed WHERE sqlc.narg(pattern)::text IS NOT NULL
-       AND ref_id IN (SELECT work_orders.id FROM work_orders WHERE work_orders.number LIKE upper(sqlc.narg(pattern)))
+       AND ref_id IN (SELECT work_orders.id FROM work_orders WHERE work_orders.number LIKE upper(narrow_code_pattern(sqlc.narg(pattern))))
      ORDER BY id DESC LIMIT @row_limit)
 )
 SELECT sqlc.embed(inspections), items.sku, items.name AS item_name, items.unit, items.has_integer_qty,

@@ -73,7 +73,7 @@ WITH listed AS NOT MATERIALIZED (
            OR ((stock.on_hand_qty > 0) = sqlc.narg(in_stock) AND (sqlc.narg(in_stock) OR NOT lots.is_stocked)))
       AND (sqlc.narg(after_id)::uuid IS NULL OR lots.id < sqlc.narg(after_id))
 ), page AS (
-    (SELECT id, site_id, item_id, lot, on_hand_qty, held_qty FROM listed WHERE (sqlc.narg(pattern)::text IS NULL OR search_text LIKE lower(sqlc.narg(pattern)))
+    (SELECT id, site_id, item_id, lot, on_hand_qty, held_qty FROM listed WHERE (sqlc.narg(pattern)::text IS NULL OR search_text LIKE lower(narrow_code_pattern(sqlc.narg(pattern))))
      ORDER BY id DESC LIMIT @row_limit)
     UNION
     (SELECT id, site_id, item_id, lot, on_hand_qty, held_qty FROM listed WHERE sqlc.narg(pattern)::text IS NOT NULL
