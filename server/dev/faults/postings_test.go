@@ -46,7 +46,7 @@ func sendUntilAcknowledged(t *testing.T, client *blackbox.Client, payload json) 
 	return false
 }
 
-// requireExactlyOnce has phones transfer single units while injectFault strikes, each time after new acknowledgements.
+// requireExactlyOnce transfers single units from several clients, and calls injectFault after each few acknowledgements.
 func requireExactlyOnce(t *testing.T, installation *blackbox.Installation, client *blackbox.Client, injectFault func()) {
 	targetID := client.Create("/locations", json{"site_id": client.GetSiteID(), "code": "TARGET"})
 	payload := json{

@@ -8,7 +8,6 @@ import (
 	"taktline/server/internal/catalog/catalogapi"
 	"taktline/server/internal/catalog/internal/db"
 	"taktline/server/internal/platform/access"
-	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/optional"
@@ -57,11 +56,8 @@ func getItem(ctx context.Context, tx *database.Tx, id uuid.UUID, siteID *uuid.UU
 		return catalogapi.Item{}, err
 	}
 	rows, err := db.New(tx).ListItems(ctx, db.ListItemsParams{CompanyID: tx.Actor.CompanyID, SiteIds: siteIDs, ID: &id, RowLimit: 1})
-	if err != nil {
+	if err := database.RequireRow(rows, err, commonapi.RecordTypeItem, id); err != nil {
 		return catalogapi.Item{}, err
-	}
-	if len(rows) == 0 {
-		return catalogapi.Item{}, apperror.NotFound(commonapi.RecordTypeItem, id)
 	}
 	return convertItem(tx.Actor, rows[0]), nil
 }

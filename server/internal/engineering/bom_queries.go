@@ -9,7 +9,6 @@ import (
 	"taktline/server/internal/engineering/engineeringapi"
 	"taktline/server/internal/engineering/internal/db"
 	"taktline/server/internal/platform/access"
-	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/optional"
@@ -100,11 +99,8 @@ type revisionHistory []db.ListSiblingRevisionsRow
 // loadRevisionHistory returns the history of a BOM's item, and the BOM's index in it.
 func loadRevisionHistory(ctx context.Context, tx *database.Tx, id uuid.UUID) (revisionHistory, int, error) {
 	rows, err := db.New(tx).ListSiblingRevisions(ctx, db.ListSiblingRevisionsParams{ID: id, CompanyID: tx.Actor.CompanyID})
-	if err != nil {
+	if err := database.RequireRow(rows, err, commonapi.RecordTypeBom, id); err != nil {
 		return nil, 0, err
-	}
-	if len(rows) == 0 {
-		return nil, 0, apperror.NotFound(commonapi.RecordTypeBom, id)
 	}
 	history := revisionHistory(rows)
 	return history, history.findIndex(id), nil

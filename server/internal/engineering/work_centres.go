@@ -133,11 +133,8 @@ func getWorkCentre(ctx context.Context, tx *database.Tx, id uuid.UUID) (engineer
 	rows, err := db.New(tx).ListWorkCentres(ctx, db.ListWorkCentresParams{
 		CompanyID: tx.Actor.CompanyID, SiteIds: tx.Actor.GetSiteIDs(), ID: &id, RowLimit: 1,
 	})
-	if err != nil {
+	if err := database.RequireRow(rows, err, commonapi.RecordTypeWorkCentre, id); err != nil {
 		return engineeringapi.WorkCentre{}, err
-	}
-	if len(rows) == 0 {
-		return engineeringapi.WorkCentre{}, apperror.NotFound(commonapi.RecordTypeWorkCentre, id)
 	}
 	return convertWorkCentre(tx.Actor, rows[0]), nil
 }

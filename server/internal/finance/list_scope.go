@@ -3,7 +3,6 @@ package finance
 import (
 	"github.com/google/uuid"
 
-	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/paging"
@@ -31,11 +30,8 @@ func cutPage[Row any](scope listScope, rows []Row, getID func(Row) uuid.UUID) ([
 // getOnlyRow returns the record that a list query, filtered by id, has loaded.
 func getOnlyRow[Row any](rows []Row, err error, recordType commonapi.RecordType, id uuid.UUID) (Row, error) {
 	var none Row
-	if err != nil {
+	if err := database.RequireRow(rows, err, recordType, id); err != nil {
 		return none, err
-	}
-	if len(rows) == 0 {
-		return none, apperror.NotFound(recordType, id)
 	}
 	return rows[0], nil
 }

@@ -107,11 +107,8 @@ func getAPIKeyRow(ctx context.Context, tx *database.Tx, id uuid.UUID) (db.ListAP
 	rows, err := db.New(tx).ListAPIKeys(ctx, db.ListAPIKeysParams{
 		CompanyID: tx.Actor.CompanyID, SiteIds: tx.Actor.GetSiteIDs(), ID: &id, RowLimit: 1,
 	})
-	if err != nil {
+	if err := database.RequireRow(rows, err, commonapi.RecordTypeAPIKey, id); err != nil {
 		return db.ListAPIKeysRow{}, err
-	}
-	if len(rows) == 0 {
-		return db.ListAPIKeysRow{}, apperror.NotFound(commonapi.RecordTypeAPIKey, id)
 	}
 	return rows[0], nil
 }

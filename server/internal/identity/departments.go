@@ -49,11 +49,8 @@ func getDepartment(ctx context.Context, tx *database.Tx, id uuid.UUID) (identity
 	rows, err := db.New(tx).ListDepartments(ctx, db.ListDepartmentsParams{
 		CompanyID: tx.Actor.CompanyID, SiteIds: tx.Actor.GetSiteIDs(), ID: &id, RowLimit: 1,
 	})
-	if err != nil {
+	if err := database.RequireRow(rows, err, commonapi.RecordTypeDepartment, id); err != nil {
 		return identityapi.Department{}, err
-	}
-	if len(rows) == 0 {
-		return identityapi.Department{}, apperror.NotFound(commonapi.RecordTypeDepartment, id)
 	}
 	return convertDepartment(rows[0]), nil
 }

@@ -8,7 +8,6 @@ import (
 	"taktline/server/internal/identity/identityapi"
 	"taktline/server/internal/identity/internal/db"
 	"taktline/server/internal/platform/access"
-	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/optional"
@@ -86,11 +85,8 @@ func getUserRow(ctx context.Context, tx *database.Tx, id uuid.UUID) (db.ListUser
 	rows, err := db.New(tx).ListUsers(ctx, db.ListUsersParams{
 		CompanyID: tx.Actor.CompanyID, SiteIds: tx.Actor.GetSiteIDs(), IncludesSiteless: true, ID: &id, RowLimit: 1,
 	})
-	if err != nil {
+	if err := database.RequireRow(rows, err, commonapi.RecordTypeUser, id); err != nil {
 		return db.ListUsersRow{}, err
-	}
-	if len(rows) == 0 {
-		return db.ListUsersRow{}, apperror.NotFound(commonapi.RecordTypeUser, id)
 	}
 	return rows[0], nil
 }

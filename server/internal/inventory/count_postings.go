@@ -3,7 +3,6 @@ package inventory
 import (
 	"cmp"
 	"context"
-	"fmt"
 	"strings"
 	"time"
 
@@ -143,7 +142,7 @@ func checkCountLinesDiffer(lines []CountLine) error {
 	for index, line := range lines {
 		key := line.buildKey()
 		if isSeen[key] {
-			return apperror.Invalid(fmt.Sprintf("lines.%d.lot", index), "duplicate", "lot %s of this item is on an earlier line", key.lot)
+			return apperror.Invalid(apperror.FormatLineField(index, "lot"), "duplicate", "lot %s of this item is on an earlier line", key.lot)
 		}
 		isSeen[key] = true
 	}

@@ -10,7 +10,6 @@ import (
 	"taktline/server/internal/catalog"
 	"taktline/server/internal/inventory/internal/db"
 	"taktline/server/internal/inventory/inventoryapi"
-	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/optional"
@@ -55,7 +54,7 @@ func reverseStockCount(ctx context.Context, tx *database.Tx, id uuid.UUID, reaso
 	if err := publishReversal(tx, commonapi.RecordTypeStockCount, id, count.SiteID, rowCount); err != nil {
 		return count, err
 	}
-	// Keeping later counts cannot fail for lack of stock, so the refusal below is the one that the user sees.
+	// Keeping later counts cannot fail for lack of stock, so a superseded count gets the error below.
 	if err := ReverseMoves(ctx, tx, id, uuid.Nil, Correction{KeepCountedQty: new(true)}); err != nil {
 		return count, err
 	}
@@ -78,11 +77,8 @@ func checkNotSuperseded(ctx context.Context, tx *database.Tx, id uuid.UUID) erro
 func getStockCount(ctx context.Context, tx *database.Tx, id uuid.UUID) (inventoryapi.StockCount, error) {
 	queries := db.New(tx)
 	rows, err := queries.ListCounts(ctx, db.ListCountsParams{CompanyID: tx.Actor.CompanyID, SiteIds: tx.Actor.GetSiteIDs(), ID: &id, RowLimit: 1})
-	if err != nil {
+	if err := database.RequireRow(rows, err, commonapi.RecordTypeStockCount, id); err != nil {
 		return inventoryapi.StockCount{}, err
-	}
-	if len(rows) == 0 {
-		return inventoryapi.StockCount{}, apperror.NotFound(commonapi.RecordTypeStockCount, id)
 	}
 	lineRows, err := queries.ListCountLines(ctx, db.ListCountLinesParams{CompanyID: tx.Actor.CompanyID, ID: id})
 	lines := make([]inventoryapi.StockCountLine, len(lineRows))

@@ -2,7 +2,6 @@ package inventory
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 
@@ -41,11 +40,8 @@ func listLocations(ctx context.Context, tx *database.Tx, filter inventoryapi.Lis
 
 func getLocation(ctx context.Context, tx *database.Tx, id uuid.UUID) (inventoryapi.Location, error) {
 	rows, err := db.New(tx).ListLocations(ctx, db.ListLocationsParams{CompanyID: tx.Actor.CompanyID, SiteIds: tx.Actor.GetSiteIDs(), ID: &id, RowLimit: 1})
-	if err != nil {
+	if err := database.RequireRow(rows, err, commonapi.RecordTypeLocation, id); err != nil {
 		return inventoryapi.Location{}, err
-	}
-	if len(rows) == 0 {
-		return inventoryapi.Location{}, apperror.NotFound(commonapi.RecordTypeLocation, id)
 	}
 	return convertLocation(tx.Actor, rows[0]), nil
 }
@@ -108,7 +104,7 @@ func loadLineLocations(ctx context.Context, tx *database.Tx, siteID uuid.UUID, i
 	}
 	for index, id := range ids {
 		location, exists := locations[id]
-		field := fmt.Sprintf("lines.%d.location_id", index)
+		field := apperror.FormatLineField(index, "location_id")
 		if !exists && id != uuid.Nil {
 			return nil, apperror.NotFound(commonapi.RecordTypeLocation, id).WithField(field)
 		}

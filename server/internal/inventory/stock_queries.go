@@ -8,7 +8,6 @@ import (
 	"taktline/server/internal/inventory/internal/db"
 	"taktline/server/internal/inventory/inventoryapi"
 	"taktline/server/internal/platform/access"
-	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/optional"
@@ -133,11 +132,8 @@ func listStockMoves(ctx context.Context, tx *database.Tx, filter inventoryapi.Li
 
 func getStockMove(ctx context.Context, tx *database.Tx, id uuid.UUID) (inventoryapi.StockMove, error) {
 	rows, err := db.New(tx).ListMoves(ctx, db.ListMovesParams{CompanyID: tx.Actor.CompanyID, SiteIds: tx.Actor.GetSiteIDs(), ID: &id, RowLimit: 1})
-	if err != nil {
+	if err := database.RequireRow(rows, err, commonapi.RecordTypeStockMove, id); err != nil {
 		return inventoryapi.StockMove{}, err
-	}
-	if len(rows) == 0 {
-		return inventoryapi.StockMove{}, apperror.NotFound(commonapi.RecordTypeStockMove, id)
 	}
 	return convertMove(tx.Actor, rows[0]), nil
 }

@@ -100,11 +100,8 @@ func lockAssets(ctx context.Context, tx *database.Tx, ids ...uuid.UUID) ([]db.As
 
 func lockAsset(ctx context.Context, tx *database.Tx, id uuid.UUID) (db.Asset, error) {
 	assets, err := lockAssets(ctx, tx, id)
-	if err != nil {
+	if err := database.RequireRow(assets, err, commonapi.RecordTypeAsset, id); err != nil {
 		return db.Asset{}, err
-	}
-	if len(assets) == 0 {
-		return db.Asset{}, apperror.NotFound(commonapi.RecordTypeAsset, id)
 	}
 	return assets[0], nil
 }

@@ -8,7 +8,6 @@ import (
 	"taktline/server/internal/maintenance/internal/db"
 	"taktline/server/internal/maintenance/maintenanceapi"
 	"taktline/server/internal/platform/access"
-	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/optional"
@@ -49,11 +48,8 @@ func listAssets(ctx context.Context, tx *database.Tx, filter maintenanceapi.List
 
 func getAsset(ctx context.Context, tx *database.Tx, id uuid.UUID) (maintenanceapi.Asset, error) {
 	rows, err := db.New(tx).ListAssets(ctx, db.ListAssetsParams{CompanyID: tx.Actor.CompanyID, SiteIds: tx.Actor.GetSiteIDs(), ID: &id, RowLimit: 1})
-	if err != nil {
+	if err := database.RequireRow(rows, err, commonapi.RecordTypeAsset, id); err != nil {
 		return maintenanceapi.Asset{}, err
-	}
-	if len(rows) == 0 {
-		return maintenanceapi.Asset{}, apperror.NotFound(commonapi.RecordTypeAsset, id)
 	}
 	return convertAsset(tx.Actor, rows[0]), nil
 }

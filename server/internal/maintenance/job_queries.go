@@ -10,7 +10,6 @@ import (
 	"taktline/server/internal/maintenance/internal/db"
 	"taktline/server/internal/maintenance/maintenanceapi"
 	"taktline/server/internal/platform/access"
-	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/paging"
@@ -46,11 +45,8 @@ func listJobs(ctx context.Context, tx *database.Tx, filter maintenanceapi.ListMa
 
 func getJob(ctx context.Context, tx *database.Tx, id uuid.UUID) (maintenanceapi.MaintenanceJob, error) {
 	listed, err := loadJobs(ctx, tx, db.ListJobsParams{SiteIds: tx.Actor.GetSiteIDs(), ID: &id, RowLimit: 1})
-	if err != nil {
+	if err := database.RequireRow(listed, err, commonapi.RecordTypeMaintenanceJob, id); err != nil {
 		return maintenanceapi.MaintenanceJob{}, err
-	}
-	if len(listed) == 0 {
-		return maintenanceapi.MaintenanceJob{}, apperror.NotFound(commonapi.RecordTypeMaintenanceJob, id)
 	}
 	return listed[0], nil
 }

@@ -9,7 +9,6 @@ import (
 	"taktline/server/internal/maintenance/internal/db"
 	"taktline/server/internal/maintenance/maintenanceapi"
 	"taktline/server/internal/platform/access"
-	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/calendar"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
@@ -39,11 +38,8 @@ func listPlans(ctx context.Context, tx *database.Tx, filter maintenanceapi.ListM
 
 func getPlan(ctx context.Context, tx *database.Tx, id uuid.UUID) (maintenanceapi.MaintenancePlan, error) {
 	plans, err := loadPlans(ctx, tx, db.ListPlansParams{SiteIds: tx.Actor.GetSiteIDs(), ID: &id, RowLimit: 1})
-	if err != nil {
+	if err := database.RequireRow(plans, err, commonapi.RecordTypeMaintenancePlan, id); err != nil {
 		return maintenanceapi.MaintenancePlan{}, err
-	}
-	if len(plans) == 0 {
-		return maintenanceapi.MaintenancePlan{}, apperror.NotFound(commonapi.RecordTypeMaintenancePlan, id)
 	}
 	return plans[0], nil
 }

@@ -42,16 +42,6 @@ func LoadActivePartner(ctx context.Context, tx *database.Tx, id uuid.UUID, kind 
 	return partner, nil
 }
 
-// FindEmail returns the email address of the first contact that has one, or nil.
-func FindEmail(partner partnersapi.Partner) *string {
-	for _, contact := range partner.Contacts {
-		if contact.Email != nil {
-			return contact.Email
-		}
-	}
-	return nil
-}
-
 func hasKind(partner partnersapi.Partner, kind partnersapi.PartnerKind) bool {
 	return partner.Kind == kind || partner.Kind == partnersapi.PartnerKindBoth
 }

@@ -2,7 +2,6 @@ package planning
 
 import (
 	"context"
-	"fmt"
 	"slices"
 
 	"github.com/google/uuid"
@@ -106,7 +105,7 @@ func listAffectedItems(ctx context.Context, tx *database.Tx, lines []planningapi
 	}
 	for index, itemID := range orderedIDs {
 		if !slices.Contains(itemIDs, itemID) {
-			return nil, apperror.NotFound(commonapi.RecordTypeItem, itemID).WithField(fmt.Sprintf("lines.%d.item_id", index))
+			return nil, apperror.NotFound(commonapi.RecordTypeItem, itemID).WithField(apperror.FormatLineField(index, "item_id"))
 		}
 	}
 	return itemIDs, nil

@@ -8,7 +8,6 @@ import (
 
 	"taktline/server/internal/planning/internal/db"
 	"taktline/server/internal/planning/planningapi"
-	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/paging"
@@ -35,11 +34,8 @@ func listRuns(ctx context.Context, tx *database.Tx, filter planningapi.ListMrpRu
 
 func getRun(ctx context.Context, tx *database.Tx, id uuid.UUID) (planningapi.MrpRun, error) {
 	runs, err := queryRuns(ctx, tx, db.ListRunsParams{SiteIds: tx.Actor.GetSiteIDs(), ID: &id, RowLimit: 1})
-	if err != nil {
+	if err := database.RequireRow(runs, err, commonapi.RecordTypeMrpRun, id); err != nil {
 		return planningapi.MrpRun{}, err
-	}
-	if len(runs) == 0 {
-		return planningapi.MrpRun{}, apperror.NotFound(commonapi.RecordTypeMrpRun, id)
 	}
 	return runs[0], nil
 }

@@ -9,7 +9,7 @@ import (
 // minAnalyzedSuggestionCount is the size from which a run can make the query planner's statistics wrong.
 const minAnalyzedSuggestionCount = 2000
 
-// refreshStatistics tells PostgreSQL about a large run, whose pages are read before autovacuum would.
+// refreshStatistics analyzes the tables of a large run, because its rows are read before autovacuum runs.
 func refreshStatistics(ctx context.Context, tx *database.Tx, suggestionCount int) error {
 	if suggestionCount < minAnalyzedSuggestionCount {
 		return nil

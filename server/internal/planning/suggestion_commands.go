@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"taktline/server/internal/catalog"
 	"taktline/server/internal/partners"
 	"taktline/server/internal/partners/partnersapi"
 	"taktline/server/internal/planning/internal/db"
@@ -137,8 +138,8 @@ func checkEdit(ctx context.Context, tx *database.Tx, row lockedSuggestion, input
 	if err := apperror.CheckVersion(input.Version, row.MrpSuggestion.Version); err != nil {
 		return err
 	}
-	if row.HasIntegerQty && !input.Qty.IsInteger() {
-		return apperror.Invalid("qty", "not_integer", "qty is %s, but item %s has integer quantities", input.Qty, row.Sku)
+	if err := catalog.CheckIntegerQty("qty", input.Qty, row.HasIntegerQty, row.Sku); err != nil {
+		return err
 	}
 	if input.SupplierID != nil && !isBuy(row.MrpSuggestion) {
 		return apperror.Invalid("supplier_id", "invalid", "a make suggestion has no supplier")

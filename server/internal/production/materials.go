@@ -2,7 +2,6 @@ package production
 
 import (
 	"context"
-	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -57,7 +56,7 @@ func returnMaterial(ctx context.Context, tx *database.Tx, id uuid.UUID, input pr
 		qty := qtysByItemID[line.ItemID].Add(line.Qty)
 		if maxQty := returned.computeReturnableQty(locked.GoodQty); qty.GreaterThan(maxQty) {
 			return productionapi.WorkOrder{}, apperror.Conflict("over_return", "cannot return %s of %s; %s is returnable", qty, returned.sku, maxQty).
-				WithValue("sku", returned.sku).WithValue("max_qty", maxQty).WithField(fmt.Sprintf("lines.%d.qty", index))
+				WithValue("sku", returned.sku).WithValue("max_qty", maxQty).WithField(apperror.FormatLineField(index, "qty"))
 		}
 		qtysByItemID[line.ItemID] = qty
 	}
@@ -73,10 +72,9 @@ func returnMaterial(ctx context.Context, tx *database.Tx, id uuid.UUID, input pr
 func (o *order) findLineComponent(index int, itemID uuid.UUID, qty decimal.Decimal) (*component, error) {
 	found := o.findComponent(itemID)
 	if found == nil {
-		return nil, apperror.NotFound(commonapi.RecordTypeItem, itemID).WithField(fmt.Sprintf("lines.%d.item_id", index))
+		return nil, apperror.NotFound(commonapi.RecordTypeItem, itemID).WithField(apperror.FormatLineField(index, "item_id"))
 	}
-	item := catalog.Item{Sku: found.sku, HasIntegerQty: found.hasIntegerQty}
-	return found, item.CheckQty(fmt.Sprintf("lines.%d.qty", index), qty)
+	return found, catalog.CheckIntegerQty(apperror.FormatLineField(index, "qty"), qty, found.hasIntegerQty, found.sku)
 }
 
 func (o *order) buildPosting(reason inventory.Reason, at time.Time) inventory.Posting {

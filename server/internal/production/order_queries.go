@@ -6,7 +6,6 @@ import (
 
 	"github.com/google/uuid"
 
-	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/calendar"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
@@ -81,11 +80,8 @@ func applyStatusFilter(search *db.SearchWorkOrdersParams, filter productionapi.W
 
 func getWorkOrder(ctx context.Context, tx *database.Tx, id uuid.UUID) (productionapi.WorkOrder, error) {
 	workOrders, err := loadWorkOrders(ctx, tx, []uuid.UUID{id})
-	if err != nil {
+	if err := database.RequireRow(workOrders, err, commonapi.RecordTypeWorkOrder, id); err != nil {
 		return productionapi.WorkOrder{}, err
-	}
-	if len(workOrders) == 0 {
-		return productionapi.WorkOrder{}, apperror.NotFound(commonapi.RecordTypeWorkOrder, id)
 	}
 	return workOrders[0], nil
 }

@@ -102,7 +102,7 @@ func (o operation) computeRoutingCost(qty decimal.Decimal) decimal.Decimal {
 	return engineering.ComputeRoutingCost(qty.Mul(o.MinutesPerUnit), o.HourlyRate)
 }
 
-// computeActualCost prices the measured time, or the routing's time for processedQty if nobody pressed Start.
+// computeActualCost prices the measured time, or the routing's time for processedQty if no time was measured.
 func (o operation) computeActualCost(processedQty decimal.Decimal) decimal.Decimal {
 	if o.WorkedSeconds == 0 {
 		return o.computeRoutingCost(processedQty)

@@ -2,7 +2,6 @@ package purchasing
 
 import (
 	"context"
-	"fmt"
 	"slices"
 
 	"github.com/google/uuid"
@@ -26,8 +25,6 @@ type orderLine struct {
 	price        decimal.Decimal
 	expectedDate calendar.Date
 }
-
-func formatLineField(index int, name string) string { return fmt.Sprintf("lines.%d.%s", index, name) }
 
 // resolveLines validates the lines of input against the order's stored lines, which are nil for a new order.
 func resolveLines(ctx context.Context, tx *database.Tx, input api.PurchaseOrderInput, storedRows []db.ListOrderLinesRow) ([]orderLine, error) {
@@ -54,7 +51,7 @@ func resolveLines(ctx context.Context, tx *database.Tx, input api.PurchaseOrderI
 	for index, lineInput := range input.Lines {
 		stored, exists := unmatchedRows[optional.Get(lineInput.ID)]
 		if lineInput.ID != nil && !exists {
-			return nil, apperror.Invalid(formatLineField(index, "id"), "invalid", "line %s is repeated or not on this order", lineInput.ID)
+			return nil, apperror.Invalid(apperror.FormatLineField(index, "id"), "invalid", "line %s is repeated or not on this order", lineInput.ID)
 		}
 		delete(unmatchedRows, stored.PurchaseOrderLine.ID)
 		if err := checkLine(index, lineInput, items[index], stored); err != nil {
@@ -86,24 +83,17 @@ func checkLine(index int, input api.PurchaseOrderLineInput, item catalog.Item, s
 	hasNewItem, hasNewQty := line.ItemID != item.ID, !line.Qty.Equal(input.Qty)
 	switch {
 	case hasNewItem && item.Archived:
-		return apperror.Invalid(formatLineField(index, "item_id"), "archived", "item %s is archived", item.Sku)
+		return apperror.Invalid(apperror.FormatLineField(index, "item_id"), "archived", "item %s is archived", item.Sku)
 	case hasNewItem && stored.HasReceipts:
-		return refuseReceivedLineChange(stored, formatLineField(index, "item_id"))
+		return refuseReceivedLineChange(stored, apperror.FormatLineField(index, "item_id"))
 	case line.QtyReceived.IsPositive() && input.Price != nil && !input.Price.Equal(line.Price):
 		// The received stock is valued at the stored price.
-		return refuseReceivedLineChange(stored, formatLineField(index, "price"))
+		return refuseReceivedLineChange(stored, apperror.FormatLineField(index, "price"))
 	case hasNewQty && input.Qty.LessThan(line.QtyReceived):
 		return apperror.Conflict("below_received_qty", "qty %s of %s is below qty_received %s", input.Qty, item.Sku, line.QtyReceived).
-			WithValue("item_name", item.Name).WithValue("qty_received", line.QtyReceived).WithField(formatLineField(index, "qty"))
+			WithValue("item_name", item.Name).WithValue("qty_received", line.QtyReceived).WithField(apperror.FormatLineField(index, "qty"))
 	}
-	return checkIntegerQty(index, input.Qty, item.HasIntegerQty, item.Sku)
-}
-
-func checkIntegerQty(index int, qty decimal.Decimal, hasIntegerQty bool, sku string) error {
-	if hasIntegerQty && !qty.IsInteger() {
-		return apperror.Invalid(formatLineField(index, "qty"), "not_integer", "qty %s of %s is not an integer", qty, sku)
-	}
-	return nil
+	return item.CheckQty(apperror.FormatLineField(index, "qty"), input.Qty)
 }
 
 func refuseReceivedLineChange(stored db.ListOrderLinesRow, field string) error {

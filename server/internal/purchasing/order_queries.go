@@ -8,7 +8,6 @@ import (
 	"github.com/shopspring/decimal"
 
 	"taktline/server/internal/platform/access"
-	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/calendar"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
@@ -34,11 +33,8 @@ func isPlaced(status string) bool { return isAwaitingGoods(status) || status == 
 
 func getOrder(ctx context.Context, tx *database.Tx, id uuid.UUID) (api.PurchaseOrder, error) {
 	orders, err := loadOrders(ctx, tx, []uuid.UUID{id})
-	if err != nil {
+	if err := database.RequireRow(orders, err, commonapi.RecordTypePurchaseOrder, id); err != nil {
 		return api.PurchaseOrder{}, err
-	}
-	if len(orders) == 0 {
-		return api.PurchaseOrder{}, apperror.NotFound(commonapi.RecordTypePurchaseOrder, id)
 	}
 	order, receipts := orders[0], []api.Receipt{}
 	if slices.ContainsFunc(order.Lines, func(line api.PurchaseOrderLine) bool { return line.HasReceipts }) {

@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
 
+	"taktline/server/internal/catalog"
 	"taktline/server/internal/inventory"
 	"taktline/server/internal/platform/access"
 	"taktline/server/internal/platform/apperror"
@@ -83,13 +84,13 @@ func matchOrderLines(ctx context.Context, tx *database.Tx, order db.PurchaseOrde
 		line, exists := rowsByID[input.PurchaseOrderLineID]
 		if !exists {
 			return nil, apperror.New(http.StatusNotFound, "not_found", "line %s is not on %s", input.PurchaseOrderLineID, order.Number).
-				WithField(formatLineField(index, "purchase_order_line_id"))
+				WithField(apperror.FormatLineField(index, "purchase_order_line_id"))
 		}
 		if line.Closed {
 			return nil, apperror.Conflict("purchase_line_closed", "the line of %s on %s is closed", line.Sku, order.Number).
-				WithValue("item_name", line.ItemName).WithField(formatLineField(index, "qty"))
+				WithValue("item_name", line.ItemName).WithField(apperror.FormatLineField(index, "qty"))
 		}
-		if err := checkIntegerQty(index, input.Qty, line.HasIntegerQty, line.Sku); err != nil {
+		if err := catalog.CheckIntegerQty(apperror.FormatLineField(index, "qty"), input.Qty, line.HasIntegerQty, line.Sku); err != nil {
 			return nil, err
 		}
 		orderLines[index] = line
@@ -109,7 +110,7 @@ func checkOverReceipt(inputs []api.ReceiptLineInput, orderLines []db.ListReceiva
 				totalQty, line.Sku, overReceiptLimitPct, line.Qty).
 				WithValue("item_name", line.ItemName).WithValue("unit", line.Unit).
 				WithValue("ordered_qty", line.Qty).WithValue("total_qty", totalQty).
-				WithField(formatLineField(index, "qty"))
+				WithField(apperror.FormatLineField(index, "qty"))
 		}
 	}
 	return nil

@@ -6,7 +6,6 @@ import (
 	"github.com/google/uuid"
 
 	"taktline/server/internal/platform/access"
-	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/optional"
@@ -46,11 +45,8 @@ func listReceipts(ctx context.Context, tx *database.Tx, filter api.ListReceiptsP
 
 func getReceipt(ctx context.Context, tx *database.Tx, id uuid.UUID) (api.Receipt, error) {
 	receipts, err := loadReceipts(ctx, tx, []uuid.UUID{id})
-	if err != nil {
+	if err := database.RequireRow(receipts, err, commonapi.RecordTypeReceipt, id); err != nil {
 		return api.Receipt{}, err
-	}
-	if len(receipts) == 0 {
-		return api.Receipt{}, apperror.NotFound(commonapi.RecordTypeReceipt, id)
 	}
 	return receipts[0], nil
 }

@@ -116,8 +116,7 @@ func resolveRejectedQty(inspection qualityapi.Inspection, hasFailed bool, reques
 	if qty.IsZero() || qty.GreaterThan(inspection.Qty) {
 		return decimal.Zero, apperror.Invalid("rejected_qty", "out_of_range", "rejected_qty must be above 0 and at most %s", inspection.Qty)
 	}
-	item := catalog.Item{Sku: inspection.Sku, HasIntegerQty: inspection.HasIntegerQty}
-	return qty, item.CheckQty("rejected_qty", optional.Get(requestedQty))
+	return qty, catalog.CheckIntegerQty("rejected_qty", optional.Get(requestedQty), inspection.HasIntegerQty, inspection.Sku)
 }
 
 func rejectStock(ctx context.Context, tx *database.Tx, inspection qualityapi.Inspection, qty decimal.Decimal, description string) error {

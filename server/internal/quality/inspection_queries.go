@@ -6,7 +6,6 @@ import (
 	"github.com/google/uuid"
 
 	"taktline/server/internal/platform/access"
-	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/optional"
@@ -56,11 +55,8 @@ func expandStatusFilter(filter *qualityapi.InspectionStatusFilter) []string {
 
 func getInspection(ctx context.Context, tx *database.Tx, id uuid.UUID) (qualityapi.Inspection, error) {
 	inspections, err := loadInspections(ctx, tx, db.ListInspectionsParams{SiteIds: tx.Actor.GetSiteIDs(), ID: &id, RowLimit: 1})
-	if err != nil {
+	if err := database.RequireRow(inspections, err, commonapi.RecordTypeInspection, id); err != nil {
 		return qualityapi.Inspection{}, err
-	}
-	if len(inspections) == 0 {
-		return qualityapi.Inspection{}, apperror.NotFound(commonapi.RecordTypeInspection, id)
 	}
 	return inspections[0], nil
 }

@@ -6,7 +6,6 @@ import (
 	"github.com/google/uuid"
 
 	"taktline/server/internal/platform/access"
-	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/optional"
@@ -50,11 +49,8 @@ func getNonConformance(ctx context.Context, tx *database.Tx, id uuid.UUID) (qual
 	rows, err := db.New(tx).ListNonConformances(ctx, db.ListNonConformancesParams{
 		CompanyID: tx.Actor.CompanyID, SiteIds: tx.Actor.GetSiteIDs(), ID: &id, RowLimit: 1,
 	})
-	if err != nil {
+	if err := database.RequireRow(rows, err, commonapi.RecordTypeNonConformance, id); err != nil {
 		return qualityapi.NonConformance{}, err
-	}
-	if len(rows) == 0 {
-		return qualityapi.NonConformance{}, apperror.NotFound(commonapi.RecordTypeNonConformance, id)
 	}
 	stored := rows[0].NonConformance
 	held, err := loadHeldStock(ctx, tx, id)

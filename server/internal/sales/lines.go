@@ -2,7 +2,6 @@ package sales
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
@@ -58,14 +57,14 @@ func resolveLines(
 		id := optional.GetOr(input.ID, uuid.Must(uuid.NewV7()))
 		storedItemID, isStored := stored.itemIDsByLine[id]
 		if input.ID != nil && (!isStored || isUsedID[id]) {
-			return nil, decimal.Zero, apperror.Invalid(formatLineField(index, "id"), "invalid", "id %s is repeated or is not a line of this document", id)
+			return nil, decimal.Zero, apperror.Invalid(apperror.FormatLineField(index, "id"), "invalid", "id %s is repeated or is not a line of this document", id)
 		}
 		isUsedID[id] = true
 		item := items[index]
 		if item.Archived && item.ID != storedItemID {
-			return nil, decimal.Zero, apperror.Invalid(formatLineField(index, "item_id"), "archived", "item %s is archived", item.Sku)
+			return nil, decimal.Zero, apperror.Invalid(apperror.FormatLineField(index, "item_id"), "archived", "item %s is archived", item.Sku)
 		}
-		if err := checkIntegerQty(index, input.Qty, item.HasIntegerQty, item.Sku); err != nil {
+		if err := item.CheckQty(apperror.FormatLineField(index, "qty"), input.Qty); err != nil {
 			return nil, decimal.Zero, err
 		}
 		lines[index] = resolvedLine{id: id, itemID: item.ID, promisedDate: input.PromisedDate, PricedLine: PricedLine{
@@ -96,20 +95,9 @@ func loadDefaultTaxRate(ctx context.Context, tx *database.Tx, customerID, stored
 	return db.New(tx).GetCompanyTaxRate(ctx, db.GetCompanyTaxRateParams{CompanyID: tx.Actor.CompanyID})
 }
 
-func checkIntegerQty(lineIndex int, qty decimal.Decimal, hasIntegerQty bool, sku string) error {
-	if hasIntegerQty && !qty.IsInteger() {
-		return apperror.Invalid(formatLineField(lineIndex, "qty"), "not_integer", "qty is %s, but item %s has integer quantities", qty, sku)
-	}
-	return nil
-}
-
 func checkSiteUnchanged(requested, stored uuid.UUID) error {
 	if requested != stored {
 		return apperror.Invalid("site_id", "immutable", "site_id is %s, but the document belongs to site %s", requested, stored)
 	}
 	return nil
-}
-
-func formatLineField(lineIndex int, name string) string {
-	return fmt.Sprintf("lines.%d.%s", lineIndex, name)
 }

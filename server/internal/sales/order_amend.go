@@ -112,14 +112,14 @@ func checkLineChange(order lockedOrder, index int, stored db.ListStoredOrderLine
 	hasSameTerms := row.Price.Equal(line.Price) && row.DiscountPct.Equal(line.DiscountPct) && row.TaxRatePct.Equal(line.TaxRatePct)
 	switch {
 	case row.ItemID != line.ItemID && !order.isDraft():
-		return apperror.Invalid(formatLineField(index, "item_id"), "immutable", "the item of a confirmed line cannot change; add a line instead")
+		return apperror.Invalid(apperror.FormatLineField(index, "item_id"), "immutable", "the item of a confirmed line cannot change; add a line instead")
 	case row.Qty.LessThan(line.QtyShipped):
 		return apperror.Conflict("below_shipped", "qty is %s, but %s of %s has shipped", row.Qty, line.QtyShipped, stored.Sku).
-			WithField(formatLineField(index, "qty")).
+			WithField(apperror.FormatLineField(index, "qty")).
 			WithValue("item_name", stored.ItemName).WithValue("shipped_qty", line.QtyShipped).WithValue("unit", stored.Unit)
 	case line.QtyInvoiced.IsPositive() && !hasSameTerms:
 		return apperror.Conflict("line_invoiced", "the price, discount and tax rate of %s are invoiced", stored.Sku).
-			WithField(formatLineField(index, "price")).WithValue("item_name", stored.ItemName)
+			WithField(apperror.FormatLineField(index, "price")).WithValue("item_name", stored.ItemName)
 	}
 	return nil
 }

@@ -8,7 +8,6 @@ import (
 	"github.com/shopspring/decimal"
 
 	"taktline/server/internal/platform/access"
-	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/optional"
@@ -19,11 +18,8 @@ import (
 // GetSalesOrder returns an order with its lines and linked records.
 func GetSalesOrder(ctx context.Context, tx *database.Tx, id uuid.UUID) (salesapi.SalesOrder, error) {
 	orders, err := loadOrders(ctx, tx, []uuid.UUID{id})
-	if err != nil {
+	if err := database.RequireRow(orders, err, commonapi.RecordTypeSalesOrder, id); err != nil {
 		return salesapi.SalesOrder{}, err
-	}
-	if len(orders) == 0 {
-		return salesapi.SalesOrder{}, apperror.NotFound(commonapi.RecordTypeSalesOrder, id)
 	}
 	return orders[0], nil
 }

@@ -122,7 +122,7 @@ func deleteQuote(ctx context.Context, tx *database.Tx, id uuid.UUID) error {
 	if err != nil {
 		return err
 	}
-	// The action, unlike the status, tells an expired draft from an expired quote that was sent.
+	// The action, unlike the status, distinguishes an expired draft from an expired quote that was sent.
 	if !slices.Contains(quote.AllowedActions, salesapi.QuoteActionDelete) {
 		return apperror.InvalidStatus("delete", quote.Number, quote.Status)
 	}

@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
 
+	"taktline/server/internal/catalog"
 	"taktline/server/internal/inventory"
 	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/commonapi"
@@ -76,9 +77,9 @@ func addShipmentLines(shipment *db.InsertShipmentParams, order lockedOrder, inpu
 		orderLine, exists := orderLines[input.SalesOrderLineID]
 		if !exists {
 			return nil, apperror.New(http.StatusNotFound, "not_found", "%s is not a line of %s", input.SalesOrderLineID, order.Number).
-				WithField(formatLineField(inputIndex, "sales_order_line_id"))
+				WithField(apperror.FormatLineField(inputIndex, "sales_order_line_id"))
 		}
-		if err := checkIntegerQty(inputIndex, input.Qty, orderLine.HasIntegerQty, orderLine.Sku); err != nil {
+		if err := catalog.CheckIntegerQty(apperror.FormatLineField(inputIndex, "qty"), input.Qty, orderLine.HasIntegerQty, orderLine.Sku); err != nil {
 			return nil, err
 		}
 		lineIndex := slices.Index(shipment.OrderLineIds, input.SalesOrderLineID)
@@ -92,7 +93,7 @@ func addShipmentLines(shipment *db.InsertShipmentParams, order lockedOrder, inpu
 		qty, openQty := shipment.Quantities[lineIndex].Add(input.Qty), orderLine.SalesOrderLine.QtyOpen
 		if qty.GreaterThan(openQty) {
 			return nil, apperror.Conflict("over_shipment", "qty of %s is %s, but %s is open", orderLine.Sku, qty, openQty).
-				WithField(formatLineField(inputIndex, "qty")).
+				WithField(apperror.FormatLineField(inputIndex, "qty")).
 				WithValue("item_name", orderLine.ItemName).WithValue("open_qty", openQty).WithValue("unit", orderLine.Unit)
 		}
 		shipment.Quantities[lineIndex] = qty

@@ -49,7 +49,7 @@ func drawQRCode(canvas pdf.Canvas, content string, x, y, size float64) {
 	canvas.RawWriteStr(path.String() + "f Q")
 }
 
-// textBox is a place for text that wraps at width and ends with an ellipsis after maxLineCount lines.
+// textBox is an area for text that wraps at width and ends with an ellipsis after maxLineCount lines.
 type textBox struct {
 	x, y, width  float64
 	fontSize     float64

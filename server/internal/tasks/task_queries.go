@@ -7,7 +7,6 @@ import (
 
 	"taktline/server/internal/identity"
 	"taktline/server/internal/platform/access"
-	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/calendar"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
@@ -88,11 +87,8 @@ func getTaskRow(ctx context.Context, tx *database.Tx, id uuid.UUID, scope tasksa
 		ID:            &id,
 		RowLimit:      1,
 	})
-	if err != nil {
+	if err := database.RequireRow(rows, err, commonapi.RecordTypeTask, id); err != nil {
 		return db.ListTasksRow{}, err
-	}
-	if len(rows) == 0 {
-		return db.ListTasksRow{}, apperror.NotFound(commonapi.RecordTypeTask, id)
 	}
 	return rows[0], nil
 }

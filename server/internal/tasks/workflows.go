@@ -46,11 +46,8 @@ func listWorkflows(ctx context.Context, tx *database.Tx, filter tasksapi.ListWor
 
 func getWorkflow(ctx context.Context, tx *database.Tx, id uuid.UUID) (tasksapi.Workflow, error) {
 	rows, err := db.New(tx).ListWorkflows(ctx, db.ListWorkflowsParams{CompanyID: tx.Actor.CompanyID, ID: &id, RowLimit: 1})
-	if err != nil {
+	if err := database.RequireRow(rows, err, commonapi.RecordTypeWorkflow, id); err != nil {
 		return tasksapi.Workflow{}, err
-	}
-	if len(rows) == 0 {
-		return tasksapi.Workflow{}, apperror.NotFound(commonapi.RecordTypeWorkflow, id)
 	}
 	workflows, err := convertWorkflows(ctx, tx, rows)
 	return workflows[0], err

@@ -90,3 +90,8 @@ func CheckVersion(requested *int32, stored int32) error {
 	}
 	return nil
 }
+
+// FormatLineField returns the path of a field of a request's line, such as lines.0.qty.
+func FormatLineField(lineIndex int, name string) string {
+	return fmt.Sprintf("lines.%d.%s", lineIndex, name)
+}

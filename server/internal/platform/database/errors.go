@@ -21,6 +21,14 @@ func MapNoRows(err error, recordType commonapi.RecordType, id any) error {
 	return err
 }
 
+// RequireRow is MapNoRows for a list query that selects one record by its id.
+func RequireRow[Row any](rows []Row, err error, recordType commonapi.RecordType, id any) error {
+	if err == nil && len(rows) == 0 {
+		return apperror.NotFound(recordType, id)
+	}
+	return err
+}
+
 // MapInUse turns the foreign key violation of a DELETE into a 409 and returns any other error unchanged.
 func MapInUse(err error, recordType commonapi.RecordType, id any) error {
 	if postgresError, ok := errors.AsType[*pgconn.PgError](err); ok && postgresError.Code == pgerrcode.ForeignKeyViolation {

@@ -21,7 +21,7 @@ type DB struct {
 	subscribers []Subscriber
 }
 
-// Open connects to databaseURL and verifies that the server answers.
+// Open connects to databaseURL and pings the server.
 func Open(ctx context.Context, databaseURL string, source clock.Clock) (*DB, error) {
 	poolConfig, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {

@@ -20,7 +20,7 @@ const retention = 90 * 24 * time.Hour
 // Key identifies one command of a client.
 type Key struct {
 	ID uuid.UUID
-	// IsPermanent keeps the key for ever, for a client that may repeat its request after any time.
+	// IsPermanent exempts the key from retention, for a client that may repeat its request after any time.
 	IsPermanent bool
 }
 

@@ -30,7 +30,7 @@ type Attachment struct {
 	Content  []byte
 }
 
-// ErrRefused marks a failure of one message that another attempt cannot cure, such as an unknown recipient.
+// ErrRefused marks a permanent failure of one message, such as an unknown recipient.
 var ErrRefused = errors.New("the message was refused")
 
 // Mailer delivers messages.

@@ -14,7 +14,7 @@ import (
 	"taktline/server/internal/platform/module"
 )
 
-// Origin says whom to tell if a message fails.
+// Origin identifies the record and the user that a failure is reported to.
 type Origin struct {
 	CompanyID uuid.UUID `json:"company_id"`
 	// RecordID is the document or user that the message is about.

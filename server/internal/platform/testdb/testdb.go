@@ -24,7 +24,7 @@ import (
 var serverURL = cmp.Or(os.Getenv("DATABASE_URL"), "postgres:///postgres")
 
 // Create returns the URL of a new database that is dropped after the test.
-// It fails the test if PostgreSQL does not answer.
+// It fails the test if PostgreSQL is unreachable.
 func Create(t testing.TB) string {
 	t.Helper()
 	templateName, err := ensureTemplate()

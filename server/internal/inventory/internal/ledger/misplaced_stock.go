@@ -38,7 +38,7 @@ func (p *Position) releaseSurplus(lot *Lot, lossQty decimal.Decimal) {
 }
 
 // holdFoundStock quarantines as much of foundQty, which has just entered lot, as the holds of its lot code are missing,
-// and returns that quantity. Without it, a wrong count and its correction would release stock that nobody accepted.
+// and returns that quantity. Without it, a wrong count and its correction would release stock without a disposition.
 func (p *Position) holdFoundStock(lot *Lot, foundQty decimal.Decimal) decimal.Decimal {
 	var heldQty decimal.Decimal
 	for _, hold := range p.Holds {

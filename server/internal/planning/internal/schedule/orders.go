@@ -10,7 +10,7 @@ import (
 	"taktline/server/internal/platform/calendar"
 )
 
-// lastPosition is the position of an operation that nobody has ordered yet.
+// lastPosition is the position of an operation without a manual order.
 const lastPosition = math.MaxInt32
 
 // Order is an open work order.
