@@ -35,6 +35,18 @@ test('selecting a bar replaces the total with its value', async () => {
   expect(screen.getByText('40 units')).toBeOnTheScreen();
 });
 
+test('after a restart, Home draws its stored figures before the server answers', async () => {
+  const { unmount } = await app.open('Home');
+  await screen.findByText('$1,234.50');
+  unmount();
+  queryClient.clear();
+  for (const route of ['GET /me', 'GET /dashboard'] as const) app.server.delayRoute(route, 60_000);
+
+  await app.open('Home');
+
+  expect(await screen.findByText('$1,234.50')).toBeOnTheScreen();
+});
+
 test('after a restart, Home shows its stored figures while the server fails', async () => {
   const { unmount } = await app.open('Home');
   await screen.findByText('$1,234.50');
