@@ -1,8 +1,9 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
 import 'react-native-gesture-handler/jestSetup';
 
 import { randomUUID } from 'node:crypto';
 
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { WebSocket } from 'ws';
 
 /* eslint-disable @typescript-eslint/no-require-imports, @typescript-eslint/no-unsafe-return, @typescript-eslint/no-unsafe-member-access -- The libraries' own mocks are untyped CommonJS. */
@@ -23,3 +24,6 @@ jest.mock('expo-localization', () => ({
 
 Object.assign(globalThis, { WebSocket });
 configure({ asyncUtilTimeout: 10_000 });
+
+// The library's own cleanup first yields to the event loop, where a late response would update the app outside act.
+afterEach(cleanupAsync);

@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 /** Enters a code on the Scan tab or in an open scan sheet, as a keyboard-wedge scanner does. */
 export async function typeCode(text: string): Promise<void> {
   const field = await screen.findByLabelText('Type a code');
-  await act(() => Promise.resolve(void fireEvent(field, 'submitEditing', { nativeEvent: { text } })));
+  await fireEventAsync(field, 'submitEditing', { nativeEvent: { text } });
 }

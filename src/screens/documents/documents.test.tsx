@@ -1,17 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildLocalFile } from '@dev/testing/fake-files';
+import { pressButton } from '@dev/testing/press-button';
 import { setUpApp } from '@dev/testing/render-app';
 
 const app = setUpApp();
 const record = { refType: 'item', refId: randomUUID() } as const;
 const certificate = buildLocalFile('Certificate.txt', 'heat 4471');
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function chooseFile(file = certificate) {
   app.files.pickedFile = file;
