@@ -37,7 +37,7 @@ export function TrackingFields<Values extends TrackingValues>({
             title={t('sales.dispatch.scanTracking')}
             types={[]}
             onScan={noop}
-            onUnmatched={({ code }) => field.onChange(code)}
+            onUnmatched={({ code }) => void field.onChange(code)}
           />
         }
       />
