@@ -3,6 +3,7 @@ declare namespace NodeJS {
     EXPO_PUBLIC_SERVER_URL?: string;
     DATABASE_URL?: string;
     CHROMIUM_PATH?: string;
+    SHOTS?: string;
     PATH?: string;
   }
 }

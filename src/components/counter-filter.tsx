@@ -16,7 +16,7 @@ export function CounterFilter<Value extends string>({ options, value, onChange }
       {options.map((option) => (
         <Counter
           key={option.value}
-          tone={option.tone}
+          tone={option.count === 0 ? 'slate' : option.tone}
           label={option.label}
           value={formatNumber(option.count)}
           isSelected={option.value === value}

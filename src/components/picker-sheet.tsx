@@ -130,7 +130,7 @@ export function PickerList<Choice extends { id: string }>({
       </View>
       {isMultiple && (
         <Button
-          label={t('common.addSelected', { count: selection.length })}
+          label={firstSelected ? t('common.addSelected', { count: selection.length }) : t('common.selectItems')}
           disabled={!firstSelected}
           onPress={() => firstSelected && onPick([firstSelected, ...otherSelected])}
         />

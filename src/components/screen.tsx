@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, use } from 'react';
+import { type ReactNode, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,10 +27,11 @@ export function Screen({ title, actions, isRoot, isLarge, children }: ScreenProp
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const height = isLarge ? sizes.shopFloorTouch : sizes.touch;
+  const [actionsWidth, setActionsWidth] = useState(0);
   return (
     <View style={[styles.fill, { backgroundColor: colors.page, paddingTop: insets.top }]}>
       <Row gap="none" style={[styles.topBar, { minHeight: height }]}>
-        <Row style={styles.side}>
+        <Row flex={1} style={{ minWidth: height }}>
           {!isRoot && (
             <IconButton
               icon="chevron-left"
@@ -43,8 +44,11 @@ export function Screen({ title, actions, isRoot, isLarge, children }: ScreenProp
         <Text role="heading" variant="title" numberOfLines={1} style={styles.title}>
           {title}
         </Text>
-        <Row gap="none" justify="flex-end" style={styles.side}>
-          {actions}
+        {/* The sides share the free width, which centres the title until it needs all that the actions leave. */}
+        <Row flex={1} justify="flex-end" style={{ minWidth: Math.max(actionsWidth, spacing.md) }}>
+          <Row gap="none" onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}>
+            {actions}
+          </Row>
         </Row>
       </Row>
       {children}
@@ -102,8 +106,7 @@ export const pageStyles = StyleSheet.create({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   topBar: { paddingHorizontal: spacing.xs },
-  side: { flexGrow: 1, flexBasis: sizes.touch, flexShrink: 0, minWidth: 'auto' },
-  title: { flexShrink: 1, maxWidth: '56%' },
+  title: { flexShrink: 1 },
   footer: { borderTopWidth: 1, paddingHorizontal: spacing.lg, paddingTop: 10 },
   figure: { paddingRight: spacing.sm },
 });

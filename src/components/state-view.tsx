@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import { radii, spacing } from '@/constants/metrics';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
 import { formatDateTime } from '@/lib/format';
 import { describeError, getProblem, isNetworkError } from '@/services/problem';
@@ -56,6 +57,7 @@ export function StateView({ icon, title, message, children }: StateViewProps) {
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   const { t } = useTranslation();
   const status = getProblem(error)?.status;
+  useAnnouncement(describeError(error));
   if (status === 403)
     return <StateView icon="lock" title={t('states.forbiddenTitle')} message={t('errors.forbidden')} />;
   if (status === 404) return <StateView icon="help" title={t('states.missingTitle')} message={t('errors.not_found')} />;

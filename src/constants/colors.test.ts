@@ -25,6 +25,9 @@ const TEXT_PAIRS: [ColorRole, ColorRole][] = [
   ['onDanger', 'danger'],
   ['onHeader', 'header'],
   ['onHeaderSecondary', 'header'],
+  ['onHeader', 'headerCircle'],
+  ['onHeaderSecondary', 'headerCircle'],
+  ['labelInk', 'labelPaper'],
   ['onBrand', 'brand'],
   ['onInverse', 'inverse'],
 ];
@@ -40,6 +43,15 @@ describe.each([
   test.each(Object.entries(tones))('%s text is readable on its pill, its tile and a card', (_name, tone) => {
     for (const surface of [tone.pill, tone.tile, colors.card])
       expect(computeContrast(tone.text, surface)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+  });
+
+  test.each(Object.entries(tones))('untinted text is readable on the %s tile', (_name, tone) => {
+    for (const text of [colors.text, colors.textSecondary, colors.primary, colors.danger])
+      expect(computeContrast(text, tone.tile)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+  });
+
+  test.each(Object.entries(tones))('the button of a %s notice is readable', (_name, tone) => {
+    expect(computeContrast(colors.primary, tone.pill)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });
 
   test.each(['controlOutline', 'chartBar'] as const)('%s is visible on a card', (shape) => {

@@ -61,7 +61,7 @@ const darkColors: typeof lightColors = {
 };
 
 const lightTones = {
-  slate: { text: '#475569', pill: '#E2E8F0', tile: '#F1F5F9', outline: '#D5DDE7', bar: '#74849A' },
+  slate: { text: '#475569', pill: '#E5EAF1', tile: '#F1F5F9', outline: '#D5DDE7', bar: '#74849A' },
   blue: { text: '#1D4ED8', pill: '#DBEAFE', tile: '#EFF6FF', outline: '#BFDBFE', bar: '#2F7BEA' },
   violet: { text: '#6D28D9', pill: '#EDE9FE', tile: '#F5F3FF', outline: '#DDD6FE', bar: '#8B5CF6' },
   cyan: { text: '#0C6A84', pill: '#CFF5FC', tile: '#ECFBFE', outline: '#A9E4F0', bar: '#0891B2' },

@@ -26,6 +26,9 @@ export const typeScale = {
   },
 } as const;
 
+/** The largest factor of the system's text size that the layouts hold. */
+export const MAX_FONT_SCALE = 1.6;
+
 export type TextVariant = keyof typeof typeScale;
 
 export const radii = {

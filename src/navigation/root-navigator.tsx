@@ -5,7 +5,6 @@ import {
   NavigationContainer,
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
-import { Portal } from 'react-native-paper';
 
 import { OverlayHost } from '@/components/overlay-host';
 import type { Theme } from '@/constants/colors';
@@ -44,14 +43,13 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
       documentTitle={{ enabled: false }}
     >
       {/* Sheets render in this host, so that they can navigate. */}
-      <Portal.Host>
+      <OverlayHost>
         {stage === 'signedOut' ? <AuthNavigator /> : <ProfileRefresher />}
         {stage === 'noAccess' && <NoAccessScreen />}
         {stage === 'choosingSite' && <SitePickerScreen />}
         {isWorking && <SignedInNavigator />}
         {isWorking && <SessionEffects />}
-        <OverlayHost />
-      </Portal.Host>
+      </OverlayHost>
     </NavigationContainer>
   );
 }

@@ -22,9 +22,18 @@ export type Choice = 'confirm' | 'alternative' | 'cancel';
 interface OverlayState {
   toast: (Toast & { id: number }) | null;
   confirmation: (Confirmation & { resolve: (choice: Choice) => void }) | null;
+  openSheetCount: number;
 }
 
-export const useOverlayStore = create<OverlayState>(() => ({ toast: null, confirmation: null }));
+export const useOverlayStore = create<OverlayState>(() => ({ toast: null, confirmation: null, openSheetCount: 0 }));
+
+/** Counts a sheet as open until the returned function is called. */
+export function registerSheet(): () => void {
+  const addToCount = (change: number) =>
+    useOverlayStore.setState(({ openSheetCount }) => ({ openSheetCount: openSheetCount + change }));
+  addToCount(1);
+  return () => addToCount(-1);
+}
 
 export function showToast(toast: Toast): void {
   useOverlayStore.setState((state) => ({ toast: { ...toast, id: (state.toast?.id ?? 0) + 1 } }));

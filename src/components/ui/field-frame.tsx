@@ -3,6 +3,7 @@ import { StyleSheet, type ViewStyle } from 'react-native';
 
 import type { Theme } from '@/constants/colors';
 import { fontFamilies, radii, sizes, spacing, typeScale } from '@/constants/metrics';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { Icon } from './icon';
 import { Column, Row } from './layout';
@@ -33,6 +34,7 @@ export function FieldFrame({ error, hint, flex, children }: Omit<FieldProps, 'la
 }
 
 export function FieldMessage({ message }: { message: string }) {
+  useAnnouncement(message);
   return (
     <Row role="alert" gap="xs" align="flex-start" style={styles.message}>
       <Icon name="alert-circle" size={16} color="danger" />

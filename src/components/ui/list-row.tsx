@@ -13,6 +13,8 @@ import { Touchable } from './touchable';
 const MIN_TITLE_WIDTH = 100;
 
 interface ListRowProps {
+  /** A line above the title, in the row's tone. */
+  overline?: string;
   title: string;
   subtitle?: ReactNode;
   icon?: IconName;
@@ -30,10 +32,24 @@ interface ListRowProps {
   hasChevron?: boolean;
   /** For a row that is one of several choices. */
   isSelected?: boolean;
+  /** An IconButton at the end, outside the pressable part. */
+  action?: ReactNode;
 }
 
-export function ListRow(props: ListRowProps) {
-  const { title, subtitle, icon, tone, leading, trailing, value, valueTone, valueCaption, onPress } = props;
+export function ListRow({ action, ...props }: ListRowProps) {
+  if (!action) return <RowContent {...props} />;
+  return (
+    <Row gap="none" style={styles.actionRow}>
+      <Column flex={1}>
+        <RowContent hasChevron={false} {...props} />
+      </Column>
+      {action}
+    </Row>
+  );
+}
+
+function RowContent(props: Omit<ListRowProps, 'action'>) {
+  const { overline, title, subtitle, icon, tone, leading, trailing, value, valueTone, valueCaption, onPress } = props;
   const hasChevron = props.hasChevron ?? Boolean(onPress && !trailing);
   const Container = onPress ? Touchable : View;
   return (
@@ -41,6 +57,11 @@ export function ListRow(props: ListRowProps) {
       {leading ?? (icon && <IconBadge name={icon} tone={tone} />)}
       <View style={styles.content}>
         <Column gap="none" style={styles.labels}>
+          {overline ? (
+            <Text variant="overline" color="textSecondary" tone={tone}>
+              {overline}
+            </Text>
+          ) : null}
           <Text weight="semibold" numberOfLines={2}>
             {title}
           </Text>
@@ -101,6 +122,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
+  actionRow: { paddingRight: spacing.xs },
   chevron: { marginHorizontal: -6 },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md, rowGap: 2 },
   labels: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TITLE_WIDTH },

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
 import { radii, spacing } from '@/constants/metrics';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Icon, type IconName } from './icon';
@@ -20,8 +21,10 @@ interface NoticeProps {
 
 export function Notice({ message, tone = 'amber', icon, action }: NoticeProps) {
   const { tones } = useTheme();
+  const isError = tone === 'red';
+  useAnnouncement(isError ? message : undefined);
   return (
-    <Row role={tone === 'red' ? 'alert' : undefined} style={[styles.notice, { backgroundColor: tones[tone].pill }]}>
+    <Row role={isError ? 'alert' : undefined} style={[styles.notice, { backgroundColor: tones[tone].pill }]}>
       <Icon name={icon ?? DEFAULT_ICONS[tone] ?? 'information'} tone={tone} />
       <Text variant="meta" weight="medium" tone={tone} style={styles.message}>
         {message}

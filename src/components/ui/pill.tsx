@@ -12,7 +12,7 @@ export function Pill({ label, tone, icon }: { label: string; tone: Tone; icon?: 
   return (
     <View style={[styles.pill, { backgroundColor: tones[tone].pill }]}>
       {icon && <Icon name={icon} size={14} tone={tone} />}
-      <Text variant="caption" weight="semibold" tone={tone} numberOfLines={1}>
+      <Text variant="caption" weight="semibold" tone={tone} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -22,10 +22,12 @@ export function Pill({ label, tone, icon }: { label: string; tone: Tone; icon?: 
 const styles = StyleSheet.create({
   pill: {
     minHeight: 24,
+    maxWidth: '100%',
     borderRadius: radii.pill,
     paddingHorizontal: 10,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
   },
+  label: { flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 
-import { fontFamilies, radii, sizes, spacing } from '@/constants/metrics';
+import { fontFamilies, MAX_FONT_SCALE, radii, sizes, spacing } from '@/constants/metrics';
 import type { Search } from '@/hooks/use-search';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -29,6 +29,7 @@ export function SearchField({
         aria-label={placeholder}
         placeholder={placeholder}
         placeholderTextColor={colors.textSecondary}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}

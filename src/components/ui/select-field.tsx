@@ -38,25 +38,26 @@ export function SelectField({
   const { t } = useTranslation();
   const theme = useTheme();
   const hasError = Boolean(error ?? isInvalid);
-  const isClearable = Boolean(text && onClear);
+  const isClearable = Boolean(text && onClear && !disabled);
   return (
     <FieldFrame error={error} hint={hint} flex={flex}>
       <View style={[fieldStyles.box, getFieldSurface(theme, hasError)]}>
         <Touchable
           aria-label={text ? `${label}: ${text}` : label}
+          accessibilityHint={error ?? hint}
           disabled={disabled}
           onPress={onPress}
           style={styles.opener}
         >
           <View style={[fieldStyles.content, styles.content]}>
-            <Text variant="label" color={hasError ? 'danger' : 'textSecondary'} numberOfLines={1}>
+            <Text variant="label" color={hasError ? 'danger' : 'textSecondary'} numberOfLines={2}>
               {label}
             </Text>
-            <Text weight={text ? 'semibold' : 'regular'} color={text ? 'text' : 'textSecondary'} numberOfLines={1}>
+            <Text weight={text ? 'semibold' : 'regular'} color={text ? 'text' : 'textSecondary'} numberOfLines={2}>
               {text || (placeholder ?? t('common.choose'))}
             </Text>
           </View>
-          {!isClearable && <Icon name={icon} color="primary" />}
+          {!isClearable && (disabled ? <Icon name="lock-outline" size={16} /> : <Icon name={icon} color="primary" />)}
         </Touchable>
         {isClearable && onClear && (
           <IconButton icon="close" color="textSecondary" label={t('common.clearField', { label })} onPress={onClear} />
@@ -67,6 +68,7 @@ export function SelectField({
 }
 
 const styles = StyleSheet.create({
-  opener: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', paddingRight: 10 },
+  // A locked value stays readable, so the field is not dimmed.
+  opener: { opacity: 1, flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', paddingRight: 10 },
   content: { paddingRight: spacing.xs },
 });

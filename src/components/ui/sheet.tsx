@@ -1,6 +1,7 @@
 import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useRef } from 'react';
@@ -11,7 +12,9 @@ import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, sizes, spacing } from '@/constants/metrics';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
+import { registerSheet } from '@/stores/overlays';
 
 import { IconButton } from './button';
 import { Column, Row } from './layout';
@@ -43,11 +46,12 @@ export function Sheet(props: SheetProps) {
 
 function SheetSurface({ title, onClose, isTall, isLarge, children }: SheetProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const paddingBottom = Math.max(insets.bottom, spacing.lg);
 
+  useAnnouncement(title);
+  useEffect(() => registerSheet(), []);
   useEffect(() => {
     Keyboard.dismiss();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -74,7 +78,7 @@ function SheetSurface({ title, onClose, isTall, isLarge, children }: SheetProps)
 
   return (
     <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-      <View role="dialog" aria-modal aria-label={title} style={styles.fill}>
+      <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} style={styles.fill}>
         <BottomSheet
           ref={sheetRef}
           accessible={false}
@@ -85,9 +89,8 @@ function SheetSurface({ title, onClose, isTall, isLarge, children }: SheetProps)
           topInset={insets.top + spacing.sm}
           onClose={onClose}
           backdropComponent={Backdrop}
-          backgroundStyle={[styles.background, { backgroundColor: colors.card }]}
-          handleStyle={styles.handle}
-          handleIndicatorStyle={[styles.handleIndicator, { backgroundColor: colors.controlOutline }]}
+          backgroundComponent={Background}
+          handleComponent={Handle}
         >
           {isTall ? (
             <Column flex={1} style={[styles.content, { paddingBottom }]}>
@@ -108,11 +111,26 @@ function SheetSurface({ title, onClose, isTall, isLarge, children }: SheetProps)
   );
 }
 
+// The library's own backdrop, background and handle are screen reader stops, with labels such as "Bottom sheet handle".
+function Background({ style }: BottomSheetBackgroundProps) {
+  const { colors } = useTheme();
+  return <View style={[style, styles.background, { backgroundColor: colors.card }]} />;
+}
+
+function Handle() {
+  const { colors } = useTheme();
+  return <View style={[styles.handle, { backgroundColor: colors.controlOutline }]} />;
+}
+
 function Backdrop(props: BottomSheetBackdropProps) {
   const { colors } = useTheme();
   return (
     <BottomSheetBackdrop
       {...props}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      accessibilityHint={null}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={1}
@@ -123,9 +141,15 @@ function Backdrop(props: BottomSheetBackdropProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  background: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet, borderRadius: 0 },
-  handle: { paddingTop: spacing.sm, paddingBottom: 2 },
-  handleIndicator: { width: 40 },
+  background: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet, pointerEvents: 'none' },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: spacing.sm,
+    marginBottom: 2,
+    borderRadius: radii.pill,
+  },
   content: { paddingHorizontal: spacing.lg },
   header: { paddingLeft: spacing.xs, marginRight: -spacing.xs },
 });

@@ -3,7 +3,7 @@ import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { fontFamilies, sizes, typeScale } from '@/constants/metrics';
+import { fontFamilies, MAX_FONT_SCALE, sizes, typeScale } from '@/constants/metrics';
 import { useTheme } from '@/hooks/use-theme';
 import { parseDecimalInput, toDecimalInput } from '@/lib/decimal-input';
 import { parseDecimal } from '@/lib/schemas';
@@ -38,6 +38,8 @@ export function Stepper({ label, error, isInvalid, hint, flex, value, onChange, 
         <TextInput
           ref={ref}
           aria-label={label}
+          accessibilityHint={error ?? hint}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           inputMode="decimal"
           selectTextOnFocus
           value={toDecimalInput(value)}

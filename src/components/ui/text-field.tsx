@@ -1,7 +1,7 @@
 import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { Pressable, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
-import { spacing } from '@/constants/metrics';
+import { fontFamilies, MAX_FONT_SCALE, spacing } from '@/constants/metrics';
 import { useTheme } from '@/hooks/use-theme';
 
 import { FieldFrame, type FieldProps, fieldStyles, getFieldSurface } from './field-frame';
@@ -43,13 +43,15 @@ export function TextField({
     <FieldFrame error={error} hint={hint} flex={flex}>
       <View style={[fieldStyles.box, getFieldSurface(theme, hasError, isFocused)]}>
         <Pressable accessible={false} tabIndex={-1} onPress={focus} style={fieldStyles.content}>
-          <Text aria-hidden variant="label" color={hasError ? 'danger' : labelColor} align={align} numberOfLines={1}>
+          <Text aria-hidden variant="label" color={hasError ? 'danger' : labelColor} align={align} numberOfLines={2}>
             {label}
           </Text>
           <View style={styles.inputRow}>
             <TextInput
               ref={inputRef}
               aria-label={label}
+              accessibilityHint={error ?? hint ?? suffix}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
               maxLength={inputProps.multiline ? 5000 : 200}
               placeholderTextColor={theme.colors.textSecondary}
               keyboardAppearance={theme.isDark ? 'dark' : 'light'}
@@ -64,6 +66,7 @@ export function TextField({
                 fieldStyles.input,
                 styles.input,
                 inputProps.multiline && styles.multiline,
+                !inputProps.value && styles.placeholder,
                 { color: theme.colors.text, textAlign: align },
               ]}
             />
@@ -83,5 +86,6 @@ export function TextField({
 const styles = StyleSheet.create({
   inputRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   input: { flex: 1 },
+  placeholder: { fontFamily: fontFamilies.regular },
   multiline: { minHeight: 64, textAlignVertical: 'top' },
 });

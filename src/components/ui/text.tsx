@@ -1,10 +1,8 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorRole, Tone } from '@/constants/colors';
-import { fontFamilies, type FontWeight, type TextVariant, typeScale } from '@/constants/metrics';
+import { fontFamilies, type FontWeight, MAX_FONT_SCALE, type TextVariant, typeScale } from '@/constants/metrics';
 import { useTheme } from '@/hooks/use-theme';
-
-const MAX_FONT_SCALE = 1.6;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;

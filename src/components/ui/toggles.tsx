@@ -50,6 +50,7 @@ export function SwitchRow({ label, description, icon, value, onChange, disabled,
     <Touchable
       role="switch"
       aria-label={label}
+      accessibilityHint={description}
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}

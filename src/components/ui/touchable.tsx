@@ -12,7 +12,7 @@ export function Touchable({ role = 'button', style, ...props }: TouchableProps) 
     <Pressable
       role={role}
       {...props}
-      style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+      style={({ pressed }) => [props.disabled && styles.disabled, style, pressed && styles.pressed]}
     />
   );
 }

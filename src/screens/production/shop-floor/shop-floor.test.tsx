@@ -16,7 +16,7 @@ const listPostedPayloads = () => app.server.postedEvents.map(({ payload }) => pa
 async function openOperation(order: WorkOrder, queuedEventId?: string) {
   app.server.setFixture('GET /work-orders/{id}', order);
   const view = await app.open('Operation', { workOrderId: order.id, queuedEventId });
-  await screen.findByText(order.number);
+  await screen.findByText(order.number, { includeHiddenElements: true });
   return view;
 }
 
