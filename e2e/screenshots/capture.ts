@@ -142,12 +142,12 @@ async function setOffline(page: Page, isOffline: boolean): Promise<void> {
 }
 
 /**
- * Approximates the system's text size setting, which a browser does not have. Icons keep their size, as on a phone.
+ * Approximates the system's text size setting, which a browser does not have. Icons and timers keep their size, as on a phone.
  * Returns the function that restores the sizes.
  */
 async function enlargeText(page: Page): Promise<() => Promise<void>> {
   const restore = await page.evaluateHandle((scale) => {
-    const selector = '[dir="auto"]:not([aria-hidden]), span, input, textarea';
+    const selector = '[dir="auto"]:not([aria-hidden], [role="timer"]), span, input, textarea';
     const entries = [...document.querySelectorAll<HTMLElement>(selector)].map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
       const original = { fontSize: element.style.fontSize, lineHeight: element.style.lineHeight };
