@@ -42,3 +42,12 @@ func TestIdempotencyKey_AfterARefusal_CanBeUsedAgain(t *testing.T) {
 
 	assert.Equal(t, http.StatusCreated, client.Post("/items", apptest.BuildItem("NUT")).Status)
 }
+
+func TestIdempotencyKey_AnotherUser_IsRefused(t *testing.T) {
+	company, key := apptest.NewCompany(t), uuid.NewString()
+	company.WithHeader("Idempotency-Key", key).Post("/items", apptest.BuildItem("BOLT")).RequireSuccess()
+
+	response := company.CreateUser("Planner").WithHeader("Idempotency-Key", key).Post("/items", apptest.BuildItem("BOLT"))
+
+	response.RequireProblem(http.StatusConflict, "idempotency_key_reused")
+}

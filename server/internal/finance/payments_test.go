@@ -108,3 +108,10 @@ func TestApplyCustomerCredit_NoCredit_IsRefused(t *testing.T) {
 
 	f.Post(formatInvoicePath(f.invoiceAmount("50"))+"/apply-credit", nil).RequireProblem(http.StatusConflict, "no_customer_credit")
 }
+
+func TestApplyCustomerCredit_CreditAtAnotherSite_IsRefused(t *testing.T) {
+	f := newFixture(t)
+	f.Post("/payments", f.buildPayment("30").With(apptest.JSON{"site_id": f.CreateSite("North").ID})).RequireSuccess()
+
+	f.Post(formatInvoicePath(f.invoiceAmount("50"))+"/apply-credit", nil).RequireProblem(http.StatusConflict, "no_customer_credit")
+}

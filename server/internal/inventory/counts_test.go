@@ -191,3 +191,13 @@ func TestListStockCounts_OneOfTwoLinesDiffers_ReportsBothNumbers(t *testing.T) {
 
 	assert.Equal(t, []int32{2, 1}, []int32{count.LineCount, count.VarianceLineCount})
 }
+
+func TestCreateStockCount_PhoneClockInTheFuture_DoesNotAbsorbLaterPostings(t *testing.T) {
+	plant := newPlant(t)
+	plant.count("L1", "50", JSON{"occurred_at": plant.Server.Clock.Now().AddDate(0, 0, 1)})
+	receivedAt := plant.passOfflineHour()
+
+	plant.receiveAt(&receivedAt, "L1", "10", "1")
+
+	assert.Equal(t, "60", plant.getOnHandQty())
+}

@@ -68,6 +68,25 @@ func TestCreateMrpRun_StockAwaitingInspection_CountsAsSupply(t *testing.T) {
 	assert.Equal(t, "stock 0, supply 8, buy 2", fmt.Sprintf("stock %s, supply %s, buy %s", actual.StockQty, actual.SupplyQty, actual.Qty))
 }
 
+func TestCreateMrpRun_RejectedStock_IsNeitherStockNorSupply(t *testing.T) {
+	plant := newPlant(t)
+	plant.AddStock(plant.componentID, "10")
+	plant.FailInspection(plant.StartInspection(plant.componentID, "L1").ID, JSON{"rejected_qty": "4"})
+	plant.sellItem(plant.componentID, "10", 5)
+
+	assert.Equal(t, []string{"buy 4 A"}, describeSuggestions(plant.runMrp()))
+}
+
+func TestCreateMrpRun_MoreIssuedThanRequired_DoesNotCoverOtherDemand(t *testing.T) {
+	plant := newPlant(t)
+	plant.AddStock(plant.componentID, "13")
+	order := plant.ReleaseWorkOrder(plant.productID, "5")
+	plant.Post("/work-orders/"+order.ID.String()+"/issue", JSON{"lines": []JSON{{"item_id": plant.componentID, "qty": "3"}}}).RequireSuccess()
+	plant.sellItem(plant.componentID, "4", 5)
+
+	assert.Equal(t, []string{"buy 4 A"}, describeSuggestions(plant.runMrp()))
+}
+
 func TestCreateMrpRun_DraftOrderAndServiceLine_AreNoDemand(t *testing.T) {
 	plant := newPlant(t)
 	plant.CreateSalesOrder(plant.partnerID, []JSON{apptest.BuildSalesLine(plant.productID, "5", "1")})

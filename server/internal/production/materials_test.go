@@ -130,3 +130,14 @@ func TestCancelWorkOrder_MaterialOfAScrappedRecall_ReturnsToQuarantine(t *testin
 
 	assert.Equal(t, "20", plant.GetItem(plant.rimID).QuarantineQty.String())
 }
+
+func TestCancelWorkOrder_AfterOutput_KeepsTheScrapAllowanceOfTheStartedUnits(t *testing.T) {
+	plant := newPlant(t, "55")
+	plant.ReleaseBom(plant.wheelID, []apptest.JSON{apptest.BuildBomLine(plant.rimID, "1").With(apptest.JSON{"scrap_pct": "10"})})
+	released := plant.ReleaseWorkOrder(plant.wheelID, "50")
+	plant.BookOperation(released, "pause", "20")
+
+	plant.runCommand(released, "cancel", nil).RequireSuccess()
+
+	assert.Equal(t, "33", plant.getStock(plant.rimID))
+}

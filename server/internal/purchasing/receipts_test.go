@@ -166,6 +166,13 @@ func TestCreateReceipt_OccurredAt_DatesTheReceipt(t *testing.T) {
 	assert.WithinDuration(t, expected, apptest.Decode[api.Receipt](f.Post("/receipts", body)).At, 0)
 }
 
+func TestCreateReceipt_OccurredInTheSitesOldYear_TakesANumberOfThatYear(t *testing.T) {
+	f := newFixture(t, apptest.JSON{"timezone": "America/Chicago"})
+	body := apptest.BuildReceipt(f.sendOrder("1"), 0, "1").With(apptest.JSON{"occurred_at": "2027-01-01T03:00:00Z"})
+
+	assert.Equal(t, "GR-2026-0001", apptest.Decode[api.Receipt](f.Post("/receipts", body)).Number)
+}
+
 func TestListReceipts_ByOrder_ReturnsOnlyItsReceipts(t *testing.T) {
 	f := newFixture(t)
 	f.ReceiveLine(f.sendOrder("1"), 0, "1")

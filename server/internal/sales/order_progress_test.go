@@ -104,6 +104,19 @@ func TestUpdateSalesOrder_PriceOfAnInvoicedLine_IsRefused(t *testing.T) {
 	response.RequireProblem(http.StatusConflict, "line_invoiced")
 }
 
+func TestUpdateSalesOrder_DiscountOrTaxRateOfAnInvoicedLine_IsRefused(t *testing.T) {
+	f := newFixture(t)
+	order := f.reserveOrder("10")
+	f.ShipLine(order, 0, "5")
+	f.invoiceOrder(order.ID)
+
+	for _, field := range []string{"discount_pct", "tax_rate_pct"} {
+		response := f.amendOrder(order.ID, f.buildLines("10", apptest.JSON{"id": order.Lines[0].ID, field: "7"}))
+
+		response.RequireProblem(http.StatusConflict, "line_invoiced")
+	}
+}
+
 func TestGetPartner_Balance_IsOpenInvoicesLessCredit(t *testing.T) {
 	f := newFixture(t)
 	order := f.reserveOrder("10")
