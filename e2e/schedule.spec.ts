@@ -29,7 +29,7 @@ async function listScheduledOrderIds({ client, siteId }: Account) {
 
 test('dragging a row below the next one swaps them', async ({ phone, page, admin }) => {
   const [first, second] = await openScheduleWith(phone, admin, ['10', '20']);
-  const row = phone.getButton(/10 × 6 min/);
+  const row = phone.getButton(/10\s×\s6\smin/);
   await row.hover();
   const { x, y, height } = (await row.boundingBox()) ?? { x: 0, y: 0, height: 0 };
 
@@ -45,7 +45,7 @@ test('dragging a row below the next one swaps them', async ({ phone, page, admin
 test('Move up reorders without a drag', async ({ phone, admin }) => {
   const [first, second] = await openScheduleWith(phone, admin, ['10', '20']);
 
-  await phone.tap(/20 × 6 min/);
+  await phone.tap(/20\s×\s6\smin/);
   await phone.tapText('Move up');
 
   await expect.poll(() => listScheduledOrderIds(admin)).toEqual([second, first]);
@@ -54,7 +54,7 @@ test('Move up reorders without a drag', async ({ phone, admin }) => {
 test('changing the start date takes the order off the day', async ({ phone, admin }) => {
   const [id = ''] = await openScheduleWith(phone, admin, ['200']);
 
-  await phone.tap(/200 × 6 min/);
+  await phone.tap(/200\s×\s6\smin/);
   await phone.tapText('Change start date');
   await phone.fill({ Date: getDate(9) });
 

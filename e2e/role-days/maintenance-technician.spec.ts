@@ -51,6 +51,10 @@ test('a maintenance technician’s day in an empty company', async ({ phone, pag
 
   await test.step('complete it with an extra step, parts and downtime', async () => {
     await phone.tap('Open the job of Compressor: Oil change');
+    await phone.tap('Clear Expected back');
+    await phone.tap('Save');
+    await phone.tap('Open the job of Compressor: Oil change');
+    await phone.expectText('Not known yet');
     await phone.tap('Add a step');
     await phone.fill({ Step: 'Replace the filter' });
     await page.getByRole('switch', { name: 'Already done' }).click();

@@ -8,6 +8,14 @@ const findDrawing = async ({ client }: Account) =>
 const getDrawingParams = async (account: Account) => ({ id: (await findDrawing(account)).id });
 
 captureScreen('Documents');
+captureScreen('Documents', {
+  variant: 'record',
+  prepare: async (phone) => {
+    await phone.tap('Add document');
+    await phone.page.getByRole('searchbox').last().fill('pump');
+    await phone.expectText(/^Item · CP-40/);
+  },
+});
 captureScreen('RecordDocuments', {
   getParams: async (account) => ({ refType: 'item' as const, refId: (await findDrawing(account)).ref_id }),
 });

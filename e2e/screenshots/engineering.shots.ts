@@ -27,6 +27,21 @@ captureScreen('Bom', {
 });
 captureScreen('BomEditor', { getParams: findLargestBom });
 captureScreen('BomEditor', { variant: 'new' });
+captureScreen('BomEditor', {
+  variant: 'routing',
+  prepare: async (phone) => {
+    await phone.tap('Add operation');
+    await phone.choose('Work centre', 'Assembly line');
+    await phone.fill({ 'Operation name': 'Assemble', 'Minutes each': '12.5' });
+  },
+});
+captureScreen('BomEditor', {
+  variant: 'new-item',
+  prepare: async (phone) => {
+    await phone.tap('Add components');
+    await phone.tap('New item');
+  },
+});
 captureScreen('BomRevisions', {
   getParams: async (account) => ({ itemId: (await loadBomWithMost(account, 'revision')).item_id }),
 });

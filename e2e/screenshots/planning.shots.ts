@@ -29,3 +29,11 @@ captureScreen('Schedule', { variant: 'entry', prepare: (phone) => phone.tap(/WO-
 captureScreen('Schedule', { variant: 'week', prepare: (phone) => phone.tapTab('Week') });
 captureScreen('Levelling');
 captureScreen('WorkingDays');
+captureScreen('WorkingDays', {
+  variant: 'holiday',
+  prepare: async (phone) => {
+    await phone.tap('Add holiday');
+    await phone.fill({ Name: 'Stocktake' });
+    await phone.choose('Date', 'In a week');
+  },
+});

@@ -46,7 +46,7 @@ function PartnerChoices({ kind, onPick, search }: PartnerPickerProps & { search:
           subtitle: contacts[0]?.name,
           icon: PARTNER_KIND_ICONS[kind],
         })}
-        empty={{ message: t(canCreate ? 'partners.createHint' : 'partners.emptyMessage') }}
+        empty={{ message: t(canCreate ? 'partners.createHint' : `partners.noneToChoose.${kind}`) }}
         onPick={([partner]) => onPick(partner)}
       />
       {canCreate && newName !== '' && !isListed && (

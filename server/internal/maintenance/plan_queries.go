@@ -47,11 +47,16 @@ func getPlan(ctx context.Context, tx *database.Tx, id uuid.UUID) (maintenanceapi
 func loadPlans(ctx context.Context, tx *database.Tx, filter db.ListPlansParams) ([]maintenanceapi.MaintenancePlan, error) {
 	filter.CompanyID, filter.Now = tx.Actor.CompanyID, tx.Now
 	rows, err := db.New(tx).ListPlans(ctx, filter)
-	plans := make([]maintenanceapi.MaintenancePlan, len(rows))
-	for index := 0; index < len(rows) && err == nil; index++ {
-		plans[index], err = convertPlan(tx.Actor, rows[index])
+	if err != nil {
+		return nil, err
 	}
-	return plans, err
+	plans := make([]maintenanceapi.MaintenancePlan, len(rows))
+	for index, row := range rows {
+		if plans[index], err = convertPlan(tx.Actor, row); err != nil {
+			return nil, err
+		}
+	}
+	return plans, nil
 }
 
 func convertPlan(actor *access.Actor, row db.ListPlansRow) (maintenanceapi.MaintenancePlan, error) {

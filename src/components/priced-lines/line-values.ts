@@ -116,7 +116,7 @@ interface ParsedLine {
 }
 
 /** Writes a price with at least the currency's decimal places: 389.00. */
-function padPrice(text: string): string {
+export function padPrice(text: string): string {
   const digits = useSessionStore.getState().me?.company.currency_digits ?? 0;
   const price = parseDecimal(text);
   return price?.round(digits).eq(price) ? price.toFixed(digits) : text;

@@ -7,6 +7,7 @@ export const partners = {
   import: 'Import from a spreadsheet',
   choose: { customer: 'Choose a customer', supplier: 'Choose a supplier' },
   createNamed: 'Add “{{name}}”',
+  noneToChoose: { customer: 'Ask sales to add the customer.', supplier: 'Ask a buyer to add the supplier.' },
   createHint: 'Type a name above to add it.',
   emptyMessage: 'Add the companies you sell to and buy from.',
   searchPlaceholder: 'Company or contact',

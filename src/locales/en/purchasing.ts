@@ -1,7 +1,7 @@
 export const purchasing = {
   supplier: 'Supplier',
   lines: 'Lines',
-  searchPlaceholder: 'Supplier or order number',
+  searchPlaceholder: 'Supplier or number',
   statuses: {
     open: 'All open',
     receivable: 'Expected',
@@ -20,7 +20,6 @@ export const purchasing = {
     title: 'Purchase orders',
     one: 'Purchase order',
     new: 'New purchase order',
-    editTitle: 'Edit {{number}}',
     onOrder: 'On order',
     orderCount_one: '{{count}} order',
     orderCount_other: '{{count}} orders',
@@ -117,6 +116,7 @@ export const purchasing = {
     returned: '{{qty}} returned',
     inspection: 'Inspection',
     inspectionStatuses: { pending: 'Waiting', passed: 'Passed', failed: 'Failed', cancelled: 'Cancelled' },
+    first: 'Receive a delivery',
     next: 'Receive another delivery',
     reverse: 'Reverse receipt',
     reverseMessage: 'The goods leave stock again and the order expects them again. This can be done only once.',

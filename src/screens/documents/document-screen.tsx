@@ -45,7 +45,7 @@ export function DocumentScreen() {
         <Row align="stretch">
           {current.allowed_actions.includes('revise') && (
             <Button
-              flex={1}
+              flex={1.5}
               variant="outlined"
               icon="upload"
               label={t('documents.newRevision')}
@@ -62,7 +62,7 @@ export function DocumentScreen() {
         <>
           {shown.status === 'superseded' && (
             <Notice
-              message={t('documents.supersededNotice')}
+              message={t('documents.supersededNotice', { revision: current.revision })}
               action={
                 <Button variant="text" label={t('documents.openCurrent')} onPress={() => showRevision(current)} />
               }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AddItemsRow } from '@/components/add-items-row';
 import { FormDecimalField, FormStepper, removeWithUndo } from '@/components/form';
 import { ItemLineCard } from '@/components/item-line-card';
-import { FieldMessage, Section } from '@/components/ui';
+import { FieldMessage, Notice, Section } from '@/components/ui';
 import { joinParts } from '@/lib/format';
 import type { Item } from '@/services/generated';
 
@@ -34,6 +34,7 @@ export function BomLineFields({ control }: { control: BomControl }) {
       {fields.map(({ id, item }, index) => (
         <LineCard key={id} control={control} index={index} item={item} onRemove={(line) => removeLine(index, line)} />
       ))}
+      {fields.length === 0 && <Notice tone="blue" message={t('engineering.editor.componentsHint')} />}
       {errorMessage ? <FieldMessage message={errorMessage} /> : null}
       <AddItemsRow label={t('engineering.editor.addComponents')} onAdd={addLines} />
     </Section>

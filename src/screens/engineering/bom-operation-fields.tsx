@@ -2,7 +2,7 @@ import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormDecimalField, FormReferenceField, FormTextField, removeWithUndo } from '@/components/form';
-import { Button, Card, IconButton, Row, Section, Text } from '@/components/ui';
+import { Button, Card, IconButton, Notice, Row, Section, Text } from '@/components/ui';
 import { WorkCentrePicker } from '@/components/work-centre-picker';
 
 import { type BomControl, getNextSeq } from './bom-form';
@@ -72,6 +72,7 @@ export function BomOperationFields({ control }: { control: BomControl }) {
           </Row>
         </Card>
       ))}
+      {fields.length === 0 && <Notice tone="blue" message={t('engineering.editor.operationsHint')} />}
       <Button variant="tonal" icon="plus" label={t('engineering.editor.addOperation')} onPress={addOperation} />
       {fields.length > 1 && (
         <Text variant="caption" weight="regular" color="textSecondary" align="center">

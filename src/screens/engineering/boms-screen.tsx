@@ -36,7 +36,7 @@ export function BomsScreen() {
         search={search}
         searchPlaceholder={t('engineering.bom.searchPlaceholder')}
         isFiltered={status !== 'current'}
-        filters={summary && <BomsSummary summary={summary} status={status} onChange={setStatus} />}
+        header={summary && <BomsSummary summary={summary} status={status} onChange={setStatus} />}
         renderRow={(bom) => (
           <RowGroup>
             <BomListRow bom={bom} />

@@ -6,7 +6,7 @@ import { sizes, spacing } from '@/constants/metrics';
 import { formatMoney } from '@/lib/format';
 
 /** Longer figures go on two lines, so that the name keeps its room. */
-const MAX_INLINE_LENGTH = 17;
+const MAX_INLINE_LENGTH = 14;
 
 interface CostedRowProps {
   title: string;

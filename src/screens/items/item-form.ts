@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { DEFAULT_UNIT, itemIdentitySchema } from '@/components/item-identity-fields';
+import { padPrice } from '@/components/priced-lines/line-values';
 import { allowBlank, nonNegativeDecimal, optionalReference, optionalText, wholeNumber } from '@/lib/schemas';
 import type { Item, ItemInput } from '@/services/generated';
 
@@ -34,8 +35,8 @@ export function buildItemValues(item: Partial<Item>): ItemValues {
     type: item.type ?? 'raw',
     unit: item.unit ?? DEFAULT_UNIT,
     barcode: item.barcode ?? '',
-    price: omitZero(item.price),
-    cost: omitZero(item.cost),
+    price: padPrice(omitZero(item.price)),
+    cost: padPrice(omitZero(item.cost)),
     supplier: item.supplier_id ? { id: item.supplier_id, name: item.supplier_name ?? '' } : null,
     lead_time_days: omitZero(item.lead_time_days),
     reorder_point: omitZero(item.reorder_point),

@@ -15,7 +15,6 @@ export function ItemLinks({ item: { id: itemId, bom_id: bomId, type, archived } 
   const isStocked = type !== 'service';
   return (
     <RowGroup>
-      {!bomId && isStocked && type !== 'raw' && can('bom.write') && <FirstBomRow itemId={itemId} />}
       {!bomId && !archived && can('po.write') && (
         <ListRow
           icon={RECORD_ICONS.purchase_order}
@@ -40,6 +39,7 @@ export function ItemLinks({ item: { id: itemId, bom_id: bomId, type, archived } 
           onPress={() => navigation.push('Bom', { id: bomId })}
         />
       ) : null}
+      {!bomId && isStocked && type !== 'raw' && can('bom.write') && <FirstBomRow itemId={itemId} />}
       {isStocked && can('bom.read') && (
         <ListRow
           icon="source-merge"

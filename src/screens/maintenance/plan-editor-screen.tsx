@@ -69,16 +69,14 @@ function PlanEditor({ assetId, plan }: { assetId: string; plan?: MaintenancePlan
             />
             <FormDecimalField flex={1} control={control} name="interval_hours" label={t('maintenance.everyHours')} />
           </Row>
-          <Row align="flex-start">
-            <FormDateField flex={1} control={control} name="last_done" label={t('maintenance.lastDone')} />
-            <FormDecimalField
-              flex={1}
-              control={control}
-              name="last_done_run_hours"
-              label={t('maintenance.lastDoneHours')}
-              placeholder={t('maintenance.asNow')}
-            />
-          </Row>
+          <FormDateField control={control} name="last_done" label={t('maintenance.lastDone')} />
+          <FormDecimalField
+            control={control}
+            name="last_done_run_hours"
+            label={t('maintenance.lastDoneHours')}
+            suffix={t('maintenance.hourUnit')}
+            placeholder={t('maintenance.currentMeter')}
+          />
         </Card>
       </Section>
       <Section title={t('maintenance.checklist')}>

@@ -20,7 +20,7 @@ export function PlanRow({ plan, onPress }: { plan: MaintenancePlan; onPress: (()
           total={1}
           segments={[{ value: getElapsedShare(plan), tone: plan.is_due ? 'amber' : 'blue' }]}
         />
-        <Row wrap justify="space-between" style={styles.terms}>
+        <Row wrap gap="xs" justify="space-between">
           <Text variant="meta" color="textSecondary">
             {describeInterval(plan)}
           </Text>
@@ -43,5 +43,4 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
     paddingVertical: spacing.md,
   },
-  terms: { rowGap: 0 },
 });

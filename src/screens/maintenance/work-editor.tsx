@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FormDateField, FormScreen, FormTextField, useSubmit } from '@/components/form';
 import { RecordLinks } from '@/components/record-links';
 import { Button, Card, Row, Section } from '@/components/ui';
+import { vibrateSuccess } from '@/lib/haptics';
 import { useAppNavigation } from '@/navigation/hooks';
 import { completeMaintenanceJob, type MaintenanceJob, updateMaintenanceJob } from '@/services/generated';
 import { askConfirmation, showToast } from '@/stores/overlays';
@@ -31,7 +32,10 @@ export function WorkEditor({ job }: { job: MaintenanceJob }) {
   const complete = useSubmit(
     form,
     (body, options) => completeMaintenanceJob({ path, body, ...options }),
-    () => showToast({ message: t('maintenance.completed', { number: job.number }) }),
+    () => {
+      vibrateSuccess();
+      showToast({ message: t('maintenance.completed', { number: job.number }) });
+    },
   );
 
   const confirmCompletion = async () => {

@@ -54,17 +54,15 @@ export function EarliestDate({ siteId, lines, salesOrderId, promisedDate, onUseD
         tone={isTooLate ? 'red' : 'green'}
         title={datedTitle ?? t('planning.earliest.none')}
         subtitle={t(`planning.earliest.constraints.${constraint}`, { item: item_name, workCentre: work_centre_name })}
-        trailing={
-          onUseDate && date && date !== promisedDate ? (
-            <Button
-              variant="text"
-              label={t('planning.earliest.use')}
-              disabled={query.isPlaceholderData}
-              onPress={() => onUseDate(date)}
-            />
-          ) : undefined
-        }
       />
+      {onUseDate && date && date !== promisedDate ? (
+        <Button
+          variant="text"
+          label={t('planning.earliest.use')}
+          disabled={query.isPlaceholderData}
+          onPress={() => onUseDate(date)}
+        />
+      ) : null}
     </RowGroup>
   );
 }

@@ -52,6 +52,16 @@ test('completing a workflow step asks before it sends', async () => {
   expect(app.server.requests.filter(({ path }) => path.endsWith('/complete'))).toEqual([]);
 });
 
+test('a maintenance job’s task leads to the job instead of completing', async () => {
+  const refId = '00000000-0000-4000-8000-000000000009';
+  setTasks([buildTask({ ref_type: 'maintenance_job', ref_id: refId, allowed_actions: ['complete', 'open_record'] })]);
+
+  await app.open('Tasks');
+
+  expect(await screen.findByRole('button', { name: 'Open the job of Check the gauges' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Complete Check the gauges' })).toBeNull();
+});
+
 test('the app registers the signed-in user for push messages', async () => {
   const pushService = new FakePushService();
 

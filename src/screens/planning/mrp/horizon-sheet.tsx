@@ -7,7 +7,7 @@ import { FormTextField } from '@/components/form';
 import { Button, SegmentedControl, Sheet } from '@/components/ui';
 import { wholeNumber } from '@/lib/schemas';
 
-const PRESET_DAY_COUNTS = [14, 30, 60, 90];
+const PRESET_DAY_COUNTS = [14, 30, 90];
 const MAX_DAY_COUNT = 3650;
 
 const horizonSchema = z.object({

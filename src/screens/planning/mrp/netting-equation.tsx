@@ -11,6 +11,8 @@ import type { MrpSuggestion } from '@/services/generated';
 
 /** With more characters than this in its five figures, the equation is written as a column sum. */
 const MAX_INLINE_LENGTH = 16;
+/** The same applies on a narrower screen. Larger text needs proportionally more. */
+const MIN_INLINE_WIDTH = 375;
 
 interface Term {
   operator: string;
@@ -21,7 +23,7 @@ interface Term {
 /** Shows gross − stock − supply + safety stock = net. */
 export function NettingEquation({ suggestion }: { suggestion: MrpSuggestion }) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
   const terms: Term[] = [
     { operator: '', label: t('planning.suggestion.gross'), figure: formatQty(suggestion.gross_qty) },
     { operator: '−', label: t('planning.suggestion.stock'), figure: formatQty(suggestion.stock_qty) },
@@ -29,7 +31,8 @@ export function NettingEquation({ suggestion }: { suggestion: MrpSuggestion }) {
     { operator: '+', label: t('planning.suggestion.safetyStock'), figure: formatQty(suggestion.safety_stock) },
     { operator: '=', label: t(`planning.suggestion.net.${suggestion.action}`), figure: formatQty(suggestion.net_qty) },
   ];
-  const fitsInline = fontScale <= 1 && sumBy(terms, ({ figure }) => figure.length) <= MAX_INLINE_LENGTH;
+  const fitsInline =
+    width >= MIN_INLINE_WIDTH * fontScale && sumBy(terms, ({ figure }) => figure.length) <= MAX_INLINE_LENGTH;
   return fitsInline ? <InlineEquation terms={terms} /> : <ColumnSum terms={terms} />;
 }
 

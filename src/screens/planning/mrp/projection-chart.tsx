@@ -33,12 +33,14 @@ export function ProjectionChart({ points, safetyStock }: ProjectionChartProps) {
   });
   return (
     <Card>
-      <Row wrap gap="md">
+      <Row wrap gap="xs">
         <Text role="heading" weight="bold" style={styles.title}>
           {t('planning.projection.title')}
         </Text>
-        {Number(safetyStock) > 0 && <Legend tone="amber" dashes="4 2" label={t('planning.projection.safety')} />}
-        <Legend tone="green" label={t('planning.projection.ifAccepted')} />
+        <Row gap="md">
+          {Number(safetyStock) > 0 && <Legend tone="amber" dashes="4 2" label={t('planning.projection.safety')} />}
+          <Legend tone="green" label={t('planning.projection.ifAccepted')} />
+        </Row>
       </Row>
       <View
         accessible

@@ -9,11 +9,11 @@ export const DAYS_PER_WEEK = 7;
 
 export const getMonday = (date: string): string => addDays(date, -((parseDate(date).getDay() + 6) % DAYS_PER_WEEK));
 
-export function formatWeek(monday: string): string {
-  const sunday = addDays(monday, DAYS_PER_WEEK - 1);
-  const monthAndDay = { month: 'short', day: 'numeric' } as const;
-  return `${formatDate(monday, monthAndDay)} – ${formatDate(sunday, monthAndDay)}`;
-}
+/** Formats a week's range, which can wrap only at its dash. */
+export const formatWeek = (monday: string): string =>
+  [monday, addDays(monday, DAYS_PER_WEEK - 1)]
+    .map((date) => formatDate(date, { month: 'short', day: 'numeric' }).replaceAll(' ', '\u00a0'))
+    .join(' – ');
 
 export const formatLongDay = (date: string): string =>
   formatDate(date, { weekday: 'long', month: 'long', day: 'numeric' });

@@ -57,7 +57,7 @@ function WeekHeading({ loads, onShowDay }: { loads: DatedLoad[]; onShowDay: (dat
   return (
     <Column style={styles.heading}>
       <LoadHeading name={loads[0]?.work_centre_name ?? ''} load={totalLoad} capacity={sumBy(loads, 'capacity_min')} />
-      <Row gap="xs">
+      <Row gap="none" style={styles.days}>
         {loads.map((load) => (
           <DayBar key={load.date} load={load} onPress={() => onShowDay(load.date)} />
         ))}
@@ -79,7 +79,7 @@ function DayBar({ load, onPress }: { load: DatedLoad; onPress: () => void }) {
   } as const;
   return (
     <Touchable aria-label={joinParts(day, pct && formatPercent(pct, 0))} onPress={onPress} style={styles.day}>
-      <Text variant="label" weight="semibold" tone={tone} isNumeric>
+      <Text variant="label" weight="semibold" tone={tone} isNumeric adjustsFontSizeToFit>
         {formatPercent(pct, 0)}
       </Text>
       <View style={[styles.bar, { backgroundColor: capacity_min > 0 ? colors.input : undefined }]}>
@@ -94,6 +94,8 @@ function DayBar({ load, onPress }: { load: DatedLoad; onPress: () => void }) {
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: 14, paddingVertical: spacing.md },
+  // Seven touch targets need the card's whole width on a small phone.
+  days: { marginHorizontal: -10 },
   day: { flex: 1, alignItems: 'center', gap: 2 },
   bar: { width: 28, height: BAR_HEIGHT, borderRadius: spacing.sm, overflow: 'hidden', justifyContent: 'flex-end' },
 });

@@ -7,7 +7,7 @@ import { z } from 'zod';
 
 import { FormDateField, FormScreen, FormTextField, removeWithUndo, useSubmit } from '@/components/form';
 import { RecordLoader } from '@/components/record-detail';
-import { Button, Card, FieldMessage, IconButton, Row, Section, SwitchRow, Text } from '@/components/ui';
+import { Button, Card, FieldMessage, IconButton, Row, Section, SummaryCard, SwitchRow, Text } from '@/components/ui';
 import { useSite } from '@/hooks/use-session';
 import { addDays, getToday, parseDate } from '@/lib/dates';
 import { formatDate } from '@/lib/format';
@@ -55,7 +55,13 @@ function CalendarEditor({ calendar }: { calendar: SiteCalendar }) {
       storedValues={calendar}
       footer={<Button icon="check" label={t('common.save')} isPending={isPending} onPress={submit} />}
     >
-      <Section title={t('planning.calendar.weekdays')} aside={site.name}>
+      <SummaryCard
+        icon="calendar-edit"
+        overline={t('planning.calendar.overline')}
+        title={site.name}
+        subtitle={t('planning.calendar.hint')}
+      />
+      <Section title={t('planning.calendar.weekdays')}>
         <Card style={{ gap: 0 }}>
           {week.map((date) => {
             const weekday = parseDate(date).getDay();

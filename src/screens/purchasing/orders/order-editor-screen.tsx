@@ -108,7 +108,7 @@ function OrderEditor({ draftId, order, values }: { draftId: string; order?: Purc
 
   return (
     <FormScreen
-      title={order ? t('purchasing.orders.editTitle', { number: order.number }) : t('purchasing.orders.new')}
+      title={isPlaced ? t('purchasing.orders.amend') : (order?.number ?? t('purchasing.orders.new'))}
       form={form}
       draftKey={`purchase-order.${draftId}`}
       storedValues={values}
@@ -126,7 +126,7 @@ function OrderEditor({ draftId, order, values }: { draftId: string; order?: Purc
       }
     >
       {isPlaced && (
-        <SummaryCard icon={RECORD_ICONS.purchase_order} overline={t('purchasing.supplier')} title={order.supplier_name}>
+        <SummaryCard icon={RECORD_ICONS.purchase_order} overline={order.number} title={order.supplier_name}>
           <Notice tone="blue" message={t('purchasing.orders.amendNotice')} />
         </SummaryCard>
       )}

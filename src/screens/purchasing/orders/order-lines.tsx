@@ -49,7 +49,7 @@ function LineRow({ order, line, onPress }: LineProps & { onPress: () => void }) 
         </Text>
       </Row>
       {!isDraft && <ProgressBar height={8} total={line.qty} segments={[{ value: line.qty_received, tone: 'green' }]} />}
-      <Row wrap justify="space-between" style={styles.details}>
+      <Row wrap gap="xs" justify="space-between">
         <Text variant="meta" color={isLate ? 'danger' : 'textSecondary'} style={styles.progress}>
           {joinParts(
             isDraft ? line.sku : progress,
@@ -67,6 +67,5 @@ function LineRow({ order, line, onPress }: LineProps & { onPress: () => void }) 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, gap: 6 },
   fill: { flex: 1 },
-  details: { rowGap: 0 },
   progress: { flexShrink: 1 },
 });

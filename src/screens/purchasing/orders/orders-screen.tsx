@@ -39,7 +39,7 @@ export function OrdersScreen() {
     onPress: () => navigation.navigate('PurchaseOrderEditor'),
   } as const;
 
-  const filters = summary && (
+  const header = summary && (status !== 'open' || summary.open_count > 0) && (
     <SummaryCard
       icon={RECORD_ICONS.purchase_order}
       overline={t('purchasing.orders.onOrder')}
@@ -74,7 +74,7 @@ export function OrdersScreen() {
     >
       <RecordList
         query={query}
-        filters={filters}
+        header={header}
         search={search}
         searchPlaceholder={t('purchasing.searchPlaceholder')}
         searchAccessory={
