@@ -1,2 +1,2 @@
-DROP FUNCTION list_stock_changes, describe_report_row, list_report_facts;
-DROP INDEX stock_moves_dispatch_index, work_orders_end_index, purchase_order_lines_due_index, sales_order_lines_due_index;
+DROP FUNCTION describe_report_row, list_report_facts;
+DROP INDEX stock_moves_dispatch_index, work_orders_end_index, operation_logs_output_index, purchase_order_lines_due_index, sales_order_lines_due_index;

@@ -1,5 +1,6 @@
 CREATE INDEX sales_order_lines_due_index ON sales_order_lines (company_id, first_promised_date);
 CREATE INDEX purchase_order_lines_due_index ON purchase_order_lines (company_id, first_expected_date);
+CREATE INDEX operation_logs_output_index ON operation_logs (site_id, at) WHERE scrap_qty > 0 OR (is_final AND good_qty > 0);
 CREATE INDEX work_orders_end_index ON work_orders (site_id, coalesce(ended_at, 'infinity'));
 CREATE INDEX stock_moves_dispatch_index ON stock_moves (ref_id) INCLUDE (item_id, value) WHERE reason = 'dispatch';
 
@@ -8,18 +9,18 @@ CREATE INDEX stock_moves_dispatch_index ON stock_moves (ref_id) INCLUDE (item_id
 -- PostgreSQL inlines the function, so it plans only the branches of report_name and grouping_name.
 CREATE FUNCTION list_report_facts(
     report_name text, grouping_name text, report_company_id uuid, site_ids uuid[], first_date date, last_date date, report_time timestamptz)
-RETURNS TABLE (date date, row_type text, row_id uuid, reason text, amount numeric, base numeric) LANGUAGE sql STABLE AS $$
-    SELECT issue_date, 'invoice', id, '', net_amount, 0
+RETURNS TABLE (date date, row_type text, row_id uuid, reason text, amount numeric, base numeric) LANGUAGE sql STABLE PARALLEL SAFE AS $$
+    SELECT issue_date, 'invoice', id, '', net_amount, 0.0
     FROM invoices
     WHERE report_name = 'sales-by-month' AND site_id = ANY (site_ids) AND issue_date BETWEEN first_date AND last_date
     UNION ALL
-    SELECT issue_date, 'credit_note', id, '', -net_amount, 0
+    SELECT issue_date, 'credit_note', id, '', -net_amount, 0.0
     FROM credit_notes
     WHERE report_name = 'sales-by-month' AND site_id = ANY (site_ids) AND issue_date BETWEEN first_date AND last_date
 
     -- A line that is still open on its due day is neither on time nor late yet.
     UNION ALL
-    SELECT lines.first_promised_date, 'sales_order_line', lines.id, '', CASE WHEN lines.qty_on_time >= lines.qty THEN 1::numeric ELSE 0 END, 1
+    SELECT lines.first_promised_date, 'sales_order_line', lines.id, '', CASE WHEN lines.qty_on_time >= lines.qty THEN 1.0 ELSE 0.0 END, 1.0
     FROM sales_order_lines AS lines
     JOIN sales_orders AS orders ON orders.id = lines.sales_order_id
     JOIN sites ON sites.id = orders.site_id
@@ -27,7 +28,7 @@ RETURNS TABLE (date date, row_type text, row_id uuid, reason text, amount numeri
       AND orders.status NOT IN ('draft', 'cancelled') AND lines.first_promised_date BETWEEN first_date AND last_date
       AND (lines.qty_on_time >= lines.qty OR lines.first_promised_date < timezone(sites.timezone, report_time)::date)
     UNION ALL
-    SELECT lines.first_expected_date, 'purchase_order_line', lines.id, '', CASE WHEN lines.qty_on_time >= lines.qty THEN 1::numeric ELSE 0 END, 1
+    SELECT lines.first_expected_date, 'purchase_order_line', lines.id, '', CASE WHEN lines.qty_on_time >= lines.qty THEN 1.0 ELSE 0.0 END, 1.0
     FROM purchase_order_lines AS lines
     JOIN purchase_orders AS orders ON orders.id = lines.purchase_order_id
     JOIN sites ON sites.id = orders.site_id
@@ -48,12 +49,15 @@ RETURNS TABLE (date date, row_type text, row_id uuid, reason text, amount numeri
       AND (logs.scrap_qty > 0 OR (logs.is_final AND logs.good_qty > 0))
       AND logs.at BETWEEN first_date - 2 AND last_date + 3 AND timezone(sites.timezone, logs.at)::date BETWEEN first_date AND last_date
 
-    -- The value of a dispatch counts on the day that its shipment was invoiced.
+    -- The value of a dispatch counts on the day that its shipment was invoiced. Only grouping by item needs invoice lines.
     UNION ALL
     SELECT entries.date, grouping_name, CASE grouping_name WHEN 'item' THEN item_id ELSE customer_id END, '', margin, net
     FROM (
+        SELECT site_id, issue_date, customer_id, NULL::uuid, net_amount, net_amount FROM invoices WHERE grouping_name <> 'item'
+        UNION ALL
         SELECT invoices.site_id, invoices.issue_date, invoices.customer_id, lines.item_id, lines.net_amount, lines.net_amount
         FROM invoices JOIN invoice_lines AS lines ON lines.invoice_id = invoices.id
+        WHERE grouping_name = 'item'
         UNION ALL
         SELECT notes.site_id, notes.issue_date, invoices.customer_id, invoiced.item_id, -lines.net_amount, -lines.net_amount
         FROM credit_notes AS notes
@@ -61,7 +65,7 @@ RETURNS TABLE (date date, row_type text, row_id uuid, reason text, amount numeri
         JOIN credit_note_lines AS lines ON lines.credit_note_id = notes.id
         JOIN invoice_lines AS invoiced ON invoiced.id = lines.invoice_line_id
         UNION ALL
-        SELECT invoices.site_id, invoices.issue_date, invoices.customer_id, moves.item_id, -moves.value, 0
+        SELECT invoices.site_id, invoices.issue_date, invoices.customer_id, moves.item_id, -moves.value, 0.0
         FROM invoices
         JOIN shipments ON shipments.invoice_id = invoices.id AND shipments.reversed_at IS NULL
         JOIN stock_moves AS moves ON moves.ref_id = shipments.id AND moves.reason = 'dispatch'
@@ -71,7 +75,7 @@ $$;
 
 -- describe_report_row returns the text of a report's row and the record that it links to, or nothing for a row without a record.
 CREATE FUNCTION describe_report_row(row_type text, row_id uuid)
-RETURNS TABLE (label text, reference text, record_type text, record_id uuid) LANGUAGE sql STABLE AS $$
+RETURNS TABLE (label text, reference text, record_type text, record_id uuid) LANGUAGE sql STABLE PARALLEL SAFE AS $$
     SELECT name, sku, 'item', id FROM items WHERE row_type = 'item' AND id = row_id
     UNION ALL
     SELECT name, '', 'partner', id FROM partners WHERE row_type = 'customer' AND id = row_id
@@ -97,18 +101,4 @@ RETURNS TABLE (label text, reference text, record_type text, record_id uuid) LAN
     JOIN partners ON partners.id = orders.supplier_id
     JOIN items ON items.id = lines.item_id
     WHERE row_type = 'purchase_order_line' AND lines.id = row_id
-$$;
-
--- list_stock_changes returns today's stock and the opposite of every move since its site's cutoff, so that an item's
--- rows sum to its stock at the cutoffs. cutoffs is parallel to site_ids, and none is before earliest_cutoff.
-CREATE FUNCTION list_stock_changes(stock_company_id uuid, site_ids uuid[], cutoffs timestamptz[], earliest_cutoff timestamptz)
-RETURNS TABLE (item_id uuid, qty numeric, value numeric) LANGUAGE sql STABLE AS $$
-    SELECT item_id, qty, value FROM stock_totals WHERE site_id = ANY (site_ids)
-    UNION ALL
-    SELECT item_id, CASE WHEN has_left THEN qty ELSE -qty END, CASE WHEN has_left THEN value ELSE -value END
-    FROM stock_moves, LATERAL (
-        SELECT coalesce(at >= cutoffs[array_position(site_ids, from_site_id)], false),
-               coalesce(at >= cutoffs[array_position(site_ids, to_site_id)], false)
-    ) AS sides (has_left, has_entered)
-    WHERE company_id = stock_company_id AND at >= earliest_cutoff AND has_left <> has_entered
 $$;

@@ -61,32 +61,36 @@ func ReleaseRevisions(ctx context.Context, tx *database.Tx, revisions []Revision
 		return nil, err
 	}
 	var changed []Revision
+	var restructuredItemIDs []uuid.UUID
 	for index, revision := range revisions {
 		released := releasedByItemID[revision.ItemID]
+		hasNewLines := revision.Lines != nil && !hasSameLines(revision.Lines, released.Lines)
 		revision = fillOmittedParts(revision, released)
 		if err := checkRevision(parents[index], revision); err != nil {
 			return nil, err
 		}
-		if !hasSameContent(revision, released) {
+		if hasNewLines {
+			restructuredItemIDs = append(restructuredItemIDs, revision.ItemID)
+		}
+		if hasNewLines || !slices.EqualFunc(revision.Operations, released.Operations, isSameOperation) {
 			changed = append(changed, revision)
 		}
 	}
-	return listItemIDs(changed), insertReleasedRevisions(ctx, tx, changed)
+	if err := insertReleasedRevisions(ctx, tx, changed); err != nil {
+		return nil, err
+	}
+	return listItemIDs(changed), checkReleasedStructure(ctx, tx, restructuredItemIDs)
 }
 
 func insertReleasedRevisions(ctx context.Context, tx *database.Tx, revisions []Revision) error {
-	itemIDs := listItemIDs(revisions)
-	if err := obsoleteReleasedBoms(ctx, tx, itemIDs); err != nil {
+	if err := obsoleteReleasedBoms(ctx, tx, listItemIDs(revisions)); err != nil {
 		return err
 	}
 	bomIDs, err := insertRevisions(ctx, tx, revisions, engineeringapi.BomStatusReleased)
-	if err != nil {
-		return err
-	}
 	for _, id := range bomIDs {
 		tx.Publish(commonapi.RecordTypeBom, verbReleased, id, uuid.Nil)
 	}
-	return checkReleasedStructure(ctx, tx, itemIDs)
+	return err
 }
 
 func obsoleteReleasedBoms(ctx context.Context, tx *database.Tx, itemIDs []uuid.UUID) error {
@@ -177,16 +181,17 @@ func fillOmittedParts(revision, released Revision) Revision {
 	return revision
 }
 
-// hasSameContent ignores the order of lines. Both revisions have their operations sorted by seq.
-func hasSameContent(revision, released Revision) bool {
+// hasSameLines ignores the order of lines.
+func hasSameLines(first, second []engineeringapi.BomLineInput) bool {
 	sortLines := func(lines []engineeringapi.BomLineInput) []engineeringapi.BomLineInput {
 		return slices.SortedFunc(slices.Values(lines), compareLines)
 	}
-	return slices.CompareFunc(sortLines(revision.Lines), sortLines(released.Lines), compareLines) == 0 &&
-		slices.EqualFunc(revision.Operations, released.Operations, func(first, second engineeringapi.BomOperationInput) bool {
-			return first.Seq == second.Seq && first.WorkCentreID == second.WorkCentreID &&
-				first.MinutesPerUnit.Equal(second.MinutesPerUnit) && optional.TrimText(first.Name) == optional.TrimText(second.Name)
-		})
+	return slices.CompareFunc(sortLines(first), sortLines(second), compareLines) == 0
+}
+
+func isSameOperation(first, second engineeringapi.BomOperationInput) bool {
+	return first.Seq == second.Seq && first.WorkCentreID == second.WorkCentreID &&
+		first.MinutesPerUnit.Equal(second.MinutesPerUnit) && optional.TrimText(first.Name) == optional.TrimText(second.Name)
 }
 
 func compareLines(first, second engineeringapi.BomLineInput) int {

@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
+	"golang.org/x/sync/errgroup"
 
 	"taktline/server/internal/platform/calendar"
 	"taktline/server/internal/platform/commonapi"
@@ -39,14 +40,15 @@ func getDashboard(ctx context.Context, tx *database.Tx, siteID *uuid.UUID) (repo
 	if err != nil {
 		return dashboard, err
 	}
+	// Each part sets its own fields, and takes its own connection because tx is not a transaction.
+	parts, ctx := errgroup.WithContext(ctx)
 	for _, addPart := range []func(context.Context, *database.Tx, scope, *reportingapi.Dashboard) error{
 		addAttention, addOpenOrders, addOutput, addSetupProgress,
 	} {
-		if err := addPart(ctx, tx, covered, &dashboard); err != nil {
-			return dashboard, err
-		}
+		parts.Go(func() error { return addPart(ctx, tx, covered, &dashboard) })
 	}
-	return dashboard, nil
+	err = parts.Wait()
+	return dashboard, err
 }
 
 // addAttention also sets the four counting tiles, each of which is the total of one kind.

@@ -184,6 +184,18 @@ func TestStockValue_AtAnEarlierDate_ExcludesLaterMoves(t *testing.T) {
 	assert.Equal(t, "400", getReport(company.Client, "stock-value?to="+company.GetDate(-1).String()).Total.Value.String())
 }
 
+func TestStockValue_ComparesWithTheDayBeforeThePeriod(t *testing.T) {
+	company := apptest.NewCompany(t)
+	item := createStockedItem(company, "A")
+	for _, qty := range []string{"10", "20"} {
+		company.Server.Clock.Advance(day)
+		sellItem(company, item.ID, qty)
+	}
+	yesterday := company.GetDate(-1).String()
+
+	assert.Equal(t, "400", getReport(company.Client, "stock-value?from="+yesterday+"&to="+yesterday).PreviousTotal.Value.String())
+}
+
 func TestStockValue_ShowsWorkInProgressAtTheDate(t *testing.T) {
 	company := apptest.NewCompany(t)
 	order := company.ReleaseWorkOrder(createProduct(company).ID, "10")

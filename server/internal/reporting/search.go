@@ -3,6 +3,7 @@ package reporting
 import (
 	"context"
 	"strings"
+	"unicode/utf8"
 
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
@@ -12,7 +13,11 @@ import (
 	"taktline/server/internal/reporting/reportingapi"
 )
 
-const searchRowsByType = 10
+const (
+	searchRowsByType = 10
+	// minCodeSearchLength is the length of a trigram. No index serves a shorter part of a document number or a lot.
+	minCodeSearchLength = 3
+)
 
 // searchedTypes are in the order of the results. Lots are searched for those who may read locations.
 var searchedTypes = []commonapi.RecordType{
@@ -35,14 +40,18 @@ func searchRecords(ctx context.Context, tx *database.Tx, filter reportingapi.Lis
 			readableTypes = append(readableTypes, string(recordType))
 		}
 	}
-	rows, err := db.New(tx).Search(ctx, db.SearchParams{
+	search := db.SearchParams{
 		CompanyID: tx.Actor.CompanyID,
 		SiteIds:   siteIDs,
 		Types:     readableTypes,
 		Text:      strings.TrimSpace(filter.Q),
 		Pattern:   optional.Get(paging.BuildSearchPattern(&filter.Q)),
 		RowLimit:  searchRowsByType,
-	})
+	}
+	if utf8.RuneCountInString(search.Text) >= minCodeSearchLength {
+		search.CodePattern = &search.Pattern
+	}
+	rows, err := db.New(tx).Search(ctx, search)
 	results := make([]reportingapi.SearchResult, len(rows))
 	for index, row := range rows {
 		results[index] = reportingapi.SearchResult{

@@ -7,6 +7,7 @@ import (
 	"github.com/shopspring/decimal"
 
 	"taktline/server/internal/platform/calendar"
+	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/optional"
 	"taktline/server/internal/reporting/internal/db"
@@ -24,59 +25,62 @@ func openStockValue(ctx context.Context, tx *database.Tx, covered scope, request
 	if err != nil {
 		return openedReport{}, err
 	}
-	queries, atEnd := db.New(tx), buildStockFilter(tx, covered, current.to)
-	sums, err := queries.SumStockByType(ctx, db.SumStockByTypeParams(atEnd))
+	queries, starts, cutoffs := db.New(tx), covered.listDayEnds(current.from.AddDays(-1)), covered.listDayEnds(current.to)
+	items, err := queries.ListStockValues(ctx, db.ListStockValuesParams{
+		CompanyID: tx.Actor.CompanyID, SiteIds: covered.siteIDs, Cutoffs: cutoffs, EarliestTime: getEarliestDayEnd(current.to),
+	})
 	if err != nil {
 		return openedReport{}, err
 	}
-	previous, err := queries.SumStock(ctx, buildStockFilter(tx, covered, current.from.AddDays(-1)))
+	inflow, err := queries.SumNetInflow(ctx, db.SumNetInflowParams{
+		CompanyID: tx.Actor.CompanyID, SiteIds: covered.siteIDs, Starts: starts, Cutoffs: cutoffs,
+		EarliestTime: getEarliestDayEnd(current.from.AddDays(-1)), LatestTime: getEarliestDayEnd(current.to.AddDays(2)),
+	})
 	if err != nil {
 		return openedReport{}, err
 	}
-	workInProgress, err := queries.GetWorkInProgressValue(ctx, db.GetWorkInProgressValueParams{CompanyID: atEnd.CompanyID, SiteIds: atEnd.SiteIds, Cutoffs: atEnd.Cutoffs})
-	if err != nil {
-		return openedReport{}, err
-	}
+	workInProgress, err := queries.GetWorkInProgressValue(ctx, db.GetWorkInProgressValueParams{
+		CompanyID: tx.Actor.CompanyID, SiteIds: covered.siteIDs, Cutoffs: cutoffs,
+	})
+
 	report := reportingapi.Report{
 		Name: reportingapi.ReportNameStockValue, Unit: reportingapi.ReportUnitMoney, From: current.from, To: current.to,
-		PreviousTotal: buildFigure(reportingapi.ReportUnitMoney, previous.Amount, previous.Base), WorkInProgressValue: &workInProgress,
+		WorkInProgressValue: &workInProgress,
 	}
-	report.Points, report.Total = buildStockFigures(sums)
-
+	report.Points, report.Total = sumStockByType(items)
+	report.PreviousTotal = buildFigure(report.Unit, report.Total.Amount.Sub(inflow.Value), report.Total.Base.Sub(inflow.Qty))
 	return openedReport{report, func(offset, limit int32) ([]storedRow, error) {
-		stockRows, err := queries.ListStockRows(ctx, db.ListStockRowsParams{
-			CompanyID: atEnd.CompanyID, SiteIds: atEnd.SiteIds, Cutoffs: atEnd.Cutoffs, EarliestCutoff: atEnd.EarliestCutoff,
-			LastDate: current.to, RowOffset: offset, RowLimit: limit,
-		})
-		rows := make([]storedRow, len(stockRows))
-		for index, row := range stockRows {
-			rows[index] = storedRow(row)
-		}
-		return rows, err
-	}}, nil
+		return cutStockRows(items, int(offset), int(limit)), nil
+	}}, err
 }
 
-// buildStockFilter selects the stock at the end of date.
-func buildStockFilter(tx *database.Tx, covered scope, date calendar.Date) db.SumStockParams {
-	return db.SumStockParams{
-		CompanyID: tx.Actor.CompanyID, SiteIds: covered.siteIDs, Cutoffs: covered.listDayEnds(date),
-		// No timezone ends a day before it has begun in UTC.
-		EarliestCutoff: date.StartIn(time.UTC),
-	}
-}
+// getEarliestDayEnd returns a time before which date ends in no timezone.
+func getEarliestDayEnd(date calendar.Date) time.Time { return date.StartIn(time.UTC) }
 
-// buildStockFigures returns one point per item type, and their total.
-func buildStockFigures(sums []db.SumStockByTypeRow) ([]reportingapi.ReportPoint, reportingapi.ReportFigure) {
-	sumsByType := map[string]db.SumStockByTypeRow{}
-	var value, qty decimal.Decimal
-	for _, sum := range sums {
-		sumsByType[sum.Type] = sum
-		value, qty = value.Add(sum.Amount), qty.Add(sum.Base)
-	}
+// sumStockByType returns one point per item type, and their total.
+func sumStockByType(items []db.ListStockValuesRow) ([]reportingapi.ReportPoint, reportingapi.ReportFigure) {
 	var points []reportingapi.ReportPoint
+	var totalValue, totalQty decimal.Decimal
 	for _, itemType := range stockedItemTypes {
-		sum := sumsByType[itemType]
-		points = append(points, reportingapi.ReportPoint{Key: itemType, Figure: buildFigure(reportingapi.ReportUnitMoney, sum.Amount, sum.Base)})
+		var value, qty decimal.Decimal
+		for _, item := range items {
+			if item.Type == itemType {
+				value, qty = value.Add(item.Value), qty.Add(item.Qty)
+			}
+		}
+		points = append(points, reportingapi.ReportPoint{Key: itemType, Figure: buildFigure(reportingapi.ReportUnitMoney, value, qty)})
+		totalValue, totalQty = totalValue.Add(value), totalQty.Add(qty)
 	}
-	return points, buildFigure(reportingapi.ReportUnitMoney, value, qty)
+	return points, buildFigure(reportingapi.ReportUnitMoney, totalValue, totalQty)
+}
+
+func cutStockRows(items []db.ListStockValuesRow, offset, limit int) []storedRow {
+	var rows []storedRow
+	for _, item := range items[min(offset, len(items)):min(offset+limit, len(items))] {
+		rows = append(rows, storedRow{
+			Key: item.ID.String(), Label: item.Name, Reference: item.Sku, RecordType: string(commonapi.RecordTypeItem), RecordID: item.ID,
+			Amount: item.Value, Base: item.Qty, RowCount: int32(len(items)),
+		})
+	}
+	return rows
 }

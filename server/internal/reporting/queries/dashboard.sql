@@ -63,7 +63,7 @@ SELECT timezone(sites.timezone, logs.at)::date AS date, sum(logs.good_qty)::nume
 FROM operation_logs AS logs
 JOIN sites ON sites.id = logs.site_id
 WHERE logs.company_id = @company_id AND logs.site_id = ANY (@site_ids::uuid[])
-  AND logs.is_final AND logs.reversed_at IS NULL AND logs.at >= @since
+  AND logs.is_final AND logs.good_qty > 0 AND logs.reversed_at IS NULL AND logs.at >= @since
 GROUP BY 1;
 
 -- name: GetSetupProgress :one

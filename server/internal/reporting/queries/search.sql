@@ -1,4 +1,5 @@
 -- A short pattern matches most rows of a table, so each branch takes only its newest matches, and the exact ones.
+-- Without a code_pattern, documents and lots match only exactly.
 -- name: Search :many
 WITH documents (record_type, id, company_id, site_id, number, title) AS NOT MATERIALIZED (
     SELECT 'quote', id, company_id, site_id, number, (SELECT name FROM partners WHERE partners.id = customer_id) FROM quotes
@@ -13,27 +14,27 @@ WITH documents (record_type, id, company_id, site_id, number, title) AS NOT MATE
 ), document_ids AS (
     SELECT id FROM documents WHERE documents.company_id = @company_id::uuid AND site_id = ANY (@site_ids::uuid[]) AND number = upper(@text::text)
     UNION
-    (SELECT id FROM quotes WHERE site_id = ANY (@site_ids::uuid[]) AND search_text LIKE lower(@pattern::text)
+    (SELECT id FROM quotes WHERE site_id = ANY (@site_ids::uuid[]) AND search_text LIKE lower(sqlc.narg(code_pattern)::text)
      ORDER BY id DESC LIMIT @row_limit::integer)
     UNION
-    (SELECT id FROM sales_orders WHERE site_id = ANY (@site_ids::uuid[]) AND search_text LIKE lower(@pattern::text)
+    (SELECT id FROM sales_orders WHERE site_id = ANY (@site_ids::uuid[]) AND search_text LIKE lower(sqlc.narg(code_pattern)::text)
      ORDER BY id DESC LIMIT @row_limit::integer)
     UNION
-    (SELECT id FROM purchase_orders WHERE site_id = ANY (@site_ids::uuid[]) AND number LIKE upper(@pattern::text)
+    (SELECT id FROM purchase_orders WHERE site_id = ANY (@site_ids::uuid[]) AND number LIKE upper(sqlc.narg(code_pattern)::text)
      ORDER BY id DESC LIMIT @row_limit::integer)
     UNION
-    (SELECT id FROM work_orders WHERE site_id = ANY (@site_ids::uuid[]) AND number LIKE upper(@pattern::text)
+    (SELECT id FROM work_orders WHERE site_id = ANY (@site_ids::uuid[]) AND number LIKE upper(sqlc.narg(code_pattern)::text)
      ORDER BY id DESC LIMIT @row_limit::integer)
     UNION
     (SELECT id FROM invoices
-     WHERE site_id = ANY (@site_ids::uuid[]) AND search_text LIKE lower(@pattern::text) AND number LIKE upper(@pattern::text)
+     WHERE site_id = ANY (@site_ids::uuid[]) AND search_text LIKE lower(sqlc.narg(code_pattern)::text) AND number LIKE upper(sqlc.narg(code_pattern)::text)
      ORDER BY id DESC LIMIT @row_limit::integer)
 ), lots AS (
     (SELECT item_id, lot FROM stock_lots
      WHERE stock_lots.company_id = @company_id::uuid AND site_id = ANY (@site_ids::uuid[]) AND lower(lot) = lower(@text::text)
      LIMIT @row_limit::integer)
     UNION
-    (SELECT item_id, lot FROM stock_lots WHERE site_id = ANY (@site_ids::uuid[]) AND search_text LIKE lower(@pattern::text)
+    (SELECT item_id, lot FROM stock_lots WHERE site_id = ANY (@site_ids::uuid[]) AND search_text LIKE lower(sqlc.narg(code_pattern)::text)
      ORDER BY id DESC LIMIT @row_limit::integer)
 ), matches (record_type, record_id, title, reference, lot) AS (
     (SELECT 'item', id, name, sku, '' FROM items

@@ -1,27 +1,32 @@
--- name: SumStockByType :many
-SELECT items.type, sum(changes.value)::numeric AS amount, sum(changes.qty)::numeric AS base
-FROM list_stock_changes(@company_id, @site_ids::uuid[], @cutoffs::timestamptz[], @earliest_cutoff::timestamptz) AS changes (item_id, qty, value)
-JOIN items ON items.id = changes.item_id AND items.company_id = @company_id
-GROUP BY items.type;
+-- @cutoffs and @starts are parallel to @site_ids. @earliest_time and @latest_time bound them, for the index.
 
--- name: SumStock :one
-SELECT coalesce(sum(value), 0)::numeric AS amount, coalesce(sum(qty), 0)::numeric AS base
-FROM list_stock_changes(@company_id, @site_ids::uuid[], @cutoffs::timestamptz[], @earliest_cutoff::timestamptz) AS changes (item_id, qty, value);
-
--- ListStockRows returns the columns of ListReportRows.
--- name: ListStockRows :many
-WITH page AS (
-    SELECT item_id, sum(value) AS amount, sum(qty) AS base, count(*) OVER () AS row_count
-    FROM list_stock_changes(@company_id, @site_ids::uuid[], @cutoffs::timestamptz[], @earliest_cutoff::timestamptz) AS changes (item_id, qty, value)
-    GROUP BY item_id
-    HAVING sum(qty) <> 0 OR sum(value) <> 0
-    ORDER BY amount DESC, item_id DESC
-    OFFSET @row_offset::integer LIMIT @row_limit::integer
+-- ListStockValues returns each item's stock before the cutoffs: today's stock, less the moves since.
+-- name: ListStockValues :many
+WITH cutoffs AS (
+    SELECT unnest(@site_ids::uuid[]) AS site_id, unnest(@cutoffs::timestamptz[]) AS cutoff
+), changes (item_id, qty, value) AS (
+    SELECT item_id, qty, value FROM stock_totals WHERE site_id = ANY (@site_ids::uuid[])
+    UNION ALL
+    SELECT item_id, CASE WHEN site_id = from_site_id THEN qty ELSE -qty END, CASE WHEN site_id = from_site_id THEN value ELSE -value END
+    FROM stock_moves JOIN cutoffs ON site_id IN (from_site_id, to_site_id) AND at >= cutoff
+    WHERE stock_moves.company_id = @company_id AND at >= @earliest_time AND from_site_id IS DISTINCT FROM to_site_id
+), totals AS (
+    SELECT item_id, sum(qty) AS qty, sum(value) AS value FROM changes GROUP BY item_id
 )
-SELECT items.id::text AS key, @last_date::date AS date, items.name AS label, items.sku AS reference, 'item'::text AS record_type,
-       items.id AS record_id, page.amount::numeric AS amount, page.base::numeric AS base, page.row_count::integer AS row_count
-FROM page JOIN items ON items.id = page.item_id
-ORDER BY page.amount DESC, items.id DESC;
+SELECT items.id, items.name, items.sku, items.type, totals.qty::numeric AS qty, totals.value::numeric AS value
+FROM totals JOIN items ON items.id = totals.item_id AND items.company_id = @company_id
+WHERE totals.qty <> 0 OR totals.value <> 0
+ORDER BY totals.value DESC, items.id DESC;
+
+-- SumNetInflow returns what entered the sites, less what left them, from the starts to the cutoffs.
+-- name: SumNetInflow :one
+WITH periods AS (
+    SELECT unnest(@site_ids::uuid[]) AS site_id, unnest(@starts::timestamptz[]) AS start, unnest(@cutoffs::timestamptz[]) AS cutoff
+)
+SELECT coalesce(sum(CASE WHEN site_id = to_site_id THEN qty ELSE -qty END), 0)::numeric AS qty,
+       coalesce(sum(CASE WHEN site_id = to_site_id THEN value ELSE -value END), 0)::numeric AS value
+FROM stock_moves JOIN periods ON site_id IN (from_site_id, to_site_id) AND at >= start AND at < cutoff
+WHERE stock_moves.company_id = @company_id AND at >= @earliest_time AND at < @latest_time AND from_site_id IS DISTINCT FROM to_site_id;
 
 -- Work in progress is the material issued to orders that had not ended, less what their output had taken.
 -- name: GetWorkInProgressValue :one
