@@ -158,5 +158,5 @@ RETURNS numeric LANGUAGE sql STABLE AS $$
     FROM sales_orders AS orders
     JOIN sales_order_lines AS lines ON lines.sales_order_id = orders.id
     WHERE orders.company_id = order_company_id AND orders.site_id = ANY (site_ids)
-      AND orders.status IN ('confirmed', 'partially_shipped')
+      AND orders.status IN ('confirmed', 'partially_shipped') AND lines.company_id = order_company_id AND lines.qty_open > 0
 $$;

@@ -1,5 +1,7 @@
 -- The stock value at a date is today's value less the moves since.
 CREATE INDEX stock_moves_time_index ON stock_moves (company_id, at);
+-- The dashboard reads the open lines without the closed history.
+CREATE INDEX sales_order_lines_open_index ON sales_order_lines (company_id, promised_date) WHERE qty_open > 0;
 
 -- list_low_stock returns the items whose stock outside quarantine is below the reorder point at any of the sites.
 CREATE FUNCTION list_low_stock(item_company_id uuid, site_ids uuid[])

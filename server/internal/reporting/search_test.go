@@ -1,6 +1,7 @@
 package reporting_test
 
 import (
+	"strconv"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -33,4 +34,22 @@ func TestSearch_FindsAnOrderOnlyForItsReadersAtItsSite(t *testing.T) {
 	assert.Equal(t, []string{"sales_order " + order.Number}, listMatches(company.CreateUser("Sales"), "so-2027"))
 	assert.Empty(t, listMatches(company.CreateUser("Operator"), "so-2027"))
 	assert.Empty(t, listMatches(company.CreateUser("Sales", company.CreateSite("Second").ID), "so-2027"))
+}
+
+func TestSearch_TwoCharacters_MatchNoPartOfANumber(t *testing.T) {
+	company := apptest.NewCompany(t)
+	createOrder(company, company.CreateItem("A").ID, "1")
+
+	assert.Empty(t, listMatches(company.Client, "27"))
+}
+
+func TestSearch_MoreMatchesThanTheLimit_KeepsAnOlderExactLot(t *testing.T) {
+	company := apptest.NewCompany(t)
+	item := company.CreateItem("A")
+	company.AddStock(item.ID, "1", json{"lot": "LOT"})
+	for index := range 10 {
+		company.AddStock(item.ID, "1", json{"lot": "LOT-" + strconv.Itoa(index)})
+	}
+
+	assert.Equal(t, "item LOT", listMatches(company.Client, "lot")[0])
 }

@@ -12,15 +12,15 @@ WITH site_days AS (
     FROM sales_orders AS orders JOIN site_days USING (site_id) JOIN partners ON partners.id = orders.customer_id
     JOIN sales_order_lines AS lines ON lines.sales_order_id = orders.id
     WHERE 'late_sales_order' = ANY (@kinds::text[]) AND orders.status IN ('confirmed', 'partially_shipped')
-      AND lines.qty_open > 0 AND lines.promised_date < today
+      AND lines.company_id = @company_id AND lines.qty_open > 0 AND lines.promised_date < today
     GROUP BY orders.id, orders.number, partners.name
     UNION ALL
     SELECT 'material_shortage', 'work_order', orders.id, items.name, orders.number, 0, count(*), 0
     FROM work_orders AS orders JOIN site_days USING (site_id) JOIN items ON items.id = orders.item_id
     JOIN work_order_components AS components ON components.wo_id = orders.id
-    JOIN items AS materials ON materials.id = components.item_id AND materials.type <> 'service'
     LEFT JOIN stock_totals AS totals ON totals.item_id = components.item_id AND totals.site_id = orders.site_id
     WHERE 'material_shortage' = ANY (@kinds::text[]) AND orders.is_open AND orders.start_date <= today
+      AND components.item_id NOT IN (SELECT id FROM items WHERE items.company_id = @company_id AND type = 'service')
       AND components.required_qty - components.issued_qty > coalesce(totals.qty - totals.quarantine_qty - totals.reserved_qty, 0)
     GROUP BY orders.id, orders.number, items.name
     UNION ALL
