@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useSite } from '@/hooks/use-session';
 
+import { useAllRows } from './all-pages';
 import type { ListInvoicesData, ListPaymentsData } from './generated';
 import {
   getCreditNoteOptions,
@@ -9,7 +10,6 @@ import {
   getPaymentOptions,
   listCreditNotesInfiniteOptions,
   listInvoicesInfiniteOptions,
-  listInvoicesOptions,
   listOrderMarginsInfiniteOptions,
   listPaymentsInfiniteOptions,
   listUninvoicedOrdersInfiniteOptions,
@@ -24,10 +24,11 @@ export function useInvoices(filter: InvoiceFilter) {
   return usePagedQuery(listInvoicesInfiniteOptions({ query: { site_id: useSite().id, ...filter } }));
 }
 
-/** Returns the invoices that a payment of a customer can settle. It is idle until there is a customer. */
+/** Loads every invoice that a payment of a customer can settle. It is idle until there is a customer. */
 export function useUnpaidInvoices(siteId: string, customerId: string | undefined) {
-  const query = { site_id: siteId, customer_id: customerId, status: 'unpaid', limit: MAX_PAGE_SIZE } as const;
-  return useQuery({ ...listInvoicesOptions({ query }), enabled: customerId !== undefined });
+  const filter = { site_id: siteId, customer_id: customerId, status: 'unpaid', limit: MAX_PAGE_SIZE } as const;
+  const query = usePagedQuery({ ...listInvoicesInfiniteOptions({ query: filter }), enabled: customerId !== undefined });
+  return { query, invoices: useAllRows(query) };
 }
 
 export const useInvoice = (id: string) => useQuery(getInvoiceOptions({ path: { id } }));

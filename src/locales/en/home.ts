@@ -74,7 +74,7 @@ export const home = {
     payments: { label: 'Payments', unit: '' },
     credit_notes: { label: 'Credit notes', unit: '' },
   },
-  undecided: 'Open',
+  nonConformanceOpen: 'Open',
   units: 'units',
   tabs: { Home: 'Home', Work: 'Work', Scan: 'Scan', Tasks: 'Tasks', More: 'More' },
 } as const;

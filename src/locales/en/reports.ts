@@ -31,7 +31,7 @@ export const reports = {
   notGiven: 'Not given',
   onHand: '{{qty}} on hand',
   onTime: 'On time',
-  periods: { month: 'This month', quarter: '3 months', year: '12 months', custom: 'Other' },
+  periods: { month: 'This month', quarter: '3 months', year: '12 months', custom: 'Custom' },
   points: '{{value}} points',
   previousPeriod: 'Previous period {{value}}',
   rows: 'Behind this figure',

@@ -57,6 +57,7 @@ function CreditNoteEditor({ invoice }: { invoice: Invoice }) {
     <FormScreen
       title={t('finance.creditNotes.one')}
       form={form}
+      draftKey={`credit-note.${invoice.id}`}
       footer={
         <TotalFooter label={t('finance.creditNotes.netTotal')} value={formatMoney(total)}>
           <Button label={t('finance.creditNotes.issue')} disabled={!hasEntry} isPending={isPending} onPress={submit} />

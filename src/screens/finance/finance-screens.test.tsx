@@ -85,6 +85,17 @@ test('a failed payment shows the error and keeps the amount', async () => {
   expect(screen.getByLabelText('Amount received')).toHaveDisplayValue('60');
 });
 
+test('a payment can settle an invoice beyond the first page of unpaid invoices', async () => {
+  const newer = { ...invoice, id: randomUUID(), number: 'INV-2027-0002' };
+  app.server.setFixture('GET /invoices', ({ query }) =>
+    query.cursor ? { data: [invoice], next_cursor: null } : { data: [newer], next_cursor: 'next' },
+  );
+
+  await app.open('PaymentEditor', { invoiceId: invoice.id });
+
+  expect(await screen.findByRole('checkbox', { name: /INV-2027-0001/ })).toBeChecked();
+});
+
 describe('a payment with 50 of credit', () => {
   const refund: Refund = {
     id: randomUUID(),

@@ -73,8 +73,8 @@ function PaymentEditor({ customer: initialCustomer, invoice }: { customer: Refer
   const { control } = form;
   const [customer, amount] = useWatch({ control, name: ['customer', 'amount'] });
   const { value: selectedIds, onChange: setSelectedIds } = useController({ control, name: 'invoice_ids' }).field;
-  const unpaid = useUnpaidInvoices(siteId, customer?.id);
-  const { shares, credit } = spreadPayment(amount, unpaid.data?.data ?? [], selectedIds);
+  const { query, invoices } = useUnpaidInvoices(siteId, customer?.id);
+  const { shares, credit } = spreadPayment(amount, invoices ?? [], selectedIds);
   const allocations = shares
     .filter((share) => share.amount.gt(0))
     .map((share) => ({ invoice_id: share.invoice.id, amount: share.amount.toFixed() }));
@@ -93,15 +93,16 @@ function PaymentEditor({ customer: initialCustomer, invoice }: { customer: Refer
     <FormScreen
       title={t('finance.payments.record')}
       form={form}
+      draftKey={`payment.${invoice?.id ?? initialCustomer?.id ?? 'new'}`}
       footer={
         <>
-          {unpaid.data && credit.gt(0) && (
+          {invoices && credit.gt(0) && (
             <Notice tone="cyan" message={t('finance.payments.staysAsCredit', { amount: formatMoney(credit) })} />
           )}
           <Button
             icon="check"
             label={t('finance.payments.record')}
-            disabled={customer !== null && !unpaid.data}
+            disabled={customer !== null && !invoices}
             isPending={isPending}
             onPress={submit}
           />
@@ -136,9 +137,9 @@ function PaymentEditor({ customer: initialCustomer, invoice }: { customer: Refer
           autoCorrect={false}
         />
       </Card>
-      {customer && unpaid.data && <ShareList shares={shares} onChange={setSelectedIds} />}
-      {customer && unpaid.isPending && <LoadingState />}
-      {unpaid.isLoadingError && <ErrorState error={unpaid.error} onRetry={() => void unpaid.refetch()} />}
+      {customer && invoices && <ShareList shares={shares} onChange={setSelectedIds} />}
+      {customer && !invoices && !query.isError && <LoadingState />}
+      {!invoices && query.isError && <ErrorState error={query.error} onRetry={() => void query.refetch()} />}
     </FormScreen>
   );
 }

@@ -51,7 +51,7 @@ function describeUrgency({ kind, day_count: count, qty }: AttentionEntry, t: TFu
     case 'material_shortage':
       return { label: t('home.partsShort', { count: Number(qty) }), tone: 'amber' };
     case 'non_conformance':
-      return { label: t('home.undecided'), tone: 'violet' };
+      return { label: t('home.nonConformanceOpen'), tone: 'violet' };
     case 'overdue_maintenance':
       return { label: t('home.daysOverdue', { count }), tone: 'red' };
     default:

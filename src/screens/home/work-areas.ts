@@ -1,3 +1,5 @@
+import sortBy from 'lodash/sortBy';
+
 import type { IconName } from '@/components/ui';
 import type { Tone } from '@/constants/colors';
 import { RECORD_ICONS } from '@/constants/icons';
@@ -22,13 +24,16 @@ export interface WorkTile {
 interface WorkArea {
   name: keyof typeof en.home.areas;
   tone: Tone;
+  /** A role with any of these works in the area, and does not just read it. */
+  writePermissions: Permission[];
   tiles: WorkTile[];
 }
 
-export const WORK_AREAS: WorkArea[] = [
+const WORK_AREAS: WorkArea[] = [
   {
     name: 'sell',
     tone: 'blue',
+    writePermissions: ['quote.write', 'so.write'],
     tiles: [
       { name: 'open_quotes', icon: 'file-document-edit', permission: 'quote.read', link: ['Quotes'] },
       { name: 'open_sales_orders', icon: 'cart', permission: 'so.read', link: ['SalesOrders'] },
@@ -38,6 +43,7 @@ export const WORK_AREAS: WorkArea[] = [
   {
     name: 'plan',
     tone: 'violet',
+    writePermissions: ['mrp.write', 'bom.write'],
     tiles: [
       { name: 'open_suggestions', icon: 'lightbulb-on', permission: 'mrp.read', link: ['Mrp'] },
       { name: 'overloaded_days', icon: 'calendar-clock', permission: 'wo.write', link: ['Schedule'], isAlarm: true },
@@ -47,6 +53,7 @@ export const WORK_AREAS: WorkArea[] = [
   {
     name: 'buy',
     tone: 'cyan',
+    writePermissions: ['po.write'],
     tiles: [
       { name: 'open_purchase_orders', icon: 'clipboard-text', permission: 'po.read', link: ['PurchaseOrders'] },
       { name: 'suppliers', icon: 'store', permission: 'po.write', link: ['Partners', { kind: 'supplier' }] },
@@ -55,6 +62,7 @@ export const WORK_AREAS: WorkArea[] = [
   {
     name: 'make',
     tone: 'amber',
+    writePermissions: ['wo.write', 'wo.complete', 'maintenance.write'],
     tiles: [
       { name: 'late_work_orders', icon: 'hammer-wrench', permission: 'wo.read', link: ['WorkOrders'], isAlarm: true },
       { name: 'running_operations', icon: 'factory', permission: 'wo.complete', link: ['ShopFloor'] },
@@ -70,6 +78,7 @@ export const WORK_AREAS: WorkArea[] = [
   {
     name: 'store',
     tone: 'green',
+    writePermissions: ['stock.write', 'receipt.write', 'shipment.write'],
     tiles: [
       { name: 'low_stock_items', icon: 'archive', permission: 'stock.read', link: ['Stock'] },
       { name: 'due_receipts', icon: 'inbox-arrow-down', permission: 'receipt.write', link: ['ReceiveList'] },
@@ -79,6 +88,7 @@ export const WORK_AREAS: WorkArea[] = [
   {
     name: 'check',
     tone: 'slate',
+    writePermissions: ['quality.write'],
     tiles: [
       { name: 'pending_inspections', icon: 'clipboard-search', permission: 'quality.read', link: ['Inspections'] },
       { name: 'open_non_conformances', icon: 'alert-decagram', permission: 'quality.read', link: ['NonConformances'] },
@@ -87,6 +97,7 @@ export const WORK_AREAS: WorkArea[] = [
   {
     name: 'bill',
     tone: 'blue',
+    writePermissions: ['invoice.write'],
     tiles: [
       {
         name: 'overdue_invoices',
@@ -100,3 +111,12 @@ export const WORK_AREAS: WorkArea[] = [
     ],
   },
 ];
+
+/** Returns the areas and tiles that a role can open. Those in which it works come first. */
+export function listWorkAreas(can: (permission: Permission) => boolean): WorkArea[] {
+  const areas = WORK_AREAS.map((area) => ({ ...area, tiles: area.tiles.filter(({ permission }) => can(permission)) }));
+  return sortBy(
+    areas.filter(({ tiles }) => tiles.length > 0),
+    ({ writePermissions }) => !writePermissions.some(can),
+  );
+}

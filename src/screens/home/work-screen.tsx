@@ -14,7 +14,7 @@ import { formatNumber } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useWorkCounts } from '@/services/reports';
 
-import { WORK_AREAS, type WorkTile } from './work-areas';
+import { listWorkAreas, type WorkTile } from './work-areas';
 
 /** Fits the longest word of a label. With larger text, a row wraps instead of breaking the word. */
 const MIN_TILE_WIDTH = 102;
@@ -22,14 +22,10 @@ const MIN_TILE_WIDTH = 102;
 export function WorkScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const can = useCan();
   const { data, dataUpdatedAt, error, refetch } = useWorkCounts();
   const counts: Partial<Record<WorkTile['name'], number>> = data ?? {};
   const refreshControl = useRefreshControl(refetch);
-  const areas = WORK_AREAS.map((area) => ({
-    ...area,
-    tiles: area.tiles.filter(({ permission }) => can(permission)),
-  })).filter(({ tiles }) => tiles.length > 0);
+  const areas = listWorkAreas(useCan());
 
   return (
     <Screen

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Footer, ScrollContent } from '@/components/screen';
 import { LoadingState, StateView } from '@/components/state-view';
-import { Button, Counter, CounterRow, Notice, ProgressBar, SummaryCard, Text } from '@/components/ui';
+import { Button, ProgressBar, Text } from '@/components/ui';
 import { useSite } from '@/hooks/use-session';
-import { formatNumber, formatPercent, formatQty, joinParts } from '@/lib/format';
+import { formatNumber, formatPercent } from '@/lib/format';
 import type { LocalFile } from '@/platform/files';
 import { usePlatform } from '@/platform/services';
 import type { ImportReport, ImportType } from '@/services/generated';
@@ -16,12 +16,7 @@ import { showErrorToast, useCommand } from '@/services/use-command';
 import { ColumnMapping } from './column-mapping';
 import { ImportOptions } from './import-options';
 import { ImportProblems } from './import-problems';
-
-const COUNTERS = [
-  { name: 'created', tone: 'green' },
-  { name: 'updated', tone: 'blue' },
-  { name: 'unchanged', tone: 'slate' },
-] as const;
+import { ImportSummary } from './import-summary';
 
 interface ImportReviewProps {
   type: ImportType;
@@ -63,7 +58,7 @@ export function ImportReview({ type, file, onChooseFile, onImported }: ImportRev
       <ScrollContent pointerEvents={importer.isPending ? 'none' : 'auto'}>
         {report ? (
           <>
-            <Summary fileName={file.name} report={report} />
+            <ImportSummary fileName={file.name} report={report} />
             <ImportOptions
               report={report}
               query={request.query}
@@ -80,7 +75,7 @@ export function ImportReview({ type, file, onChooseFile, onImported }: ImportRev
         )}
       </ScrollContent>
       <Footer>
-        {importer.isPending && <Progress fraction={progress} />}
+        {importer.isPending && <UploadProgress fraction={progress} />}
         {check.isFetching || changeCount > 0 ? (
           <Button
             icon="database-import"
@@ -100,45 +95,7 @@ export function ImportReview({ type, file, onChooseFile, onImported }: ImportRev
   );
 }
 
-function Summary({ fileName, report }: { fileName: string; report: ImportReport }) {
-  const { t } = useTranslation();
-  const { row_count, qty_total, merged_count, skipped_count, error_count } = report;
-  const subtitle = joinParts(
-    t('imports.rows', { count: row_count, total: formatNumber(row_count) }),
-    merged_count > 0 && t('imports.merged', { total: formatNumber(merged_count) }),
-    skipped_count > 0 && t('imports.skipped', { total: formatNumber(skipped_count) }),
-    qty_total && error_count === 0 && t('imports.qtyTotal', { qty: formatQty(qty_total) }),
-  );
-  return (
-    <SummaryCard icon="file-table" overline={t('imports.preview')} title={fileName} subtitle={subtitle}>
-      {error_count > 0 ? (
-        <Notice
-          tone="red"
-          message={t('imports.problemCount', { count: error_count, total: formatNumber(error_count) })}
-        />
-      ) : (
-        <CounterRow>
-          {COUNTERS.map(({ name, tone }) => {
-            const count = report[`${name}_count`];
-            return (
-              <Counter
-                key={name}
-                label={t(`imports.counts.${name}`)}
-                value={formatNumber(count)}
-                tone={count > 0 ? tone : 'slate'}
-              />
-            );
-          })}
-        </CounterRow>
-      )}
-      {error_count + report.created_count + report.updated_count === 0 && (
-        <Notice tone="green" message={t('imports.nothingToChange')} />
-      )}
-    </SummaryCard>
-  );
-}
-
-function Progress({ fraction }: { fraction: number }) {
+function UploadProgress({ fraction }: { fraction: number }) {
   const { t } = useTranslation();
   return (
     <>

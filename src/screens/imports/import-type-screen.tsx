@@ -39,16 +39,16 @@ export function ImportTypeScreen({ type }: { type: ImportType }) {
 
   return (
     <Screen title={t(`imports.types.${type}`)}>
-      {result && <Finished type={type} report={result} />}
+      {result && <ImportResult type={type} report={result} />}
       {!result && file && (
         <ImportReview key={file.uri} type={type} file={file} onChooseFile={chooseFile} onImported={setResult} />
       )}
-      {!file && <Start type={type} onChooseFile={chooseFile} />}
+      {!file && <ImportStart type={type} onChooseFile={chooseFile} />}
     </Screen>
   );
 }
 
-function Start({ type, onChooseFile }: { type: ImportType; onChooseFile: () => void }) {
+function ImportStart({ type, onChooseFile }: { type: ImportType; onChooseFile: () => void }) {
   const { t } = useTranslation();
   const site = useSite();
   const can = useCan();
@@ -120,7 +120,7 @@ function DownloadRow({ fileName, download, ...row }: DownloadRowProps) {
   );
 }
 
-function Finished({ type, report }: { type: ImportType; report: ImportReport }) {
+function ImportResult({ type, report }: { type: ImportType; report: ImportReport }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { read, route } = IMPORT_TYPES[type];

@@ -25,10 +25,21 @@ const translateKey = (key: string, fallback: string): string => i18next.t(key, {
 const formatIdentifier = (identifier: string): string =>
   upperFirst(identifier.replace(/_ids?$/, '').replaceAll('_', ' '));
 
+export const ACTION_APPEARANCES = {
+  create: { icon: 'plus', tone: 'green' },
+  update: { icon: 'pencil', tone: 'blue' },
+  delete: { icon: 'delete', tone: 'red' },
+} as const;
+
+export const describeRecord = (entry: AuditEntry): string =>
+  entry.record_label || t(`common.recordTypes.${entry.record_type}`);
+
+export const describeAuthor = (entry: AuditEntry): string => entry.user_name ?? t('admin.audit.system');
+
 /** Returns "Quote changed" for a record, or "Line changed: Hex bolt" for a part of one. */
 export function describeAction(entry: AuditEntry): string {
   if (!entry.is_part)
-    return t(`admin.audit.actions.${entry.action}`, { record: t(`admin.audit.records.${entry.record_type}`) });
+    return t(`admin.audit.actions.${entry.action}`, { record: t(`common.recordTypes.${entry.record_type}`) });
   const part = translateKey(`admin.audit.parts.${entry.table}`, t('admin.audit.line'));
   const action = t(`admin.audit.partActions.${entry.action}`, { part });
   return entry.part_label ? `${action}: ${entry.part_label}` : action;

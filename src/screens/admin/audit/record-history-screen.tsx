@@ -20,7 +20,7 @@ export function RecordHistoryScreen() {
         query={query}
         header={
           label ? (
-            <SummaryCard icon={RECORD_ICONS[refType]} overline={t(`admin.audit.records.${refType}`)} title={label} />
+            <SummaryCard icon={RECORD_ICONS[refType]} overline={t(`common.recordTypes.${refType}`)} title={label} />
           ) : null
         }
         empty={{ icon: 'history', message: t('admin.audit.emptyMessage') }}

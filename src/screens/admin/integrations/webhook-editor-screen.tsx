@@ -58,6 +58,7 @@ function WebhookEditor({
     <FormScreen
       title={t(id ? 'admin.webhooks.edit' : 'admin.webhooks.new')}
       form={form}
+      draftKey={`webhook.${id ?? 'new'}`}
       storedValues={storedValues}
       footer={<Button icon="check" label={t('common.save')} isPending={isPending} onPress={submit} />}
     >

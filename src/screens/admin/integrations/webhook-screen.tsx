@@ -1,29 +1,19 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionMenu } from '@/components/action-menu';
 import { RecordLoader } from '@/components/record-detail';
 import { RecordList } from '@/components/record-list';
 import { Footer, Screen } from '@/components/screen';
-import { Button, Column, IconButton, ListRow, Row, RowGroup, Section, Sheet, SummaryCard, Text } from '@/components/ui';
+import { Button, Column, IconButton, ListRow, Row, RowGroup, Section, SummaryCard, Text } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
-import { useDeletion } from '@/hooks/use-deletion';
-import { useHistoryAction } from '@/hooks/use-history-action';
 import { formatDateTime, joinParts } from '@/lib/format';
 import { getHost } from '@/lib/urls';
-import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
-import {
-  deleteWebhook,
-  getWebhookSecret,
-  redeliverWebhookDelivery,
-  testWebhook,
-  type WebhookDelivery,
-} from '@/services/generated';
+import { useRouteParams } from '@/navigation/hooks';
+import { redeliverWebhookDelivery, testWebhook, type WebhookDelivery } from '@/services/generated';
 import { zEventName } from '@/services/generated/zod.gen';
 import { useWebhook, useWebhookDeliveries } from '@/services/integrations';
 import { useCommand } from '@/services/use-command';
 
-import { SecretCard } from './secret-card';
+import { WebhookActions } from './webhook-actions';
 import { WebhookPill } from './webhook-pill';
 
 const DELIVERY_APPEARANCES = {
@@ -108,38 +98,5 @@ function DeliveryCard({ delivery, onRedeliver }: { delivery: WebhookDelivery; on
         </Column>
       )}
     </RowGroup>
-  );
-}
-
-function WebhookActions({ id }: { id: string }) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const [secret, setSecret] = useState<string>();
-  // A command rather than a query, so that the secret stays out of the stored cache.
-  const secretRequest = useCommand(() => getWebhookSecret({ path: { id } }), {
-    onSuccess: (result) => setSecret(result.secret),
-  });
-  const history = useHistoryAction('webhook', id);
-  const deletion = useDeletion(() => deleteWebhook({ path: { id } }), {
-    title: t('admin.webhooks.deleteTitle'),
-    message: t('admin.webhooks.deleteMessage'),
-  });
-  return (
-    <>
-      <IconButton
-        icon="pencil"
-        label={t('admin.webhooks.edit')}
-        onPress={() => navigation.navigate('WebhookEditor', { id })}
-      />
-      <ActionMenu
-        actions={[{ icon: 'key', label: t('admin.webhooks.secret'), onPress: secretRequest.run }, history, deletion]}
-      />
-      {secret ? (
-        <Sheet title={t('admin.webhooks.secret')} onClose={() => setSecret(undefined)}>
-          <Text color="textSecondary">{t('admin.webhooks.secretHint')}</Text>
-          <SecretCard secret={secret} />
-        </Sheet>
-      ) : null}
-    </>
   );
 }

@@ -41,7 +41,7 @@ export function DocumentNumbersScreen() {
                 key={sequence.prefix}
                 icon={RECORD_ICONS[RECORD_TYPES[sequence.prefix]]}
                 tone={sequence.is_editable ? 'blue' : 'slate'}
-                title={t(`admin.audit.records.${RECORD_TYPES[sequence.prefix]}`)}
+                title={t(`common.recordTypes.${RECORD_TYPES[sequence.prefix]}`)}
                 subtitle={t('admin.settings.nextNumber', { number: sequence.next_number })}
                 trailing={
                   !sequence.is_editable && <Pill tone="slate" icon="lock" label={t('admin.settings.numberLocked')} />
@@ -71,7 +71,7 @@ function SequenceSheet({
   });
   const { submit, isPending } = useSubmit(form, (body) => updateNumberSequence({ path: { prefix }, body }), onClose);
   return (
-    <Sheet title={t(`admin.audit.records.${RECORD_TYPES[prefix]}`)} onClose={onClose}>
+    <Sheet title={t(`common.recordTypes.${RECORD_TYPES[prefix]}`)} onClose={onClose}>
       <FormTextField
         selectTextOnFocus
         control={form.control}

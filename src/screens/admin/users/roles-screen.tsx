@@ -4,6 +4,7 @@ import { RecordList } from '@/components/record-list';
 import { Screen } from '@/components/screen';
 import { IconButton, ListRow, Pill, RowGroup } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
+import { useSearch } from '@/hooks/use-search';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useRoles } from '@/services/users';
 
@@ -12,7 +13,8 @@ import { describePermissions } from './permissions';
 export function RolesScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const query = useRoles();
+  const search = useSearch();
+  const query = useRoles(search.query);
   const openEditor = (id?: string) => navigation.navigate('RoleEditor', { id });
   return (
     <Screen
@@ -21,6 +23,7 @@ export function RolesScreen() {
     >
       <RecordList
         query={query}
+        search={search}
         renderRow={(role) => (
           <RowGroup>
             <ListRow

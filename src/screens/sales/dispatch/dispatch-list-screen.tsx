@@ -32,15 +32,15 @@ export function DispatchListScreen() {
   return (
     <Screen title={t('sales.dispatch.title')}>
       {tab === 'dispatched' ? (
-        <Shipments header={header} search={search} />
+        <ShipmentList header={header} search={search} />
       ) : (
-        <Orders status={tab} header={header} search={search} />
+        <OrderList status={tab} header={header} search={search} />
       )}
     </Screen>
   );
 }
 
-function Orders({ status, header, search }: ListProps & { status: 'open' | 'ready' }) {
+function OrderList({ status, header, search }: ListProps & { status: 'open' | 'ready' }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canDispatch = useCan()('shipment.write');
@@ -70,7 +70,7 @@ function Orders({ status, header, search }: ListProps & { status: 'open' | 'read
   );
 }
 
-function Shipments({ header, search }: ListProps) {
+function ShipmentList({ header, search }: ListProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
