@@ -16,7 +16,7 @@ export const partners = {
   both: 'Both',
   contacts: 'Contacts',
   contactName: 'Contact name',
-  role: 'Role',
+  role: 'Job title',
   email: 'Email',
   phone: 'Phone',
   addContact: 'Add contact',

@@ -37,7 +37,7 @@ export function FinanceScreen() {
     <>
       <CustomerFilterNotice customerId={customerId} />
       {Big(summary.open_amount).gt(0) && (
-        <AgingCard summary={summary} selectedBucket={view} onPress={() => setIsFilterOpen(true)} />
+        <AgingCard summary={summary} onPress={() => setIsFilterOpen(true)} />
       )}
       {view === 'unpaid' ? (
         <PendingWork summary={summary} customerId={customerId} />

@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { PrintShareButtons } from '@/components/files/print-share-buttons';
 import { RecordDetail } from '@/components/record-detail';
@@ -7,6 +8,7 @@ import { RecordLinks } from '@/components/record-links';
 import { TotalFooter } from '@/components/total-footer';
 import { Button, Column, Notice, ProgressBar, Row, SummaryCard, Text } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
+import { spacing } from '@/constants/metrics';
 import { useRecordLink } from '@/hooks/use-record-link';
 import { formatDate, formatMoney, joinParts } from '@/lib/format';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
@@ -83,7 +85,7 @@ function InvoiceHeader({ invoice }: { invoice: Invoice }) {
       title={invoice.customer_name}
       onPress={linkToPartner(invoice.customer_id)}
     >
-      <Column>
+      <Column style={styles.figures}>
         <Row wrap justify="space-between">
           <Text variant="figure" isNumeric>
             {formatMoney(amount)}
@@ -123,3 +125,5 @@ function CreditNotice({ invoice: { id, customer_name: customer, customer_credit:
     />
   );
 }
+
+const styles = StyleSheet.create({ figures: { paddingHorizontal: spacing.xs } });

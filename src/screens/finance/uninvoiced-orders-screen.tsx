@@ -32,7 +32,7 @@ export function UninvoicedOrdersScreen() {
       <Row>
         {can('so.read') && (
           <Button
-            flex={2}
+            flex={1}
             variant="outlined"
             label={t('finance.uninvoiced.viewOrder')}
             onPress={() => navigation.push('SalesOrder', { id: order.so_id })}
@@ -40,9 +40,8 @@ export function UninvoicedOrdersScreen() {
         )}
         {can('invoice.write') && (
           <Button
-            flex={3}
+            flex={1.25}
             variant="tonal"
-            icon="plus"
             label={t('finance.uninvoiced.create')}
             disabled={creation.isPending}
             onPress={() => creation.run({ id: order.so_id, number: order.so_number })}

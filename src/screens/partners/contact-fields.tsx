@@ -44,16 +44,8 @@ export function ContactFields({ control, getValues }: ContactFieldsProps) {
               onPress={() => removeContact(index)}
             />
           </Row>
-          <Row align="flex-start">
-            <FormTextField flex={1} control={control} name={`contacts.${index}.role`} label={t('partners.role')} />
-            <FormTextField
-              flex={1}
-              control={control}
-              name={`contacts.${index}.phone`}
-              label={t('partners.phone')}
-              inputMode="tel"
-            />
-          </Row>
+          <FormTextField control={control} name={`contacts.${index}.role`} label={t('partners.role')} />
+          <FormTextField control={control} name={`contacts.${index}.phone`} label={t('partners.phone')} inputMode="tel" />
           <FormTextField
             control={control}
             name={`contacts.${index}.email`}
