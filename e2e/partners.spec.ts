@@ -11,6 +11,7 @@ test('an archived partner moves to the archived list', async ({ phone, admin }) 
   await phone.tap('Back');
 
   await phone.expectText('Nothing here yet');
+  await phone.tap('Show filters');
   await phone.tapTab('Archived');
   await phone.expectText('Acme');
 });

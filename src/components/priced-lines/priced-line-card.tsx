@@ -94,7 +94,7 @@ export function PricedLineCard(props: PricedLineCardProps) {
           <FormStepper {...bindField('qty')} label={t('sales.lines.qtyOf', { item: item.name })} />
         </FieldSlot>
         <Row align="flex-start" style={[styles.fields, styles.priceFields]}>
-          <FieldSlot frameWidth={24} digitCount={Math.max(line.price.length, 6)}>
+          <FieldSlot frameWidth={36} digitCount={Math.max(line.price.length, 6)}>
             <FormDecimalField {...bindField('price')} isRightAligned label={t('sales.lines.price')} />
           </FieldSlot>
           {isSale && (

@@ -62,7 +62,7 @@ export const finance = {
     title: 'Orders to invoice',
     count_one: '{{count}} shipped order to invoice',
     count_other: '{{count}} shipped orders to invoice',
-    searchPlaceholder: 'Customer or order number',
+    searchPlaceholder: 'Customer or number',
     emptyTitle: 'Everything is invoiced',
     emptyMessage: 'An order appears here when something on it has shipped.',
     viewOrder: 'View order',

@@ -33,7 +33,11 @@ export function AgingCard({ summary, onPress }: { summary: InvoiceSummary; onPre
       overline={t('finance.aging.overline')}
       figure={formatMoney(summary.open_amount)}
     >
-      <Touchable aria-label={[t('finance.aging.open'), ...descriptions].join('. ')} onPress={onPress} style={styles.chart}>
+      <Touchable
+        aria-label={[t('finance.aging.open'), ...descriptions].join('. ')}
+        onPress={onPress}
+        style={styles.chart}
+      >
         <Column>
           {summary.aging.map(({ bucket }) => (
             <Text key={bucket} isNumeric variant="meta" color="textSecondary">
@@ -44,7 +48,11 @@ export function AgingCard({ summary, onPress }: { summary: InvoiceSummary; onPre
         <Column flex={1}>
           {summary.aging.map(({ bucket, amount }) => (
             <Column key={bucket} flex={1} justify="center">
-              <ProgressBar height={BAR_HEIGHT} total={largest} segments={[{ value: amount, tone: BUCKET_TONES[bucket] }]} />
+              <ProgressBar
+                height={BAR_HEIGHT}
+                total={largest}
+                segments={[{ value: amount, tone: BUCKET_TONES[bucket] }]}
+              />
             </Column>
           ))}
         </Column>

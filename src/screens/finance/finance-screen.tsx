@@ -36,9 +36,7 @@ export function FinanceScreen() {
   const header = summary && (
     <>
       <CustomerFilterNotice customerId={customerId} />
-      {Big(summary.open_amount).gt(0) && (
-        <AgingCard summary={summary} onPress={() => setIsFilterOpen(true)} />
-      )}
+      {Big(summary.open_amount).gt(0) && <AgingCard summary={summary} onPress={() => setIsFilterOpen(true)} />}
       {view === 'unpaid' ? (
         <PendingWork summary={summary} customerId={customerId} />
       ) : (

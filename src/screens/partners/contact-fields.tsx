@@ -45,7 +45,12 @@ export function ContactFields({ control, getValues }: ContactFieldsProps) {
             />
           </Row>
           <FormTextField control={control} name={`contacts.${index}.role`} label={t('partners.role')} />
-          <FormTextField control={control} name={`contacts.${index}.phone`} label={t('partners.phone')} inputMode="tel" />
+          <FormTextField
+            control={control}
+            name={`contacts.${index}.phone`}
+            label={t('partners.phone')}
+            inputMode="tel"
+          />
           <FormTextField
             control={control}
             name={`contacts.${index}.email`}

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { FormDateField, FormReferenceField, FormScreen, FormTextField } from '@/components/form';
 import { PartnerPicker } from '@/components/partner-picker';
 import { PricedLines, PricedLinesTotal } from '@/components/priced-lines';
 import { RecordLoader } from '@/components/record-detail';
-import { Card, Notice, Row } from '@/components/ui';
+import { Card, Column, Notice, Row } from '@/components/ui';
 import { useMe } from '@/hooks/use-session';
 import { getToday } from '@/lib/dates';
 import type { Partner } from '@/services/generated';
@@ -64,25 +65,28 @@ export function DocumentEditor({
     >
       {notice ? <Notice tone="blue" message={notice} /> : null}
       <Card>
-        <Row align="flex-start">
-          <FormReferenceField
-            flex={1.5}
-            control={control}
-            name="customer"
-            label={t('sales.customer')}
-            disabled={isCustomerFixed}
-            renderPicker={({ onPick, onClose }) => (
-              <PartnerPicker
-                kind="customer"
-                onClose={onClose}
-                onPick={(customer) => {
-                  resetTaxRates(customer.id);
-                  onPick(customer);
-                }}
-              />
-            )}
-          />
-          <FormDateField flex={isInAnotherYear ? 1.4 : 1} control={control} name="date" label={labels.date} />
+        <Row wrap align="flex-start">
+          <Column style={styles.customer}>
+            <FormReferenceField
+              control={control}
+              name="customer"
+              label={t('sales.customer')}
+              disabled={isCustomerFixed}
+              renderPicker={({ onPick, onClose }) => (
+                <PartnerPicker
+                  kind="customer"
+                  onClose={onClose}
+                  onPick={(customer) => {
+                    resetTaxRates(customer.id);
+                    onPick(customer);
+                  }}
+                />
+              )}
+            />
+          </Column>
+          <Column style={isInAnotherYear ? styles.dateWithYear : styles.date}>
+            <FormDateField control={control} name="date" label={labels.date} />
+          </Column>
         </Row>
       </Card>
       <PricedLines isSale control={control} dateLabel={hasLineDates ? labels.date : undefined} />
@@ -117,3 +121,10 @@ export function CustomerLoader({ title, customerId, children }: CustomerLoaderPr
     </RecordLoader>
   );
 }
+
+// The date moves below the customer where the row is too narrow for both.
+const styles = StyleSheet.create({
+  customer: { flexGrow: 3, flexBasis: 190 },
+  date: { flexGrow: 1, flexBasis: 120 },
+  dateWithYear: { flexGrow: 1, flexBasis: 160 },
+});

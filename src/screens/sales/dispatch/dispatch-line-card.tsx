@@ -83,7 +83,7 @@ export function DispatchLineCard({ control, line, siteId }: DispatchLineCardProp
           />
           {!line.is_service && (
             <SelectField
-              flex={1}
+              flex={1.2}
               label={t('sales.dispatch.lot')}
               text={pick.lot || t('sales.dispatch.oldestLot')}
               onPress={() => setLotSheetIndex(index)}

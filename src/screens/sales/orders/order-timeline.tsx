@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Column, Icon, Row, Text } from '@/components/ui';
@@ -8,10 +9,14 @@ import type { SalesOrderStatus } from '@/services/generated';
 import { describeOrderStatus } from './order-status';
 
 const MARKER_SIZE = 22;
+/** Room for the current label, which is bold. */
+const MIN_SPARE_WIDTH = 8;
 
-/** Shows how far a confirmed order has come. */
+/** Shows how far a confirmed order has come. If the labels overflow the row, only the current one stays. */
 export function OrderTimeline({ status }: { status: SalesOrderStatus }) {
   const { colors, tones } = useTheme();
+  const [rowWidth, setRowWidth] = useState(Infinity);
+  const [labelsWidth, setLabelsWidth] = useState(0);
   const shippingStep = status === 'partially_shipped' ? status : 'shipped';
   const steps: SalesOrderStatus[] = ['confirmed', 'in_production', 'ready', shippingStep, 'invoiced'];
   const currentIndex = steps.indexOf(status);
@@ -20,8 +25,25 @@ export function OrderTimeline({ status }: { status: SalesOrderStatus }) {
     return toIndex <= currentIndex ? colors.primary : colors.outline;
   };
 
+  const hasRoom = labelsWidth + MIN_SPARE_WIDTH <= rowWidth;
+
   return (
-    <Row accessible aria-label={describeOrderStatus(status).label} gap="none" align="flex-start">
+    <Row
+      accessible
+      aria-label={describeOrderStatus(status).label}
+      gap="none"
+      align="flex-start"
+      onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}
+    >
+      <Text
+        aria-hidden
+        variant="label"
+        numberOfLines={1}
+        style={styles.ruler}
+        onLayout={(event) => setLabelsWidth(event.nativeEvent.layout.width)}
+      >
+        {steps.map((step) => describeOrderStatus(step).label).join(' ')}
+      </Text>
       {steps.map((step, index) => {
         const { label, tone } = describeOrderStatus(step);
         const isCurrent = index === currentIndex;
@@ -44,16 +66,17 @@ export function OrderTimeline({ status }: { status: SalesOrderStatus }) {
               )}
               <View style={[styles.track, { backgroundColor: getTrackColor(index + 1) }]} />
             </Row>
-            <Text
-              variant="label"
-              weight={isCurrent ? 'bold' : 'medium'}
-              color="textSecondary"
-              tone={isCurrent ? tone : undefined}
-              align="center"
-              maxFontSizeMultiplier={1}
-            >
-              {label}
-            </Text>
+            {(hasRoom || isCurrent) && (
+              <Text
+                variant="label"
+                weight={isCurrent ? 'bold' : 'medium'}
+                color="textSecondary"
+                tone={isCurrent ? tone : undefined}
+                align="center"
+              >
+                {label}
+              </Text>
+            )}
           </Column>
         );
       })}
@@ -62,6 +85,8 @@ export function OrderTimeline({ status }: { status: SalesOrderStatus }) {
 }
 
 const styles = StyleSheet.create({
+  // Measures all labels on one line. A line that is too long is cut to the row's width.
+  ruler: { position: 'absolute', maxWidth: '100%', opacity: 0 },
   step: { flexGrow: 1, flexShrink: 1 },
   markerRow: { height: MARKER_SIZE },
   track: { flex: 1, height: 3 },

@@ -1,16 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CounterFilter } from '@/components/counter-filter';
 import { FilterNotice } from '@/components/filter-notice';
 import { RecordList } from '@/components/record-list';
 import { ScanButton } from '@/components/scan/scan-button';
 import { Screen } from '@/components/screen';
 import { StatusFilterButton } from '@/components/status-filter';
-import { Button, Counter, CounterRow, IconButton, SummaryCard } from '@/components/ui';
+import { Button, IconButton, ListRow, RowGroup, SummaryCard } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
 import { useSearch } from '@/hooks/use-search';
 import { useCan } from '@/hooks/use-session';
-import { formatMoney, formatNumber } from '@/lib/format';
+import { formatMoney } from '@/lib/format';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import { CustomerFilterNotice } from '@/screens/partners/customer-filter-notice';
 import type { SalesOrderStatusFilter, SalesOrderSummary } from '@/services/generated';
@@ -20,14 +21,7 @@ import { useSalesOrders } from '@/services/sales';
 import { OrderCard } from './order-card';
 import { describeOrderStatus } from './order-status';
 
-const MAIN_COUNTERS = ['open', 'confirmed', 'in_production', 'ready'] as const;
-/** These show only while they count something. */
-const OTHER_COUNTERS = ['late', 'partially_shipped', 'draft', 'shipped'] as const;
-
-const listCounters = (summary: SalesOrderSummary) => [
-  ...MAIN_COUNTERS,
-  ...OTHER_COUNTERS.filter((counted) => summary[`${counted}_count`] > 0),
-];
+const COUNTED_STATUSES = ['open', 'confirmed', 'in_production', 'ready'] as const;
 
 export function OrdersScreen() {
   const { t } = useTranslation();
@@ -42,7 +36,7 @@ export function OrdersScreen() {
   const query = useSalesOrders({ status: appliedStatus, customer_id: customerId, q: search.query });
   // The summary covers every customer.
   const summary = customerId ? undefined : query.data?.pages[0]?.summary;
-  const hasCounter = summary && listCounters(summary).some((counted) => counted === status);
+  const hasCounter = summary && COUNTED_STATUSES.some((counted) => counted === status);
   const openEditor = () => navigation.navigate('SalesOrderEditor', { customerId });
   const filterOptions = zSalesOrderStatusFilter.options.map((value) => ({
     value,
@@ -103,23 +97,29 @@ interface OrdersSummaryProps {
 
 function OrdersSummary({ summary, status, onChange }: OrdersSummaryProps) {
   const { t } = useTranslation();
+  const options = COUNTED_STATUSES.map((value) => ({
+    value,
+    count: summary[`${value}_count`],
+    ...describeOrderStatus(value),
+  }));
   return (
-    <SummaryCard
-      icon={RECORD_ICONS.sales_order}
-      overline={t('sales.orders.openValue')}
-      figure={formatMoney(summary.open_value)}
-    >
-      <CounterRow>
-        {listCounters(summary).map((counted) => (
-          <Counter
-            key={counted}
-            {...describeOrderStatus(counted)}
-            value={formatNumber(summary[`${counted}_count`])}
-            isSelected={status === counted}
-            onPress={() => onChange(counted)}
+    <>
+      <SummaryCard
+        icon={RECORD_ICONS.sales_order}
+        overline={t('sales.orders.openValue')}
+        figure={formatMoney(summary.open_value)}
+      >
+        <CounterFilter options={options} value={status} onChange={(value) => onChange(value ?? 'open')} />
+      </SummaryCard>
+      {status === 'open' && summary.draft_count > 0 && (
+        <RowGroup>
+          <ListRow
+            icon="pencil"
+            title={t('sales.orders.draftCount', { count: summary.draft_count })}
+            onPress={() => onChange('draft')}
           />
-        ))}
-      </CounterRow>
-    </SummaryCard>
+        </RowGroup>
+      )}
+    </>
   );
 }

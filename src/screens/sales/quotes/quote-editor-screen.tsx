@@ -59,7 +59,7 @@ function QuoteEditor({ quote, customer }: { quote?: Quote; customer?: Partner })
 
   return (
     <DocumentEditor
-      title={quote ? t('sales.quotes.numbered', { number: quote.number }) : t('sales.quotes.new')}
+      title={quote?.number ?? t('sales.quotes.new')}
       form={form}
       storedValues={storedValues}
       draftKey={`quote.${quote?.id ?? customer?.id ?? 'new'}`}
