@@ -13,6 +13,6 @@ for (const name of zReportName.options)
 captureScreen('Report', {
   variant: 'one month',
   getParams: () => Promise.resolve({ name: 'sales-by-month' as const }),
-  prepare: (phone) => phone.tapTab('This month'),
+  prepare: (phone) => phone.tapTab(/^Month/),
 });
 captureScreen('Search', { prepare: (phone) => phone.page.getByRole('searchbox').fill('pump') });

@@ -3,7 +3,7 @@ export function findLayoutDefects(): string[] {
   const MIN_TARGET_SIZE = 44;
   const TOLERANCE = 1;
   const CONTROLS = 'button, input, textarea, [tabindex="0"]';
-  const WORDS = /\d[\d,.]*\d|\p{L}+/gu;
+  const WORDS = /\w{17,}|\d[\d,.]*\d|\p{L}+/gu;
   /** A longer word is a key or a code, which may wrap anywhere. */
   const MAX_WORD_LENGTH = 16;
   const AMOUNT = /\d[,.]\d\d/;

@@ -79,7 +79,7 @@ const roles = {
     sales: 'Sales',
     stock: 'Stock',
   },
-  moreCount: '{{count}} more',
+  moreCount: '{{count}}\u00a0more',
   new: 'New role',
   nothing: 'Tasks only',
   one: 'Role',

@@ -31,7 +31,7 @@ export const reports = {
   notGiven: 'Not given',
   onHand: '{{qty}} on hand',
   onTime: 'On time',
-  periods: { month: 'This month', quarter: '3 months', year: '12 months', custom: 'Custom' },
+  periods: { month: 'Month', quarter: '3 months', year: '12 months', custom: 'Custom' },
   points: '{{value}} points',
   previousPeriod: 'Previous period {{value}}',
   rows: 'Behind this figure',
@@ -39,13 +39,14 @@ export const reports = {
   searchMessage: 'Find an item, partner, order, invoice, lot or asset by its number, name or code.',
   searchPlaceholder: 'Number, name or code',
   searchTitle: 'Search everything',
+  thisSite: 'This site',
   title: 'Reports',
   to: 'To',
   unchanged: 'No change',
   up: 'Up {{size}}',
   valueAt: 'Value at the end of',
   valueBefore: '{{value}} before {{date}}',
-  workInProgress: 'Work in progress, on top',
+  workInProgress: 'Plus work in progress',
 } as const;
 
 /** The text of the problem codes that this domain's routes return. */

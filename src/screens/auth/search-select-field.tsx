@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import sortBy from 'lodash/sortBy';
 import { useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -69,7 +70,7 @@ function ChoiceList({ findChoices, noMatchesMessage, search, value, onPick }: Ch
       </Row>
       <View style={styles.list}>
         <FlashList
-          data={findChoices(search.text.trim())}
+          data={sortBy(findChoices(search.text.trim()), (choice) => choice.value !== value)}
           keyExtractor={(choice) => choice.value}
           renderItem={({ item: choice }) => (
             <ListRow

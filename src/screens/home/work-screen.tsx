@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { StaleDataNotice } from '@/components/record-list';
 import { Screen, ScrollContent } from '@/components/screen';
 import { OfflineBanner, StateView } from '@/components/state-view';
+import { TextRuler } from '@/components/text-ruler';
 import { Column, IconBadge, IconButton, Row, Text, Touchable } from '@/components/ui';
 import type { Tone } from '@/constants/colors';
 import { radii, spacing } from '@/constants/metrics';
@@ -16,8 +18,9 @@ import { useWorkCounts } from '@/services/reports';
 
 import { listWorkAreas, type WorkTile } from './work-areas';
 
-/** Fits the longest word of a label. With larger text, a row wraps instead of breaking the word. */
-const MIN_TILE_WIDTH = 102;
+const TILE_PADDING = 9;
+/** The padding and border on both sides, and a pixel for rounding. */
+const TILE_FRAME_WIDTH = 2 * (TILE_PADDING + 1) + 1;
 
 export function WorkScreen() {
   const { t } = useTranslation();
@@ -26,6 +29,7 @@ export function WorkScreen() {
   const counts: Partial<Record<WorkTile['name'], number>> = data ?? {};
   const refreshControl = useRefreshControl(refetch);
   const areas = listWorkAreas(useCan());
+  const [longestWordWidth, setLongestWordWidth] = useState(0);
 
   return (
     <Screen
@@ -34,6 +38,13 @@ export function WorkScreen() {
       actions={<IconButton icon="magnify" label={t('common.search')} onPress={() => navigation.navigate('Search')} />}
     >
       <ScrollContent testID="work-links" refreshControl={refreshControl}>
+        {/* A tile fits the longest word of any label, so larger text wraps the row and not the word. */}
+        <TextRuler
+          variant="meta"
+          weight="semibold"
+          text={t('home.tiles.overdue_maintenance_jobs.label')}
+          onMeasure={setLongestWordWidth}
+        />
         <OfflineBanner updatedAt={dataUpdatedAt} />
         <StaleDataNotice error={error} onRetry={() => void refetch()} />
         {areas.length === 0 && (
@@ -50,6 +61,7 @@ export function WorkScreen() {
                   key={tile.name}
                   tile={tile}
                   tone={tone}
+                  minWidth={longestWordWidth + TILE_FRAME_WIDTH}
                   count={counts[tile.name]}
                   onPress={() => navigation.navigate(...tile.link)}
                 />
@@ -62,20 +74,17 @@ export function WorkScreen() {
   );
 }
 
-function Tile({
-  tile,
-  tone,
-  count,
-  onPress,
-}: {
+interface TileProps {
   tile: WorkTile;
   tone: Tone;
+  minWidth: number;
   count: number | undefined;
   onPress: () => void;
-}) {
+}
+
+function Tile({ tile, tone, minWidth, count, onPress }: TileProps) {
   const { t } = useTranslation();
   const { tones } = useTheme();
-  const minWidth = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   const countTone = tile.isAlarm ? 'red' : tone;
   return (
     <Touchable
@@ -110,7 +119,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     borderRadius: radii.tile,
     borderWidth: 1,
-    padding: 9,
+    padding: TILE_PADDING,
     paddingBottom: spacing.sm,
     justifyContent: 'space-between',
   },

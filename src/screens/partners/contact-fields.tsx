@@ -1,9 +1,8 @@
 import { type Control, type FieldValues, useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormTextField } from '@/components/form';
+import { FormTextField, removeWithUndo } from '@/components/form';
 import { Button, Card, IconButton, Row, Section } from '@/components/ui';
-import { showToast } from '@/stores/overlays';
 
 import { buildContactValues, type PartnerValues } from './partner-form';
 
@@ -16,14 +15,13 @@ export function ContactFields({ control, getValues }: ContactFieldsProps) {
   const { t } = useTranslation();
   const { fields, append, insert, remove } = useFieldArray({ control, name: 'contacts' });
 
-  const removeContact = (index: number) => {
-    const contact = buildContactValues(getValues().contacts[index] ?? {});
-    remove(index);
-    showToast({
-      message: t('partners.contactRemoved'),
-      action: { label: t('common.undo'), onPress: () => insert(index, contact, { shouldFocus: false }) },
-    });
-  };
+  const removeContact = (index: number) =>
+    removeWithUndo(
+      { insert, remove },
+      index,
+      buildContactValues(getValues().contacts[index] ?? {}),
+      t('partners.contactRemoved'),
+    );
 
   return (
     <Section title={t('partners.contacts')}>

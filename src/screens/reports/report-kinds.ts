@@ -8,6 +8,8 @@ interface ReportKind {
   needsCostRead?: boolean;
   /** Which direction of change is good news, if either is. */
   goodDirection?: 1 | -1;
+  /** The report states a value at one date, and its chart shows parts of it rather than months. */
+  isBalance?: boolean;
   groupings?: ReportGrouping[];
 }
 
@@ -22,6 +24,6 @@ export const REPORT_KINDS: Record<ReportName, ReportKind> = {
   },
   'on-time-delivery': { icon: 'truck-check', tone: 'violet', goodDirection: 1 },
   scrap: { icon: 'delete-variant', tone: 'red', goodDirection: -1, groupings: ['reason', 'item', 'work_centre'] },
-  'stock-value': { icon: 'archive', tone: 'amber', needsCostRead: true },
+  'stock-value': { icon: 'archive', tone: 'amber', needsCostRead: true, isBalance: true },
   'supplier-on-time': { icon: 'store-clock', tone: 'cyan', goodDirection: 1 },
 };

@@ -22,7 +22,7 @@ export function ReportScreen() {
   const { name } = useRouteParams<'Report'>();
   const { sites } = useMe();
   const site = useSite();
-  const { groupings } = REPORT_KINDS[name];
+  const { groupings, isBalance } = REPORT_KINDS[name];
   const [period, setPeriod] = useState<Period>({});
   const [grouping, setGrouping] = useState<ReportGrouping>();
   const [coverage, setCoverage] = useState<'site' | 'all'>('site');
@@ -34,9 +34,9 @@ export function ReportScreen() {
     mimeType: 'text/csv',
     download: (options) => getReport({ path: { name }, query: { ...filter, format: 'csv' }, ...options }),
   });
-  const TimeControl = name === 'stock-value' ? BalanceDateControl : PeriodControl;
+  const TimeControl = isBalance ? BalanceDateControl : PeriodControl;
   const coverageOptions = [
-    { value: 'site', label: site.name },
+    { value: 'site', label: t('reports.thisSite') },
     { value: 'all', label: t('reports.allSites') },
   ] as const;
 
@@ -65,7 +65,7 @@ export function ReportScreen() {
             {report && report.row_count > 0 && (
               <Section title={t('reports.rows')} aside={formatNumber(report.row_count)} />
             )}
-            {groupings && (
+            {groupings && report && report.row_count > 0 && (
               <SegmentedControl
                 options={groupings.map((value) => ({ value, label: t(`reports.groupings.${value}`) }))}
                 value={grouping ?? groupings[0]}

@@ -13,9 +13,8 @@ const MAX_AXIS_LABEL_COUNT = 6;
 
 export function ReportSummary({ report }: { report: Report }) {
   const { t } = useTranslation();
-  const { icon, goodDirection } = REPORT_KINDS[report.name];
+  const { icon, goodDirection, isBalance } = REPORT_KINDS[report.name];
   const change = computeChange(report);
-  const isBalance = report.name === 'stock-value';
   const previous = formatFigure(report, report.previous_total);
   const directedTone = change?.sign === goodDirection ? 'green' : 'red';
 
@@ -47,7 +46,9 @@ export function ReportSummary({ report }: { report: Report }) {
           <FactRow label={t('reports.workInProgress')} value={formatMoney(report.work_in_progress_value)} />
         </RowGroup>
       ) : null}
-      <ReportChart key={report.from + report.to} report={report} />
+      {report.points.some(({ figure }) => Number(figure.value)) && (
+        <ReportChart key={report.from + report.to} report={report} />
+      )}
     </>
   );
 }

@@ -46,7 +46,7 @@ function ReportCard({ name }: { name: ReportName }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const report = useReport(name, { site_id: useSite().id }).data?.pages[0];
-  const { icon, tone } = REPORT_KINDS[name];
+  const { icon, tone, isBalance } = REPORT_KINDS[name];
   return (
     <Card onPress={() => navigation.navigate('Report', { name })}>
       <Row gap="md">
@@ -54,7 +54,7 @@ function ReportCard({ name }: { name: ReportName }) {
         <Column gap="none" flex={1}>
           <Text weight="semibold">{t(`reports.names.${name}`)}</Text>
           <Text variant="meta" color="textSecondary">
-            {t(name === 'stock-value' ? 'common.today' : 'reports.lastTwelveMonths')}
+            {t(isBalance ? 'common.today' : 'reports.lastTwelveMonths')}
           </Text>
         </Column>
         <Icon name="chevron-right" color="controlOutline" />
@@ -63,7 +63,7 @@ function ReportCard({ name }: { name: ReportName }) {
         <Text variant="figure" isNumeric>
           {report ? formatFigure(report, report.total) : '–'}
         </Text>
-        {report && <TrendBars points={report.points} tone={tone} />}
+        {report && !isBalance && <TrendBars points={report.points} tone={tone} />}
       </Row>
     </Card>
   );

@@ -1,12 +1,11 @@
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen, FormTextField } from '@/components/form';
+import { FormScreen, FormTextField, removeWithUndo } from '@/components/form';
 import { RecordLoader } from '@/components/record-detail';
 import { Button, Card, IconButton, Notice } from '@/components/ui';
 import type { Company } from '@/services/generated';
 import { useCompany } from '@/services/settings';
-import { showToast } from '@/stores/overlays';
 
 import { useCompanyForm } from './company-form';
 
@@ -25,14 +24,14 @@ function ScrapReasonsEditor({ company }: { company: Company }) {
   const { t } = useTranslation();
   const { form, storedValues, submit, isPending } = useCompanyForm(company);
   const { fields, append, insert, remove } = useFieldArray({ control: form.control, name: 'scrap_reasons' });
-  const removeReason = (index: number) => {
-    const reason = form.getValues(`scrap_reasons.${index}`);
-    remove(index);
-    showToast({
-      message: t('admin.settings.reasonRemoved'),
-      action: { label: t('common.undo'), onPress: () => insert(index, reason) },
-    });
-  };
+  const removeReason = (index: number) =>
+    removeWithUndo(
+      { insert, remove },
+      index,
+      form.getValues(`scrap_reasons.${index}`),
+      t('admin.settings.reasonRemoved'),
+    );
+
   return (
     <FormScreen
       title={t('admin.settings.scrapReasons')}

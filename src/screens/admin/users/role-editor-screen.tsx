@@ -104,4 +104,4 @@ function RoleActions({ role, onDeleted }: { role: Role; onDeleted: () => void })
   return <ActionMenu actions={[history, role.allowed_actions.includes('delete') && deletion]} />;
 }
 
-const styles = StyleSheet.create({ group: { paddingVertical: spacing.sm, gap: 0 } });
+const styles = StyleSheet.create({ group: { paddingVertical: spacing.sm, gap: spacing.xs } });

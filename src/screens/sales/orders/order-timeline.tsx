@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TextRuler } from '@/components/text-ruler';
 import { Column, Icon, Row, Text } from '@/components/ui';
 import { radii } from '@/constants/metrics';
 import { useTheme } from '@/hooks/use-theme';
@@ -35,15 +36,11 @@ export function OrderTimeline({ status }: { status: SalesOrderStatus }) {
       align="flex-start"
       onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}
     >
-      <Text
-        aria-hidden
+      <TextRuler
         variant="label"
-        numberOfLines={1}
-        style={styles.ruler}
-        onLayout={(event) => setLabelsWidth(event.nativeEvent.layout.width)}
-      >
-        {steps.map((step) => describeOrderStatus(step).label).join(' ')}
-      </Text>
+        text={steps.map((step) => describeOrderStatus(step).label).join(' ')}
+        onMeasure={setLabelsWidth}
+      />
       {steps.map((step, index) => {
         const { label, tone } = describeOrderStatus(step);
         const isCurrent = index === currentIndex;
@@ -85,8 +82,6 @@ export function OrderTimeline({ status }: { status: SalesOrderStatus }) {
 }
 
 const styles = StyleSheet.create({
-  // Measures all labels on one line. A line that is too long is cut to the row's width.
-  ruler: { position: 'absolute', maxWidth: '100%', opacity: 0 },
   step: { flexGrow: 1, flexShrink: 1 },
   markerRow: { height: MARKER_SIZE },
   track: { flex: 1, height: 3 },
