@@ -1,6 +1,6 @@
 CREATE INDEX stock_lots_code_index ON stock_lots (company_id, lower(lot));
 
--- scan_codes lists everything that a scan can open. A lot has its item's id, and one row per site.
+-- scan_codes lists everything that a scan can open. A lot has its item's id, and one row per location.
 -- match_code is the code as its table indexes it: lower case, or upper case for a document number.
 -- is_active marks the rows that the app fetches ahead for offline work.
 CREATE VIEW scan_codes AS
@@ -15,8 +15,6 @@ SELECT 'lot', lots.item_id, lots.company_id, lots.site_id, items.sku, items.name
        items.has_integer_qty, lower(lots.lot), lots.is_stocked
 FROM stock_lots AS lots
 JOIN items ON items.id = lots.item_id AND items.company_id = lots.company_id
-WHERE lots.id = (
-    SELECT id FROM stock_lots WHERE item_id = lots.item_id AND lot = lots.lot AND site_id = lots.site_id ORDER BY qty DESC, id LIMIT 1)
 UNION ALL
 SELECT 'work_order', id, company_id, site_id, number, (SELECT name FROM items WHERE items.id = work_orders.item_id),
        NULL, '', '', false, number, is_open

@@ -58,7 +58,7 @@ func listScanCodes(ctx context.Context, tx *database.Tx, filter scanningapi.List
 	return scanningapi.ScanCodePage{Data: convertMatches(rows), NextCursor: nextCursor}, err
 }
 
-// convertMatches merges the rows that one lot has at several sites. They must be adjacent.
+// convertMatches merges the rows that one lot has at several locations. They must be adjacent.
 func convertMatches(rows []db.ScanCode) []scanningapi.ScanMatch {
 	matches := make([]scanningapi.ScanMatch, 0, len(rows))
 	for index, row := range rows {

@@ -10,9 +10,9 @@ WITH page AS (
           WHEN candidates.state <> 'open' THEN candidates.state
           WHEN candidates.run_id = ANY (ARRAY(SELECT id FROM mrp_runs WHERE id = ANY (@run_ids::uuid[]) AND is_current)) THEN 'open'
           ELSE 'superseded' END)
-      AND (sqlc.narg(is_overdue)::boolean IS NULL OR EXISTS (
-          SELECT FROM mrp_runs
-          WHERE mrp_runs.id = candidates.run_id AND (candidates.need_by < mrp_runs.run_date) = sqlc.narg(is_overdue)::boolean))
+      AND (sqlc.narg(is_overdue)::boolean IS NULL OR sqlc.narg(is_overdue)::boolean = (candidates.need_by < (
+          ARRAY(SELECT run_date FROM mrp_runs WHERE id = ANY (@run_ids::uuid[]) ORDER BY array_position(@run_ids::uuid[], id))
+      )[array_position(@run_ids::uuid[], candidates.run_id)]))
       AND (sqlc.narg(pattern)::text IS NULL
           OR candidates.item_id IN (
               SELECT items.id FROM items WHERE items.company_id = @company_id AND items.search_text LIKE lower(sqlc.narg(pattern)::text))

@@ -7,7 +7,7 @@ JOIN boms ON boms.id = work_orders.bom_id AND boms.company_id = work_orders.comp
 JOIN companies ON companies.id = work_orders.company_id
 LEFT JOIN sales_orders ON sales_orders.id = work_orders.so_id AND sales_orders.company_id = work_orders.company_id
 WHERE work_orders.company_id = @company_id AND work_orders.site_id = ANY (@site_ids::uuid[])
-  AND work_orders.id = ANY (@ids::uuid[])
+  AND work_orders.id = ANY ((SELECT @ids::uuid[])::uuid[])
 ORDER BY array_position(@ids::uuid[], work_orders.id);
 
 -- name: SearchWorkOrders :many
@@ -43,12 +43,14 @@ WHERE company_id = @company_id AND site_id = ANY (@site_ids::uuid[]) AND is_open
 
 -- name: ListComponents :many
 SELECT sqlc.embed(work_order_components), items.sku, items.name AS item_name, items.unit, items.has_integer_qty,
-       coalesce(totals.qty - totals.quarantine_qty - totals.reserved_qty, 0)::numeric AS available_qty
-FROM work_order_components
-JOIN work_orders AS orders ON orders.id = work_order_components.wo_id AND orders.company_id = work_order_components.company_id
-JOIN items ON items.id = work_order_components.item_id AND items.company_id = work_order_components.company_id
-LEFT JOIN stock_totals AS totals ON totals.item_id = work_order_components.item_id AND totals.site_id = orders.site_id
-WHERE work_order_components.company_id = @company_id AND work_order_components.wo_id = ANY (@wo_ids::uuid[])
+       coalesce((SELECT totals.qty - totals.quarantine_qty - totals.reserved_qty FROM stock_totals AS totals
+                 WHERE totals.item_id = work_order_components.item_id AND totals.site_id = orders.site_id), 0)::numeric AS available_qty
+FROM work_orders AS orders
+JOIN work_order_components ON work_order_components.wo_id = orders.id
+CROSS JOIN LATERAL (
+    SELECT sku, name, unit, has_integer_qty FROM items WHERE items.id = work_order_components.item_id OFFSET 0
+) AS items
+WHERE orders.company_id = @company_id AND orders.id = ANY ((SELECT @wo_ids::uuid[])::uuid[])
 ORDER BY work_order_components.wo_id, work_order_components.position;
 
 -- name: ListOperations :many
@@ -57,5 +59,5 @@ FROM work_order_operations
 LEFT JOIN work_centres ON work_centres.id = work_order_operations.work_centre_id
     AND work_centres.company_id = work_order_operations.company_id
 LEFT JOIN users ON users.id = work_order_operations.operator_id AND users.company_id = work_order_operations.company_id
-WHERE work_order_operations.company_id = @company_id AND work_order_operations.wo_id = ANY (@wo_ids::uuid[])
+WHERE work_order_operations.company_id = @company_id AND work_order_operations.wo_id = ANY ((SELECT @wo_ids::uuid[])::uuid[])
 ORDER BY work_order_operations.wo_id, work_order_operations.seq;

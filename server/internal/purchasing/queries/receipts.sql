@@ -25,7 +25,7 @@ SET (qty_received, qty_on_time) = (
         JOIN receipts ON receipts.id = receipt_lines.receipt_id AND receipts.company_id = receipt_lines.company_id
         WHERE receipt_lines.purchase_order_line_id = lines.id AND receipts.reversed_at IS NULL),
     closed = @is_order_cancelled
-WHERE lines.id = ANY (@order_line_ids::uuid[]) AND lines.company_id = @company_id;
+WHERE lines.id = ANY ((SELECT @order_line_ids::uuid[])::uuid[]) AND lines.company_id = @company_id;
 
 -- name: LockReceiptOrder :one
 SELECT orders.*
@@ -44,7 +44,7 @@ FROM receipts
 JOIN purchase_orders AS orders ON orders.id = receipts.purchase_order_id AND orders.company_id = receipts.company_id
 JOIN partners AS suppliers ON suppliers.id = orders.supplier_id AND suppliers.company_id = orders.company_id
 LEFT JOIN users ON users.id = receipts.user_id AND users.company_id = receipts.company_id
-WHERE receipts.id = ANY (@ids::uuid[]) AND receipts.company_id = @company_id AND receipts.site_id = ANY (@site_ids::uuid[])
+WHERE receipts.id = ANY ((SELECT @ids::uuid[])::uuid[]) AND receipts.company_id = @company_id AND receipts.site_id = ANY (@site_ids::uuid[])
 ORDER BY receipts.id DESC;
 
 -- name: ListOrderReceiptIDs :many
@@ -75,12 +75,12 @@ LIMIT @row_limit;
 SELECT sqlc.embed(receipt_lines), lines.item_id, items.sku, items.name AS item_name, items.unit,
        locations.code AS location_code, inspections.id AS inspection_id, inspections.status AS inspection_status
 FROM receipt_lines
-JOIN purchase_order_lines AS lines ON lines.id = receipt_lines.purchase_order_line_id AND lines.company_id = receipt_lines.company_id
-JOIN items ON items.id = lines.item_id AND items.company_id = lines.company_id
+CROSS JOIN LATERAL (SELECT item_id FROM purchase_order_lines WHERE id = receipt_lines.purchase_order_line_id OFFSET 0) AS lines
+CROSS JOIN LATERAL (SELECT sku, name, unit FROM items WHERE items.id = lines.item_id OFFSET 0) AS items
 JOIN locations ON locations.id = receipt_lines.location_id AND locations.company_id = receipt_lines.company_id
 LEFT JOIN inspections ON inspections.company_id = receipt_lines.company_id AND inspections.id = (
     SELECT latest.id FROM inspections AS latest WHERE latest.ref_line_id = receipt_lines.id ORDER BY latest.id DESC LIMIT 1)
-WHERE receipt_lines.receipt_id = ANY (@receipt_ids::uuid[]) AND receipt_lines.company_id = @company_id
+WHERE receipt_lines.receipt_id = ANY ((SELECT @receipt_ids::uuid[])::uuid[]) AND receipt_lines.company_id = @company_id
 ORDER BY receipt_lines.id;
 
 -- LockOrdersOfNonConformance locks every order that received the non-conformance's lot.

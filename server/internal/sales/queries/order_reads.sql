@@ -88,8 +88,6 @@ SELECT sum_open_order_value(@company_id, @site_ids::uuid[], @currency_digits::in
        ))::integer AS late_count
 FROM unfinished;
 
--- The subqueries around the id arrays hide their length, so PostgreSQL reuses one plan instead of planning each call.
-
 -- name: ListOrders :many
 SELECT sqlc.embed(orders), statuses.status, customers.name AS customer_name,
        customers.email AS customer_email, customers.delivery_address

@@ -1,5 +1,5 @@
 -- name: FindCodesByText :many
-SELECT * FROM scan_codes
+SELECT DISTINCT * FROM scan_codes
 WHERE company_id = @company_id AND (site_id IS NULL OR site_id = ANY (@site_ids::uuid[])) AND type = ANY (@types::text[])
   AND (match_code IN (lower(@code), upper(@code))
        OR (barcode IS NOT NULL AND lower(barcode) = ANY (array_append(@barcodes::text[], lower(@code)))))
