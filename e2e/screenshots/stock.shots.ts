@@ -1,4 +1,10 @@
-import { createStockTransfer, listLocations, listStockCounts, listStockLots } from '@/services/generated';
+import {
+  createStockCount,
+  createStockTransfer,
+  listLocations,
+  listStockCounts,
+  listStockLots,
+} from '@/services/generated';
 
 import type { Account } from '../support/api';
 import { typeCode } from '../support/camera';
@@ -51,15 +57,37 @@ captureScreen('StockMove', {
   },
 });
 captureScreen('StockMove', { role: 'Storekeeper', variant: 'location', prepare: (phone) => phone.tap('To') });
+
+async function moveBearings(account: Account) {
+  const { item_id: itemId, location_id: fromId } = await findBearings(account);
+  const body = {
+    item_id: itemId,
+    from_location_id: fromId,
+    to_location_id: await findLocationId(account, 'LINE-1'),
+    qty: '4',
+  };
+  return (await createStockTransfer({ client: account.client, body })).data;
+}
+
+captureScreen('StockTransfer', { getParams: async (account) => ({ id: (await moveBearings(account)).id }) });
 captureScreen('StockTransfer', {
+  variant: 'counted-since',
   getParams: async (account) => {
-    const { item_id: itemId, location_id: fromId } = await findBearings(account);
-    const body = {
-      item_id: itemId,
-      from_location_id: fromId,
-      to_location_id: await findLocationId(account, 'LINE-1'),
-      qty: '4',
-    };
-    return { id: (await createStockTransfer({ client: account.client, body })).data.id };
+    const { id, item_id: itemId, to_location_id: locationId, lots } = await moveBearings(account);
+    const query = { item_id: itemId, location_id: locationId };
+    const stock = (await listStockLots({ client: account.client, query })).data.data;
+    const lines = lots.map(({ lot }) => {
+      const bookQty = stock.reduce((sum, row) => (row.lot === lot ? sum + Number(row.qty) : sum), 0);
+      return { item_id: itemId, lot, counted_qty: String(bookQty) };
+    });
+    await createStockCount({ client: account.client, body: { location_id: locationId, lines } });
+    return { id };
+  },
+  prepare: async (phone) => {
+    await phone.tap('More actions');
+    await phone.tapText('Reverse move');
+    await phone.fill({ Reason: 'Wrong shelf' });
+    await phone.tap('Reverse move');
+    await phone.expectText(/has been counted since/);
   },
 });

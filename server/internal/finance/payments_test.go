@@ -115,3 +115,10 @@ func TestApplyCustomerCredit_CreditAtAnotherSite_IsRefused(t *testing.T) {
 
 	f.Post(formatInvoicePath(f.invoiceAmount("50"))+"/apply-credit", nil).RequireProblem(http.StatusConflict, "no_customer_credit")
 }
+
+func TestCreatePayment_InvoiceOfAnotherSite_NamesTheField(t *testing.T) {
+	f := newFixture(t)
+	payment := f.buildPayment("50", allocate(f.invoiceAmount("50"), "50")).With(apptest.JSON{"site_id": f.CreateSite("North").ID})
+
+	f.Post("/payments", payment).RequireInvalidField("allocations.0.invoice_id")
+}

@@ -32,6 +32,17 @@ func TestCreateOperationLog_StartAndPause_CountsOnlyTheRunningTime(t *testing.T)
 	assert.Equal(t, "15", actual.ActualRoutingCost.String())
 }
 
+func TestCreateOperationLog_SecondStart_KeepsTheRunningTime(t *testing.T) {
+	plant := newPlant(t, "20")
+	released := plant.ReleaseWorkOrder(plant.wheelID, "10")
+
+	plant.BookOperation(released, "start", "0", buildTimeAgo(60))
+	plant.BookOperation(released, "start", "0", buildTimeAgo(50))
+	plant.BookOperation(released, "pause", "0", buildTimeAgo(45))
+
+	assert.EqualValues(t, 15*60, plant.GetWorkOrder(released.ID).Operations[1].WorkedSeconds)
+}
+
 func TestCreateOperationLog_StartArrivesAfterItsPause_GivesTheSameTime(t *testing.T) {
 	plant := newPlant(t, "20")
 	released := plant.ReleaseWorkOrder(plant.wheelID, "10")

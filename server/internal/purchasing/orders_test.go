@@ -171,6 +171,16 @@ func TestUpdatePurchaseOrder_NewDate_KeepsTheFirstExpectedDate(t *testing.T) {
 	assert.Equal(t, f.GetDate(7).String(), actual)
 }
 
+func TestUpdatePurchaseOrder_LineWithoutAPrice_KeepsItsPrice(t *testing.T) {
+	f := newFixture(t)
+	order := f.CreatePurchaseOrder(f.supplierID, f.buildLines("10"))
+	lines := []apptest.JSON{{"id": order.Lines[0].ID, "item_id": f.itemID, "qty": "12"}}
+
+	response := f.Put(formatOrderPath(order), f.BuildPurchaseOrder(f.supplierID, lines).With(apptest.JSON{"version": order.Version}))
+
+	assert.Equal(t, "4", apptest.Decode[api.PurchaseOrder](response).Lines[0].Price.String())
+}
+
 func TestUpdatePurchaseOrder_SupplierOfASentOrder_IsRefused(t *testing.T) {
 	f := newFixture(t)
 	order := f.sendOrder("1")

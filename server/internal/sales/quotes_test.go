@@ -137,6 +137,13 @@ func TestAcceptQuote_Rejected_IsRefused(t *testing.T) {
 	f.Post(path+"/accept", nil).RequireProblem(http.StatusConflict, "invalid_status")
 }
 
+func TestAcceptQuote_WithoutSalesOrderWrite_IsForbidden(t *testing.T) {
+	f := newFixture(t)
+	estimator := f.CreateUserWithPermissions("quote.read", "quote.write")
+
+	estimator.Post(f.createQuote()+"/accept", nil).RequireProblem(http.StatusForbidden, "forbidden")
+}
+
 func TestUpdateQuote_Sent_BecomesADraftWithTheNewLines(t *testing.T) {
 	f := newFixture(t)
 	path := f.createQuote()
