@@ -26,14 +26,15 @@ sql:
           - { db_type: timestamptz, nullable: true, go_type: { import: time, type: Time, pointer: true } }
           - { db_type: pg_catalog.timestamptz, go_type: { import: time, type: Time } }
           - { db_type: pg_catalog.timestamptz, nullable: true, go_type: { import: time, type: Time, pointer: true } }
+  # With emit_json_tags, an import can send its changed rows as one JSON array.
   - engine: postgresql
     schema: migrations
     queries: internal/partners/queries
-    gen: { go: { <<: *options, out: internal/partners/internal/db } }
+    gen: { go: { <<: *options, out: internal/partners/internal/db, emit_json_tags: true } }
   - engine: postgresql
     schema: migrations
     queries: internal/catalog/queries
-    gen: { go: { <<: *options, out: internal/catalog/internal/db } }
+    gen: { go: { <<: *options, out: internal/catalog/internal/db, emit_json_tags: true } }
   - engine: postgresql
     schema: migrations
     queries: internal/tasks/queries
@@ -57,7 +58,7 @@ sql:
   - engine: postgresql
     schema: migrations
     queries: internal/engineering/queries
-    gen: { go: { <<: *options, out: internal/engineering/internal/db } }
+    gen: { go: { <<: *options, out: internal/engineering/internal/db, emit_json_tags: true } }
   - engine: postgresql
     schema: migrations
     queries: internal/sales/queries

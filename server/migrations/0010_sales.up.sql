@@ -120,6 +120,8 @@ CREATE TABLE shipments (
     at timestamptz NOT NULL,
     -- The date of at in the site's timezone.
     site_date date NOT NULL,
+    -- The value of the stock moves, which a reversal leaves as it is.
+    dispatch_value numeric NOT NULL,
     invoice_id uuid,
     reversed_at timestamptz,
     reversal_reason text NOT NULL DEFAULT '',

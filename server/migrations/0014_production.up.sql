@@ -115,6 +115,8 @@ CREATE TABLE operation_logs (
     -- The quantities that the booking had to issue, by item id.
     backflushed_qtys jsonb NOT NULL DEFAULT '{}',
     at timestamptz NOT NULL,
+    -- The date of at in the site's timezone.
+    site_date date NOT NULL,
     reversed_at timestamptz,
     reversal_reason text NOT NULL DEFAULT '',
     PRIMARY KEY (id, company_id),

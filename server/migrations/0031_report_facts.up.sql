@@ -1,6 +1,6 @@
 CREATE INDEX sales_order_lines_due_index ON sales_order_lines (company_id, first_promised_date);
 CREATE INDEX purchase_order_lines_due_index ON purchase_order_lines (company_id, first_expected_date);
-CREATE INDEX operation_logs_output_index ON operation_logs (site_id, at) WHERE scrap_qty > 0 OR (is_final AND good_qty > 0);
+CREATE INDEX operation_logs_output_index ON operation_logs (site_id, site_date) WHERE scrap_qty > 0 OR (is_final AND good_qty > 0);
 CREATE INDEX work_orders_end_index ON work_orders (site_id, coalesce(ended_at, 'infinity'));
 CREATE INDEX stock_moves_dispatch_index ON stock_moves (ref_id) INCLUDE (item_id, value) WHERE reason = 'dispatch';
 
@@ -36,24 +36,25 @@ RETURNS TABLE (date date, row_type text, row_id uuid, reason text, amount numeri
       AND orders.status NOT IN ('draft', 'cancelled') AND lines.first_expected_date BETWEEN first_date AND last_date
       AND (lines.qty_on_time >= lines.qty OR lines.first_expected_date < timezone(sites.timezone, report_time)::date)
 
-    -- The range of at is for the index, and is wide enough for every timezone.
     UNION ALL
-    SELECT timezone(sites.timezone, logs.at)::date, grouping_name,
+    SELECT logs.site_date, grouping_name,
            CASE grouping_name WHEN 'item' THEN orders.item_id WHEN 'work_centre' THEN logs.work_centre_id END,
            CASE grouping_name WHEN 'reason' THEN logs.scrap_reason ELSE '' END,
            logs.scrap_qty, CASE WHEN logs.is_final THEN logs.scrap_qty + logs.good_qty ELSE logs.scrap_qty END
     FROM operation_logs AS logs
-    JOIN sites ON sites.id = logs.site_id
     LEFT JOIN work_orders AS orders ON orders.id = logs.wo_id AND orders.company_id = logs.company_id
     WHERE report_name = 'scrap' AND logs.site_id = ANY (site_ids) AND logs.reversed_at IS NULL
-      AND (logs.scrap_qty > 0 OR (logs.is_final AND logs.good_qty > 0))
-      AND logs.at BETWEEN first_date - 2 AND last_date + 3 AND timezone(sites.timezone, logs.at)::date BETWEEN first_date AND last_date
+      AND (logs.scrap_qty > 0 OR (logs.is_final AND logs.good_qty > 0)) AND logs.site_date BETWEEN first_date AND last_date
 
-    -- The value of a dispatch counts on the day that its shipment was invoiced. Only grouping by item needs invoice lines.
+    -- The value of a dispatch counts on the day that its shipment was invoiced. Only grouping by item needs lines and moves.
     UNION ALL
     SELECT entries.date, grouping_name, CASE grouping_name WHEN 'item' THEN item_id ELSE customer_id END, '', margin, net
     FROM (
         SELECT site_id, issue_date, customer_id, NULL::uuid, net_amount, net_amount FROM invoices WHERE grouping_name <> 'item'
+        UNION ALL
+        SELECT invoices.site_id, invoices.issue_date, invoices.customer_id, NULL, -shipments.dispatch_value, 0.0
+        FROM invoices JOIN shipments ON shipments.invoice_id = invoices.id AND shipments.reversed_at IS NULL
+        WHERE grouping_name <> 'item'
         UNION ALL
         SELECT invoices.site_id, invoices.issue_date, invoices.customer_id, lines.item_id, lines.net_amount, lines.net_amount
         FROM invoices JOIN invoice_lines AS lines ON lines.invoice_id = invoices.id
@@ -69,6 +70,7 @@ RETURNS TABLE (date date, row_type text, row_id uuid, reason text, amount numeri
         FROM invoices
         JOIN shipments ON shipments.invoice_id = invoices.id AND shipments.reversed_at IS NULL
         JOIN stock_moves AS moves ON moves.ref_id = shipments.id AND moves.reason = 'dispatch'
+        WHERE grouping_name = 'item'
     ) AS entries (site_id, date, customer_id, item_id, margin, net)
     WHERE report_name = 'margins' AND site_id = ANY (site_ids) AND entries.date BETWEEN first_date AND last_date
 $$;

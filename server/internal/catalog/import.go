@@ -2,6 +2,7 @@ package catalog
 
 import (
 	"context"
+	"encoding/json"
 
 	"github.com/google/uuid"
 
@@ -32,12 +33,16 @@ func SaveItems(ctx context.Context, tx *database.Tx, created, updated []Item) er
 	if _, err := db.New(tx).CopyItems(ctx, inserts); err != nil {
 		return err
 	}
-	updates := make([]db.UpdateImportedItemsParams, len(updated))
+	updates := make([]db.CopyItemsParams, len(updated))
 	for index, item := range updated {
-		updates[index] = db.UpdateImportedItemsParams(buildImportedRow(tx, item))
+		updates[index] = buildImportedRow(tx, item)
 		tx.Publish(commonapi.RecordTypeItem, event.Updated, item.ID, uuid.Nil)
 	}
-	return database.RunBatch(db.New(tx).UpdateImportedItems(ctx, updates))
+	rows, err := json.Marshal(updates)
+	if err != nil {
+		return err
+	}
+	return db.New(tx).UpdateImportedItems(ctx, db.UpdateImportedItemsParams{CompanyID: tx.Actor.CompanyID, Rows: rows})
 }
 
 func buildImportedRow(tx *database.Tx, item Item) db.CopyItemsParams {

@@ -60,6 +60,7 @@ const (
 	skuAliases  = "item code, item number, item no, part number, part no, part #, article number, product code, stock code, " +
 		"manufacturer part number, manufacturer part number 1, mpn, code, item"
 	qtyAliases = "quantity, qty, # req in assy, count"
+	bomTables  = "boms, bom_lines (company_id, bom_id, item_id), bom_operations (company_id, bom_id, work_centre_id)"
 )
 
 // buildChoices takes groups of spellings, separated by commas. The first of a group is the value.
@@ -122,7 +123,7 @@ var formats = map[dataexchangeapi.ImportType]format{
 	},
 	dataexchangeapi.ImportTypeBomLines: {
 		readPermission: commonapi.PermissionBomRead, writePermission: commonapi.PermissionBomWrite,
-		importRecords: importBomLines, tables: "boms, bom_lines, bom_operations",
+		importRecords: importBomLines, tables: bomTables,
 		fields: []field{
 			parentSkuField,
 			{name: "component_sku", isRequired: true, isKey: true, aliases: "component, child, sku, " + skuAliases},
@@ -132,7 +133,7 @@ var formats = map[dataexchangeapi.ImportType]format{
 	},
 	dataexchangeapi.ImportTypeBomOperations: {
 		readPermission: commonapi.PermissionBomRead, writePermission: commonapi.PermissionBomWrite, needsSite: true,
-		importRecords: importBomOperations, tables: "boms, bom_lines, bom_operations",
+		importRecords: importBomOperations, tables: bomTables,
 		fields: []field{
 			parentSkuField,
 			{name: "seq", kind: kindInteger, isRequired: true, isKey: true, minimum: 1, maximum: 99_999, aliases: "sequence, step, operation number"},

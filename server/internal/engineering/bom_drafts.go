@@ -170,7 +170,7 @@ func insertContents(ctx context.Context, tx *database.Tx, bomIDs []uuid.UUID, re
 	for index, revision := range revisions {
 		for position, line := range revision.Lines {
 			lines = append(lines, db.InsertBomLinesParams{
-				CompanyID: tx.Actor.CompanyID, BomID: bomIDs[index], Position: int32(position),
+				ID: uuid.Must(uuid.NewV7()), CompanyID: tx.Actor.CompanyID, BomID: bomIDs[index], Position: int32(position),
 				ItemID: line.ItemID, QtyPer: line.QtyPer, ScrapPct: optional.Get(line.ScrapPct),
 			})
 		}

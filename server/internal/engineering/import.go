@@ -2,6 +2,7 @@ package engineering
 
 import (
 	"context"
+	"encoding/json"
 
 	"github.com/google/uuid"
 
@@ -35,12 +36,16 @@ func SaveWorkCentres(ctx context.Context, tx *database.Tx, created, updated []St
 	if _, err := db.New(tx).CopyWorkCentres(ctx, inserts); err != nil {
 		return err
 	}
-	updates := make([]db.UpdateImportedWorkCentresParams, len(updated))
+	updates := make([]db.CopyWorkCentresParams, len(updated))
 	for index, workCentre := range updated {
-		updates[index] = db.UpdateImportedWorkCentresParams(buildImportedRow(tx, workCentre))
+		updates[index] = buildImportedRow(tx, workCentre)
 		tx.Publish(commonapi.RecordTypeWorkCentre, event.Updated, workCentre.ID, workCentre.SiteID)
 	}
-	return database.RunBatch(db.New(tx).UpdateImportedWorkCentres(ctx, updates))
+	rows, err := json.Marshal(updates)
+	if err != nil {
+		return err
+	}
+	return db.New(tx).UpdateImportedWorkCentres(ctx, db.UpdateImportedWorkCentresParams{CompanyID: tx.Actor.CompanyID, Rows: rows})
 }
 
 func buildImportedRow(tx *database.Tx, workCentre StoredWorkCentre) db.CopyWorkCentresParams {

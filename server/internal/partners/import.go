@@ -2,6 +2,7 @@ package partners
 
 import (
 	"context"
+	"encoding/json"
 
 	"github.com/google/uuid"
 
@@ -35,12 +36,16 @@ func SavePartners(ctx context.Context, tx *database.Tx, created, updated []Store
 	if _, err := db.New(tx).CopyPartners(ctx, inserts); err != nil {
 		return err
 	}
-	updates := make([]db.UpdateImportedPartnersParams, len(updated))
+	updates := make([]db.CopyPartnersParams, len(updated))
 	for index, partner := range updated {
-		updates[index] = db.UpdateImportedPartnersParams(buildImportedRow(tx, partner))
+		updates[index] = buildImportedRow(tx, partner)
 		tx.Publish(commonapi.RecordTypePartner, event.Updated, partner.ID, uuid.Nil)
 	}
-	return database.RunBatch(db.New(tx).UpdateImportedPartners(ctx, updates))
+	rows, err := json.Marshal(updates)
+	if err != nil {
+		return err
+	}
+	return db.New(tx).UpdateImportedPartners(ctx, db.UpdateImportedPartnersParams{CompanyID: tx.Actor.CompanyID, Rows: rows})
 }
 
 func buildImportedRow(tx *database.Tx, partner StoredPartner) db.CopyPartnersParams {

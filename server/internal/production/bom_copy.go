@@ -90,7 +90,7 @@ func (c *bomCopier) copyLines(orderID uuid.UUID, lines []db.ListStockBomLinesRow
 			index = len(c.components)
 			indexesByItemID[line.ItemID] = index
 			c.components = append(c.components, db.InsertComponentsParams{
-				CompanyID: c.tx.Actor.CompanyID, WoID: orderID, Position: int32(position), ItemID: line.ItemID,
+				ID: uuid.Must(uuid.NewV7()), CompanyID: c.tx.Actor.CompanyID, WoID: orderID, Position: int32(position), ItemID: line.ItemID,
 			})
 		}
 		merged := &c.components[index]

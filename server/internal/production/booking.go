@@ -110,9 +110,14 @@ func (o *order) checkLogQuantities(booked *operation, log db.OperationLog) error
 }
 
 func insertLog(ctx context.Context, tx *database.Tx, log db.OperationLog) error {
+	site, err := tx.Actor.GetSite(log.SiteID)
+	if err != nil {
+		return err
+	}
 	return db.New(tx).InsertOperationLog(ctx, db.InsertOperationLogParams{
 		ID: log.ID, CompanyID: log.CompanyID, SiteID: log.SiteID, WoID: log.WoID, Seq: log.Seq, UserID: log.UserID, Event: log.Event,
 		GoodQty: log.GoodQty, ScrapQty: log.ScrapQty, ScrapReason: log.ScrapReason, IsFinal: log.IsFinal, WorkCentreID: log.WorkCentreID,
 		Lot: log.Lot, MaterialValue: log.MaterialValue, RoutingCost: log.RoutingCost, BackflushedQtys: log.BackflushedQtys, At: log.At,
+		SiteDate: site.GetDate(log.At),
 	})
 }

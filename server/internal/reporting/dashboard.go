@@ -2,7 +2,6 @@ package reporting
 
 import (
 	"context"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
@@ -105,9 +104,8 @@ func addOutput(ctx context.Context, tx *database.Tx, covered scope, dashboard *r
 		return nil
 	}
 	firstDate := covered.today.AddDays(1 - outputDayCount)
-	// The extra day covers sites east of UTC.
 	rows, err := db.New(tx).ListDailyOutput(ctx, db.ListDailyOutputParams{
-		CompanyID: tx.Actor.CompanyID, SiteIds: covered.siteIDs, Since: firstDate.AddDays(-1).StartIn(time.UTC),
+		CompanyID: tx.Actor.CompanyID, SiteIds: covered.siteIDs, FirstDate: firstDate, LastDate: covered.today,
 	})
 	qtyByDate := map[calendar.Date]decimal.Decimal{}
 	for _, row := range rows {

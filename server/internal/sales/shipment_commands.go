@@ -56,8 +56,12 @@ func CreateShipment(ctx context.Context, tx *database.Tx, input salesapi.Shipmen
 		SiteID: order.SiteID, Reason: inventory.ReasonDispatch, At: shipment.At,
 		RefType: commonapi.RecordTypeShipment, RefID: shipment.ID, RefLabel: shipment.Number,
 	}
-	if _, err := inventory.PostStockOut(ctx, tx, posting, stockLines); err != nil {
+	moves, err := inventory.PostStockOut(ctx, tx, posting, stockLines)
+	if err != nil {
 		return salesapi.Shipment{}, err
+	}
+	for _, move := range moves {
+		shipment.DispatchValue = shipment.DispatchValue.Add(move.Value)
 	}
 	if err := db.New(tx).InsertShipment(ctx, shipment); err != nil {
 		return salesapi.Shipment{}, err

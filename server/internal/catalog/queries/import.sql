@@ -8,9 +8,11 @@ INSERT INTO items (
     cost, price, supplier_id, min_order_qty, order_multiple)
 VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16);
 
--- name: UpdateImportedItems :batchexec
+-- name: UpdateImportedItems :exec
 UPDATE items
-SET sku = $3, name = $4, type = $5, unit = $6, has_integer_qty = $7, reorder_point = $8, safety_stock = $9,
-    lead_time_days = $10, barcode = $11, cost = $12, price = $13, supplier_id = $14, min_order_qty = $15,
-    order_multiple = $16, version = version + 1
-WHERE id = $1 AND company_id = $2;
+SET sku = changed.sku, name = changed.name, type = changed.type, unit = changed.unit, has_integer_qty = changed.has_integer_qty,
+    reorder_point = changed.reorder_point, safety_stock = changed.safety_stock, lead_time_days = changed.lead_time_days,
+    barcode = changed.barcode, cost = changed.cost, price = changed.price, supplier_id = changed.supplier_id,
+    min_order_qty = changed.min_order_qty, order_multiple = changed.order_multiple, version = items.version + 1
+FROM jsonb_populate_recordset(NULL::items, @rows::jsonb) AS changed
+WHERE items.id = changed.id AND items.company_id = @company_id;

@@ -16,7 +16,7 @@ SELECT revisions.id, @company_id, revisions.item_id,
 FROM (SELECT unnest(@ids::uuid[]) AS id, unnest(@item_ids::uuid[]) AS item_id) AS revisions;
 
 -- name: InsertBomLines :copyfrom
-INSERT INTO bom_lines (company_id, bom_id, position, item_id, qty_per, scrap_pct) VALUES ($1, $2, $3, $4, $5, $6);
+INSERT INTO bom_lines (id, company_id, bom_id, position, item_id, qty_per, scrap_pct) VALUES ($1, $2, $3, $4, $5, $6, $7);
 
 -- name: InsertBomOperations :copyfrom
 INSERT INTO bom_operations (company_id, bom_id, seq, name, work_centre_id, minutes_per_unit) VALUES ($1, $2, $3, $4, $5, $6);

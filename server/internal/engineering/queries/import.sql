@@ -4,6 +4,9 @@ SELECT * FROM work_centres WHERE company_id = @company_id AND site_id = @site_id
 -- name: CopyWorkCentres :copyfrom
 INSERT INTO work_centres (id, company_id, site_id, name, capacity_min_per_day, hourly_rate) VALUES ($1, $2, $3, $4, $5, $6);
 
--- name: UpdateImportedWorkCentres :batchexec
-UPDATE work_centres SET name = $4, capacity_min_per_day = $5, hourly_rate = $6, version = version + 1
-WHERE id = $1 AND company_id = $2 AND site_id = $3;
+-- name: UpdateImportedWorkCentres :exec
+UPDATE work_centres
+SET name = changed.name, capacity_min_per_day = changed.capacity_min_per_day, hourly_rate = changed.hourly_rate,
+    version = work_centres.version + 1
+FROM jsonb_populate_recordset(NULL::work_centres, @rows::jsonb) AS changed
+WHERE work_centres.id = changed.id AND work_centres.company_id = @company_id;

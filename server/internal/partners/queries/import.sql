@@ -6,8 +6,10 @@ FOR NO KEY UPDATE;
 INSERT INTO partners (id, company_id, name, kind, terms_days, billing_address, shipping_address, tax_id, tax_rate_pct)
 VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9);
 
--- name: UpdateImportedPartners :batchexec
+-- name: UpdateImportedPartners :exec
 UPDATE partners
-SET name = $3, kind = $4, terms_days = $5, billing_address = $6, shipping_address = $7, tax_id = $8, tax_rate_pct = $9,
-    version = version + 1
-WHERE id = $1 AND company_id = $2;
+SET name = changed.name, kind = changed.kind, terms_days = changed.terms_days, billing_address = changed.billing_address,
+    shipping_address = changed.shipping_address, tax_id = changed.tax_id, tax_rate_pct = changed.tax_rate_pct,
+    version = partners.version + 1
+FROM jsonb_populate_recordset(NULL::partners, @rows::jsonb) AS changed
+WHERE partners.id = changed.id AND partners.company_id = @company_id;

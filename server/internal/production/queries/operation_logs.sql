@@ -22,10 +22,10 @@ SELECT * FROM operation_logs WHERE wo_id = @wo_id AND company_id = @company_id O
 -- name: InsertOperationLog :exec
 INSERT INTO operation_logs (
     id, company_id, site_id, wo_id, seq, user_id, event, good_qty, scrap_qty, scrap_reason, is_final, work_centre_id, lot,
-    material_value, routing_cost, backflushed_qtys, at)
+    material_value, routing_cost, backflushed_qtys, at, site_date)
 VALUES (
     @id, @company_id, @site_id, @wo_id, @seq, @user_id, @event, @good_qty, @scrap_qty, @scrap_reason, @is_final,
-    @work_centre_id, @lot, @material_value, @routing_cost, @backflushed_qtys, @at);
+    @work_centre_id, @lot, @material_value, @routing_cost, @backflushed_qtys, @at, @site_date);
 
 -- name: ReverseOperationLog :exec
 UPDATE operation_logs SET reversed_at = transaction_time(), reversal_reason = @reason WHERE id = @id AND company_id = @company_id;

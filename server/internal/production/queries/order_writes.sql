@@ -53,8 +53,8 @@ INSERT INTO work_orders (id, company_id, site_id, number, item_id, bom_id, qty, 
 VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12);
 
 -- name: InsertComponents :copyfrom
-INSERT INTO work_order_components (company_id, wo_id, position, item_id, qty_per, scrap_pct, required_qty, planned_cost)
-VALUES ($1, $2, $3, $4, $5, $6, $7, $8);
+INSERT INTO work_order_components (id, company_id, wo_id, position, item_id, qty_per, scrap_pct, required_qty, planned_cost)
+VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9);
 
 -- name: InsertOperations :copyfrom
 INSERT INTO work_order_operations (company_id, wo_id, seq, name, work_centre_id, minutes_per_unit, hourly_rate)

@@ -59,12 +59,11 @@ FROM sales_orders
 WHERE company_id = @company_id AND site_id = ANY (@site_ids::uuid[]) AND status IN ('confirmed', 'partially_shipped');
 
 -- name: ListDailyOutput :many
-SELECT timezone(sites.timezone, logs.at)::date AS date, sum(logs.good_qty)::numeric AS qty
-FROM operation_logs AS logs
-JOIN sites ON sites.id = logs.site_id
-WHERE logs.company_id = @company_id AND logs.site_id = ANY (@site_ids::uuid[])
-  AND logs.is_final AND logs.good_qty > 0 AND logs.reversed_at IS NULL AND logs.at >= @since
-GROUP BY 1;
+SELECT site_date AS date, sum(good_qty)::numeric AS qty
+FROM operation_logs
+WHERE company_id = @company_id AND site_id = ANY (@site_ids::uuid[]) AND is_final AND good_qty > 0 AND reversed_at IS NULL
+  AND site_date BETWEEN @first_date::date AND @last_date::date
+GROUP BY site_date;
 
 -- name: GetSetupProgress :one
 SELECT EXISTS (SELECT FROM items WHERE items.company_id = @company_id) AS has_item,

@@ -61,8 +61,10 @@ SELECT * FROM shipment_lines WHERE shipment_id = @shipment_id AND company_id = @
 -- InsertShipment also adds the quantities to the order's lines, each of which appears once in order_line_ids.
 -- name: InsertShipment :exec
 WITH shipment AS (
-    INSERT INTO shipments (id, company_id, site_id, number, sales_order_id, carrier, tracking_reference, shipping_address, at, site_date)
-    SELECT @id, @company_id, @site_id, @number, @sales_order_id, @carrier, @tracking_reference, customers.delivery_address, @at, @site_date::date
+    INSERT INTO shipments (
+        id, company_id, site_id, number, sales_order_id, carrier, tracking_reference, shipping_address, at, site_date, dispatch_value)
+    SELECT @id, @company_id, @site_id, @number, @sales_order_id, @carrier, @tracking_reference, customers.delivery_address, @at,
+           @site_date::date, @dispatch_value
     FROM customer_details AS customers WHERE customers.id = @customer_id AND customers.company_id = @company_id
 ), inserted_lines AS (
     INSERT INTO shipment_lines (id, company_id, shipment_id, sales_order_line_id, qty, qty_reserved)
