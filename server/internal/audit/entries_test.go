@@ -97,7 +97,7 @@ func TestListEntries_PasswordChange_HasNoValues(t *testing.T) {
 	company := apptest.NewCompany(t)
 	company.Put("/me/password", apptest.JSON{"current_password": apptest.Password, "password": "a new password"}).RequireSuccess()
 
-	actual := listHistory(company.Client, company.UserID)[0].Diff
+	actual := listHistory(company.CreateUser("Admin"), company.UserID)[0].Diff
 
 	assert.Equal(t, map[string]auditapi.AuditChange{"password_hash": {Kind: "secret"}}, actual)
 }
