@@ -47,6 +47,15 @@ module.exports = defineConfig([
           property,
           message: MISSING_IN_HERMES,
         })),
+        ...['watch', 'formState'].map((property) => ({
+          object: 'form',
+          property,
+          message: 'React Compiler memoises this read. Use useWatch or useFormState.',
+        })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        { selector: "Property[key.name='notation'][value.value='compact']", message: MISSING_IN_HERMES },
       ],
     },
   },
