@@ -147,16 +147,21 @@ async function setOffline(page: Page, isOffline: boolean): Promise<void> {
  */
 async function enlargeText(page: Page): Promise<() => Promise<void>> {
   const restore = await page.evaluateHandle((scale) => {
-    const selector = '[dir="auto"]:not([aria-hidden], [role="timer"]), span, input, textarea';
-    const entries = [...document.querySelectorAll<HTMLElement>(selector)].map((element) => {
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      const original = { fontSize: element.style.fontSize, lineHeight: element.style.lineHeight };
-      const enlarged = {
-        fontSize: `${parseFloat(fontSize) * scale}px`,
-        lineHeight: `${parseFloat(lineHeight) * scale}px`,
-      };
-      return { element, original, enlarged };
-    });
+    const elements = [
+      ...document.querySelectorAll<HTMLElement>('[dir="auto"]:not([role="timer"]), span, input, textarea'),
+    ];
+    const isIcon = (element: Element) => /^\p{Co}$/u.test(element.textContent);
+    const entries = elements
+      .filter((element) => !isIcon(element))
+      .map((element) => {
+        const { fontSize, lineHeight } = getComputedStyle(element);
+        const original = { fontSize: element.style.fontSize, lineHeight: element.style.lineHeight };
+        const enlarged = {
+          fontSize: `${parseFloat(fontSize) * scale}px`,
+          lineHeight: `${parseFloat(lineHeight) * scale}px`,
+        };
+        return { element, original, enlarged };
+      });
     entries.forEach(({ element, enlarged }) => Object.assign(element.style, enlarged));
     return () => entries.forEach(({ element, original }) => Object.assign(element.style, original));
   }, LARGE_TEXT_SCALE);

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAppNavigation } from '@/navigation/hooks';
+import { useDeletion } from '@/hooks/use-deletion';
 import { type Send, useCommand } from '@/services/use-command';
-import { askConfirmation } from '@/stores/overlays';
 
 import { ActionMenu } from './action-menu';
 
@@ -18,14 +17,9 @@ interface ArchiveMenuProps {
 /** The menu that archives, restores or deletes a master record. Deleting asks first, and then leaves the screen. */
 export function ArchiveMenu({ allowedActions, deleteTitle, deleteMessage, ...requests }: ArchiveMenuProps) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const archive = useCommand(requests.archive);
   const restore = useCommand(requests.restore);
-  const remove = useCommand(requests.remove, { onSuccess: () => navigation.goBack() });
-  const confirmDeletion = async () => {
-    const confirmation = { title: deleteTitle, message: deleteMessage, confirmLabel: t('common.delete') };
-    if (await askConfirmation({ ...confirmation, isDestructive: true })) remove.run();
-  };
+  const deletion = useDeletion(requests.remove, { title: deleteTitle, message: deleteMessage });
 
   return (
     <ActionMenu
@@ -40,12 +34,7 @@ export function ArchiveMenu({ allowedActions, deleteTitle, deleteMessage, ...req
           label: t('common.restore'),
           onPress: restore.run,
         },
-        allowedActions.includes('delete') && {
-          icon: 'delete',
-          label: t('common.delete'),
-          isDestructive: true,
-          onPress: () => void confirmDeletion(),
-        },
+        allowedActions.includes('delete') && deletion,
       ]}
     />
   );

@@ -24,7 +24,7 @@ export function CollapsedRows<Item>({ rows, renderRow, collapsedCount = 5, headi
       {isCollapsed && (
         <Button
           variant="text"
-          label={t('planning.showAll', { total: formatNumber(rows.length) })}
+          label={t('common.showAll', { total: formatNumber(rows.length) })}
           onPress={() => setIsExpanded(true)}
         />
       )}

@@ -9,8 +9,8 @@ export function FilterNotice({ filter, onClear }: { filter: string; onClear: () 
     <Notice
       tone="blue"
       icon="filter-variant"
-      message={t('sales.filterShowing', { filter })}
-      action={<Button variant="text" label={t('sales.filterClear')} onPress={onClear} />}
+      message={t('common.filterShowing', { filter })}
+      action={<Button variant="text" label={t('common.clear')} onPress={onClear} />}
     />
   );
 }

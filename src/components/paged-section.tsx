@@ -1,7 +1,8 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type ListQuery, StaleDataNotice } from './record-list';
+import { StaleDataNotice } from './freshness-notices';
+import { type ListQuery } from './record-list';
 import { Button, RowGroup, Section } from './ui';
 
 interface PagedSectionProps<Entry> {
@@ -24,7 +25,7 @@ export function PagedSection<Entry extends { id: string }>({
   if (entries.length === 0 && !action && !query.error) return null;
   return (
     <Section title={title}>
-      <StaleDataNotice error={query.error} onRetry={() => void query.refetch()} />
+      <StaleDataNotice error={query.error} />
       <RowGroup>
         {entries.map((entry) => (
           <Fragment key={entry.id}>{renderRow(entry)}</Fragment>

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 
-import { StaleDataNotice } from './record-list';
+import { FreshnessNotices } from './freshness-notices';
 import { Footer, Screen, type ScreenProps, ScrollContent } from './screen';
-import { ErrorState, LoadingState, OfflineBanner } from './state-view';
+import { ErrorState, LoadingState } from './state-view';
 
 type RecordQuery<Data> = UseQueryResult<Data, unknown>;
 
@@ -44,7 +44,7 @@ export function RecordDetail<Data>({
   children,
   ...screenProps
 }: RecordDetailProps<Data>) {
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl();
   return (
     <RecordLoader query={query} {...screenProps}>
       {(record) => {
@@ -52,8 +52,7 @@ export function RecordDetail<Data>({
         return (
           <Screen {...screenProps} actions={renderActions?.(record)}>
             <ScrollContent refreshControl={refreshControl}>
-              <OfflineBanner updatedAt={query.dataUpdatedAt} />
-              <StaleDataNotice error={query.error} onRetry={() => void query.refetch()} />
+              <FreshnessNotices query={query} />
               {children(record)}
             </ScrollContent>
             {footer ? <Footer>{footer}</Footer> : null}

@@ -10,11 +10,11 @@ import { useRefreshControl } from '@/hooks/use-refresh-control';
 import type { Search } from '@/hooks/use-search';
 import { useTheme } from '@/hooks/use-theme';
 import type { Page } from '@/services/paging';
-import { describeError, isNetworkError } from '@/services/problem';
 
+import { FreshnessNotices } from './freshness-notices';
 import { useBottomPadding } from './screen';
-import { ErrorState, LoadingState, OfflineBanner, StateView } from './state-view';
-import { Button, Column, type IconName, Notice, Row, SearchField } from './ui';
+import { ErrorState, LoadingState, StateView } from './state-view';
+import { Button, Column, type IconName, Row, SearchField } from './ui';
 
 export type ListQuery<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>, unknown>;
 
@@ -62,7 +62,7 @@ export function RecordList<Item extends object>(props: RecordListProps<Item>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const paddingBottom = useBottomPadding();
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl();
   const rows = query.data?.pages.flatMap((page) => page.data) ?? [];
   const isNarrowed = Boolean(search?.text || search?.query || props.isFiltered);
   const [areFiltersRequested, setAreFiltersRequested] = useState(false);
@@ -103,8 +103,7 @@ export function RecordList<Item extends object>(props: RecordListProps<Item>) {
       contentContainerStyle={{ ...styles.content, paddingBottom }}
       ListHeaderComponent={
         <Column style={styles.header}>
-          {query.data && <OfflineBanner updatedAt={query.dataUpdatedAt} />}
-          {query.data && <StaleDataNotice error={query.error} onRetry={() => void query.refetch()} />}
+          {query.data && <FreshnessNotices query={query} />}
           {header}
           {!hidesFilters && filters}
           {search && canNarrow && (
@@ -142,19 +141,6 @@ export function ListPlaceholder<Item>({
     <StateView icon={empty.icon ?? 'plus'} title={empty.title ?? t('states.emptyTitle')} message={empty.message}>
       {empty.actions}
     </StateView>
-  );
-}
-
-/** Says that a refetch failed while older data is on screen. The offline banner covers a missing network. */
-export function StaleDataNotice({ error, onRetry }: { error: unknown; onRetry: () => void }) {
-  const { t } = useTranslation();
-  if (!error || isNetworkError(error)) return null;
-  return (
-    <Notice
-      tone="red"
-      message={describeError(error)}
-      action={<Button variant="text" label={t('common.retry')} onPress={onRetry} />}
-    />
   );
 }
 

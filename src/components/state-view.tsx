@@ -7,12 +7,10 @@ import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { radii, spacing } from '@/constants/metrics';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
-import { formatDateTime } from '@/lib/format';
 import { describeError, getProblem, isNetworkError } from '@/services/problem';
-import { useIsOnline } from '@/stores/connection';
 
 import { GearShape } from './gear-shape';
-import { Button, Card, Column, Icon, type IconName, Row, Text } from './ui';
+import { Button, Card, Column, Icon, type IconName, Text } from './ui';
 
 interface StateViewProps {
   icon: IconName;
@@ -90,26 +88,6 @@ export function LoadingState({ cardCount = 5 }: { cardCount?: number }) {
   );
 }
 
-/** Shows the age of the data on screen while the server cannot be reached. */
-export function OfflineBanner({ updatedAt }: { updatedAt: number }) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  if (useIsOnline()) return null;
-  return (
-    <Row wrap role="status" style={[styles.banner, { backgroundColor: colors.inverse }]}>
-      <Icon name="cloud-off-outline" color="onInverse" />
-      <Text weight="semibold" color="onInverse" style={styles.bannerTitle}>
-        {t('errors.offline')}
-      </Text>
-      {updatedAt > 0 && (
-        <Text variant="meta" color="onInverse">
-          {t('states.lastSynced', { time: formatDateTime(updatedAt) })}
-        </Text>
-      )}
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
   state: { flexGrow: 1, paddingVertical: spacing.xl, paddingHorizontal: spacing.sm },
   badge: {
@@ -126,6 +104,4 @@ const styles = StyleSheet.create({
   skeleton: { padding: spacing.lg, gap: spacing.md },
   bar: { height: 14, width: '40%', borderRadius: radii.pill },
   longBar: { width: '70%' },
-  banner: { borderRadius: radii.tile, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  bannerTitle: { flexGrow: 1 },
 });

@@ -21,10 +21,10 @@ export function StatusFilterButton<Status extends string>({
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <IconButton icon="filter-variant" label={t('sales.filter')} onPress={() => setIsOpen(true)} />
+      <IconButton icon="filter-variant" label={t('common.filterByStatus')} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <OptionSheet<Status | 'all'>
-          title={t('sales.filter')}
+          title={t('common.filterByStatus')}
           options={[{ value: 'all', label: t('common.all') }, ...options]}
           value={value ?? 'all'}
           onChange={(choice) => onChange(options.find((option) => option.value === choice)?.value)}

@@ -54,7 +54,7 @@ const darkColors: typeof lightColors = {
   liveIndicator: '#4ADE80',
   inverse: '#EAF2FF',
   onInverse: '#1F2A37',
-  scrim: '#0F172A80',
+  scrim: '#000000A6',
   viewfinder: '#0B1018',
   labelPaper: '#FFFFFF',
   labelInk: '#111827',

@@ -2,23 +2,20 @@ import { t } from 'i18next';
 
 import type { MenuAction } from '@/components/action-menu';
 import { useAppNavigation } from '@/navigation/hooks';
-import { useCommand } from '@/services/use-command';
-import { askConfirmation } from '@/stores/overlays';
+import type { Send } from '@/services/use-command';
+
+import { useConfirmedCommand } from './use-confirmed-command';
 
 /** Returns the menu action that asks, deletes the screen's record and leaves the screen. */
 export function useDeletion(
-  remove: () => Promise<{ data: unknown }>,
+  remove: Send<void, unknown>,
   { title, message, onDeleted }: { title: string; message: string; onDeleted?: () => void },
 ): MenuAction {
   const navigation = useAppNavigation();
-  const command = useCommand(remove, {
-    onSuccess: () => {
-      onDeleted?.();
-      navigation.goBack();
-    },
+  const label = t('common.delete');
+  const command = useConfirmedCommand({ title, message, confirmLabel: label, isDestructive: true }, remove, () => {
+    onDeleted?.();
+    navigation.goBack();
   });
-  const confirmDeletion = async () => {
-    if (await askConfirmation({ title, message, confirmLabel: t('common.delete'), isDestructive: true })) command.run();
-  };
-  return { icon: 'delete', label: t('common.delete'), isDestructive: true, onPress: () => void confirmDeletion() };
+  return { icon: 'delete', label, isDestructive: true, onPress: command.run };
 }

@@ -1,15 +1,17 @@
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 
+import { refetchVisibleQueries } from '@/services/query-cache';
+
 import { useTheme } from './use-theme';
 
-/** Returns a pull-to-refresh control that spins only for a refetch that the user asked for. */
-export function useRefreshControl(refetch: () => Promise<unknown>) {
+/** Returns a pull-to-refresh control that refetches everything on screen. Background refetches do not spin it. */
+export function useRefreshControl() {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const refresh = () => {
     setIsRefreshing(true);
-    void refetch().finally(() => setIsRefreshing(false));
+    void refetchVisibleQueries().finally(() => setIsRefreshing(false));
   };
   return (
     <RefreshControl

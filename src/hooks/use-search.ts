@@ -1,4 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+
+import { useDebouncedValue } from './use-debounced-value';
 
 const DEBOUNCE_MS = 200;
 
@@ -11,10 +13,6 @@ export interface Search {
 
 export function useSearch(): Search {
   const [text, setText] = useState('');
-  const [query, setQuery] = useState<string>();
-  useEffect(() => {
-    const timer = setTimeout(() => setQuery(text.trim() || undefined), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
+  const query = useDebouncedValue(text.trim() || undefined, DEBOUNCE_MS);
   return { text, setText, query };
 }

@@ -13,7 +13,7 @@ export function useVisibleRows<Row>(
   return {
     visibleRows: rows.slice(0, visibleCount),
     moreButton: rows.length > visibleCount && (
-      <Button variant="text" label={t('stock.showMore')} onPress={() => setVisibleCount(visibleCount + pageSize)} />
+      <Button variant="text" label={t('common.showMore')} onPress={() => setVisibleCount(visibleCount + pageSize)} />
     ),
   };
 }

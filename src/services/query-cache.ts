@@ -18,6 +18,9 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** The queries of covered screens are inactive. */
+export const refetchVisibleQueries = (): Promise<void> => queryClient.refetchQueries({ type: 'active' });
+
 let stopPersisting: (() => void) | undefined;
 
 /** Restores a user's stored queries, then stores each query that succeeds. */

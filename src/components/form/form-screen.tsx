@@ -11,8 +11,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/metrics';
 
+import { OfflineBanner } from '../freshness-notices';
 import { Footer, pageStyles, Screen, type ScreenProps } from '../screen';
-import { OfflineBanner } from '../state-view';
 import { Notice } from '../ui';
 import { type Conflict, useConflictMerge } from './use-conflict-merge';
 import { useDraft } from './use-draft';

@@ -41,7 +41,7 @@ export function useDraft<Values extends FieldValues, Output>(
 
     const writeDraft = debounce((isDirty: boolean | undefined, base: unknown) => {
       void (isDirty
-        ? AsyncStorage.setItem(storageKey, JSON.stringify({ base: base, values: getValues() }))
+        ? AsyncStorage.setItem(storageKey, JSON.stringify({ base, values: getValues() }))
         : AsyncStorage.removeItem(storageKey));
     }, WRITE_DELAY_MS);
     const unsubscribe = subscribe({

@@ -44,12 +44,14 @@ export function Counter({ label, value, tone, onPress, isSelected }: CounterProp
   );
 }
 
-/** Fills its width with counters. They wrap in pairs, so that four make two even rows. */
+/** Fills its width with counters. If they need more they wrap, and four do so in pairs. */
 export function CounterRow({ children }: { children: ReactNode }) {
+  const counters = Children.toArray(children);
+  if (counters.length !== 4) return <View style={styles.row}>{counters}</View>;
   return (
     <View style={styles.row}>
-      {chunk(Children.toArray(children), 2).map((pair, index) => (
-        <View key={index} style={[styles.row, styles.pair, { flexGrow: pair.length }]}>
+      {chunk(counters, 2).map((pair, index) => (
+        <View key={index} style={[styles.row, styles.pair]}>
           {pair}
         </View>
       ))}
@@ -69,5 +71,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  pair: { maxWidth: '100%' },
+  pair: { flexGrow: 1, maxWidth: '100%' },
 });

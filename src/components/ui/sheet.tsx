@@ -151,5 +151,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   content: { paddingHorizontal: spacing.lg },
-  header: { paddingLeft: spacing.xs, marginRight: -spacing.xs },
+  header: { paddingTop: spacing.xs, paddingLeft: spacing.xs, marginRight: -spacing.xs },
 });

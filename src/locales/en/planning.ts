@@ -29,7 +29,6 @@ export const planning = {
     beyondHorizon_other: '{{count}} order lines lie beyond the horizon.',
     draftBoms: 'Release the bill of materials of {{names}}, so that MRP can plan making it.',
   },
-  showAll: 'Show all {{total}}',
   actions: { buy: 'Buy', make: 'Make' },
   states: { open: 'Open', accepted: 'Accepted', dismissed: 'Dismissed', superseded: 'Replaced by a newer run' },
   needBy: { buy: 'Order by {{date}}', make: 'Start by {{date}}' },

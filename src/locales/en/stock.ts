@@ -127,7 +127,6 @@ export const stock = {
   reversed: 'Reversed',
   reversedNotice: 'Reversed {{time}}: {{reason}}',
   searchPlaceholder: 'Item, lot or location',
-  showMore: 'Show more',
   statuses: { available: 'Available', quarantine: 'Quarantine', reserved: 'Reserved' },
   title: 'Stock',
   trace: 'Trace this lot',

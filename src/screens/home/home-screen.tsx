@@ -3,9 +3,9 @@ import { StatusBar } from 'expo-status-bar';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { StaleDataNotice } from '@/components/record-list';
+import { FreshnessNotices } from '@/components/freshness-notices';
 import { pageStyles } from '@/components/screen';
-import { ErrorState, LoadingState, OfflineBanner } from '@/components/state-view';
+import { ErrorState, LoadingState } from '@/components/state-view';
 import { Card } from '@/components/ui';
 import { spacing } from '@/constants/metrics';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
@@ -24,7 +24,7 @@ export function HomeScreen() {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const { data: dashboard, dataUpdatedAt, error, isPending, refetch } = useDashboard();
-  const refreshControl = useRefreshControl(refetch);
+  const refreshControl = useRefreshControl();
   const retry = () => void refetch();
   const isEmptyCompany = dashboard?.setup?.has_item === false;
 
@@ -43,8 +43,7 @@ export function HomeScreen() {
           {dashboard && (
             <>
               <DashboardTiles dashboard={dashboard} />
-              <OfflineBanner updatedAt={dataUpdatedAt} />
-              <StaleDataNotice error={error} onRetry={retry} />
+              <FreshnessNotices query={{ dataUpdatedAt, error }} />
               <QueueNotice />
               {dashboard.setup && <SetupCard progress={dashboard.setup} />}
               {!isEmptyCompany && dashboard.output && <OutputCard days={dashboard.output} />}

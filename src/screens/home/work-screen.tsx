@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { StaleDataNotice } from '@/components/record-list';
+import { FreshnessNotices } from '@/components/freshness-notices';
 import { Screen, ScrollContent } from '@/components/screen';
-import { OfflineBanner, StateView } from '@/components/state-view';
+import { StateView } from '@/components/state-view';
 import { TextRuler } from '@/components/text-ruler';
 import { Column, IconBadge, IconButton, Row, Text, Touchable } from '@/components/ui';
 import type { Tone } from '@/constants/colors';
@@ -25,9 +25,9 @@ const TILE_FRAME_WIDTH = 2 * (TILE_PADDING + 1) + 1;
 export function WorkScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { data, dataUpdatedAt, error, refetch } = useWorkCounts();
+  const { data, dataUpdatedAt, error } = useWorkCounts();
   const counts: Partial<Record<WorkTile['name'], number>> = data ?? {};
-  const refreshControl = useRefreshControl(refetch);
+  const refreshControl = useRefreshControl();
   const areas = listWorkAreas(useCan());
   const [longestWordWidth, setLongestWordWidth] = useState(0);
 
@@ -45,8 +45,7 @@ export function WorkScreen() {
           text={t('home.tiles.overdue_maintenance_jobs.label')}
           onMeasure={setLongestWordWidth}
         />
-        <OfflineBanner updatedAt={dataUpdatedAt} />
-        <StaleDataNotice error={error} onRetry={() => void refetch()} />
+        <FreshnessNotices query={{ dataUpdatedAt, error }} />
         {areas.length === 0 && (
           <StateView icon="lock" title={t('states.forbiddenTitle')} message={t('errors.forbidden')} />
         )}

@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
+import { OfflineBanner } from '@/components/freshness-notices';
 import { Footer, Screen, ScrollContent } from '@/components/screen';
-import { OfflineBanner, StateView } from '@/components/state-view';
+import { StateView } from '@/components/state-view';
 import { Button, type IconName, ListRow, Notice, RowGroup, SummaryCard } from '@/components/ui';
 import { useFileActions } from '@/hooks/use-file-actions';
 import { useCan, useSite } from '@/hooks/use-session';

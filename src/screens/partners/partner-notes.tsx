@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { FormError, FormTextField, useSubmit } from '@/components/form';
-import { StaleDataNotice } from '@/components/record-list';
+import { StaleDataNotice } from '@/components/freshness-notices';
 import { Button, Column, RowGroup, Section, Sheet, Text } from '@/components/ui';
 import { formatDateTime, joinParts } from '@/lib/format';
 import { requiredText } from '@/lib/schemas';
@@ -34,7 +34,7 @@ export function PartnerNotes({ partner }: { partner: Partner }) {
 
   return (
     <Section title={t('partners.notes')}>
-      <StaleDataNotice error={query.error} onRetry={() => void query.refetch()} />
+      <StaleDataNotice error={query.error} />
       <RowGroup>
         {notes.map((note) => (
           <Column key={note.id} gap="xs" padding="lg">

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { StaleDataNotice } from '@/components/record-list';
+import { StaleDataNotice } from '@/components/freshness-notices';
 import { ListRow, RowGroup, Section } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
 import { useCan } from '@/hooks/use-session';
@@ -45,7 +45,7 @@ export function RecalledShipments({ itemId, lot }: { itemId: string; lot: string
   const query = useLotTrace(itemId, lot);
   return (
     <>
-      <StaleDataNotice error={query.error} onRetry={() => void query.refetch()} />
+      <StaleDataNotice error={query.error} />
       <AffectedShipments
         shipments={query.data?.recall_scope.shipments ?? []}
         onOpen={canOpen ? (id) => navigation.push('Shipment', { id }) : undefined}

@@ -1,23 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { StaleDataNotice } from '@/components/record-list';
+import { FreshnessNotices } from '@/components/freshness-notices';
 import { Screen, ScrollContent } from '@/components/screen';
-import { OfflineBanner } from '@/components/state-view';
 import { Card, Column, Icon, IconBadge, Row, Text } from '@/components/ui';
 import { spacing } from '@/constants/metrics';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 import { useCan, useSite } from '@/hooks/use-session';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { ReportName } from '@/services/generated';
-import { queryClient } from '@/services/query-cache';
 import { useReport } from '@/services/reports';
 
 import { REPORT_KINDS } from './report-kinds';
 import { formatFigure } from './report-text';
 import { TrendBars } from './trend-bars';
-
-const refetchReports = () => queryClient.refetchQueries({ type: 'active' });
 
 export function ReportsScreen() {
   const { t } = useTranslation();
@@ -27,12 +23,11 @@ export function ReportsScreen() {
   );
   // One report stands for all in the notices, so that a failure is shown once.
   const firstReport = useReport('sales-by-month', { site_id: useSite().id });
-  const refreshControl = useRefreshControl(refetchReports);
+  const refreshControl = useRefreshControl();
   return (
     <Screen title={t('reports.title')}>
       <ScrollContent refreshControl={refreshControl}>
-        <OfflineBanner updatedAt={firstReport.dataUpdatedAt} />
-        <StaleDataNotice error={firstReport.error} onRetry={() => void refetchReports()} />
+        <FreshnessNotices query={firstReport} />
         {names.map((name) => (
           <ReportCard key={name} name={name} />
         ))}

@@ -1,9 +1,10 @@
 import sortBy from 'lodash/sortBy';
 import { useTranslation } from 'react-i18next';
 
+import { OfflineBanner } from '@/components/freshness-notices';
 import { PostingRow } from '@/components/posting-row';
 import { Screen, ScrollContent } from '@/components/screen';
-import { OfflineBanner, StateView } from '@/components/state-view';
+import { StateView } from '@/components/state-view';
 import { IconButton, Pill, RowGroup, Section } from '@/components/ui';
 import { useVisibleRows } from '@/hooks/use-visible-rows';
 import { groupEvents } from '@/lib/queue/ordering';

@@ -1,7 +1,7 @@
 import type Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 
-import { StaleDataNotice } from '@/components/record-list';
+import { StaleDataNotice } from '@/components/freshness-notices';
 import { LoadingState } from '@/components/state-view';
 import { Button, ListRow, Notice, Pill, RowGroup, Section } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
@@ -81,7 +81,7 @@ export function LotsSection({ title, filter }: { title: string; filter: LotFilte
   return (
     <Section title={title}>
       {query.isPending && <LoadingState cardCount={1} />}
-      {rows && <StaleDataNotice error={query.error} onRetry={() => void query.refetch()} />}
+      {rows && <StaleDataNotice error={query.error} />}
       {!rows && query.isError && (
         <Notice
           message={describeError(query.error)}
@@ -103,7 +103,7 @@ export function LotsSection({ title, filter }: { title: string; filter: LotFilte
       {query.hasNextPage && (
         <Button
           variant="text"
-          label={t('stock.showMore')}
+          label={t('common.showMore')}
           isPending={query.isFetchingNextPage}
           onPress={() => void query.fetchNextPage()}
         />

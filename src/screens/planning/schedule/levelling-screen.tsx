@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FreshnessNotices } from '@/components/freshness-notices';
 import { RecordLoader } from '@/components/record-detail';
-import { StaleDataNotice } from '@/components/record-list';
 import { Footer, Screen, useBottomPadding } from '@/components/screen';
-import { OfflineBanner, StateView } from '@/components/state-view';
+import { StateView } from '@/components/state-view';
 import { Button, Column, Counter, CounterRow, SummaryCard } from '@/components/ui';
 import { spacing } from '@/constants/metrics';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
@@ -69,7 +69,7 @@ export function LevellingScreen() {
 
 function PlanList({ plan, query }: { plan: LevellingPlan; query: UseQueryResult<LevellingPlan, unknown> }) {
   const { t } = useTranslation();
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl();
   const paddingBottom = useBottomPadding();
   const [selected, setSelected] = useState<(typeof FILTERS)[number]>();
   const heading =
@@ -78,8 +78,7 @@ function PlanList({ plan, query }: { plan: LevellingPlan; query: UseQueryResult<
       : t('planning.levelling.heading', { count: plan.overload_count });
   const header = (
     <Column style={styles.row}>
-      <OfflineBanner updatedAt={query.dataUpdatedAt} />
-      <StaleDataNotice error={query.error} onRetry={() => void query.refetch()} />
+      <FreshnessNotices query={query} />
       <SummaryCard
         icon="chart-gantt"
         overline={t('planning.levelling.overline')}

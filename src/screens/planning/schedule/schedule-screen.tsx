@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { ActionMenu } from '@/components/action-menu';
 import { DateSheet } from '@/components/date-sheet';
-import { StaleDataNotice } from '@/components/record-list';
+import { FreshnessNotices } from '@/components/freshness-notices';
 import { Screen, ScrollContent } from '@/components/screen';
-import { ErrorState, LoadingState, OfflineBanner, StateView } from '@/components/state-view';
+import { ErrorState, LoadingState, StateView } from '@/components/state-view';
 import { Button, Column, IconButton, Notice, Row, SegmentedControl, Text } from '@/components/ui';
 import { spacing } from '@/constants/metrics';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
@@ -31,7 +31,7 @@ export function ScheduleScreen() {
   const [view, setView] = useState<(typeof VIEWS)[number]>('day');
   const [isPickingDate, setIsPickingDate] = useState(false);
   const query = useScheduleWeek(getMonday(date));
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl();
   const schedule = query.data;
   const day = schedule?.days.find((candidate) => candidate.date === date);
   const hasWorkCentres = schedule?.days.some(({ loads }) => loads.length > 0);
@@ -40,12 +40,6 @@ export function ScheduleScreen() {
     setView('day');
   };
 
-  const connectionNotices = (
-    <>
-      <OfflineBanner updatedAt={query.dataUpdatedAt} />
-      <StaleDataNotice error={query.error} onRetry={() => void query.refetch()} />
-    </>
-  );
   const actions = (
     <>
       <IconButton icon="calendar" label={t('planning.schedule.goToDate')} onPress={() => setIsPickingDate(true)} />
@@ -97,7 +91,7 @@ export function ScheduleScreen() {
           refreshControl={refreshControl}
           header={
             <Column>
-              {connectionNotices}
+              <FreshnessNotices query={query} />
               <DayStrip schedule={schedule} selectedDate={date} onSelect={setDate} />
               <LoadNotice isOverloaded={hasOverload(day)} schedule={schedule} onShowDay={showDay} />
               {!day.is_working_day && (
@@ -116,7 +110,7 @@ export function ScheduleScreen() {
           {query.isLoadingError && <ErrorState error={query.error} onRetry={() => void query.refetch()} />}
           {schedule && (
             <>
-              {connectionNotices}
+              <FreshnessNotices query={query} />
               {hasWorkCentres && (
                 <LoadNotice isOverloaded={schedule.days.some(hasOverload)} schedule={schedule} onShowDay={showDay} />
               )}

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { DrawingCard } from '@/components/files/drawing-card';
+import { OfflineBanner } from '@/components/freshness-notices';
 import { PendingPostings } from '@/components/posting-row';
 import { RecordLoader } from '@/components/record-detail';
 import { Screen, ScrollContent } from '@/components/screen';
-import { OfflineBanner, StateView } from '@/components/state-view';
+import { StateView } from '@/components/state-view';
 import { Card, Column, Icon, Notice, Row, SummaryCard, Text } from '@/components/ui';
 import { sizes, spacing } from '@/constants/metrics';
 import { useQueuedPosting } from '@/hooks/use-posting';
@@ -31,14 +32,7 @@ export function OperationScreen() {
   const query = useProjectedWorkOrder(workOrderId);
   return (
     <RecordLoader isLarge title={t('production.shopFloor.title')} query={query}>
-      {(order) => (
-        <OperationPage
-          key={`${workOrderId}/${seq}`}
-          order={order}
-          updatedAt={query.dataUpdatedAt}
-          refetch={query.refetch}
-        />
-      )}
+      {(order) => <OperationPage key={`${workOrderId}/${seq}`} order={order} updatedAt={query.dataUpdatedAt} />}
     </RecordLoader>
   );
 }
@@ -46,10 +40,9 @@ export function OperationScreen() {
 interface OperationPageProps {
   order: WorkOrder;
   updatedAt: number;
-  refetch: () => Promise<unknown>;
 }
 
-function OperationPage({ order: currentOrder, updatedAt, refetch }: OperationPageProps) {
+function OperationPage({ order: currentOrder, updatedAt }: OperationPageProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const params = useRouteParams<'Operation'>();
@@ -63,7 +56,7 @@ function OperationPage({ order: currentOrder, updatedAt, refetch }: OperationPag
     refusedEvent && refusedEvent !== 'start' ? { event: refusedEvent, order: currentOrder } : undefined,
   );
   const order = sheet?.order ?? currentOrder;
-  const refreshControl = useRefreshControl(refetch);
+  const refreshControl = useRefreshControl();
   const operation = order.operations.find((candidate) => String(candidate.seq) === seq);
   const next = order.operations.find((candidate) => candidate.seq > Number(seq));
 
