@@ -52,6 +52,18 @@ test('a file added on a record is in the list of all documents', async ({ phone,
   await expect(phone.getButton(/^Mill certificate Shaft/)).toBeVisible();
 });
 
+test('a task can be added to a document', async ({ phone, admin }) => {
+  const { id } = await uploadDrawing(admin, { ref_id: await createPart(admin) }, 'first');
+  await phone.open(admin, 'Document', { id });
+
+  await phone.tapText('Tasks');
+  await phone.tap('Add a task');
+  await phone.fill({ 'What needs doing': 'Approve the drawing' });
+  await phone.tap('Save');
+
+  await expect(phone.getButton(/^Drawing.* Document$/)).toBeVisible();
+});
+
 test('Shop Floor opens the current revision of the drawing', async ({ phone, page, admin }) => {
   const plant = await createWheelPlant(admin, '20');
   const first = await uploadDrawing(admin, { ref_id: plant.wheel.id }, 'first');

@@ -29,7 +29,7 @@ test('a buy leads to the customer order behind it', async ({ phone, admin }) => 
   const order = await openRunForFiveCarts(phone, admin);
 
   await phone.tapText('Wheel');
-  await phone.tapText(`${order.number} · Acme`);
+  await phone.tapText(new RegExp(`^${order.number} · `));
 
   await expect(phone.page).toHaveURL(new RegExp(order.id));
 });

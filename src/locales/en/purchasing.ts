@@ -111,7 +111,6 @@ export const purchasing = {
     emptyMessage: 'Every delivery that is received is listed here.',
     receivedBy: 'Received by',
     reversed: 'Reversed',
-    reversedNotice: 'Reversed {{time}}: {{reason}}',
     lotAt: 'Lot {{lot}} · {{location}}',
     returned: '{{qty}} returned',
     inspection: 'Inspection',

@@ -18,10 +18,10 @@ import {
 } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
 import { useFileActions } from '@/hooks/use-file-actions';
+import { useLinkToRecord } from '@/hooks/use-link-to-record';
 import { useOpenDocument } from '@/hooks/use-open-document';
 import { formatDateTime, joinParts } from '@/lib/format';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
-import { linkToRecord } from '@/navigation/open-record';
 import { describeDocumentFile, isImage, useRevisions } from '@/services/documents';
 import type { Document } from '@/services/generated';
 
@@ -31,6 +31,7 @@ import { useUploadFlow } from './upload-flow';
 export function DocumentScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const linkTo = useLinkToRecord();
   const { id } = useRouteParams<'Document'>();
   const query = useRevisions(id);
   const showRevision = (revision: Document) => navigation.setParams({ id: revision.id });
@@ -75,7 +76,7 @@ export function DocumentScreen() {
               tone="blue"
               title={shown.ref_label}
               subtitle={t(`common.recordTypes.${shown.ref_type}`)}
-              onPress={linkToRecord(navigation, shown.ref_type, shown.ref_id)}
+              onPress={linkTo(shown.ref_type, shown.ref_id)}
             />
           </RowGroup>
           <RevisionList revisions={revisions} shown={shown} onShow={showRevision} />

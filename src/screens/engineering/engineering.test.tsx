@@ -1,12 +1,11 @@
 import { buildBom, buildBomLine } from '@dev/testing/production-fixtures';
+import { pressButton } from '@dev/testing/press-button';
 import { setUpApp } from '@dev/testing/render-app';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Bom } from '@/services/generated';
 
 const app = setUpApp();
-
-const pressButton = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function openBom(route: 'Bom' | 'BomEditor', bom: Bom) {
   app.server.setFixture('GET /boms/{id}', bom);

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { FormDecimalField, FormScreen, FormTextField, useSubmit } from '@/components/form';
+import { padPrice } from '@/components/priced-lines/line-values';
 import { RecordLoader } from '@/components/record-detail';
 import { Button, Card } from '@/components/ui';
 import { useCan, useSite } from '@/hooks/use-session';
@@ -41,7 +42,7 @@ function WorkCentreEditor({ stored }: { stored?: WorkCentre }) {
   const storedValues = {
     name: stored?.name ?? '',
     capacity_min_per_day: String(stored?.capacity_min_per_day ?? DEFAULT_CAPACITY_MIN),
-    hourly_rate: stored?.hourly_rate ?? '',
+    hourly_rate: padPrice(stored?.hourly_rate ?? ''),
     ...(stored && { version: stored.version }),
   };
   const form = useForm({ resolver: zodResolver(workCentreSchema), defaultValues: storedValues });

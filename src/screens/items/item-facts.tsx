@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 
 import { FactSection } from '@/components/fact-section';
-import { useRecordLink } from '@/hooks/use-record-link';
+import { useLinkToRecord } from '@/hooks/use-link-to-record';
 import { formatPrice, formatQty } from '@/lib/format';
 import type { Item } from '@/services/generated';
 
@@ -10,7 +10,7 @@ const PLANNING_QTY_NAMES = ['reorder_point', 'safety_stock', 'min_order_qty', 'o
 
 export function ItemFacts({ item }: { item: Item }) {
   const { t } = useTranslation();
-  const linkToPartner = useRecordLink('partner.read', 'partner');
+  const linkTo = useLinkToRecord();
   return (
     <FactSection
       facts={[
@@ -21,7 +21,7 @@ export function ItemFacts({ item }: { item: Item }) {
         {
           label: t('items.supplier'),
           value: item.supplier_name,
-          onPress: item.supplier_id ? linkToPartner(item.supplier_id) : undefined,
+          onPress: linkTo('partner', item.supplier_id),
         },
         { label: t('items.leadTime'), value: t('common.days', { count: item.lead_time_days }) },
         ...PLANNING_QTY_NAMES.filter((name) => Big(item[name]).gt(0)).map((name) => ({

@@ -1,3 +1,4 @@
+import { pressButton } from '@dev/testing/press-button';
 import { setUpApp } from '@dev/testing/render-app';
 import { fireEvent, screen } from '@testing-library/react-native';
 
@@ -38,7 +39,7 @@ test('the empty item picker tells a role without item.write whom to ask', async 
   app.server.setList('GET /items', []);
   await app.open('PurchaseOrderEditor');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Add item' }));
+  await pressButton('Add item');
 
   expect(await screen.findByText(/^Ask a buyer/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'New item' })).toBeNull();

@@ -8,7 +8,7 @@ import { RecordLinks } from '@/components/record-links';
 import { LabelCard } from '@/components/scan/label-card';
 import { Button, Counter, CounterRow, IconButton, Notice, Pill, Row, SummaryCard } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
-import { useRecordLink } from '@/hooks/use-record-link';
+import { useLinkToRecord } from '@/hooks/use-link-to-record';
 import { useCan } from '@/hooks/use-session';
 import { formatDateTime, formatNumber, joinParts } from '@/lib/format';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
@@ -86,14 +86,14 @@ function AssetHeading({ asset }: { asset: Asset }) {
 
 function AssetFacts({ asset: { work_centre_id: workCentreId, ...asset } }: { asset: Asset }) {
   const { t } = useTranslation();
-  const linkToWorkCentre = useRecordLink('wo.read', 'work_centre');
+  const linkTo = useLinkToRecord();
   return (
     <FactSection
       facts={[
         {
           label: t('maintenance.workCentre'),
           value: asset.work_centre_name,
-          onPress: workCentreId ? linkToWorkCentre(workCentreId) : undefined,
+          onPress: linkTo('work_centre', workCentreId),
         },
         { label: t('items.barcode'), value: asset.barcode },
       ]}

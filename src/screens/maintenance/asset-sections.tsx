@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { PagedSection } from '@/components/paged-section';
 import { Button, ListRow } from '@/components/ui';
+import { useLinkToRecord } from '@/hooks/use-link-to-record';
 import { getSiteDate } from '@/lib/dates';
 import { formatMinutes } from '@/lib/durations';
 import { formatDate, formatDateTime } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
-import { linkToRecord } from '@/navigation/open-record';
 import type { Asset } from '@/services/generated';
 import { useAssetJobs, useAssetPlans, useMeterReadings } from '@/services/maintenance';
 
@@ -47,7 +47,7 @@ export function AssetPlans({ asset }: { asset: Asset }) {
 
 export function JobHistory({ asset }: { asset: Asset }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const linkTo = useLinkToRecord();
   return (
     <PagedSection
       title={t('maintenance.workDone')}
@@ -60,7 +60,7 @@ export function JobHistory({ asset }: { asset: Asset }) {
           subtitle={job.completed_at && formatDate(getSiteDate(job.completed_at))}
           value={job.downtime_min > 0 ? formatMinutes(job.downtime_min) : undefined}
           valueCaption={t('maintenance.downtimeCaption')}
-          onPress={linkToRecord(navigation, 'maintenance_job', job.id)}
+          onPress={linkTo('maintenance_job', job.id)}
         />
       )}
     />

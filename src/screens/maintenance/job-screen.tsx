@@ -4,11 +4,10 @@ import { FactSection } from '@/components/fact-section';
 import { RecordDetail } from '@/components/record-detail';
 import { RecordLinks } from '@/components/record-links';
 import { Button, Card, Icon, ListRow, RowGroup, Section, Text } from '@/components/ui';
-import { useRecordLink } from '@/hooks/use-record-link';
+import { useLinkToRecord } from '@/hooks/use-link-to-record';
 import { formatMinutes } from '@/lib/durations';
 import { formatDate, formatDateTime, formatQty } from '@/lib/format';
-import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
-import { linkToRecord } from '@/navigation/open-record';
+import { useRouteParams } from '@/navigation/hooks';
 import { type MaintenanceJob, startMaintenanceJob } from '@/services/generated';
 import { useMaintenanceJob } from '@/services/maintenance';
 import { useCommand } from '@/services/use-command';
@@ -45,7 +44,7 @@ export function JobScreen() {
 
 function JobFacts({ job }: { job: MaintenanceJob }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const linkTo = useLinkToRecord();
   const { status, completed_at: completedAt, expected_up_date: upDate } = job;
   return (
     <FactSection
@@ -53,7 +52,7 @@ function JobFacts({ job }: { job: MaintenanceJob }) {
         {
           label: t('maintenance.asset'),
           value: job.asset_name,
-          onPress: linkToRecord(navigation, 'asset', job.asset_id),
+          onPress: linkTo('asset', job.asset_id),
         },
         { label: t('maintenance.due'), value: formatDate(job.due_date) },
         { label: t('maintenance.expectedUp'), value: upDate && !completedAt ? formatDate(upDate) : undefined },
@@ -71,7 +70,7 @@ function JobFacts({ job }: { job: MaintenanceJob }) {
 
 function RecordedWork({ job: { status, notes, checklist, parts } }: { job: MaintenanceJob }) {
   const { t } = useTranslation();
-  const linkToItem = useRecordLink('item.read', 'item');
+  const linkTo = useLinkToRecord();
   return (
     <>
       {notes ? (
@@ -107,7 +106,7 @@ function RecordedWork({ job: { status, notes, checklist, parts } }: { job: Maint
                 title={part.item_name}
                 subtitle={part.sku}
                 value={formatQty(part.qty, part.unit)}
-                onPress={linkToItem(part.item_id)}
+                onPress={linkTo('item', part.item_id)}
               />
             ))}
           </RowGroup>

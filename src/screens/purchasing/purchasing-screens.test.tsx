@@ -1,4 +1,5 @@
 import { buildPurchaseLine, buildPurchaseOrder } from '@dev/testing/purchasing-fixtures';
+import { pressButton } from '@dev/testing/press-button';
 import { setUpApp } from '@dev/testing/render-app';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
@@ -14,8 +15,6 @@ async function openReceive(queuedEventId?: string) {
   await app.open('Receive', { purchaseOrderId: order.id, queuedEventId });
   return screen.findByLabelText('Quantity of Tire');
 }
-
-const pressButton = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 
 const waitForPayload = async () => {
   await waitFor(() => expect(app.server.postedEvents).toHaveLength(1));

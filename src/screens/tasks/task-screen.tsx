@@ -5,9 +5,9 @@ import { RecordDetail } from '@/components/record-detail';
 import { RecordLinks } from '@/components/record-links';
 import { Card, ListRow, ProgressBar, Row, RowGroup, Section, SummaryCard, Text } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
+import { useLinkToRecord } from '@/hooks/use-link-to-record';
 import { formatDate } from '@/lib/format';
-import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
-import { linkToRecord } from '@/navigation/open-record';
+import { useRouteParams } from '@/navigation/hooks';
 import type { Task } from '@/services/generated';
 import { useTask } from '@/services/tasks';
 
@@ -32,7 +32,7 @@ export function TaskScreen() {
 
 function TaskDetails({ task }: { task: Task }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const linkTo = useLinkToRecord();
   const { ref_type: refType, ref_id: refId, workflow_step: step, workflow_step_count: stepCount } = task;
   return (
     <>
@@ -62,9 +62,7 @@ function TaskDetails({ task }: { task: Task }) {
             tone="blue"
             title={task.ref_label}
             subtitle={t(`common.recordTypes.${refType}`)}
-            onPress={
-              task.allowed_actions.includes('open_record') ? linkToRecord(navigation, refType, refId) : undefined
-            }
+            onPress={linkTo(refType, refId)}
           />
         </RowGroup>
       ) : null}

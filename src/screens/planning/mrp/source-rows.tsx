@@ -38,8 +38,9 @@ export function CustomerOrderRow({ order }: { order: MrpCustomerOrder }) {
   return (
     <ListRow
       {...SOURCE_BADGES.sales_order}
-      title={joinParts(order.number, order.customer_name)}
+      title={order.customer_name}
       subtitle={joinParts(
+        order.number,
         formatDate(order.promised_date),
         order.path.join(' → ') || t('planning.suggestion.orderedDirectly'),
       )}

@@ -7,7 +7,7 @@ import { RecordDetail } from '@/components/record-detail';
 import { RecordLinks } from '@/components/record-links';
 import { Pill, Row, RowGroup, Section, SummaryCard } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
-import { useRecordLink } from '@/hooks/use-record-link';
+import { useLinkToRecord } from '@/hooks/use-link-to-record';
 import { formatDate, formatDateTime } from '@/lib/format';
 import { useRouteParams } from '@/navigation/hooks';
 import { getPurchaseOrderPdf, type PurchaseOrder } from '@/services/generated';
@@ -65,14 +65,14 @@ export function OrderScreen() {
 
 function OrderHeader({ order }: { order: PurchaseOrder }) {
   const { t } = useTranslation();
-  const linkToPartner = useRecordLink('partner.read', 'partner');
+  const linkTo = useLinkToRecord();
   const date = describeOrderDate(order);
   return (
     <SummaryCard
       icon={RECORD_ICONS.purchase_order}
       overline={date.isLate ? t('purchasing.expectedOn', { date: formatDate(order.next_expected_date) }) : date.text}
       title={order.supplier_name}
-      onPress={linkToPartner(order.supplier_id)}
+      onPress={linkTo('partner', order.supplier_id)}
     >
       <Row wrap>
         <Pill {...describeStatus(order.status)} />

@@ -5,14 +5,14 @@ import { FactSection } from '@/components/fact-section';
 import { RecordDetail } from '@/components/record-detail';
 import { RecordLinks } from '@/components/record-links';
 import { ReversalMenu } from '@/components/reversal-menu';
-import { Button, ListRow, Notice, Pill, Row, RowGroup, Section, SummaryCard } from '@/components/ui';
+import { ReversalNotice } from '@/components/reversal-notice';
+import { Button, ListRow, Pill, Row, RowGroup, Section, SummaryCard } from '@/components/ui';
 import type { Tone } from '@/constants/colors';
 import { RECORD_ICONS } from '@/constants/icons';
-import { useRecordLink } from '@/hooks/use-record-link';
+import { useLinkToRecord } from '@/hooks/use-link-to-record';
 import { useCan } from '@/hooks/use-session';
 import { formatDateTime, formatQty, joinParts } from '@/lib/format';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
-import { linkToRecord } from '@/navigation/open-record';
 import { type InspectionStatus, type Receipt, type ReceiptLine, reverseReceipt } from '@/services/generated';
 import { useReceipt } from '@/services/purchasing';
 
@@ -26,6 +26,7 @@ const INSPECTION_TONES: Record<InspectionStatus, Tone> = {
 export function ReceiptScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const linkTo = useLinkToRecord();
   const can = useCan();
   const query = useReceipt(useRouteParams<'Receipt'>().id);
   return (
@@ -65,7 +66,7 @@ export function ReceiptScreen() {
               {
                 label: t('purchasing.orders.one'),
                 value: receipt.purchase_order_number,
-                onPress: linkToRecord(navigation, 'purchase_order', receipt.purchase_order_id),
+                onPress: linkTo('purchase_order', receipt.purchase_order_id),
               },
               { label: t('purchasing.receipts.receivedBy'), value: receipt.user_name },
             ]}
@@ -79,20 +80,16 @@ export function ReceiptScreen() {
 
 function ReceiptHeader({ receipt }: { receipt: Receipt }) {
   const { t } = useTranslation();
-  const linkToPartner = useRecordLink('partner.read', 'partner');
-  const { reversed_at: reversedAt, reversal_reason: reason = '' } = receipt;
+  const linkTo = useLinkToRecord();
   return (
     <SummaryCard
       icon={RECORD_ICONS.receipt}
       overline={joinParts(t('purchasing.receipts.one'), formatDateTime(receipt.at))}
       title={receipt.supplier_name}
-      onPress={linkToPartner(receipt.supplier_id)}
+      onPress={linkTo('partner', receipt.supplier_id)}
     >
-      {reversedAt ? (
-        <Notice
-          icon="undo"
-          message={t('purchasing.receipts.reversedNotice', { time: formatDateTime(reversedAt), reason })}
-        />
+      {receipt.reversed_at ? (
+        <ReversalNotice record={receipt} />
       ) : (
         <Row>
           <Pill tone="green" icon="check" label={t('purchasing.statuses.received')} />
@@ -105,8 +102,7 @@ function ReceiptHeader({ receipt }: { receipt: Receipt }) {
 function LineRows({ line }: { line: ReceiptLine }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const linkToItem = useRecordLink('item.read', 'item');
-  const linkToInspection = useRecordLink('quality.read', 'inspection');
+  const linkTo = useLinkToRecord();
   const can = useCan();
   const { item_id: itemId, lot, inspection_id: inspectionId, inspection_status: status, qty_returned: returned } = line;
   const openLot = lot && can('stock.read') ? () => navigation.push('Lot', { itemId, lot }) : undefined;
@@ -117,7 +113,7 @@ function LineRows({ line }: { line: ReceiptLine }) {
         subtitle={lot ? t('purchasing.receipts.lotAt', { lot, location: line.location_code }) : line.sku}
         value={formatQty(line.qty, line.unit)}
         valueCaption={Big(returned).gt(0) ? t('purchasing.receipts.returned', { qty: formatQty(returned) }) : ''}
-        onPress={openLot ?? linkToItem(itemId)}
+        onPress={openLot ?? linkTo('item', itemId)}
       />
       {inspectionId && status && (
         <ListRow
@@ -127,7 +123,7 @@ function LineRows({ line }: { line: ReceiptLine }) {
           trailing={
             <Pill tone={INSPECTION_TONES[status]} label={t(`purchasing.receipts.inspectionStatuses.${status}`)} />
           }
-          onPress={linkToInspection(inspectionId)}
+          onPress={linkTo('inspection', inspectionId)}
         />
       )}
     </RowGroup>
