@@ -97,7 +97,7 @@ test('a new API key is shown and has its role', async ({ phone, admin }) => {
   });
 });
 
-test('a changed password signs in', async ({ phone, page, admin }) => {
+test('a changed password signs in, and this phone stays signed in', async ({ phone, page, admin }) => {
   await phone.open(admin, 'Profile');
   await phone.tapText('Change password');
   await page.getByLabel('Current password').fill(PASSWORD);
@@ -105,6 +105,8 @@ test('a changed password signs in', async ({ phone, page, admin }) => {
   await phone.tap('Save');
 
   await phone.expectText(/^Password saved/);
+  await page.reload();
+  await phone.expectText('Change password');
   expect((await signInAccount(admin.me.email, 'a new password')).me.id).toBe(admin.me.id);
 });
 
