@@ -123,7 +123,6 @@ export const finance = {
     refunded: 'Refunded',
     received: 'Received {{date}}',
     reversed: 'Reversed',
-    reversedNotice: 'Reversed {{date}}: {{reason}}',
     recorded: 'Payment of {{amount}} recorded.',
     reverse: 'Reverse payment',
     reverseMessage: 'The invoices it settled become unpaid again, and any credit from it is removed.',

@@ -219,7 +219,6 @@ export const sales = {
     deliveryNote: 'Delivery note',
     reverse: 'Reverse shipment',
     reverseMessage: 'The stock goes back to its lots, and the order’s lines open again.',
-    reversedNotice: 'Reversed {{time}}: {{reason}}',
   },
 } as const;
 

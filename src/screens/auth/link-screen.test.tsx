@@ -1,11 +1,12 @@
-import { Reply } from '@dev/memory-server';
-import { setUpApp } from '@dev/testing/render-app';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { clearPendingLink } from '@/services/sign-in-links';
 import { useSessionStore } from '@/stores/session';
 import { useSettingsStore } from '@/stores/settings';
+import { Reply } from '@dev/memory-server';
+import { pressButton } from '@dev/testing/press-button';
+import { setUpApp } from '@dev/testing/render-app';
 
 const app = setUpApp();
 const mockedLinking = jest.mocked(Linking);
@@ -31,7 +32,7 @@ test('a link that starts a new installation signs in at the link’s server', as
   app.start({ defaultServerUrl: '' });
   await screen.findByText('Your link is ready to use.');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await pressButton('Sign in');
 
   expect(await screen.findByRole('tab', { name: 'More' })).toBeOnTheScreen();
   expect(useSettingsStore.getState().serverUrl).toBe(app.server.url);
@@ -43,7 +44,7 @@ test('an invitation that reaches the running app sends the chosen password', asy
 
   openUrl(buildUrl('invitation'));
   fireEvent.changeText(await screen.findByLabelText('New password'), 'a first password');
-  fireEvent.press(screen.getByRole('button', { name: 'Save and sign in' }));
+  await pressButton('Save and sign in');
 
   await screen.findByRole('tab', { name: 'More' });
   expect(app.server.listRequests('POST /auth/magic/verify')[0]?.body).toEqual({

@@ -6,10 +6,9 @@ import { RecordDetail } from '@/components/record-detail';
 import { RecordLinks } from '@/components/record-links';
 import { FactRow, ListRow, Notice, RowGroup, Section, SummaryCard } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
-import { useRecordLink } from '@/hooks/use-record-link';
+import { useLinkToRecord } from '@/hooks/use-link-to-record';
 import { formatDate, formatMoney, formatQty } from '@/lib/format';
-import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
-import { linkToRecord } from '@/navigation/open-record';
+import { useRouteParams } from '@/navigation/hooks';
 import { useCreditNote } from '@/services/finance';
 import { getCreditNotePdf, sendCreditNote } from '@/services/generated';
 
@@ -18,9 +17,7 @@ import { Totals } from './totals';
 
 export function CreditNoteScreen() {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const linkToPartner = useRecordLink('partner.read', 'partner');
-  const linkToItem = useRecordLink('item.read', 'item');
+  const linkTo = useLinkToRecord();
   const { id } = useRouteParams<'CreditNote'>();
   const query = useCreditNote(id);
 
@@ -44,7 +41,7 @@ export function CreditNoteScreen() {
             overline={t('finance.invoices.issued', { date: formatDate(note.issue_date) })}
             title={note.customer_name}
             subtitle={note.reason}
-            onPress={linkToPartner(note.customer_id)}
+            onPress={linkTo('partner', note.customer_id)}
           />
           {note.reopens_order && <Notice tone="blue" message={t('finance.creditNotes.reopenedOrder')} />}
           <Section title={t('finance.lines')}>
@@ -58,7 +55,7 @@ export function CreditNoteScreen() {
                   }
                   value={formatMoney(line.net_amount)}
                   hasChevron={false}
-                  onPress={linkToItem(line.item_id)}
+                  onPress={linkTo('item', line.item_id)}
                 />
               ))}
               <Totals document={note} />
@@ -68,7 +65,7 @@ export function CreditNoteScreen() {
             <FactRow
               label={t('finance.creditNotes.correctedInvoice')}
               value={note.invoice_number}
-              onPress={linkToRecord(navigation, 'invoice', note.invoice_id)}
+              onPress={linkTo('invoice', note.invoice_id)}
             />
           </RowGroup>
           <RecordLinks type="credit_note" id={id} />

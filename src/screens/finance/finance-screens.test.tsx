@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Invoice, Payment, Refund } from '@/services/generated';
+import { pressButton } from '@dev/testing/press-button';
 import { setUpApp } from '@dev/testing/render-app';
 
 const app = setUpApp();
@@ -67,7 +68,7 @@ test('a credit note above the uncredited quantity is refused beside its field', 
   fireEvent.changeText(await screen.findByLabelText('Reason'), 'Damaged');
   fireEvent.changeText(screen.getByLabelText('Quantity of Pump'), '11');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Issue credit note' }));
+  await pressButton('Issue credit note');
 
   expect(await screen.findByText(/^Enter at most 10\sea\.$/)).toBeOnTheScreen();
   expect(app.server.listRequests('POST /credit-notes')).toEqual([]);
@@ -79,7 +80,7 @@ test('a failed payment shows the error and keeps the amount', async () => {
   await screen.findByRole('checkbox', { name: /INV-2027-0001/ });
   fireEvent.changeText(screen.getByLabelText('Amount received'), '60');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Record payment' }));
+  await pressButton('Record payment');
 
   expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Amount received')).toHaveDisplayValue('60');
@@ -126,9 +127,9 @@ describe('a payment with 50 of credit', () => {
   });
 
   test('a refund above the credit is refused beside its field', async () => {
-    fireEvent.press(await screen.findByRole('button', { name: 'Refund' }));
+    await pressButton('Refund');
     fireEvent.changeText(await screen.findByLabelText('Amount paid back'), '50.01');
-    fireEvent.press(screen.getByRole('button', { name: 'Record refund' }));
+    await pressButton('Record refund');
 
     expect(await screen.findByText('Enter at most $50.00.')).toBeOnTheScreen();
   });
@@ -137,9 +138,9 @@ describe('a payment with 50 of credit', () => {
     const route = `POST /refunds/${refund.id}/reverse` as const;
     app.server.setFixture(route, payment);
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Reverse the refund of $30.00' }));
+    await pressButton('Reverse the refund of $30.00');
     fireEvent.changeText(await screen.findByLabelText('Reason'), 'Wrong account');
-    fireEvent.press(screen.getByRole('button', { name: 'Reverse refund' }));
+    await pressButton('Reverse refund');
 
     await waitFor(() => expect(app.server.listRequests(route)).toMatchObject([{ body: { reason: 'Wrong account' } }]));
   });

@@ -9,7 +9,7 @@ import { TotalFooter } from '@/components/total-footer';
 import { Button, Column, Notice, ProgressBar, Row, SummaryCard, Text } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
 import { spacing } from '@/constants/metrics';
-import { useRecordLink } from '@/hooks/use-record-link';
+import { useLinkToRecord } from '@/hooks/use-link-to-record';
 import { formatDate, formatMoney, joinParts } from '@/lib/format';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import { useInvoice } from '@/services/finance';
@@ -76,14 +76,14 @@ export function InvoiceScreen() {
 
 function InvoiceHeader({ invoice }: { invoice: Invoice }) {
   const { t } = useTranslation();
-  const linkToPartner = useRecordLink('partner.read', 'partner');
+  const linkTo = useLinkToRecord();
   const { amount, paid_amount: paid, credited_amount: credited } = invoice;
   return (
     <SummaryCard
       icon={RECORD_ICONS.invoice}
       overline={t('finance.invoices.issued', { date: formatDate(invoice.issue_date) })}
       title={invoice.customer_name}
-      onPress={linkToPartner(invoice.customer_id)}
+      onPress={linkTo('partner', invoice.customer_id)}
     >
       <Column style={styles.figures}>
         <Row wrap justify="space-between">

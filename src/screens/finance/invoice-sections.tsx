@@ -4,17 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { FactSection } from '@/components/fact-section';
 import { FactRow, ListRow, Pill, RowGroup, Section } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
-import { useRecordLink } from '@/hooks/use-record-link';
+import { useLinkToRecord } from '@/hooks/use-link-to-record';
 import { formatDate, formatMoney, formatPercent, formatPrice, formatQty, joinParts } from '@/lib/format';
-import { useAppNavigation } from '@/navigation/hooks';
-import { linkToRecord } from '@/navigation/open-record';
 import type { Invoice } from '@/services/generated';
 
 import { Totals } from './totals';
 
 export function InvoiceLines({ invoice }: { invoice: Invoice }) {
   const { t } = useTranslation();
-  const linkToItem = useRecordLink('item.read', 'item');
+  const linkTo = useLinkToRecord();
   return (
     <Section title={t('finance.lines')}>
       <RowGroup>
@@ -29,7 +27,7 @@ export function InvoiceLines({ invoice }: { invoice: Invoice }) {
             )}
             value={formatMoney(line.net_amount)}
             hasChevron={false}
-            onPress={linkToItem(line.item_id)}
+            onPress={linkTo('item', line.item_id)}
           />
         ))}
         <Totals document={invoice} />
@@ -40,7 +38,7 @@ export function InvoiceLines({ invoice }: { invoice: Invoice }) {
 
 export function InvoiceSettlements({ invoice: { settlements } }: { invoice: Invoice }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const linkTo = useLinkToRecord();
   if (settlements.length === 0) return null;
   return (
     <Section title={t('finance.invoices.settlements')}>
@@ -54,7 +52,7 @@ export function InvoiceSettlements({ invoice: { settlements } }: { invoice: Invo
             subtitle={joinParts(formatDate(date), reference)}
             trailing={isReversed && <Pill tone="slate" label={t('finance.payments.reversed')} />}
             value={isReversed ? undefined : formatMoney(amount)}
-            onPress={linkToRecord(navigation, type, id)}
+            onPress={linkTo(type, id)}
           />
         ))}
       </RowGroup>
@@ -64,11 +62,11 @@ export function InvoiceSettlements({ invoice: { settlements } }: { invoice: Invo
 
 export function InvoiceFacts({ invoice }: { invoice: Invoice }) {
   const { t } = useTranslation();
-  const linkToSalesOrder = useRecordLink('so.read', 'sales_order');
+  const linkTo = useLinkToRecord();
   return (
     <FactSection
       facts={[
-        { label: t('finance.salesOrder'), value: invoice.so_number, onPress: linkToSalesOrder(invoice.so_id) },
+        { label: t('finance.salesOrder'), value: invoice.so_number, onPress: linkTo('sales_order', invoice.so_id) },
         { label: t('finance.invoices.customerReference'), value: invoice.customer_reference },
         { label: t('finance.invoices.dueDate'), value: formatDate(invoice.due_date) },
         { label: t('finance.invoices.billingAddress'), value: invoice.billing_address },

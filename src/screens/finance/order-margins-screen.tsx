@@ -5,10 +5,10 @@ import { RecordList } from '@/components/record-list';
 import { Screen } from '@/components/screen';
 import { StateView } from '@/components/state-view';
 import { Pill } from '@/components/ui';
+import { useLinkToRecord } from '@/hooks/use-link-to-record';
 import { useSearch } from '@/hooks/use-search';
 import { useCan } from '@/hooks/use-session';
 import { formatMoney, formatPercent, joinParts } from '@/lib/format';
-import { useAppNavigation } from '@/navigation/hooks';
 import { useOrderMargins } from '@/services/finance';
 import type { OrderMargin } from '@/services/generated';
 
@@ -16,7 +16,7 @@ import { AmountCard } from './amount-card';
 
 export function OrderMarginsScreen() {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const linkTo = useLinkToRecord();
   const can = useCan();
   const search = useSearch();
   const query = useOrderMargins(search.query);
@@ -27,7 +27,7 @@ export function OrderMarginsScreen() {
       amount={margin}
       subtitle={joinParts(order.so_number, t('finance.margins.breakdown', { net: formatMoney(order.net_amount) }))}
       pill={<Pill tone={Big(margin).lt(0) ? 'red' : 'green'} label={formatPercent(order.margin_pct)} />}
-      onPress={can('so.read') ? () => navigation.push('SalesOrder', { id: order.so_id }) : undefined}
+      onPress={linkTo('sales_order', order.so_id)}
     />
   );
 

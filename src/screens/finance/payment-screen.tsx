@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { RecordDetail } from '@/components/record-detail';
 import { RecordLinks } from '@/components/record-links';
 import { ReversalMenu } from '@/components/reversal-menu';
+import { ReversalNotice } from '@/components/reversal-notice';
 import { TotalFooter } from '@/components/total-footer';
-import { Button, FactRow, ListRow, Notice, Row, RowGroup, Section, SummaryCard } from '@/components/ui';
+import { Button, FactRow, ListRow, Row, RowGroup, Section, SummaryCard } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
-import { useRecordLink } from '@/hooks/use-record-link';
-import { formatDate, formatDateTime, formatMoney } from '@/lib/format';
-import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
-import { linkToRecord } from '@/navigation/open-record';
+import { useLinkToRecord } from '@/hooks/use-link-to-record';
+import { formatDate, formatMoney } from '@/lib/format';
+import { useRouteParams } from '@/navigation/hooks';
 import { usePayment } from '@/services/finance';
 import { type Payment, reversePayment } from '@/services/generated';
 
@@ -20,8 +20,7 @@ import { RefundSheet } from './refund-sheet';
 
 export function PaymentScreen() {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const linkToPartner = useRecordLink('partner.read', 'partner');
+  const linkTo = useLinkToRecord();
   const query = usePayment(useRouteParams<'Payment'>().id);
   return (
     <RecordDetail
@@ -49,20 +48,12 @@ export function PaymentScreen() {
               <PaymentStatusPill payment={payment} />
             </Row>
           </SummaryCard>
-          {payment.reversed_at ? (
-            <Notice
-              icon="undo"
-              message={t('finance.payments.reversedNotice', {
-                date: formatDateTime(payment.reversed_at),
-                reason: payment.reversal_reason ?? '',
-              })}
-            />
-          ) : null}
+          <ReversalNotice record={payment} />
           <RowGroup>
             <FactRow
               label={t('finance.customer')}
               value={payment.customer_name}
-              onPress={linkToPartner(payment.customer_id)}
+              onPress={linkTo('partner', payment.customer_id)}
             />
             {payment.reference !== '' && <FactRow label={t('finance.payments.reference')} value={payment.reference} />}
           </RowGroup>
@@ -76,7 +67,7 @@ export function PaymentScreen() {
                     tone={payment.reversed_at ? 'slate' : 'green'}
                     title={invoice_number}
                     value={formatMoney(amount)}
-                    onPress={linkToRecord(navigation, 'invoice', invoice_id)}
+                    onPress={linkTo('invoice', invoice_id)}
                   />
                 ))}
               </RowGroup>

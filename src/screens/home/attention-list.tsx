@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { type IconName, ListRow, Notice, Pill, RowGroup, Section } from '@/components/ui';
 import type { Tone } from '@/constants/colors';
+import { useLinkToRecord } from '@/hooks/use-link-to-record';
 import { formatNumber, formatQty } from '@/lib/format';
-import { useAppNavigation } from '@/navigation/hooks';
-import { linkToRecord } from '@/navigation/open-record';
 import type { AttentionEntry, AttentionKind, Dashboard } from '@/services/generated';
 
 const BADGES: Record<AttentionKind, { icon: IconName; tone: Tone }> = {
@@ -20,7 +19,7 @@ const BADGES: Record<AttentionKind, { icon: IconName; tone: Tone }> = {
 
 export function AttentionList({ dashboard: { attention, attention_count: count } }: { dashboard: Dashboard }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const linkTo = useLinkToRecord();
   return (
     <Section title={t('home.needsAttention')} aside={count > 0 ? formatNumber(count) : undefined}>
       {count === 0 && <Notice tone="green" message={t('home.allClear')} />}
@@ -36,7 +35,7 @@ export function AttentionList({ dashboard: { attention, attention_count: count }
                 : entry.reference
             }
             trailing={<Pill {...describeUrgency(entry, t)} />}
-            onPress={linkToRecord(navigation, entry.record_type, entry.record_id)}
+            onPress={linkTo(entry.record_type, entry.record_id)}
           />
         ))}
       </RowGroup>

@@ -1,8 +1,8 @@
-import { setUpApp } from '@dev/testing/render-app';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Dashboard } from '@/services/generated';
 import { queryClient } from '@/services/query-cache';
+import { setUpApp } from '@dev/testing/render-app';
 
 const app = setUpApp();
 

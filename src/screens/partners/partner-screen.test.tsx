@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import type { Partner } from '@/services/generated';
+import { pressButton } from '@dev/testing/press-button';
 import { setUpApp } from '@dev/testing/render-app';
 
 const app = setUpApp();
@@ -26,7 +27,7 @@ const partner: Partner = {
 async function pressContactButton(name: string): Promise<void> {
   app.server.setFixture(`GET /partners/${partner.id}`, partner);
   await app.open('Partner', { id: partner.id });
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await pressButton(name);
 }
 
 test('Call dials the contact’s number without its punctuation', async () => {

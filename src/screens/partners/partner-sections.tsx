@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { FactSection } from '@/components/fact-section';
 import { IconButton, ListRow, Row, RowGroup, Section, Text } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
+import { useLinkToRecord } from '@/hooks/use-link-to-record';
 import { useCan } from '@/hooks/use-session';
 import { describeDueDate, formatMoney, formatPercent, joinParts } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
-import { linkToRecord } from '@/navigation/open-record';
 import type { Partner, PartnerContact } from '@/services/generated';
 import { showToast } from '@/stores/overlays';
 
@@ -66,7 +66,7 @@ function ContactRow({ contact: { name, role, email, phone } }: { contact: Partne
 
 export function PartnerOrders({ partner: { open_orders: orders = [] } }: { partner: Partner }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const linkTo = useLinkToRecord();
   if (orders.length === 0) return null;
   return (
     <Section title={t('partners.openOrders')} aside={String(orders.length)}>
@@ -83,7 +83,7 @@ export function PartnerOrders({ partner: { open_orders: orders = [] } }: { partn
               </Text>
             }
             value={order.total && formatMoney(order.total)}
-            onPress={linkToRecord(navigation, order.type, order.id)}
+            onPress={linkTo(order.type, order.id)}
           />
         ))}
       </RowGroup>

@@ -5,10 +5,10 @@ import { RecordList } from '@/components/record-list';
 import { Screen } from '@/components/screen';
 import { IconButton, ListRow, Pill, RowGroup, Section, SegmentedControl } from '@/components/ui';
 import { useFileActions } from '@/hooks/use-file-actions';
+import { useLinkToRecord } from '@/hooks/use-link-to-record';
 import { useMe, useSite } from '@/hooks/use-session';
 import { formatDate, formatNumber, formatQty, joinParts } from '@/lib/format';
-import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
-import { linkToRecord } from '@/navigation/open-record';
+import { useRouteParams } from '@/navigation/hooks';
 import { getReport, type Report, type ReportGrouping, type ReportRow } from '@/services/generated';
 import { useReport } from '@/services/reports';
 
@@ -81,7 +81,7 @@ export function ReportScreen() {
 
 function RowCard({ report, row }: { report: Report; row: ReportRow }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const linkTo = useLinkToRecord();
   const isDueLine = report.name === 'on-time-delivery' || report.name === 'supplier-on-time';
   const isOnTime = row.figure.amount === row.figure.base;
   const basis =
@@ -99,9 +99,7 @@ function RowCard({ report, row }: { report: Report; row: ReportRow }) {
           )
         }
         value={isDueLine ? undefined : formatFigure(report, row.figure)}
-        onPress={
-          row.record_type && row.record_id ? linkToRecord(navigation, row.record_type, row.record_id) : undefined
-        }
+        onPress={row.record_type && linkTo(row.record_type, row.record_id)}
       />
     </RowGroup>
   );

@@ -4,10 +4,10 @@ import { Screen, ScrollContent } from '@/components/screen';
 import { ErrorState, LoadingState, StateView } from '@/components/state-view';
 import { ListRow, Row, RowGroup, SearchField } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
+import { useLinkToRecord } from '@/hooks/use-link-to-record';
 import { useSearch } from '@/hooks/use-search';
 import { joinParts } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
-import { linkToRecord } from '@/navigation/open-record';
 import type { SearchResult } from '@/services/generated';
 import { useSearchResults } from '@/services/reports';
 
@@ -47,6 +47,7 @@ function SearchResults({ text }: { text: string | undefined }) {
 function ResultRow({ result: { record_type: type, record_id: id, title, reference, lot } }: { result: SearchResult }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const linkTo = useLinkToRecord();
   if (lot !== undefined) {
     return (
       <ListRow
@@ -64,7 +65,7 @@ function ResultRow({ result: { record_type: type, record_id: id, title, referenc
       tone="blue"
       title={title}
       subtitle={joinParts(t(`common.recordTypes.${type}`), reference)}
-      onPress={linkToRecord(navigation, type, id)}
+      onPress={linkTo(type, id)}
     />
   );
 }

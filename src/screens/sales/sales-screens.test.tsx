@@ -4,6 +4,7 @@ import range from 'lodash/range';
 import * as lineCard from '@/components/priced-lines/priced-line-card';
 import type { SalesOrder } from '@/services/generated';
 import { buildItem } from '@dev/testing/item-fixtures';
+import { pressButton } from '@dev/testing/press-button';
 import { setUpApp } from '@dev/testing/render-app';
 import { buildSalesOrder, buildSalesOrderLine, buildShipment } from '@dev/testing/sales-fixtures';
 import { typeCode } from '@dev/testing/scanning';
@@ -15,8 +16,6 @@ function serveOrder(overrides: Partial<SalesOrder> = {}): SalesOrder {
   app.server.setFixture(`GET /sales-orders/${order.id}`, order);
   return order;
 }
-
-const findButton = (name: string) => screen.findByRole('button', { name });
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -48,9 +47,9 @@ test('Undo restores a removed line with its input', async () => {
   const lines = [buildSalesOrderLine(), buildSalesOrderLine({ item_name: 'Valve' })];
   await app.open('SalesOrderEditor', { id: serveOrder({ lines }).id });
   fireEvent.changeText(await screen.findByLabelText('Quantity of Pump'), '7');
-  fireEvent.press(await findButton('Remove Pump'));
+  await pressButton('Remove Pump');
 
-  fireEvent.press(await findButton('Undo'));
+  await pressButton('Undo');
 
   expect(await screen.findByLabelText('Quantity of Pump')).toHaveDisplayValue('7');
 });
@@ -58,7 +57,7 @@ test('Undo restores a removed line with its input', async () => {
 test('an order offers only the actions that the server allows', async () => {
   await app.open('SalesOrder', { id: serveOrder({ allowed_actions: ['reserve'] }).id });
 
-  expect(await findButton('Reserve stock')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Reserve stock' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Amend order' })).toBeNull();
 });
 
@@ -66,7 +65,7 @@ test('Dispatch posts the reserved quantities with one tap', async () => {
   const line = buildSalesOrderLine({ qty_reserved: '6' });
   await app.open('Dispatch', { salesOrderId: serveOrder({ lines: [line, buildSalesOrderLine()] }).id });
 
-  fireEvent.press(await findButton('Dispatch 1 line'));
+  await pressButton('Dispatch 1 line');
   await screen.findByText('Shipment');
 
   expect(app.server.postedEvents).toMatchObject([
@@ -78,7 +77,7 @@ test('Dispatch refuses more than the open quantity without a request', async () 
   await app.open('Dispatch', { salesOrderId: serveOrder().id });
   fireEvent.changeText(await screen.findByLabelText('Quantity of Pump'), '11');
 
-  fireEvent.press(await findButton('Dispatch 1 line'));
+  await pressButton('Dispatch 1 line');
   await screen.findByText('Check the marked fields.');
 
   expect(screen.getByText(/^Only 10\sea is open/)).toBeOnTheScreen();
@@ -93,7 +92,7 @@ test('a scanned item becomes a line of the order', async () => {
   });
   await app.open('SalesOrderEditor', { id: serveOrder().id });
 
-  fireEvent.press(await findButton('Scan an item'));
+  await pressButton('Scan an item');
   await typeCode('VALVE');
 
   expect(await screen.findByLabelText('Quantity of Valve')).toHaveDisplayValue('1');
@@ -102,7 +101,7 @@ test('a scanned item becomes a line of the order', async () => {
 test('a scanned carrier label fills the tracking reference', async () => {
   await app.open('Dispatch', { salesOrderId: serveOrder().id });
 
-  fireEvent.press(await findButton('Scan the tracking label'));
+  await pressButton('Scan the tracking label');
   await typeCode('JD0146000031');
 
   await waitFor(() => expect(screen.getByLabelText('Tracking reference')).toHaveDisplayValue('JD0146000031'));
@@ -112,9 +111,9 @@ describe('on a server with mail', () => {
   const mailable = { customer_email: 'buyer@acme.example', allowed_actions: ['send' as const] };
 
   async function mailDocument(actionLabel: string): Promise<void> {
-    fireEvent.press(await findButton('More actions'));
+    await pressButton('More actions');
     fireEvent.press(await screen.findByText(actionLabel));
-    fireEvent.press(await findButton('Send by email'));
+    await pressButton('Send by email');
     await screen.findByText('On its way to buyer@acme.example.');
   }
 

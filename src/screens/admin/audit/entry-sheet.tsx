@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, FactRow, ListRow, RowGroup, Sheet } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
+import { useLinkToRecord } from '@/hooks/use-link-to-record';
 import { formatDateTime, joinParts } from '@/lib/format';
-import { useAppNavigation } from '@/navigation/hooks';
-import { linkToRecord } from '@/navigation/open-record';
 import type { AuditEntry } from '@/services/generated';
 
 import { ACTION_APPEARANCES, describeAction, describeAuthor, describeRecord, listChangeLines } from './describe-entry';
@@ -19,9 +18,8 @@ export function EntrySheet({
   onClose: () => void;
 }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const openRecord =
-    isHistory || entry.is_record_deleted ? undefined : linkToRecord(navigation, entry.record_type, entry.record_id);
+  const linkTo = useLinkToRecord();
+  const openRecord = isHistory || entry.is_record_deleted ? undefined : linkTo(entry.record_type, entry.record_id);
   return (
     <Sheet title={describeRecord(entry)} onClose={onClose}>
       <RowGroup>

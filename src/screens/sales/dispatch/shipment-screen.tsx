@@ -4,9 +4,10 @@ import { FactSection } from '@/components/fact-section';
 import { PrintShareButtons } from '@/components/files/print-share-buttons';
 import { RecordDetail } from '@/components/record-detail';
 import { RecordLinks } from '@/components/record-links';
-import { Column, FactRow, ListRow, Notice, Pill, Row, RowGroup, Section, SummaryCard, Text } from '@/components/ui';
+import { ReversalNotice } from '@/components/reversal-notice';
+import { Column, FactRow, ListRow, Pill, Row, RowGroup, Section, SummaryCard, Text } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
-import { useRecordLink } from '@/hooks/use-record-link';
+import { useLinkToRecord } from '@/hooks/use-link-to-record';
 import { useCan } from '@/hooks/use-session';
 import { formatDateTime, formatQty } from '@/lib/format';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
@@ -40,30 +41,20 @@ export function ShipmentScreen() {
 
 function ShipmentContent({ shipment }: { shipment: Shipment }) {
   const { t } = useTranslation();
-  const linkToCustomer = useRecordLink('partner.read', 'partner');
-  const linkToOrder = useRecordLink('so.read', 'sales_order');
-  const linkToInvoice = useRecordLink('invoice.read', 'invoice');
+  const linkTo = useLinkToRecord();
   return (
     <>
       <SummaryCard
         icon={RECORD_ICONS.shipment}
         overline={t('sales.shipments.dispatchedAt', { time: formatDateTime(shipment.at) })}
         title={shipment.customer_name}
-        onPress={linkToCustomer(shipment.customer_id)}
+        onPress={linkTo('partner', shipment.customer_id)}
       >
         <Row>
           <Pill {...describeShipmentStatus(shipment)} />
         </Row>
       </SummaryCard>
-      {shipment.reversed_at ? (
-        <Notice
-          icon="undo-variant"
-          message={t('sales.shipments.reversedNotice', {
-            time: formatDateTime(shipment.reversed_at),
-            reason: shipment.reversal_reason,
-          })}
-        />
-      ) : null}
+      <ReversalNotice record={shipment} />
       <Section title={t('sales.lines.title')} aside={t('sales.lines.count', { count: shipment.lines.length })}>
         <RowGroup>
           {shipment.lines.map((line) => (
@@ -76,12 +67,12 @@ function ShipmentContent({ shipment }: { shipment: Shipment }) {
           {
             label: t('sales.orders.one'),
             value: shipment.sales_order_number,
-            onPress: linkToOrder(shipment.sales_order_id),
+            onPress: linkTo('sales_order', shipment.sales_order_id),
           },
           {
             label: t('sales.shipments.invoice'),
             value: shipment.invoice_number,
-            onPress: linkToInvoice(shipment.invoice_id ?? ''),
+            onPress: linkTo('invoice', shipment.invoice_id),
           },
           { label: t('sales.orders.reference'), value: shipment.customer_reference },
           { label: t('sales.dispatch.carrier'), value: shipment.carrier },
@@ -98,7 +89,7 @@ function ShipmentLineRows({ line }: { line: ShipmentLine }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canReadStock = useCan()('stock.read');
-  const linkToItem = useRecordLink('item.read', 'item');
+  const linkTo = useLinkToRecord();
   return (
     <Column gap="none">
       <ListRow
@@ -106,7 +97,7 @@ function ShipmentLineRows({ line }: { line: ShipmentLine }) {
         subtitle={line.sku}
         value={formatQty(line.qty, line.unit)}
         hasChevron={false}
-        onPress={linkToItem(line.item_id)}
+        onPress={linkTo('item', line.item_id)}
       />
       {line.lots.map(({ lot, location_code: locationCode, qty }, index) => (
         <FactRow

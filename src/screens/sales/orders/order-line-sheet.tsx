@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, FactRow, RowGroup, Sheet } from '@/components/ui';
 import { useConfirmedCommand } from '@/hooks/use-confirmed-command';
-import { useRecordLink } from '@/hooks/use-record-link';
+import { useLinkToRecord } from '@/hooks/use-link-to-record';
 import { formatDate, formatQty } from '@/lib/format';
 import { closeSalesOrder, type SalesOrder, type SalesOrderLine } from '@/services/generated';
 
@@ -17,7 +17,7 @@ interface OrderLineSheetProps {
 
 export function OrderLineSheet({ order, line, onClose }: OrderLineSheetProps) {
   const { t } = useTranslation();
-  const openItem = useRecordLink('item.read', 'item')(line.item_id);
+  const openItem = useLinkToRecord()('item', line.item_id);
   const openQty = formatQty(line.qty_open, line.unit);
   const closing = useConfirmedCommand(
     {

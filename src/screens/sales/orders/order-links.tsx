@@ -3,9 +3,9 @@ import { t } from 'i18next';
 import { ListRow, Pill, RowGroup, Section } from '@/components/ui';
 import type { Tone } from '@/constants/colors';
 import { RECORD_ICONS } from '@/constants/icons';
-import { useRecordLink } from '@/hooks/use-record-link';
+import { useLinkToRecord } from '@/hooks/use-link-to-record';
 import { formatDate, formatQty } from '@/lib/format';
-import type { Permission, SalesOrderLink } from '@/services/generated';
+import type { SalesOrderLink } from '@/services/generated';
 
 /** The statuses that an order's quote, work orders, shipments and invoices can have. */
 const LINK_TONES = {
@@ -24,11 +24,11 @@ const LINK_TONES = {
   paid: 'green',
 } as const satisfies Record<string, Tone>;
 
-const LINK_TYPES: Partial<Record<SalesOrderLink['type'], { tone: Tone; permission: Permission }>> = {
-  quote: { tone: 'blue', permission: 'quote.read' },
-  work_order: { tone: 'violet', permission: 'wo.read' },
-  shipment: { tone: 'green', permission: 'so.read' },
-  invoice: { tone: 'cyan', permission: 'invoice.read' },
+const TYPE_TONES: Partial<Record<SalesOrderLink['type'], Tone>> = {
+  quote: 'blue',
+  work_order: 'violet',
+  shipment: 'green',
+  invoice: 'cyan',
 };
 
 const isKnownStatus = (status: string): status is keyof typeof LINK_TONES => status in LINK_TONES;
@@ -47,12 +47,11 @@ export function OrderLinks({ links }: { links: SalesOrderLink[] }) {
 }
 
 function LinkRow({ link }: { link: SalesOrderLink }) {
-  const { tone, permission = 'so.read' } = LINK_TYPES[link.type] ?? {};
-  const openRecord = useRecordLink(permission, link.type)(link.id);
+  const linkTo = useLinkToRecord();
   return (
     <ListRow
       icon={RECORD_ICONS[link.type]}
-      tone={tone}
+      tone={TYPE_TONES[link.type]}
       title={link.number}
       subtitle={describeLink(link)}
       trailing={
@@ -60,7 +59,7 @@ function LinkRow({ link }: { link: SalesOrderLink }) {
           <Pill tone={LINK_TONES[link.status]} label={t(`sales.orders.linkStatuses.${link.status}`)} />
         )
       }
-      onPress={openRecord}
+      onPress={linkTo(link.type, link.id)}
     />
   );
 }

@@ -6,7 +6,7 @@ import { RecordDetail } from '@/components/record-detail';
 import { RecordLinks } from '@/components/record-links';
 import { Notice, Pill, Row, SummaryCard } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
-import { useRecordLink } from '@/hooks/use-record-link';
+import { useLinkToRecord } from '@/hooks/use-link-to-record';
 import { formatDate } from '@/lib/format';
 import { useRouteParams } from '@/navigation/hooks';
 import { EarliestDate } from '@/screens/planning/earliest-date';
@@ -65,13 +65,13 @@ export function OrderScreen() {
 
 function OrderSummary({ order }: { order: SalesOrder }) {
   const { t } = useTranslation();
-  const linkToCustomer = useRecordLink('partner.read', 'partner');
+  const linkTo = useLinkToRecord();
   return (
     <SummaryCard
       icon={RECORD_ICONS.sales_order}
       overline={t('sales.orders.promisedOn', { date: formatDate(order.promised_date) })}
       title={order.customer_name}
-      onPress={linkToCustomer(order.customer_id)}
+      onPress={linkTo('partner', order.customer_id)}
     >
       {order.status === 'draft' || order.status === 'cancelled' ? (
         <Row>

@@ -7,7 +7,7 @@ import { RecordLinks } from '@/components/record-links';
 import { SendSheet } from '@/components/send-sheet';
 import { ListRow, Pill, Row, RowGroup, Section, SummaryCard } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
-import { useRecordLink } from '@/hooks/use-record-link';
+import { useLinkToRecord } from '@/hooks/use-link-to-record';
 import { formatDate, formatMoney, formatPercent } from '@/lib/format';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import { type Quote, type QuoteLine, sendQuote } from '@/services/generated';
@@ -53,15 +53,14 @@ export function QuoteScreen() {
 
 function QuoteContent({ quote }: { quote: Quote }) {
   const { t } = useTranslation();
-  const linkToCustomer = useRecordLink('partner.read', 'partner');
-  const linkToOrder = useRecordLink('so.read', 'sales_order');
+  const linkTo = useLinkToRecord();
   return (
     <>
       <SummaryCard
         icon={RECORD_ICONS.quote}
         overline={describeValidity(quote)}
         title={quote.customer_name}
-        onPress={linkToCustomer(quote.customer_id)}
+        onPress={linkTo('partner', quote.customer_id)}
       >
         <Row>
           <Pill {...describeQuoteStatus(quote.status)} />
@@ -80,7 +79,7 @@ function QuoteContent({ quote }: { quote: Quote }) {
           {
             label: t('sales.orders.one'),
             value: quote.sales_order_number,
-            onPress: linkToOrder(quote.sales_order_id ?? ''),
+            onPress: linkTo('sales_order', quote.sales_order_id),
           },
           { label: t('sales.quotes.quotedOn'), value: formatDate(quote.issue_date) },
           { label: t('sales.quotes.reference'), value: quote.customer_reference },
@@ -94,7 +93,7 @@ function QuoteContent({ quote }: { quote: Quote }) {
 
 function QuoteLineRow({ line }: { line: QuoteLine }) {
   const { t } = useTranslation();
-  const linkToItem = useRecordLink('item.read', 'item');
+  const linkTo = useLinkToRecord();
   const { cost, margin } = line;
   return (
     <ListRow
@@ -108,7 +107,7 @@ function QuoteLineRow({ line }: { line: QuoteLine }) {
         cost && margin && t('sales.lines.marginPct', { pct: formatPercent(computeMarginPct(cost, margin), 0) })
       }
       hasChevron={false}
-      onPress={linkToItem(line.item_id)}
+      onPress={linkTo('item', line.item_id)}
     />
   );
 }
