@@ -5,7 +5,7 @@ import { type Account, getDate } from './api';
 export const TIRE_GTIN = '09506000134352';
 
 /** Creates the supplier Acme and the item Tire, whose cost is 3. */
-export async function createSupplierAndItem({ client }: Account) {
+async function createSupplierAndItem({ client }: Account) {
   const supplier = (await createPartner({ client, body: { name: 'Acme', kind: 'supplier' } })).data;
   const body = { sku: 'TIRE', name: 'Tire', type: 'raw', unit: 'ea', cost: '3', barcode: TIRE_GTIN } as const;
   return { supplier, item: (await createItem({ client, body })).data };
