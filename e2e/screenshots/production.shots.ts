@@ -27,7 +27,10 @@ captureScreen('WorkOrder', { getParams: findRunningOrder });
 captureScreen('WorkOrder', { variant: 'planned', getParams: findShortOrder });
 captureScreen('WorkOrder', { variant: 'release', getParams: findShortOrder, prepare: (phone) => phone.tap('Release') });
 captureScreen('WorkOrder', { variant: 'finished', getParams: findFinishedOrder });
-captureScreen('WorkOrderEditor');
+captureScreen('WorkOrderEditor', {
+  getParams: async (account) => ({ itemId: (await findOrder(account, 'planned')).item_id }),
+  prepare: (phone) => phone.fill({ Quantity: '20' }),
+});
 captureScreen('WorkOrderBookings', { getParams: findFinishedOrder });
 for (const direction of ['issue', 'return'] as const) {
   captureScreen('WorkOrderMaterials', {
@@ -50,5 +53,14 @@ captureScreen('Operation', {
     await phone.tap('Complete');
     await phone.tap('Increase Scrap');
     await phone.page.getByRole('radio').first().click();
+  },
+});
+captureScreen('Operation', {
+  variant: 'output',
+  role: 'Operator',
+  getParams: findRunningOperation,
+  prepare: async (phone) => {
+    await phone.tap('Complete');
+    await phone.tapText('Lot, location and inspection');
   },
 });

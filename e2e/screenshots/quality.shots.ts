@@ -77,6 +77,14 @@ captureScreen('NonConformance', {
 });
 captureScreen('NonConformanceEditor', { role });
 
+captureScreen('Lot', {
+  role,
+  variant: 'quality',
+  getParams: async ({ client }) => {
+    const { item_id: itemId, lot } = getFirstRow(await listInspections({ client, query: { status: 'pending', q: CASTING_SEARCH } }));
+    return { itemId, lot };
+  },
+});
 captureScreen('LotSearch', { role });
 captureScreen('LotTrace', { role, getParams: findShippedLot(CASTING_SEARCH) });
 captureScreen('LotTrace', {
