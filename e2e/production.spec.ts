@@ -148,7 +148,7 @@ test('an operation moves to a new work centre', async ({ phone, admin }) => {
   await phone.tapText('True');
   await phone.tapText('Robot cell');
 
-  await phone.expectText(/^Robot cell\s10 min$/);
+  await expect(phone.getButton(/Robot cell.*True/i)).toBeVisible();
 });
 
 test('a booking that lacks material is refused on its sheet and books nothing', async ({ phone, admin }) => {

@@ -60,6 +60,8 @@ captureScreen('Operation', {
   role: 'Operator',
   getParams: findRunningOperation,
   prepare: async (phone) => {
+    // The sheet chooses its scrolling layout from the height at which it opens.
+    await phone.page.setViewportSize({ width: 360, height: 640 });
     await phone.tap('Complete');
     await phone.tapText('Lot, location and inspection');
   },

@@ -81,7 +81,9 @@ captureScreen('Lot', {
   role,
   variant: 'quality',
   getParams: async ({ client }) => {
-    const { item_id: itemId, lot } = getFirstRow(await listInspections({ client, query: { status: 'pending', q: CASTING_SEARCH } }));
+    const { item_id: itemId, lot } = getFirstRow(
+      await listInspections({ client, query: { status: 'pending', q: CASTING_SEARCH } }),
+    );
     return { itemId, lot };
   },
 });

@@ -54,6 +54,7 @@ export const production = {
     chooseToMove: 'Which operation?',
     doneCount: '{{done}} of {{total}} done',
     noWorkCentre: 'No work centre',
+    plannedTime: '{{time}} planned',
     progress: '{{done}} of {{total}}',
     statuses: { waiting: 'Not started', running: 'Running', paused: 'Paused', done: 'Done' },
     timeOfPlanned: '{{actual}} of {{planned}}',

@@ -60,7 +60,6 @@ export const quality = {
     inRework: 'In rework',
     lotHint: 'Choose a lot to put it in quarantine.',
     me: 'Me',
-    new: 'New non-conformance',
     newHint: 'Add photos and decide what happens in the next step.',
     newTitle: 'Report a problem',
     note: 'Note',
@@ -144,7 +143,7 @@ export const quality = {
     forward: 'Where it went',
     heldQty: '{{qty}} in quarantine',
     inStock: 'In stock',
-    issued: 'Issued to production',
+    issued: 'Issued {{date}}',
     kinds: {
       receipt: 'Supplier receipt',
       count: 'Stock count',
@@ -161,7 +160,7 @@ export const quality = {
     },
     listedAbove: 'Listed above',
     notHeld: 'Not on hold',
-    produced: 'Made here',
+    produced: 'Made {{date}}',
     stillInStock: 'Still in stock',
     stockAt: 'In stock at {{location}}',
     terms: {

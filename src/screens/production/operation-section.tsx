@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { SeqBadge } from '@/components/seq-badge';
 import { ListRow, RowGroup, Section } from '@/components/ui';
 import { formatMinutes, formatSeconds } from '@/lib/durations';
-import { formatQty, joinParts } from '@/lib/format';
+import { formatQty } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { WorkOrder, WorkOrderOperation } from '@/services/generated';
 import { getServerTime } from '@/stores/connection';
@@ -40,7 +40,7 @@ function OperationRow({ order, operation }: { order: WorkOrder; operation: WorkO
   const timeText =
     workedSeconds > 0
       ? t('production.operation.timeOfPlanned', { actual: formatSeconds(workedSeconds), planned })
-      : Big(operation.planned_minutes).gt(0) && planned;
+      : Big(operation.planned_minutes).gt(0) && t('production.operation.plannedTime', { time: planned });
   const scrapText =
     Big(operation.scrap_qty).gt(0) && t('production.bookings.scrap', { qty: formatQty(operation.scrap_qty) });
   const isStarted = operation.status !== 'waiting';
@@ -49,7 +49,8 @@ function OperationRow({ order, operation }: { order: WorkOrder; operation: WorkO
     <ListRow
       leading={<SeqBadge seq={operation.seq} tone={OPERATION_STATUS_TONES[operation.status]} />}
       title={getOperationName(operation)}
-      subtitle={compact([joinParts(getWorkCentreName(operation), scrapText), timeText]).join('\n')}
+      overline={getWorkCentreName(operation)}
+      subtitle={compact([timeText, scrapText]).join('\n')}
       value={isStarted ? t('production.bookings.good', { qty: formatQty(operation.good_qty) }) : undefined}
       valueCaption={t(`production.operation.statuses.${operation.status}`)}
       onPress={order.released_at ? openOperation : undefined}

@@ -18,7 +18,7 @@ import {
   SummaryCard,
 } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
-import { useCan } from '@/hooks/use-session';
+import { useLinkToRecord } from '@/hooks/use-link-to-record';
 import { formatDate, formatDateTime, formatQty, joinParts } from '@/lib/format';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import type { WorkOrder } from '@/services/generated';
@@ -101,8 +101,7 @@ function OrderSummary({ order }: { order: WorkOrder }) {
 function OrderFacts({ order }: { order: WorkOrder }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const can = useCan();
-  const salesOrderId = order.so_id;
+  const linkTo = useLinkToRecord();
   return (
     <Section title={t('common.details')}>
       <RowGroup>
@@ -117,13 +116,13 @@ function OrderFacts({ order }: { order: WorkOrder }) {
         <FactRow
           label={t('engineering.bom.one')}
           value={t('production.order.bomRevision', { revision: order.bom_revision })}
-          onPress={can('bom.read') ? () => navigation.push('Bom', { id: order.bom_id }) : undefined}
+          onPress={linkTo('bom', order.bom_id)}
         />
-        {salesOrderId ? (
+        {order.so_id ? (
           <FactRow
             label={t('production.order.salesOrder')}
             value={order.so_number ?? ''}
-            onPress={can('so.read') ? () => navigation.push('SalesOrder', { id: salesOrderId }) : undefined}
+            onPress={linkTo('sales_order', order.so_id)}
           />
         ) : null}
       </RowGroup>

@@ -1,4 +1,5 @@
 import { buildComponent, buildWorkOrder } from '@dev/testing/production-fixtures';
+import { pressButton } from '@dev/testing/press-button';
 import { setUpApp } from '@dev/testing/render-app';
 import { typeCode } from '@dev/testing/scanning';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -7,8 +8,6 @@ import type { WorkOrder } from '@/services/generated';
 
 const app = setUpApp();
 
-const pressButton = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
-
 /** Opens an order whose `command` succeeds, and returns a function that lists the requests of that command. */
 async function openOrder(order: WorkOrder, command: 'release' | 'cancel' | 'close') {
   const route = `POST /work-orders/{id}/${command}` as const;
@@ -16,12 +15,6 @@ async function openOrder(order: WorkOrder, command: 'release' | 'cancel' | 'clos
   app.server.setFixture(route, order);
   await app.open('WorkOrder', { id: order.id });
   return () => app.server.listRequests(route);
-}
-
-async function confirmDialog(title: string, name: string) {
-  await screen.findByText(title);
-  const buttons = screen.getAllByRole('button', { name });
-  fireEvent.press(buttons[buttons.length - 1] ?? screen.root);
 }
 
 test('releasing an order that shows no shortage does not allow one', async () => {
@@ -43,7 +36,7 @@ test('Cancel is sent only after its confirmation', async () => {
   await screen.findByText(/^Unused material goes back/);
   expect(listRequests()).toEqual([]);
 
-  await confirmDialog('Cancel WO-2027-0001?', 'Cancel order');
+  await pressButton('Cancel order');
 
   await waitFor(() => expect(listRequests()).toHaveLength(1));
 });
@@ -52,7 +45,8 @@ test('Close is the next step of a completed order', async () => {
   const listRequests = await openOrder(buildWorkOrder({ status: 'completed', allowed_actions: ['close'] }), 'close');
 
   await pressButton('Close order');
-  await confirmDialog('Close WO-2027-0001?', 'Close order');
+  await screen.findByText('Close WO-2027-0001?');
+  await pressButton('Close order');
 
   await waitFor(() => expect(listRequests()).toHaveLength(1));
 });

@@ -3,20 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { StaleDataNotice } from '@/components/freshness-notices';
 import { ListRow, RowGroup, Section } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
-import { useCan } from '@/hooks/use-session';
+import { type LinkToRecord, useLinkToRecord } from '@/hooks/use-link-to-record';
 import { getSiteDate } from '@/lib/dates';
 import { formatDate, formatQty, joinParts } from '@/lib/format';
-import { useAppNavigation } from '@/navigation/hooks';
 import type { AffectedShipment } from '@/services/generated';
 import { useLotTrace } from '@/services/quality';
 
 /** Lists what customers already have of a lot and of the lots made from it. */
 export function AffectedShipments({
   shipments,
-  onOpen,
+  linkTo,
 }: {
   shipments: AffectedShipment[];
-  onOpen?: (shipmentId: string) => void;
+  /** Makes the rows links. */
+  linkTo?: LinkToRecord;
 }) {
   const { t } = useTranslation();
   if (shipments.length === 0) return null;
@@ -31,7 +31,7 @@ export function AffectedShipments({
             title={shipment.customer_name ?? shipment.shipment_number}
             subtitle={`${shipment.item_name}\n${joinParts(t('stock.lotCode', { lot: shipment.lot }), formatDate(getSiteDate(shipment.at)))}`}
             value={formatQty(shipment.qty, shipment.unit)}
-            onPress={onOpen && (() => onOpen(shipment.shipment_id))}
+            onPress={linkTo?.('shipment', shipment.shipment_id)}
           />
         ))}
       </RowGroup>
@@ -40,16 +40,12 @@ export function AffectedShipments({
 }
 
 export function RecalledShipments({ itemId, lot }: { itemId: string; lot: string }) {
-  const navigation = useAppNavigation();
-  const canOpen = useCan()('so.read');
+  const linkTo = useLinkToRecord();
   const query = useLotTrace(itemId, lot);
   return (
     <>
       <StaleDataNotice error={query.error} />
-      <AffectedShipments
-        shipments={query.data?.recall_scope.shipments ?? []}
-        onOpen={canOpen ? (id) => navigation.push('Shipment', { id }) : undefined}
-      />
+      <AffectedShipments shipments={query.data?.recall_scope.shipments ?? []} linkTo={linkTo} />
     </>
   );
 }

@@ -25,8 +25,8 @@ interface CheckCardProps {
 export function CheckCard({ check, evaluation, reading, error, children, hasVerdict }: CheckCardProps) {
   return (
     <Card tone={evaluation?.isPass === false ? 'red' : undefined} style={styles.card}>
-      <Row>
-        <Column gap="xs" flex={1} align="flex-start">
+      <Row wrap justify="flex-end">
+        <Column gap="xs" align="flex-start" style={styles.name}>
           <Text weight="semibold">{check.name}</Text>
           {hasVerdict && <VerdictPill evaluation={evaluation} unit={check.unit} />}
         </Column>
@@ -45,9 +45,10 @@ export function VerdictPill({ evaluation, unit }: { evaluation: Evaluation | und
   const { side, deviation } = evaluation;
   const label =
     side && deviation ? t(`quality.failBy.${side}`, { amount: formatQty(deviation, unit) }) : t('quality.fail');
-  return <Pill tone="red" icon="close" label={label} />;
+  return <Pill tone="red" icon={deviation ? undefined : 'close'} label={label} />;
 }
 
 const styles = StyleSheet.create({
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   card: { paddingHorizontal: 14 },
 });

@@ -15,6 +15,8 @@ import { SIGNED_KEYBOARD } from './check-sheet';
 import type { InspectionForm } from './inspection-values';
 import { evaluateReading } from './tolerance';
 
+const LONG_READING_LENGTH = 5;
+
 interface CheckInputProps {
   control: InspectionForm['control'];
   index: number;
@@ -48,7 +50,12 @@ export function MeasurementInput({ control, index, check }: CheckInputProps) {
           onChangeText={(text) => onChange(parseDecimalInput(text))}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[fieldStyles.input, styles.reading, { color: isFailed ? theme.colors.danger : theme.colors.text }]}
+          style={[
+            fieldStyles.input,
+            styles.reading,
+            value.length > LONG_READING_LENGTH && styles.longReading,
+            { color: isFailed ? theme.colors.danger : theme.colors.text },
+          ]}
         />
         <Text variant="meta" color={isFailed ? 'danger' : 'textSecondary'} numberOfLines={1} style={styles.unit}>
           {check.unit}
@@ -102,7 +109,7 @@ export function PassFailInput({ control, index, check }: CheckInputProps) {
 }
 
 const styles = StyleSheet.create({
-  readingBox: { width: 132, paddingHorizontal: spacing.md, gap: spacing.xs },
+  readingBox: { width: 140, paddingHorizontal: 10, gap: spacing.xs },
   reading: {
     flex: 1,
     alignSelf: 'stretch',
@@ -110,6 +117,7 @@ const styles = StyleSheet.create({
     fontSize: typeScale.heading.fontSize,
     fontFamily: fontFamilies.bold,
   },
+  longReading: { fontSize: typeScale.body.fontSize },
   unit: { maxWidth: 44, paddingTop: 6 },
   toggle: { flexDirection: 'row', padding: 3, borderRadius: radii.control, borderWidth: 1 },
   verdict: {

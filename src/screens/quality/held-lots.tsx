@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Column, IconButton, ListRow, Row, RowGroup, Section } from '@/components/ui';
+import { IconButton, ListRow, RowGroup, Section } from '@/components/ui';
 import { formatQty, joinParts } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import { type HeldLot, type NonConformance, separateRecalledLot } from '@/services/generated';
@@ -31,26 +31,24 @@ export function HeldLots({ nonConformance }: { nonConformance: NonConformance })
     <Section title={t('quality.inQuarantine')}>
       <RowGroup>
         {heldLots.map((held) => (
-          <Row key={`${held.item_id} ${held.lot} ${held.site_id}`} gap="none">
-            <Column flex={1}>
-              <ListRow
-                icon="hand-back-right"
-                tone="red"
-                title={held.item_name}
-                subtitle={joinParts(t('stock.lotCode', { lot: held.lot }), held.site_name)}
-                value={formatQty(held.qty, held.unit)}
-                hasChevron={false}
-                onPress={() => navigation.push('LotTrace', { itemId: held.item_id, lot: held.lot })}
-              />
-            </Column>
-            {nonConformance.allowed_actions?.includes('separate_lot') && (
-              <IconButton
-                icon="call-split"
-                label={t('quality.nonConformances.separateTitle', { lot: held.lot })}
-                onPress={() => void confirmSeparation(held)}
-              />
-            )}
-          </Row>
+          <ListRow
+            key={`${held.item_id} ${held.lot} ${held.site_id}`}
+            icon="hand-back-right"
+            tone="red"
+            title={held.item_name}
+            subtitle={joinParts(t('stock.lotCode', { lot: held.lot }), held.site_name)}
+            value={formatQty(held.qty, held.unit)}
+            onPress={() => navigation.push('LotTrace', { itemId: held.item_id, lot: held.lot })}
+            action={
+              nonConformance.allowed_actions?.includes('separate_lot') && (
+                <IconButton
+                  icon="call-split"
+                  label={t('quality.nonConformances.separateTitle', { lot: held.lot })}
+                  onPress={() => void confirmSeparation(held)}
+                />
+              )
+            }
+          />
         ))}
       </RowGroup>
     </Section>

@@ -4,12 +4,11 @@ import { useFieldArray, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ActionMenu } from '@/components/action-menu';
-import { FormScreen, FormTextField } from '@/components/form';
+import { FormScreen, FormTextField, removeWithUndo } from '@/components/form';
 import { Button, Card, Column, Notice } from '@/components/ui';
 import { useConfirmedCommand } from '@/hooks/use-confirmed-command';
 import { useAppNavigation } from '@/navigation/hooks';
 import { cancelInspection, type Inspection } from '@/services/generated';
-import { showToast } from '@/stores/overlays';
 
 import { MeasurementInput, PassFailInput } from './check-inputs';
 import { CheckSheet } from './check-sheet';
@@ -29,11 +28,7 @@ export function InspectionEditor({ inspection }: { inspection: Inspection }) {
 
   const removeCheck = (index: number) => {
     const result = form.getValues(`results.${index}`);
-    remove(index);
-    showToast({
-      message: t('quality.removed', { name: result.name }),
-      action: { label: t('common.undo'), onPress: () => insert(index, result) },
-    });
+    removeWithUndo({ insert, remove }, index, result, t('quality.removed', { name: result.name }));
   };
 
   return (

@@ -3,24 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { RecordLinks } from '@/components/record-links';
 import { ListRow, RowGroup } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
-import { useCan } from '@/hooks/use-session';
+import { useLinkToRecord } from '@/hooks/use-link-to-record';
 import { formatDateTime } from '@/lib/format';
-import { useAppNavigation } from '@/navigation/hooks';
-import { linkToRecord } from '@/navigation/open-record';
-import type { Inspection, Permission, RecordType } from '@/services/generated';
-
-const SOURCE_PERMISSIONS: Partial<Record<RecordType, Permission>> = {
-  receipt: 'po.read',
-  work_order: 'wo.read',
-  non_conformance: 'quality.read',
-};
+import type { Inspection } from '@/services/generated';
 
 export function InspectionLinks({ inspection }: { inspection: Inspection }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const can = useCan();
+  const linkTo = useLinkToRecord();
   const { ref_type: refType, ref_label: refLabel } = inspection;
-  const permission = SOURCE_PERMISSIONS[refType];
   return (
     <>
       <RowGroup>
@@ -30,7 +20,7 @@ export function InspectionLinks({ inspection }: { inspection: Inspection }) {
             tone="cyan"
             title={refLabel}
             subtitle={t('quality.requestedOn', { time: formatDateTime(inspection.created_at) })}
-            onPress={permission && can(permission) ? linkToRecord(navigation, refType, inspection.ref_id) : undefined}
+            onPress={linkTo(refType, inspection.ref_id)}
           />
         ) : null}
         <ListRow
@@ -38,7 +28,7 @@ export function InspectionLinks({ inspection }: { inspection: Inspection }) {
           tone="blue"
           title={inspection.item_name}
           subtitle={inspection.sku}
-          onPress={can('item.read') ? linkToRecord(navigation, 'item', inspection.item_id) : undefined}
+          onPress={linkTo('item', inspection.item_id)}
         />
       </RowGroup>
       <RecordLinks type="inspection" id={inspection.id} />

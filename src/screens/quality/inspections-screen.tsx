@@ -1,15 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { ActionMenu } from '@/components/action-menu';
 import { CounterFilter } from '@/components/counter-filter';
 import { RecordList } from '@/components/record-list';
 import { ScanButton } from '@/components/scan/scan-button';
 import { Screen } from '@/components/screen';
-import { Button, Card, IconButton, Row, SummaryCard, Text } from '@/components/ui';
+import { Button, IconButton, SummaryCard } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
-import { spacing } from '@/constants/metrics';
 import { useSearch } from '@/hooks/use-search';
 import { useCan } from '@/hooks/use-session';
 import { getSiteDate } from '@/lib/dates';
@@ -20,6 +18,7 @@ import type { Inspection, InspectionStatusFilter, TraceableLot } from '@/service
 import { useInspections } from '@/services/quality';
 
 import { InspectionStatusPill } from './inspection-summary';
+import { QualityCard } from './quality-card';
 import { StartInspectionSheet } from './start-inspection-sheet';
 import { StockedLotPicker } from './stocked-lot-picker';
 
@@ -122,31 +121,22 @@ export function InspectionsScreen() {
 function InspectionCard({ inspection }: { inspection: Inspection }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const checkCount = inspection.results.length;
   return (
-    <Card onPress={() => navigation.navigate('Inspection', { id: inspection.id })} style={styles.card}>
-      <Row>
-        <Text weight="semibold" numberOfLines={2} style={styles.fill}>
-          {inspection.item_name}
-        </Text>
-        <Text weight="bold" isNumeric>
-          {formatQty(inspection.qty, inspection.unit)}
-        </Text>
-      </Row>
-      <Row>
-        <Text variant="meta" color="textSecondary" numberOfLines={2} style={styles.fill}>
-          {joinParts(
-            t('stock.lotCode', { lot: inspection.lot }),
-            inspection.ref_label !== inspection.lot && inspection.ref_label,
-            formatDate(getSiteDate(inspection.completed_at ?? inspection.created_at)),
-          )}
-        </Text>
-        <InspectionStatusPill status={inspection.status} />
-      </Row>
-    </Card>
+    <QualityCard
+      title={inspection.item_name}
+      qtyText={formatQty(inspection.qty, inspection.unit)}
+      description={joinParts(
+        inspection.ref_label !== inspection.lot && inspection.ref_label,
+        checkCount > 0 && t('quality.checkCount', { count: checkCount }),
+      )}
+      reference={joinParts(
+        t('stock.lotCode', { lot: inspection.lot }),
+        formatDate(getSiteDate(inspection.completed_at ?? inspection.created_at)),
+      )}
+      onPress={() => navigation.navigate('Inspection', { id: inspection.id })}
+    >
+      <InspectionStatusPill status={inspection.status} />
+    </QualityCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingHorizontal: 14, gap: spacing.xs },
-  fill: { flex: 1 },
-});

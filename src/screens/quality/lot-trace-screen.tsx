@@ -6,10 +6,10 @@ import { RecordDetail } from '@/components/record-detail';
 import { Button, Counter, CounterRow, IconButton, Section, SegmentedControl, SummaryCard } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
 import { useFileActions } from '@/hooks/use-file-actions';
+import { useLinkToRecord } from '@/hooks/use-link-to-record';
 import { useCan, useSite } from '@/hooks/use-session';
 import { formatQty } from '@/lib/format';
-import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
-import { linkToRecord } from '@/navigation/open-record';
+import { useRouteParams } from '@/navigation/hooks';
 import { exportLotTrace, type LotTrace } from '@/services/generated';
 import { useLotTrace } from '@/services/quality';
 
@@ -67,15 +67,14 @@ function TraceExportButton({ trace: { item_id: itemId, sku, lot } }: { trace: Lo
 
 function TraceSummary({ trace }: { trace: LotTrace }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const canOpenItem = useCan()('item.read');
+  const linkTo = useLinkToRecord();
   const { balance } = trace;
   return (
     <SummaryCard
       icon="source-branch"
       overline={t('stock.lotCode', { lot: trace.lot })}
       title={trace.item_name}
-      onPress={canOpenItem ? linkToRecord(navigation, 'item', trace.item_id) : undefined}
+      onPress={linkTo('item', trace.item_id)}
     >
       <CounterRow>
         {OPTIONAL_COUNTERS.filter(({ term }) => !Big(balance[term]).eq(0)).map(({ term, tone }) => (

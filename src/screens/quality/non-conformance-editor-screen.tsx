@@ -34,7 +34,7 @@ function LotEditor({ itemId, lot }: { itemId: string; lot: string }) {
   const site = useSite();
   const query = useLotTrace(itemId, lot);
   return (
-    <RecordLoader title={t('quality.nonConformances.new')} query={query}>
+    <RecordLoader title={t('quality.nonConformances.one')} query={query}>
       {(trace) => <NonConformanceEditor initialStock={getStockedLot(trace, site.name)} />}
     </RecordLoader>
   );
@@ -67,7 +67,7 @@ function NonConformanceEditor({ initialStock }: { initialStock: StockedLot | nul
 
   return (
     <FormScreen
-      title={t('quality.nonConformances.new')}
+      title={t('quality.nonConformances.one')}
       form={form}
       draftKey={`non-conformance.${initialStock ? `${initialStock.item_id}.${initialStock.lot}` : 'new'}`}
       footer={

@@ -8,9 +8,9 @@ import { RecordLinks } from '@/components/record-links';
 import { Button, Column, FactRow, ListRow, Row, RowGroup, SummaryCard, Text } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
 import { spacing } from '@/constants/metrics';
+import { useLinkToRecord } from '@/hooks/use-link-to-record';
 import { formatDateTime, formatQty, joinParts } from '@/lib/format';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
-import { linkToRecord } from '@/navigation/open-record';
 import { completeRework, type NonConformance } from '@/services/generated';
 import { useNonConformance } from '@/services/quality';
 import { useCommand } from '@/services/use-command';
@@ -90,6 +90,7 @@ function NonConformanceSummary({ nonConformance }: { nonConformance: NonConforma
 function RelatedRecords({ nonConformance }: { nonConformance: NonConformance }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const linkTo = useLinkToRecord();
   const { item_id: itemId, lot, inspection_id: inspectionId, rework_task_id: taskId } = nonConformance;
   return (
     <RowGroup>
@@ -106,7 +107,7 @@ function RelatedRecords({ nonConformance }: { nonConformance: NonConformance }) 
           icon={RECORD_ICONS.inspection}
           tone="cyan"
           title={t('quality.nonConformances.failedInspection')}
-          onPress={linkToRecord(navigation, 'inspection', inspectionId)}
+          onPress={linkTo('inspection', inspectionId)}
         />
       ) : null}
       {taskId ? (
@@ -114,7 +115,7 @@ function RelatedRecords({ nonConformance }: { nonConformance: NonConformance }) 
           icon="hammer-wrench"
           tone="violet"
           title={t('quality.nonConformances.reworkTask')}
-          onPress={linkToRecord(navigation, 'task', taskId)}
+          onPress={linkTo('task', taskId)}
         />
       ) : null}
     </RowGroup>

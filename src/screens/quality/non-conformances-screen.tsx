@@ -1,14 +1,12 @@
 import Big from 'big.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { CounterFilter } from '@/components/counter-filter';
 import { RecordList } from '@/components/record-list';
 import { Screen } from '@/components/screen';
-import { Button, Card, IconButton, Pill, Row, SummaryCard, Text } from '@/components/ui';
+import { Button, IconButton, Pill, SummaryCard } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
-import { spacing } from '@/constants/metrics';
 import { useSearch } from '@/hooks/use-search';
 import { useCan } from '@/hooks/use-session';
 import { getSiteDate } from '@/lib/dates';
@@ -18,6 +16,7 @@ import type { NonConformance, NonConformanceStatus } from '@/services/generated'
 import { useNonConformances } from '@/services/quality';
 
 import { DispositionPill } from './disposition-pill';
+import { QualityCard } from './quality-card';
 
 const FILTERS = [
   { value: 'open', tone: 'red' },
@@ -79,35 +78,17 @@ export function NonConformancesScreen() {
 function NonConformanceCard({ nonConformance }: { nonConformance: NonConformance }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { id, number, item_name: itemName, description, qty } = nonConformance;
   return (
-    <Card onPress={() => navigation.navigate('NonConformance', { id: nonConformance.id })} style={styles.card}>
-      <Row>
-        <Text weight="semibold" numberOfLines={2} style={styles.fill}>
-          {nonConformance.item_name ?? nonConformance.description}
-        </Text>
-        {Big(nonConformance.qty).gt(0) && (
-          <Text weight="bold" isNumeric>
-            {formatQty(nonConformance.qty, nonConformance.unit)}
-          </Text>
-        )}
-      </Row>
-      {nonConformance.item_name ? (
-        <Text variant="meta" numberOfLines={2}>
-          {nonConformance.description}
-        </Text>
-      ) : null}
-      <Row gap="xs">
-        <Text variant="meta" color="textSecondary" style={styles.fill}>
-          {joinParts(nonConformance.number, formatDate(getSiteDate(nonConformance.created_at)))}
-        </Text>
-        {nonConformance.is_recall && <Pill tone="amber" label={t('quality.recall.one')} />}
-        <DispositionPill nonConformance={nonConformance} />
-      </Row>
-    </Card>
+    <QualityCard
+      title={itemName ?? description}
+      qtyText={Big(qty).gt(0) ? formatQty(qty, nonConformance.unit) : undefined}
+      description={itemName && description}
+      reference={joinParts(number, formatDate(getSiteDate(nonConformance.created_at)))}
+      onPress={() => navigation.navigate('NonConformance', { id })}
+    >
+      {nonConformance.is_recall && <Pill tone="amber" label={t('quality.recall.one')} />}
+      <DispositionPill nonConformance={nonConformance} />
+    </QualityCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingHorizontal: 14, gap: spacing.xs },
-  fill: { flex: 1 },
-});

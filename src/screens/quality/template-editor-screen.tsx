@@ -2,18 +2,12 @@ import { useState } from 'react';
 import { useFieldArray, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen, useSubmit } from '@/components/form';
+import { FormScreen, removeWithUndo, useSubmit } from '@/components/form';
 import { RecordLoader } from '@/components/record-detail';
-import { Button, Column, IconButton, ListRow, Row, RowGroup, SummaryCard } from '@/components/ui';
+import { Button, IconButton, ListRow, RowGroup, SummaryCard } from '@/components/ui';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
-import {
-  type InspectionCheck,
-  type InspectionTemplate,
-  type InspectionTemplateInput,
-  updateInspectionTemplate,
-} from '@/services/generated';
+import { type InspectionTemplate, type InspectionTemplateInput, updateInspectionTemplate } from '@/services/generated';
 import { useInspectionTemplate } from '@/services/quality';
-import { showToast } from '@/stores/overlays';
 
 import { CHECK_ICONS, describeCheck } from './check-form';
 import { CheckSheet } from './check-sheet';
@@ -44,14 +38,6 @@ function TemplateEditor({ template }: { template: InspectionTemplate }) {
     () => navigation.goBack(),
   );
 
-  const removeCheck = (check: InspectionCheck, index: number) => {
-    remove(index);
-    showToast({
-      message: t('quality.removed', { name: check.name }),
-      action: { label: t('common.undo'), onPress: () => insert(index, check) },
-    });
-  };
-
   return (
     <FormScreen
       title={t('quality.templates')}
@@ -77,26 +63,26 @@ function TemplateEditor({ template }: { template: InspectionTemplate }) {
           />
         )}
         {checks.map((check, index) => (
-          <Row key={check.name} gap="none">
-            <Column flex={1}>
-              <ListRow
-                icon={CHECK_ICONS[check.kind]}
-                tone="cyan"
-                title={check.name}
-                subtitle={describeCheck(check)}
-                hasChevron={false}
-                onPress={canEdit ? () => setEditedIndex(index) : undefined}
-              />
-            </Column>
-            {canEdit && (
-              <IconButton
-                icon="delete"
-                color="textSecondary"
-                label={t('quality.removeNamed', { name: check.name })}
-                onPress={() => removeCheck(check, index)}
-              />
-            )}
-          </Row>
+          <ListRow
+            key={check.name}
+            icon={CHECK_ICONS[check.kind]}
+            tone="cyan"
+            title={check.name}
+            subtitle={describeCheck(check)}
+            onPress={canEdit ? () => setEditedIndex(index) : undefined}
+            action={
+              canEdit && (
+                <IconButton
+                  icon="delete"
+                  color="textSecondary"
+                  label={t('quality.removeNamed', { name: check.name })}
+                  onPress={() =>
+                    removeWithUndo({ insert, remove }, index, check, t('quality.removed', { name: check.name }))
+                  }
+                />
+              )
+            }
+          />
         ))}
       </RowGroup>
       {canEdit && (

@@ -14,21 +14,28 @@ interface StepText {
 export function describeStep(step: TraceStep, hasSeveralSites: boolean): StepText {
   const { kind, order_number: order, partner_name: partner } = step;
   const label = step.record?.label ?? '';
-  const date = step.at && formatDate(getSiteDate(step.at));
+  const date = step.at ? formatDate(getSiteDate(step.at)) : '';
   const kindName = t(`quality.trace.kinds.${kind}`);
-  const overline = joinParts(kindName, date);
   const site = hasSeveralSites && step.site_name;
   const repeat = step.is_repeat && t('quality.trace.listedAbove');
   switch (kind) {
     case 'receipt':
-      return { overline, title: order ?? label, subtitle: partner ?? label };
+      return { overline: kindName, title: order ?? label, subtitle: joinParts(partner ?? label, date) };
     case 'made_by':
-      return { overline, title: label, subtitle: joinParts(t('quality.trace.produced'), site, repeat) };
+      return {
+        overline: kindName,
+        title: label,
+        subtitle: joinParts(t('quality.trace.produced', { date }), site, repeat),
+      };
     case 'used_by':
-      return { overline, title: label, subtitle: joinParts(t('quality.trace.issued'), site, repeat) };
+      return {
+        overline: kindName,
+        title: label,
+        subtitle: joinParts(t('quality.trace.issued', { date }), site, repeat),
+      };
     case 'input_lot':
     case 'output_lot':
-      return { overline, title: step.lot, subtitle: joinParts(step.item_name, repeat) };
+      return { overline: kindName, title: step.lot, subtitle: joinParts(step.item_name, repeat) };
     case 'shipment':
       return { title: partner ?? label, subtitle: joinParts(order, date) };
     case 'stock': {

@@ -143,7 +143,7 @@ function WorkOrderCard({ record }: { record: ScannedRecord }) {
         />
         {canBook && (
           <Button
-            flex={2}
+            flex={2.4}
             icon="factory"
             label={t('production.order.openShopFloor')}
             onPress={() => openRecord({ ...record, type: 'operation' })}

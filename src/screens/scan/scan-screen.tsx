@@ -6,6 +6,7 @@ import { Keyboard, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { OfflineBanner } from '@/components/freshness-notices';
 import { CodeInput } from '@/components/scan/code-input';
 import { ScanFeedback } from '@/components/scan/scan-sheet';
 import {
@@ -62,6 +63,7 @@ export function ScanScreen() {
           <Row style={styles.torch}>{isGranted && <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />}</Row>
         </Row>
         <ScrollView keyboardShouldPersistTaps="handled" bounces={false} contentContainerStyle={styles.content}>
+          <OfflineBanner updatedAt={0} />
           <Pressable accessible={false} tabIndex={-1} onPress={() => Keyboard.dismiss()} style={styles.target}>
             {isGranted && <Reticle maxSize={264} />}
             {isGranted && state.status === 'idle' && (

@@ -2,13 +2,12 @@ import { useState } from 'react';
 import { type Control, useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormStepper, FormTextField } from '@/components/form';
+import { FormStepper, FormTextField, removeWithUndo } from '@/components/form';
 import { ItemPicker } from '@/components/item-picker';
 import { Button, Card, Column, Icon, IconButton, ListRow, Row, RowGroup, Section, Text } from '@/components/ui';
 import { useVisibleRows } from '@/hooks/use-visible-rows';
 import { formatQty, joinParts } from '@/lib/format';
 import { parseDecimal } from '@/lib/schemas';
-import { showToast } from '@/stores/overlays';
 
 import { type BookLot, type Count, type CountLine, type CountValues, getLotKey, OPENING_LOT } from './count-form';
 import { toStockItem } from './stock-item';
@@ -32,13 +31,8 @@ export function CountLines({ control, book, bookLots }: { control: CountControl;
 
   const renderLine = (field: (typeof fields)[number]) => {
     const index = fields.indexOf(field);
-    const removeLine = (line: CountLine) => {
-      remove(index);
-      showToast({
-        message: t('stock.count.removed', { name: line.item.name }),
-        action: { label: t('common.undo'), onPress: () => insert(index, line, { shouldFocus: false }) },
-      });
-    };
+    const removeLine = (line: CountLine) =>
+      removeWithUndo({ insert, remove }, index, line, t('stock.count.removed', { name: line.item.name }));
     return (
       <CountLineCard
         key={field.id}

@@ -6,7 +6,8 @@ import { z } from 'zod';
 import { BarcodeField } from '@/components/barcode-field';
 import { FormScreen, FormTextField, useSubmit } from '@/components/form';
 import { RecordLoader } from '@/components/record-detail';
-import { Button, Card, Row } from '@/components/ui';
+import { Button, Card, Row, SummaryCard } from '@/components/ui';
+import { RECORD_ICONS } from '@/constants/icons';
 import { useSite } from '@/hooks/use-session';
 import { optionalText, requiredText } from '@/lib/schemas';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
@@ -80,6 +81,12 @@ function LocationEditor({ location }: { location?: Location }) {
         </Row>
       }
     >
+      <SummaryCard
+        icon={RECORD_ICONS.location}
+        overline={location?.site_name ?? site.name}
+        title={location?.code ?? t('stock.locations.one')}
+        subtitle={t('stock.locations.editorHint')}
+      />
       <Card>
         <FormTextField
           control={form.control}

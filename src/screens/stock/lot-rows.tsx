@@ -6,8 +6,7 @@ import { LoadingState } from '@/components/state-view';
 import { Button, ListRow, Notice, Pill, RowGroup, Section } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
 import { useSite } from '@/hooks/use-session';
-import { getSiteDate } from '@/lib/dates';
-import { formatDate, formatQty, joinParts } from '@/lib/format';
+import { formatQty, joinParts } from '@/lib/format';
 import { sumDecimals } from '@/lib/totals';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { StockLot, StockLotStatus } from '@/services/generated';
@@ -33,11 +32,7 @@ function LocationLotRow({ row, hasLot, onPress }: { row: StockLot; hasLot: boole
     <ListRow
       icon={RECORD_ICONS.location}
       title={row.location_code}
-      subtitle={
-        hasLot
-          ? t('stock.lotCode', { lot: row.lot })
-          : t('stock.receivedOn', { date: formatDate(getSiteDate(row.received_at)) })
-      }
+      subtitle={hasLot && t('stock.lotCode', { lot: row.lot })}
       trailing={<StatusPill status={row.status} />}
       value={formatQty(row.qty)}
       hasChevron

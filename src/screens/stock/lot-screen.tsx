@@ -40,22 +40,20 @@ export function LotScreen() {
         <>
           <SummaryCard icon="tag" overline={t('stock.lotCode', { lot })} title={item.name}>
             <CounterRow>
-              {STATUSES.map((status) => (
-                <Counter
-                  key={status}
-                  tone={STATUS_TONES[status]}
-                  label={t(`stock.statuses.${status}`)}
-                  value={rows ? formatQty(sumQty(rows.filter((row) => row.status === status))) : '–'}
-                />
-              ))}
+              {STATUSES.map((status) => {
+                const qty = rows && sumQty(rows.filter((row) => row.status === status));
+                return (
+                  <Counter
+                    key={status}
+                    tone={qty?.gt(0) ? STATUS_TONES[status] : 'slate'}
+                    label={t(`stock.statuses.${status}`)}
+                    value={qty ? formatQty(qty) : '–'}
+                  />
+                );
+              })}
             </CounterRow>
           </SummaryCard>
           <PendingPostings recordId={itemId} />
-          {can('quality.read') && rows && (
-            <LotQuality
-              lot={{ item_id: itemId, item_name: item.name, unit: item.unit, lot, on_hand_qty: sumQty(rows).toFixed() }}
-            />
-          )}
           <LotsSection title={t('stock.byLocation')} filter={filter} />
           <RowGroup>
             <ListRow
@@ -72,6 +70,11 @@ export function LotScreen() {
               onPress={() => navigation.push('LotTrace', { itemId, lot })}
             />
           </RowGroup>
+          {can('quality.read') && rows && (
+            <LotQuality
+              lot={{ item_id: itemId, item_name: item.name, unit: item.unit, lot, on_hand_qty: sumQty(rows).toFixed() }}
+            />
+          )}
           <LabelCard type="lot" id={itemId} lot={lot} name={lot} />
           <RecentMoves itemId={itemId} lot={lot} />
         </>

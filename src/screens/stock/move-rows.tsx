@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { type IconName, ListRow, RowGroup, Section } from '@/components/ui';
 import type { Tone } from '@/constants/colors';
 import { RECORD_ICONS } from '@/constants/icons';
-import { useCan, useSite } from '@/hooks/use-session';
+import { useLinkToRecord } from '@/hooks/use-link-to-record';
+import { useSite } from '@/hooks/use-session';
 import { getSiteDate, getToday } from '@/lib/dates';
 import { formatDate, formatQty, formatTime, joinParts } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
-import { linkToRecord } from '@/navigation/open-record';
-import type { Permission, RecordType, StockMove, StockMoveReason } from '@/services/generated';
+import type { StockMove, StockMoveReason } from '@/services/generated';
 import { useStockMoves } from '@/services/stock';
 
 const RECENT_MOVE_COUNT = 3;
@@ -23,16 +23,6 @@ const BADGES: Record<StockMoveReason, { icon: IconName; tone: Tone }> = {
   count: { icon: RECORD_ICONS.stock_count, tone: 'amber' },
   scrap: { icon: 'delete', tone: 'red' },
   return: { icon: 'keyboard-return', tone: 'slate' },
-};
-
-const READ_PERMISSIONS: Partial<Record<RecordType, Permission>> = {
-  maintenance_job: 'maintenance.read',
-  non_conformance: 'quality.read',
-  receipt: 'po.read',
-  shipment: 'so.read',
-  stock_count: 'stock.read',
-  stock_transfer: 'stock.read',
-  work_order: 'wo.read',
 };
 
 /** Narrows a move history. */
@@ -55,7 +45,7 @@ export const formatChange = (qty: Big | string, unit?: string): string =>
 export function MoveRow({ move, scope }: { move: StockMove; scope: MoveScope }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const can = useCan();
+  const linkTo = useLinkToRecord();
   const site = useSite();
   const isInbound = scope.locationId ? move.to_location === scope.locationId : move.to_site_id === site.id;
   const isOutbound = scope.locationId ? move.from_location === scope.locationId : move.from_site_id === site.id;
@@ -66,12 +56,7 @@ export function MoveRow({ move, scope }: { move: StockMove; scope: MoveScope }) 
   const date = getSiteDate(move.at);
   const lot = t('stock.lotCode', { lot: move.lot });
 
-  const openRecord = () => {
-    const { ref_type: type, ref_id: id } = move;
-    const permission = READ_PERMISSIONS[type];
-    const openLink = permission && can(permission) ? linkToRecord(navigation, type, id) : undefined;
-    return openLink ? openLink() : navigation.push('Lot', { itemId: move.item_id, lot: move.lot });
-  };
+  const openLot = () => navigation.push('Lot', { itemId: move.item_id, lot: move.lot });
 
   return (
     <ListRow
@@ -85,7 +70,7 @@ export function MoveRow({ move, scope }: { move: StockMove; scope: MoveScope }) 
       valueTone={isInbound && !isOutbound ? 'green' : undefined}
       valueCaption={date === getToday() ? formatTime(move.at) : formatDate(date)}
       hasChevron={false}
-      onPress={openRecord}
+      onPress={linkTo(move.ref_type, move.ref_id) ?? openLot}
     />
   );
 }

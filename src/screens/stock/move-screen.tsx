@@ -160,7 +160,12 @@ function MoveForm({ defaultValues, queuedEventId, refusal }: MoveFormProps) {
           autoCapitalize="characters"
           autoCorrect={false}
         />
-        <FormStepper control={control} name="qty" label={t('common.quantity')} hint={stockHint} />
+        <FormStepper
+          control={control}
+          name="qty"
+          label={t('common.quantity')}
+          hint={stockHint ?? t('stock.move.qtyHint')}
+        />
       </Card>
       {rows && (item ?? from) && (
         <MoveSources rows={rows} values={values} onSelect={(row) => update(selectSource(row))} />

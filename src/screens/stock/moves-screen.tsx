@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { RecordList } from '@/components/record-list';
 import { Screen } from '@/components/screen';
 import { StatusFilterButton } from '@/components/status-filter';
-import { RowGroup, SummaryCard } from '@/components/ui';
+import { Button, RowGroup, SummaryCard } from '@/components/ui';
+import { RECORD_ICONS } from '@/constants/icons';
 import { useSearch } from '@/hooks/use-search';
-import { useSite } from '@/hooks/use-session';
+import { useCan, useSite } from '@/hooks/use-session';
 import { joinParts } from '@/lib/format';
-import { useRouteParams } from '@/navigation/hooks';
+import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import type { StockMove, StockMoveReason } from '@/services/generated';
 import { zStockMoveReason } from '@/services/generated/zod.gen';
 import { useStockMoves } from '@/services/stock';
@@ -17,6 +18,8 @@ import { MoveRow, type MoveScope, toMoveFilter } from './move-rows';
 
 export function MovesScreen() {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canPost = useCan()('stock.write');
   const scope = useRouteParams<'StockMoves'>() ?? {};
   const [reason, setReason] = useState<StockMoveReason>();
   const search = useSearch();
@@ -44,7 +47,17 @@ export function MovesScreen() {
             <MoveRow move={move} scope={scope} />
           </RowGroup>
         )}
-        empty={{ icon: 'history', message: t('stock.movesEmptyMessage') }}
+        empty={{
+          icon: 'history',
+          message: t('stock.movesEmptyMessage'),
+          actions: canPost && (
+            <Button
+              icon={RECORD_ICONS.stock_count}
+              label={t('stock.count.opening')}
+              onPress={() => navigation.push('StockCount', { itemId: scope.itemId, locationId: scope.locationId })}
+            />
+          ),
+        }}
       />
     </Screen>
   );

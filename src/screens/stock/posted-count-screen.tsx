@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { RecordDetail } from '@/components/record-detail';
 import { RecordLinks } from '@/components/record-links';
+import { ReversalMenu } from '@/components/reversal-menu';
+import { ReversalNotice } from '@/components/reversal-notice';
 import { Button, Counter, CounterRow, ListRow, RowGroup, Section, SummaryCard } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
 import { useCan } from '@/hooks/use-session';
@@ -13,7 +15,6 @@ import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import { reverseStockCount, type StockCount } from '@/services/generated';
 import { useStockCount } from '@/services/stock';
 
-import { ReversalMenu, ReversalNotice } from './reversal';
 import { VariancePill } from './variance-pill';
 
 const LINE_PAGE_SIZE = 50;
@@ -27,14 +28,15 @@ export function PostedCountScreen() {
     <RecordDetail
       title={t('stock.count.title')}
       query={useStockCount(id)}
-      renderActions={(count) => (
-        <ReversalMenu
-          posting={count}
-          label={t('stock.count.reverse')}
-          message={t('stock.count.reverseMessage')}
-          send={(body, options) => reverseStockCount({ path: { id }, body, ...options })}
-        />
-      )}
+      renderActions={(count) =>
+        count.allowed_actions.includes('reverse') && (
+          <ReversalMenu
+            label={t('stock.count.reverse')}
+            message={t('stock.count.reverseMessage')}
+            send={(body, options) => reverseStockCount({ path: { id }, body, ...options })}
+          />
+        )
+      }
       renderFooter={() =>
         canPost && (
           <Button
@@ -69,7 +71,7 @@ function CountContent({ count }: { count: StockCount }) {
           <Counter tone="amber" label={t('stock.count.differences')} value={formatNumber(differences.length)} />
         </CounterRow>
       </SummaryCard>
-      <ReversalNotice posting={count} />
+      <ReversalNotice record={count} />
       <Section title={t('stock.count.lots')}>
         <RowGroup>
           {visibleRows.map((line) => (

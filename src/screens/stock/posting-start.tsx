@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useLocationNamer } from '@/components/location-picker';
 import { Screen, ScrollContent } from '@/components/screen';
-import { LoadingState, StateView } from '@/components/state-view';
+import { ErrorState, LoadingState, StateView } from '@/components/state-view';
 import { useCan, useSite } from '@/hooks/use-session';
 import type { Reference } from '@/lib/schemas';
 import { getItemOptions, getLocationOptions } from '@/services/generated/@tanstack/react-query.gen';
+import { isNetworkError } from '@/services/problem';
 import { listCachedCodes } from '@/services/scan-codes';
 
 import { type StockItem, toStockItem } from './stock-item';
@@ -28,7 +29,7 @@ interface PostingStartProps {
 
 /**
  * Names the records that a posting starts with, from the prefetched codes or else from the server, and then keeps
- * the form mounted. A record that neither knows keeps a generic name, so that the work can go on offline.
+ * the form mounted. Offline, a record that is not cached gets a generic name, so that the work can continue.
  */
 export function PostingStart({ title, itemIds, locationIds, isLoading, children }: PostingStartProps) {
   const { t } = useTranslation();
@@ -47,18 +48,19 @@ export function PostingStart({ title, itemIds, locationIds, isLoading, children 
     queries: locationIds.filter((id) => !codes.has(id)).map((id) => getLocationOptions({ path: { id } })),
   });
   const [isStarted, setIsStarted] = useState(false);
-  if (!isStarted && !isLoading && ![...itemQueries, ...locationQueries].some((query) => query.isPending))
-    setIsStarted(true);
+  const queries = [...itemQueries, ...locationQueries];
+  const failedQuery = queries.find(({ data, error }) => !data && error && !isNetworkError(error));
+  if (!isStarted && !isLoading && !failedQuery && !queries.some((query) => query.isPending)) setIsStarted(true);
 
   if (!isStarted || !canPost) {
     return (
       <Screen title={title}>
         <ScrollContent>
-          {canPost ? (
-            <LoadingState />
-          ) : (
-            <StateView icon="lock" title={t('states.forbiddenTitle')} message={t('errors.forbidden')} />
+          {!canPost && <StateView icon="lock" title={t('states.forbiddenTitle')} message={t('errors.forbidden')} />}
+          {canPost && failedQuery && (
+            <ErrorState error={failedQuery.error} onRetry={() => void failedQuery.refetch()} />
           )}
+          {canPost && !failedQuery && <LoadingState />}
         </ScrollContent>
       </Screen>
     );
@@ -70,7 +72,9 @@ export function PostingStart({ title, itemIds, locationIds, isLoading, children 
     },
     getLocation: (id) => {
       const location = codes.get(id) ?? locationQueries.find(({ data }) => data?.id === id)?.data;
-      return location ? nameLocation(location) : { id, name: t('stock.locations.one') };
+      return location
+        ? nameLocation(location)
+        : { id, name: t(id === site.default_location_id ? 'stock.locations.default' : 'stock.locations.one') };
     },
   });
 }

@@ -108,7 +108,7 @@ function StockFilters({ summary, status, onChange }: StockFiltersProps) {
         {counts.map(([each, count]) => (
           <Counter
             key={each ?? 'all'}
-            tone={each ? STATUS_TONES[each] : 'slate'}
+            tone={each && count > 0 ? STATUS_TONES[each] : 'slate'}
             label={t(each ? `stock.statuses.${each}` : 'stock.inStock')}
             value={formatNumber(count)}
             isSelected={each === status}

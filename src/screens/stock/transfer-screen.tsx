@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { RecordDetail } from '@/components/record-detail';
 import { RecordLinks } from '@/components/record-links';
+import { ReversalMenu } from '@/components/reversal-menu';
+import { ReversalNotice } from '@/components/reversal-notice';
 import { Button, FactRow, ListRow, RowGroup, Section, SummaryCard } from '@/components/ui';
 import { RECORD_ICONS } from '@/constants/icons';
 import { useCan, useMe } from '@/hooks/use-session';
@@ -9,8 +11,6 @@ import { formatDateTime, formatQty, joinParts } from '@/lib/format';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import { reverseStockTransfer, type StockTransfer } from '@/services/generated';
 import { useStockTransfer } from '@/services/stock';
-
-import { ReversalMenu, ReversalNotice } from './reversal';
 
 export function TransferScreen() {
   const { t } = useTranslation();
@@ -21,17 +21,18 @@ export function TransferScreen() {
     <RecordDetail
       title={t('stock.move.title')}
       query={useStockTransfer(id)}
-      renderActions={(transfer) => (
-        <ReversalMenu
-          posting={transfer}
-          label={t('stock.move.reverse')}
-          message={t('stock.move.reverseMessage', {
-            qty: formatQty(transfer.qty, transfer.unit),
-            location: transfer.from_location_code,
-          })}
-          send={(body, options) => reverseStockTransfer({ path: { id }, body, ...options })}
-        />
-      )}
+      renderActions={(transfer) =>
+        transfer.allowed_actions.includes('reverse') && (
+          <ReversalMenu
+            label={t('stock.move.reverse')}
+            message={t('stock.move.reverseMessage', {
+              qty: formatQty(transfer.qty, transfer.unit),
+              location: transfer.from_location_code,
+            })}
+            send={(body, options) => reverseStockTransfer({ path: { id }, body, ...options })}
+          />
+        )
+      }
       renderFooter={() =>
         canPost && (
           <Button
@@ -62,7 +63,7 @@ function TransferContent({ transfer }: { transfer: StockTransfer }) {
         subtitle={transfer.item_name}
         onPress={() => navigation.push('Item', { id: transfer.item_id })}
       />
-      <ReversalNotice posting={transfer} />
+      <ReversalNotice record={transfer} />
       <RowGroup>
         <ListRow
           icon="tray-arrow-up"

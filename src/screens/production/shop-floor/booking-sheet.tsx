@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { FormError } from '@/components/form';
 import { Button, Column, Notice, Row, Sheet, Text } from '@/components/ui';
@@ -26,6 +27,9 @@ import { OutputFields } from './output-fields';
 import { getToDoQty, isLastOperation } from './quantities';
 import { ScrapReasonField } from './scrap-reason-field';
 
+/** On a shorter screen the fields scroll above the button, so that it stays in reach. */
+const MIN_FITTING_HEIGHT = 780;
+
 interface BookingSheetProps extends BookingTarget {
   /** The refused booking that this one corrects. */
   refused?: Posting<'operation_log'>;
@@ -35,18 +39,21 @@ interface BookingSheetProps extends BookingTarget {
 /** Takes the quantities of a pause or a completion. */
 export function BookingSheet(props: BookingSheetProps) {
   const { t } = useTranslation();
+  // The keyboard can resize the window, and a change of layout would remount the form.
+  const [isScrolled] = useState(useWindowDimensions().height < MIN_FITTING_HEIGHT);
   return (
     <Sheet
       isLarge
+      isTall={isScrolled}
       title={t(`production.shopFloor.eventTitles.${props.event}`, { seq: props.operation.seq })}
       onClose={props.onClose}
     >
-      <BookingFields {...props} />
+      <BookingFields {...props} isScrolled={isScrolled} />
     </Sheet>
   );
 }
 
-function BookingFields({ refused, onClose, ...target }: BookingSheetProps) {
+function BookingFields({ refused, isScrolled, onClose, ...target }: BookingSheetProps & { isScrolled: boolean }) {
   const { t } = useTranslation();
   const { order, operation, event } = target;
   const form = useForm({
@@ -77,7 +84,7 @@ function BookingFields({ refused, onClose, ...target }: BookingSheetProps) {
     posting.run(buildBookingDraft(order, operation, booking));
   };
 
-  return (
+  const fields = (
     <Column gap="md">
       {refused?.refusal && <Notice message={describeProblem(refused.refusal)} />}
       <Column>
@@ -100,6 +107,12 @@ function BookingFields({ refused, onClose, ...target }: BookingSheetProps) {
       {isLastOperation(order, operation) && goodQty.gt(0) && (
         <OutputFields control={form.control} defaultLot={order.number} />
       )}
+    </Column>
+  );
+
+  return (
+    <Column gap="md" flex={isScrolled ? 1 : undefined}>
+      {isScrolled ? <ScrollView keyboardShouldPersistTaps="handled">{fields}</ScrollView> : fields}
       <Row wrap justify="space-between" gap="xs" style={styles.total}>
         <Text color="textSecondary">{t('production.shopFloor.operationTotal')}</Text>
         <Text weight="semibold">

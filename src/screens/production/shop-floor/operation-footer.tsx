@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Footer } from '@/components/screen';
 import { Button, Row } from '@/components/ui';
@@ -29,34 +30,35 @@ export function OperationFooter({ order, operation, next, refusedStartId, onBook
   }
   return (
     <Footer>
-      <Row gap="md">
-        {isRunning ? (
+      <Row wrap gap="md">
+        <View style={styles.action}>
+          {isRunning ? (
+            <Button
+              isLarge
+              tone="amber"
+              icon="pause"
+              label={t('production.shopFloor.pause')}
+              onPress={() => onBook('pause')}
+            />
+          ) : (
+            <Button
+              isLarge
+              icon="play"
+              label={t(operation.status === 'paused' ? 'production.shopFloor.resume' : 'production.shopFloor.start')}
+              isPending={start.isPending}
+              onPress={() => start.run(buildBookingDraft(order, operation, { event: 'start' }))}
+            />
+          )}
+        </View>
+        <View style={styles.action}>
           <Button
             isLarge
-            flex={3}
-            tone="amber"
-            icon="pause"
-            label={t('production.shopFloor.pause')}
-            onPress={() => onBook('pause')}
+            variant={isRunning ? 'primary' : 'tonal'}
+            icon="check-bold"
+            label={t('production.shopFloor.complete')}
+            onPress={() => onBook('complete')}
           />
-        ) : (
-          <Button
-            isLarge
-            flex={4}
-            icon="play"
-            label={t(operation.status === 'paused' ? 'production.shopFloor.resume' : 'production.shopFloor.start')}
-            isPending={start.isPending}
-            onPress={() => start.run(buildBookingDraft(order, operation, { event: 'start' }))}
-          />
-        )}
-        <Button
-          isLarge
-          flex={isRunning ? 4 : 4.4}
-          variant={isRunning ? 'primary' : 'tonal'}
-          icon="check-bold"
-          label={t('production.shopFloor.complete')}
-          onPress={() => onBook('complete')}
-        />
+        </View>
       </Row>
     </Footer>
   );
@@ -81,3 +83,6 @@ function FinishedFooter({ order, next }: Pick<OperationFooterProps, 'order' | 'n
     </Footer>
   );
 }
+
+// Each button is at least as wide as its label, so large text stacks the two.
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -35,8 +35,8 @@ export function QueueCard({ row }: { row: QueuedOperation }) {
       <Text color="textSecondary" numberOfLines={2}>
         {t('production.order.qtyOfItem', { qty: formatQty(row.qty), name: row.item_name })}
       </Text>
-      <Row style={styles.status}>
-        <Column flex={1}>
+      <Row wrap style={styles.status}>
+        <Column style={styles.progress}>
           {isWaiting ? (
             <Text variant="meta" weight="semibold" tone={row.is_ready ? 'green' : 'slate'}>
               {t(row.is_ready ? 'production.shopFloor.ready' : 'production.shopFloor.notReady')}
@@ -61,5 +61,6 @@ export function QueueCard({ row }: { row: QueuedOperation }) {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 16, gap: 0 },
-  status: { minHeight: 24, marginTop: 4 },
+  progress: { flexGrow: 1, minWidth: 72 },
+  status: { minHeight: 24, marginTop: 4, rowGap: 4 },
 });

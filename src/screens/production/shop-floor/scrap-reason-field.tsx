@@ -64,5 +64,5 @@ export function ScrapReasonField({ control, reasons }: ScrapReasonFieldProps) {
 
 const styles = StyleSheet.create({
   title: { paddingHorizontal: spacing.xs },
-  chip: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: spacing.xs },
+  chip: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: 6 },
 });

@@ -4,8 +4,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { RecordList } from '@/components/record-list';
 import { Screen } from '@/components/screen';
+import { Button } from '@/components/ui';
 import { spacing } from '@/constants/metrics';
 import { usePendingPostings } from '@/hooks/use-posting';
+import { useCan } from '@/hooks/use-session';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import { useQueuedOperations, useQueueWorkCentres } from '@/services/production';
 
@@ -21,6 +23,7 @@ const TAB_SCROLL_MARGIN = 160;
 export function ShopFloorScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const canPlan = useCan()('wo.write');
   const linkedId = useRouteParams<'ShopFloor'>()?.workCentreId;
   const rememberedQueue = useQueueChoice((choice) => choice.queue);
   const workCentres = useQueueWorkCentres();
@@ -59,6 +62,13 @@ export function ShopFloorScreen() {
           title: t('production.shopFloor.emptyTitle'),
           message: t(
             queue === MY_QUEUE ? 'production.shopFloor.emptyMineMessage' : 'production.shopFloor.emptyMessage',
+          ),
+          actions: canPlan && queue !== MY_QUEUE && (
+            <Button
+              icon="plus"
+              label={t('production.order.new')}
+              onPress={() => navigation.navigate('WorkOrderEditor')}
+            />
           ),
         }}
       />

@@ -1,4 +1,5 @@
 import { buildOperation, buildWorkOrder } from '@dev/testing/production-fixtures';
+import { pressButton } from '@dev/testing/press-button';
 import { setUpApp } from '@dev/testing/render-app';
 import { typeCode } from '@dev/testing/scanning';
 import { buildLocation } from '@dev/testing/stock-fixtures';
@@ -10,7 +11,6 @@ import { useQueueStore } from '@/stores/queue';
 
 const app = setUpApp();
 
-const pressButton = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 const listPostedPayloads = () => app.server.postedEvents.map(({ payload }) => payload);
 
 async function openOperation(order: WorkOrder, queuedEventId?: string) {
