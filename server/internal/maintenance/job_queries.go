@@ -12,6 +12,7 @@ import (
 	"taktline/server/internal/platform/access"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
+	"taktline/server/internal/platform/optional"
 	"taktline/server/internal/platform/paging"
 )
 
@@ -20,21 +21,25 @@ func listJobs(ctx context.Context, tx *database.Tx, filter maintenanceapi.ListMa
 	if err != nil {
 		return maintenanceapi.MaintenanceJobPage{}, err
 	}
-	page, err := paging.ParsePage[struct{}](filter.Limit, filter.Cursor)
+	page, err := paging.ParsePage[int32](filter.Limit, filter.Cursor)
 	if err != nil {
 		return maintenanceapi.MaintenanceJobPage{}, err
 	}
-	listed, err := loadJobs(ctx, tx, db.ListJobsParams{
-		SiteIds: siteIDs, Status: (*string)(filter.Status), AssetID: filter.AssetID, PlanID: filter.PlanID,
-		Pattern: paging.BuildSearchPattern(filter.Q), AfterID: page.AfterID, RowLimit: page.RowLimit,
+	rows, err := db.New(tx).ListJobs(ctx, db.ListJobsParams{
+		CompanyID: tx.Actor.CompanyID, Now: tx.Now, SiteIds: siteIDs, Status: (*string)(filter.Status), AssetID: filter.AssetID, PlanID: filter.PlanID,
+		Pattern: paging.BuildSearchPattern(filter.Q), AfterUrgency: optional.Get(page.AfterValue), AfterID: page.AfterID, RowLimit: page.RowLimit,
 	})
 	if err != nil {
 		return maintenanceapi.MaintenanceJobPage{}, err
 	}
 	var result maintenanceapi.MaintenanceJobPage
-	result.Data, result.NextCursor, err = paging.CutPage(page, listed, func(job maintenanceapi.MaintenanceJob) paging.Key[struct{}] {
-		return paging.Key[struct{}]{ID: job.ID}
+	rows, result.NextCursor, err = paging.CutPage(page, rows, func(row db.ListJobsRow) paging.Key[int32] {
+		return paging.Key[int32]{Value: row.Urgency, ID: row.MaintenanceJob.ID}
 	})
+	if err != nil {
+		return result, err
+	}
+	result.Data, err = convertJobs(ctx, tx, rows)
 	if err != nil || page.AfterID != nil {
 		return result, err
 	}
@@ -44,19 +49,22 @@ func listJobs(ctx context.Context, tx *database.Tx, filter maintenanceapi.ListMa
 }
 
 func getJob(ctx context.Context, tx *database.Tx, id uuid.UUID) (maintenanceapi.MaintenanceJob, error) {
-	listed, err := loadJobs(ctx, tx, db.ListJobsParams{SiteIds: tx.Actor.GetSiteIDs(), ID: &id, RowLimit: 1})
-	if err := database.RequireRow(listed, err, commonapi.RecordTypeMaintenanceJob, id); err != nil {
+	rows, err := db.New(tx).ListJobs(ctx, db.ListJobsParams{
+		CompanyID: tx.Actor.CompanyID, Now: tx.Now, SiteIds: tx.Actor.GetSiteIDs(), ID: &id, RowLimit: 1,
+	})
+	if err := database.RequireRow(rows, err, commonapi.RecordTypeMaintenanceJob, id); err != nil {
+		return maintenanceapi.MaintenanceJob{}, err
+	}
+	listed, err := convertJobs(ctx, tx, rows)
+	if err != nil {
 		return maintenanceapi.MaintenanceJob{}, err
 	}
 	return listed[0], nil
 }
 
-func loadJobs(ctx context.Context, tx *database.Tx, filter db.ListJobsParams) ([]maintenanceapi.MaintenanceJob, error) {
-	filter.CompanyID, filter.Now = tx.Actor.CompanyID, tx.Now
-	rows, err := db.New(tx).ListJobs(ctx, filter)
-	if err != nil {
-		return nil, err
-	}
+// convertJobs also loads the parts of rows.
+func convertJobs(ctx context.Context, tx *database.Tx, rows []db.ListJobsRow) ([]maintenanceapi.MaintenanceJob, error) {
+	var err error
 	listed, ids := make([]maintenanceapi.MaintenanceJob, len(rows)), make([]uuid.UUID, len(rows))
 	for index, row := range rows {
 		if listed[index], err = convertJob(tx.Actor, row); err != nil {

@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -133,4 +134,25 @@ func TestListJobs_Overdue_UsesTheSiteTimezone(t *testing.T) {
 
 	assert.Len(t, page.Data, 1)
 	assert.Equal(t, &maintenanceapi.MaintenanceJobSummary{ActiveCount: 1, OverdueCount: 1}, page.Summary)
+}
+
+func TestListJobs_PagesByUrgency(t *testing.T) {
+	company := apptest.NewCompany(t)
+	assetID := company.CreateAsset("Lathe").ID
+	createJob := func(title string, dayOffset int) uuid.UUID {
+		body := JSON{"asset_id": assetID, "title": title, "due_date": company.GetDate(dayOffset)}
+		return apptest.Decode[maintenanceapi.MaintenanceJob](company.Post("/maintenance-jobs", body)).ID
+	}
+	runJobCommand(company, createJob("Stopped", 9), "start", JSON{"is_down": true}).RequireSuccess()
+	createJob("Overdue", -2)
+	createJob("Later", 5)
+	runJobCommand(company, createJob("Cancelled", -9), "cancel", nil).RequireSuccess()
+
+	firstPage := apptest.Decode[maintenanceapi.MaintenanceJobPage](company.Get("/maintenance-jobs?limit=2"))
+
+	var titles []string
+	for _, job := range append(firstPage.Data, listJobs(company, "cursor="+*firstPage.NextCursor)...) {
+		titles = append(titles, job.Title)
+	}
+	assert.Equal(t, []string{"Stopped", "Overdue", "Later", "Cancelled"}, titles)
 }

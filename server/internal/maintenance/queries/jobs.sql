@@ -1,8 +1,14 @@
+-- ListJobs puts the jobs of stopped assets first, then the other open jobs by due date, then the closed ones, newest first.
 -- name: ListJobs :many
 SELECT sqlc.embed(jobs), assets.name AS asset_name, assignees.name AS assignee_name, reporters.name AS reported_by_name,
        (jobs.is_open AND jobs.due_date < (sqlc.arg(now)::timestamptz AT TIME ZONE sites.timezone)::date)::boolean AS is_overdue,
-       coalesce(is_plan_due(plans, assets.run_hours, @now::timestamptz), false)::boolean AS is_plan_due
+       coalesce(is_plan_due(plans, assets.run_hours, @now::timestamptz), false)::boolean AS is_plan_due, ranking.urgency
 FROM maintenance_jobs AS jobs
+CROSS JOIN LATERAL (
+    SELECT (CASE WHEN NOT jobs.is_open THEN 0
+                 WHEN jobs.down_since IS NOT NULL THEN 1000000
+                 ELSE '3000-01-01'::date - jobs.due_date END)::integer AS urgency
+) AS ranking
 JOIN assets ON assets.id = jobs.asset_id AND assets.company_id = jobs.company_id
 JOIN sites ON sites.id = jobs.site_id AND sites.company_id = jobs.company_id
 LEFT JOIN maintenance_plans AS plans ON plans.id = jobs.plan_id AND plans.company_id = jobs.company_id
@@ -16,8 +22,8 @@ WHERE jobs.company_id = @company_id AND jobs.site_id = ANY (@site_ids::uuid[])
   AND (sqlc.narg(asset_id)::uuid IS NULL OR jobs.asset_id = sqlc.narg(asset_id))
   AND (sqlc.narg(plan_id)::uuid IS NULL OR jobs.plan_id = sqlc.narg(plan_id))
   AND (sqlc.narg(pattern)::text IS NULL OR concat_ws(' ', jobs.number, jobs.title, assets.name) ILIKE sqlc.narg(pattern))
-  AND (sqlc.narg(after_id)::uuid IS NULL OR jobs.id < sqlc.narg(after_id))
-ORDER BY jobs.id DESC
+  AND (sqlc.narg(after_id)::uuid IS NULL OR (ranking.urgency, jobs.id) < (@after_urgency::integer, sqlc.narg(after_id)::uuid))
+ORDER BY ranking.urgency DESC, jobs.id DESC
 LIMIT @row_limit;
 
 -- name: CountJobs :one
