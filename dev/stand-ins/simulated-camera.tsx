@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import { create } from 'zustand';
 
+import { QrCode } from '@/components/scan/qr-code';
 import type { Camera, CameraPreviewProps } from '@/platform/camera';
 
 /** Store "denied" under this key to simulate a refused permission. */
@@ -29,7 +29,7 @@ function SimulatedPreview({ onRead }: CameraPreviewProps) {
   }, []);
   return (
     <View testID="camera-preview" style={styles.scene}>
-      {code ? <QRCode value={code} size={150} quietZone={24} /> : null}
+      {code ? <QrCode content={code} size={150} /> : null}
     </View>
   );
 }

@@ -64,7 +64,7 @@ function ConfirmationDialog(props: Confirmation & { resolve: (choice: Choice) =>
   return (
     <Dialog
       visible
-      theme={motionTheme}
+      theme={{ ...motionTheme, colors: { backdrop: colors.scrim } }}
       onDismiss={() => answer('cancel')}
       style={[styles.dialog, { backgroundColor: colors.card }]}
     >

@@ -1,25 +1,18 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { configureFonts, PaperProvider } from 'react-native-paper';
 
 import { fontFamilies } from '@/constants/metrics';
 import { useTheme } from '@/hooks/use-theme';
 
-const paperFonts = configureFonts({ config: { fontFamily: fontFamilies.semibold, fontWeight: 'normal' } });
+// Importing one of Paper's themes would bundle the whole library, so its components get their colours as props.
+const paperTheme = { fonts: configureFonts({ config: { fontFamily: fontFamilies.semibold, fontWeight: 'normal' } }) };
 
-/** Applies the theme to the status bar and to Paper's components. */
+/** Applies the theme to the status bar, and the typeface to Paper's components. */
 export function ThemeProvider({ children }: { children: ReactNode }) {
-  const { isDark, colors } = useTheme();
-  const base = isDark ? MD3DarkTheme : MD3LightTheme;
-  const paperColors = {
-    ...base.colors,
-    primary: colors.primary,
-    onPrimary: colors.onPrimary,
-    surface: colors.card,
-    backdrop: colors.scrim,
-  };
+  const { isDark } = useTheme();
   return (
-    <PaperProvider theme={{ ...base, fonts: paperFonts, colors: paperColors }}>
+    <PaperProvider theme={paperTheme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       {children}
     </PaperProvider>

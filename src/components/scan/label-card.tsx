@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import { PrintShareButtons } from '@/components/files/print-share-buttons';
 import { Card, Column, Row, Text, Touchable } from '@/components/ui';
@@ -9,6 +8,8 @@ import { radii, spacing } from '@/constants/metrics';
 import { useTheme } from '@/hooks/use-theme';
 import { formatLabelCode } from '@/lib/scan/label-code';
 import { describeLabelFile, describeTravellerFile, type LabelSubject } from '@/services/labels';
+
+import { QrCode } from './qr-code';
 
 import { LabelSheet } from './label-sheet';
 
@@ -45,12 +46,11 @@ export function LabelCard(subject: LabelSubject & { id: string }) {
   );
 }
 
-/** A code is dark on white in both themes, because many scanners cannot read an inverted one. */
 function LabelCode({ code, size }: { code: string; size: number }) {
   const { colors } = useTheme();
   return (
     <View aria-hidden style={[styles.paper, { backgroundColor: colors.labelPaper }]}>
-      <QRCode value={code} size={size} color={colors.labelInk} backgroundColor={colors.labelPaper} />
+      <QrCode content={code} size={size} />
     </View>
   );
 }
