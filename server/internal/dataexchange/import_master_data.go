@@ -17,16 +17,13 @@ import (
 
 const defaultUnit = "ea"
 
-// changeSet holds the records to insert and to update.
-type changeSet[Row any] struct{ created, updated []Row }
-
-func (c *changeSet[Row]) add(job *importJob, row Row, isNew, isChanged bool) {
+// appendChange counts row in the job's report, and appends it to changes unless it is stored as it is.
+func appendChange[Row any](job *importJob, changes []Row, row Row, isNew, isChanged bool) []Row {
 	job.countRows(1, isNew, isChanged)
-	if isNew {
-		c.created = append(c.created, row)
-	} else if isChanged {
-		c.updated = append(c.updated, row)
+	if isNew || isChanged {
+		return append(changes, row)
 	}
+	return changes
 }
 
 func importPartners(ctx context.Context, tx *database.Tx, job *importJob) error {
@@ -35,7 +32,7 @@ func importPartners(ctx context.Context, tx *database.Tx, job *importJob) error 
 		return err
 	}
 	stored := indexByKey(rows, func(row partners.StoredPartner) string { return row.Name })
-	var changes changeSet[partners.StoredPartner]
+	changes := []partners.StoredPartner{}
 	for _, parsed := range job.records {
 		partner, exists := stored[parsed.getKey("name")]
 		if !exists {
@@ -51,12 +48,12 @@ func importPartners(ctx context.Context, tx *database.Tx, job *importJob) error 
 		if rate := parsed.getNumber("tax_rate_pct"); parsed.hasValue("tax_rate_pct") && (partner.TaxRatePct == nil || !partner.TaxRatePct.Equal(rate)) {
 			partner.TaxRatePct, isChanged = &rate, true
 		}
-		changes.add(job, partner, !exists, isChanged)
+		changes = appendChange(job, changes, partner, !exists, isChanged)
 	}
 	if job.hasErrors() {
 		return nil
 	}
-	return partners.SavePartners(ctx, tx, changes.created, changes.updated)
+	return partners.SavePartners(ctx, tx, changes)
 }
 
 func importItems(ctx context.Context, tx *database.Tx, job *importJob) error {
@@ -69,7 +66,7 @@ func importItems(ctx context.Context, tx *database.Tx, job *importJob) error {
 	if err != nil {
 		return err
 	}
-	var changes changeSet[catalog.Item]
+	changes := []catalog.Item{}
 	newServices := map[uuid.UUID]*record{}
 	for _, parsed := range job.records {
 		item, exists := stored[parsed.getKey("sku")]
@@ -84,12 +81,12 @@ func importItems(ctx context.Context, tx *database.Tx, job *importJob) error {
 		if exists && item.IsService() && !wasService {
 			newServices[item.ID] = parsed
 		}
-		changes.add(job, item, !exists, isChanged)
+		changes = appendChange(job, changes, item, !exists, isChanged)
 	}
 	if err := checkNewServices(ctx, tx, job, newServices); err != nil || job.hasErrors() {
 		return err
 	}
-	return catalog.SaveItems(ctx, tx, changes.created, changes.updated)
+	return catalog.SaveItems(ctx, tx, changes)
 }
 
 // copyItem copies the cells that are not blank, and reports whether item has changed.
@@ -142,7 +139,7 @@ func importWorkCentres(ctx context.Context, tx *database.Tx, job *importJob) err
 		return err
 	}
 	stored := indexByKey(rows, func(row engineering.StoredWorkCentre) string { return row.Name })
-	var changes changeSet[engineering.StoredWorkCentre]
+	changes := []engineering.StoredWorkCentre{}
 	for _, parsed := range job.records {
 		workCentre, exists := stored[parsed.getKey("name")]
 		if !exists {
@@ -152,10 +149,10 @@ func importWorkCentres(ctx context.Context, tx *database.Tx, job *importJob) err
 			parsed.copyInteger("capacity_min_per_day", &workCentre.CapacityMinPerDay),
 			parsed.copyNumber("hourly_rate", &workCentre.HourlyRate),
 		)
-		changes.add(job, workCentre, !exists, isChanged)
+		changes = appendChange(job, changes, workCentre, !exists, isChanged)
 	}
 	if job.hasErrors() {
 		return nil
 	}
-	return engineering.SaveWorkCentres(ctx, tx, changes.created, changes.updated)
+	return engineering.SaveWorkCentres(ctx, tx, changes)
 }

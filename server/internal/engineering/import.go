@@ -9,7 +9,6 @@ import (
 	"taktline/server/internal/engineering/internal/db"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
-	"taktline/server/internal/platform/event"
 )
 
 // StoredWorkCentre is a work centre's stored master data.
@@ -25,36 +24,14 @@ func LockSiteWorkCentres(ctx context.Context, tx *database.Tx, siteID uuid.UUID)
 	return locked, err
 }
 
-// SaveWorkCentres inserts created, whose ids it assigns, and replaces updated. The caller has validated both and locked updated.
-func SaveWorkCentres(ctx context.Context, tx *database.Tx, created, updated []StoredWorkCentre) error {
-	inserts := make([]db.CopyWorkCentresParams, len(created))
-	for index, workCentre := range created {
-		workCentre.ID = uuid.Must(uuid.NewV7())
-		inserts[index] = buildImportedRow(tx, workCentre)
-		tx.Publish(commonapi.RecordTypeWorkCentre, event.Created, workCentre.ID, workCentre.SiteID)
+// SaveWorkCentres inserts the rows without an ID and replaces the others. The caller has validated them and locked the stored ones.
+func SaveWorkCentres(ctx context.Context, tx *database.Tx, rows []StoredWorkCentre) error {
+	for index, row := range rows {
+		rows[index].ID = tx.PublishSave(commonapi.RecordTypeWorkCentre, row.ID, row.SiteID)
 	}
-	if _, err := db.New(tx).CopyWorkCentres(ctx, inserts); err != nil {
-		return err
-	}
-	updates := make([]db.CopyWorkCentresParams, len(updated))
-	for index, workCentre := range updated {
-		updates[index] = buildImportedRow(tx, workCentre)
-		tx.Publish(commonapi.RecordTypeWorkCentre, event.Updated, workCentre.ID, workCentre.SiteID)
-	}
-	rows, err := json.Marshal(updates)
+	encoded, err := json.Marshal(rows)
 	if err != nil {
 		return err
 	}
-	return db.New(tx).UpdateImportedWorkCentres(ctx, db.UpdateImportedWorkCentresParams{CompanyID: tx.Actor.CompanyID, Rows: rows})
-}
-
-func buildImportedRow(tx *database.Tx, workCentre StoredWorkCentre) db.CopyWorkCentresParams {
-	return db.CopyWorkCentresParams{
-		ID:                workCentre.ID,
-		CompanyID:         tx.Actor.CompanyID,
-		SiteID:            workCentre.SiteID,
-		Name:              workCentre.Name,
-		CapacityMinPerDay: workCentre.CapacityMinPerDay,
-		HourlyRate:        workCentre.HourlyRate,
-	}
+	return db.New(tx).SaveImportedWorkCentres(ctx, db.SaveImportedWorkCentresParams{CompanyID: tx.Actor.CompanyID, Rows: encoded})
 }

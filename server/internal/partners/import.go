@@ -9,7 +9,6 @@ import (
 	"taktline/server/internal/partners/internal/db"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
-	"taktline/server/internal/platform/event"
 )
 
 // StoredPartner is a partner's stored master data.
@@ -25,39 +24,14 @@ func LockPartnersByName(ctx context.Context, tx *database.Tx, names []string) ([
 	return locked, err
 }
 
-// SavePartners inserts created, whose ids it assigns, and replaces updated. The caller has validated both and locked updated.
-func SavePartners(ctx context.Context, tx *database.Tx, created, updated []StoredPartner) error {
-	inserts := make([]db.CopyPartnersParams, len(created))
-	for index, partner := range created {
-		partner.ID = uuid.Must(uuid.NewV7())
-		inserts[index] = buildImportedRow(tx, partner)
-		tx.Publish(commonapi.RecordTypePartner, event.Created, partner.ID, uuid.Nil)
+// SavePartners inserts the rows without an ID and replaces the others. The caller has validated them and locked the stored ones.
+func SavePartners(ctx context.Context, tx *database.Tx, rows []StoredPartner) error {
+	for index, row := range rows {
+		rows[index].ID = tx.PublishSave(commonapi.RecordTypePartner, row.ID, uuid.Nil)
 	}
-	if _, err := db.New(tx).CopyPartners(ctx, inserts); err != nil {
-		return err
-	}
-	updates := make([]db.CopyPartnersParams, len(updated))
-	for index, partner := range updated {
-		updates[index] = buildImportedRow(tx, partner)
-		tx.Publish(commonapi.RecordTypePartner, event.Updated, partner.ID, uuid.Nil)
-	}
-	rows, err := json.Marshal(updates)
+	encoded, err := json.Marshal(rows)
 	if err != nil {
 		return err
 	}
-	return db.New(tx).UpdateImportedPartners(ctx, db.UpdateImportedPartnersParams{CompanyID: tx.Actor.CompanyID, Rows: rows})
-}
-
-func buildImportedRow(tx *database.Tx, partner StoredPartner) db.CopyPartnersParams {
-	return db.CopyPartnersParams{
-		ID:              partner.ID,
-		CompanyID:       tx.Actor.CompanyID,
-		Name:            partner.Name,
-		Kind:            partner.Kind,
-		TermsDays:       partner.TermsDays,
-		BillingAddress:  partner.BillingAddress,
-		ShippingAddress: partner.ShippingAddress,
-		TaxID:           partner.TaxID,
-		TaxRatePct:      partner.TaxRatePct,
-	}
+	return db.New(tx).SaveImportedPartners(ctx, db.SaveImportedPartnersParams{CompanyID: tx.Actor.CompanyID, Rows: encoded})
 }

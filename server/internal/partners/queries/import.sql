@@ -2,14 +2,11 @@
 SELECT * FROM partners WHERE company_id = @company_id AND lower(name) IN (SELECT lower(unnest(@names::text[])))
 FOR NO KEY UPDATE;
 
--- name: CopyPartners :copyfrom
-INSERT INTO partners (id, company_id, name, kind, terms_days, billing_address, shipping_address, tax_id, tax_rate_pct)
-VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9);
-
--- name: UpdateImportedPartners :exec
-UPDATE partners
-SET name = changed.name, kind = changed.kind, terms_days = changed.terms_days, billing_address = changed.billing_address,
-    shipping_address = changed.shipping_address, tax_id = changed.tax_id, tax_rate_pct = changed.tax_rate_pct,
-    version = partners.version + 1
-FROM jsonb_populate_recordset(NULL::partners, @rows::jsonb) AS changed
-WHERE partners.id = changed.id AND partners.company_id = @company_id;
+-- name: SaveImportedPartners :exec
+INSERT INTO partners (company_id, id, name, kind, terms_days, billing_address, shipping_address, tax_id, tax_rate_pct)
+SELECT @company_id, id, name, kind, terms_days, billing_address, shipping_address, tax_id, tax_rate_pct
+FROM jsonb_populate_recordset(NULL::partners, @rows::jsonb)
+ON CONFLICT (id, company_id) DO UPDATE
+SET name = excluded.name, kind = excluded.kind, terms_days = excluded.terms_days, billing_address = excluded.billing_address,
+    shipping_address = excluded.shipping_address, tax_id = excluded.tax_id, tax_rate_pct = excluded.tax_rate_pct,
+    version = partners.version + 1;

@@ -48,6 +48,16 @@ func (tx *Tx) Publish(recordType commonapi.RecordType, verb string, recordID, si
 	tx.events = append(tx.events, event.Event{RecordType: recordType, Verb: verb, RecordID: recordID, SiteID: siteID})
 }
 
+// PublishSave publishes the update of recordID, or the creation of a record if recordID is uuid.Nil. It returns the record's id.
+func (tx *Tx) PublishSave(recordType commonapi.RecordType, recordID, siteID uuid.UUID) uuid.UUID {
+	verb := event.Updated
+	if recordID == uuid.Nil {
+		verb, recordID = event.Created, uuid.Must(uuid.NewV7())
+	}
+	tx.Publish(recordType, verb, recordID, siteID)
+	return recordID
+}
+
 type transactionKey struct{}
 
 // JoinTransaction returns a context in which Read and Transact use tx.
