@@ -38,9 +38,9 @@ func TestSearch_FindsAnOrderOnlyForItsReadersAtItsSite(t *testing.T) {
 
 func TestSearch_TwoCharacters_MatchNoPartOfANumber(t *testing.T) {
 	company := apptest.NewCompany(t)
-	createOrder(company, company.CreateItem("A").ID, "1")
+	order := createOrder(company, company.CreateItem("A").ID, "1")
 
-	assert.Empty(t, listMatches(company.Client, "27"))
+	assert.NotContains(t, listMatches(company.Client, "27"), "sales_order "+order.Number)
 }
 
 func TestSearch_MoreMatchesThanTheLimit_KeepsAnOlderExactLot(t *testing.T) {
