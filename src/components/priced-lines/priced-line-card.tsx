@@ -14,6 +14,8 @@ import { Card, Column, FieldMessage, Icon, IconButton, Row, Text, Touchable } fr
 import { FieldSlot } from './field-slot';
 import { type LinesControl, parseLine, type PricedLineValues } from './line-values';
 
+/** The width of each field's padding and buttons. */
+const FRAME_WIDTHS = { qty: 108, price: 32, discount: 32 };
 const FIELD_NAMES = ['item', 'qty', 'price', 'discount_pct', 'tax_rate_pct'] as const;
 
 export interface LineOptions {
@@ -26,12 +28,14 @@ export interface LineOptions {
 interface PricedLineCardProps extends LineOptions {
   control: LinesControl;
   index: number;
+  /** The width of one digit at the user's text size. */
+  digitWidth: number;
   onRemove: (index: number, line: PricedLineValues) => void;
 }
 
 /** Subscribes to its own line only, so a keystroke renders one card however long the document is. */
 export function PricedLineCard(props: PricedLineCardProps) {
-  const { control, index, isSale, dateLabel, onRemove } = props;
+  const { control, index, isSale, dateLabel, digitWidth, onRemove } = props;
   const { t } = useTranslation();
   const digits = useMe().company.currency_digits;
   const [isExpanded, setIsExpanded] = useState(false);
@@ -90,15 +94,15 @@ export function PricedLineCard(props: PricedLineCardProps) {
         />
       </Row>
       <Row wrap align="flex-start" style={styles.fields}>
-        <FieldSlot frameWidth={90} digitCount={Math.max(line.qty.length, 2)}>
+        <FieldSlot width={FRAME_WIDTHS.qty + Math.max(line.qty.length, 2) * digitWidth}>
           <FormStepper {...bindField('qty')} label={t('sales.lines.qtyOf', { item: item.name })} />
         </FieldSlot>
         <Row align="flex-start" style={[styles.fields, styles.priceFields]}>
-          <FieldSlot frameWidth={36} digitCount={Math.max(line.price.length, 6)}>
+          <FieldSlot width={FRAME_WIDTHS.price + Math.max(line.price.length, 6) * digitWidth}>
             <FormDecimalField {...bindField('price')} isRightAligned label={t('sales.lines.price')} />
           </FieldSlot>
           {isSale && (
-            <FieldSlot frameWidth={30} digitCount={5}>
+            <FieldSlot width={FRAME_WIDTHS.discount + 5 * digitWidth}>
               <FormDecimalField
                 {...bindField('discount_pct')}
                 isRightAligned

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useFieldArray, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +7,7 @@ import { showErrorToast } from '@/services/use-command';
 
 import { AddItemsRow } from '../add-items-row';
 import { removeWithUndo } from '../form';
+import { TextRuler } from '../text-ruler';
 import { FieldMessage } from '../ui';
 import {
   buildNewLine,
@@ -15,6 +17,8 @@ import {
   selectLinesControl,
 } from './line-values';
 import { type LineOptions, PricedLineCard } from './priced-line-card';
+
+const DEFAULT_DIGIT_WIDTH = 10;
 
 interface PricedLinesProps<Values extends { lines: PricedLineValues[] }> extends LineOptions {
   control: DocumentControl<Values>;
@@ -28,6 +32,7 @@ export function PricedLines<Values extends { lines: PricedLineValues[] }>(props:
   const control = selectLinesControl(props.control);
   const { t } = useTranslation();
   const { fields, append, insert, remove } = useFieldArray({ control, name: 'lines', keyName: 'key' });
+  const [digitWidth, setDigitWidth] = useState(DEFAULT_DIGIT_WIDTH);
 
   const addItems = async (items: Item[]) => {
     const terms = await loadTerms?.(items);
@@ -42,6 +47,7 @@ export function PricedLines<Values extends { lines: PricedLineValues[] }>(props:
 
   return (
     <>
+      <TextRuler weight="semibold" text="0" onMeasure={setDigitWidth} />
       {fields.map(({ key }, index) => (
         <PricedLineCard
           key={key}
@@ -49,6 +55,7 @@ export function PricedLines<Values extends { lines: PricedLineValues[] }>(props:
           index={index}
           isSale={isSale}
           dateLabel={dateLabel}
+          digitWidth={digitWidth}
           onRemove={removeLine}
         />
       ))}
