@@ -18,6 +18,7 @@ import {
   listWorkOrdersInfiniteOptions,
 } from './generated/@tanstack/react-query.gen';
 import { usePagedQuery } from './paging';
+import { queryClient } from './query-cache';
 import type { CommandOptions } from './use-command';
 
 const MAX_QUEUE_COUNT = 200;
@@ -30,6 +31,9 @@ export function useWorkOrders(filter: ListWorkOrdersData['query']) {
 export function useWorkOrder(id: string, options?: { refetchOnMount: 'always' }) {
   return useQuery({ ...getWorkOrderOptions({ path: { id } }), ...options });
 }
+
+export const getCachedWorkOrder = (id: string) =>
+  queryClient.getQueryData(getWorkOrderOptions({ path: { id } }).queryKey);
 
 export function saveWorkOrder(id: string | undefined, body: WorkOrderInput, options: CommandOptions) {
   return id ? updateWorkOrder({ path: { id }, body }) : createWorkOrder({ body, ...options });

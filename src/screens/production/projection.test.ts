@@ -2,7 +2,7 @@ import { buildOperation, buildWorkOrder } from '@dev/testing/production-fixtures
 
 import type { OperationLogInput } from '@/services/generated';
 
-import { getWorkedSeconds, projectOperation, projectWorkOrder } from './projection';
+import { getWorkedSeconds, projectOperation, projectQueuedOperation, projectWorkOrder } from './projection';
 
 const buildBooking = (time: string, payload: Omit<OperationLogInput, 'wo_id'>) => ({
   occurredAt: `2027-03-10T${time}:00Z`,
@@ -39,4 +39,14 @@ test('completing the last operation completes the order with the scrap of all op
   ]);
 
   expect(actual).toMatchObject({ status: 'completed', good_qty: '7', scrap_qty: '3', allowed_actions: [] });
+});
+
+test('a queued good quantity makes only the next operation ready', () => {
+  const order = buildWorkOrder({ id: '', operations: [10, 20, 30].map((seq) => buildOperation({ seq })) });
+  const bookings = [buildBooking('08:00', { seq: 10, event: 'pause', good_qty: '1' })];
+  const rows = order.operations
+    .slice(1)
+    .map((operation) => ({ ...order, wo_id: order.id, scheduled_date: order.start_date, is_ready: false, operation }));
+
+  expect(rows.map((row) => projectQueuedOperation(row, bookings, order).is_ready)).toEqual([true, false]);
 });

@@ -37,10 +37,14 @@ function applyBooking(operation: WorkOrderOperation, { occurredAt, payload }: Bo
 export const projectOperation = (operation: WorkOrderOperation, bookings: Booking[]): WorkOrderOperation =>
   bookings.reduce(applyBooking, operation);
 
-/** Returns a queue's row as it will be after `bookings`, which may be of any order. */
-export function projectQueuedOperation(row: QueuedOperation, bookings: Booking[]): QueuedOperation {
+/** Returns a queue's row as it will be after `bookings`, which may be of any order. `order` supplies its routing. */
+export function projectQueuedOperation(row: QueuedOperation, bookings: Booking[], order?: WorkOrder): QueuedOperation {
   const orderBookings = bookings.filter(({ payload }) => payload.wo_id === row.wo_id);
-  return { ...row, operation: projectOperation(row.operation, orderBookings) };
+  const previous = order?.operations.filter(({ seq }) => seq < row.operation.seq).at(-1);
+  const hasInput = orderBookings.some(
+    ({ payload }) => payload.seq === previous?.seq && Big(payload.good_qty ?? 0).gt(0),
+  );
+  return { ...row, is_ready: row.is_ready || hasInput, operation: projectOperation(row.operation, orderBookings) };
 }
 
 function deriveStatus(operations: WorkOrderOperation[]): WorkOrderStatus {

@@ -9,7 +9,7 @@ import { spacing } from '@/constants/metrics';
 import { usePendingPostings } from '@/hooks/use-posting';
 import { useCan } from '@/hooks/use-session';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
-import { useQueuedOperations, useQueueWorkCentres } from '@/services/production';
+import { getCachedWorkOrder, useQueuedOperations, useQueueWorkCentres } from '@/services/production';
 
 import { projectQueuedOperation } from '../projection';
 import { ChoiceChip } from './choice-chip';
@@ -56,7 +56,7 @@ export function ShopFloorScreen() {
       <RecordList
         query={query}
         getKey={({ operation }) => operation.id}
-        renderRow={(row) => <QueueCard row={projectQueuedOperation(row, bookings)} />}
+        renderRow={(row) => <QueueCard row={projectQueuedOperation(row, bookings, getCachedWorkOrder(row.wo_id))} />}
         empty={{
           icon: 'check-bold',
           title: t('production.shopFloor.emptyTitle'),

@@ -1,18 +1,8 @@
 import Big from 'big.js';
 
-import type {
-  OperationLogInput,
-  PurchaseOrder,
-  ReceiptInput,
-  SalesOrder,
-  ShipmentInput,
-  WorkOrder,
-} from '@/services/generated';
-import {
-  getPurchaseOrderQueryKey,
-  getSalesOrderQueryKey,
-  getWorkOrderQueryKey,
-} from '@/services/generated/@tanstack/react-query.gen';
+import type { OperationLogInput, PurchaseOrder, ReceiptInput, SalesOrder, ShipmentInput } from '@/services/generated';
+import { getPurchaseOrderQueryKey, getSalesOrderQueryKey } from '@/services/generated/@tanstack/react-query.gen';
+import { getCachedWorkOrder } from '@/services/production';
 import { queryClient } from '@/services/query-cache';
 import type { Posting } from '@/stores/queue';
 
@@ -63,7 +53,7 @@ function listShipmentChanges({ sales_order_id: id, lines }: ShipmentInput): Stoc
 }
 
 function listOutputChanges(booking: OperationLogInput, defaultLocationId: string): StockChange[] {
-  const order = queryClient.getQueryData<WorkOrder>(getWorkOrderQueryKey({ path: { id: booking.wo_id } }));
+  const order = getCachedWorkOrder(booking.wo_id);
   const { good_qty: qty = '0' } = booking;
   if (!order || order.operations.at(-1)?.seq !== booking.seq || Big(qty).eq(0)) return [];
   const target = { item_id: order.item_id, location_id: booking.location_id ?? defaultLocationId };
