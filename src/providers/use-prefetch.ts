@@ -56,12 +56,13 @@ export function usePrefetch(): void {
     };
 
     const startTimer = setTimeout(() => {
+      // Ends the throttle's interval, so that this fetch starts at once.
+      scheduleFetch.cancel();
       // A network that drops every few minutes must not download the whole catalogue each time.
       markStale([
         ...listLiveTypes(siteId),
         ...CODE_TYPES.filter((type) => getCodesAgeMs(siteId, type) > FULL_REFRESH_INTERVAL_MS),
       ]);
-      scheduleFetch.flush();
     }, START_DELAY_MS);
     const refreshTimer = setInterval(() => markStale(CODE_TYPES), FULL_REFRESH_INTERVAL_MS);
     let hasConnected = false;
