@@ -1,31 +1,36 @@
 import { useAppNavigation } from '@/navigation/hooks';
-import { linkToRecord } from '@/navigation/open-record';
+import type { RouteName } from '@/navigation/routes';
 import type { Permission, RecordType } from '@/services/generated';
 
 import { useCan } from './use-session';
 
-/** Every user can open a type that is not listed. */
-const READ_PERMISSIONS: Partial<Record<string, Permission>> = {
-  bom: 'bom.read',
-  credit_note: 'invoice.read',
-  inspection: 'quality.read',
-  invoice: 'invoice.read',
-  item: 'item.read',
-  location: 'stock.read',
-  maintenance_job: 'maintenance.read',
-  non_conformance: 'quality.read',
-  partner: 'partner.read',
-  payment: 'invoice.read',
-  purchase_order: 'po.read',
-  quote: 'quote.read',
-  receipt: 'po.read',
-  sales_order: 'so.read',
-  shipment: 'so.read',
-  stock_count: 'stock.read',
-  stock_transfer: 'stock.read',
-  work_centre: 'wo.read',
-  work_order: 'wo.read',
-} satisfies Partial<Record<RecordType, Permission>>;
+/** Every user can open a detail that names no permission. */
+const DETAILS = {
+  asset: { route: 'Asset' },
+  bom: { route: 'Bom', permission: 'bom.read' },
+  credit_note: { route: 'CreditNote', permission: 'invoice.read' },
+  document: { route: 'Document' },
+  inspection: { route: 'Inspection', permission: 'quality.read' },
+  invoice: { route: 'Invoice', permission: 'invoice.read' },
+  item: { route: 'Item', permission: 'item.read' },
+  location: { route: 'Location', permission: 'stock.read' },
+  maintenance_job: { route: 'MaintenanceJob', permission: 'maintenance.read' },
+  non_conformance: { route: 'NonConformance', permission: 'quality.read' },
+  partner: { route: 'Partner', permission: 'partner.read' },
+  payment: { route: 'Payment', permission: 'invoice.read' },
+  purchase_order: { route: 'PurchaseOrder', permission: 'po.read' },
+  quote: { route: 'Quote', permission: 'quote.read' },
+  receipt: { route: 'Receipt', permission: 'po.read' },
+  sales_order: { route: 'SalesOrder', permission: 'so.read' },
+  shipment: { route: 'Shipment', permission: 'so.read' },
+  stock_count: { route: 'PostedCount', permission: 'stock.read' },
+  stock_transfer: { route: 'StockTransfer', permission: 'stock.read' },
+  task: { route: 'Task' },
+  work_centre: { route: 'WorkCentre', permission: 'wo.read' },
+  work_order: { route: 'WorkOrder', permission: 'wo.read' },
+} as const satisfies Partial<Record<RecordType, { route: RouteName; permission?: Permission }>>;
+
+const hasDetail = (type: string): type is keyof typeof DETAILS => type in DETAILS;
 
 /** Returns the onPress that opens a record, or undefined without an id, a detail screen or the permission to read it. */
 export type LinkToRecord = (type: string, id: string | undefined) => (() => void) | undefined;
@@ -34,7 +39,9 @@ export function useLinkToRecord(): LinkToRecord {
   const navigation = useAppNavigation();
   const can = useCan();
   return (type, id) => {
-    const permission = READ_PERMISSIONS[type];
-    return id && (!permission || can(permission)) ? linkToRecord(navigation, type, id) : undefined;
+    if (!id || !hasDetail(type)) return undefined;
+    const detail = DETAILS[type];
+    if ('permission' in detail && !can(detail.permission)) return undefined;
+    return () => navigation.push(detail.route, { id });
   };
 }

@@ -1,11 +1,13 @@
+import { setUpAppState } from '@dev/testing/app-state';
 import { buildItem } from '@dev/testing/item-fixtures';
 import { setUpApp } from '@dev/testing/render-app';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import range from 'lodash/range';
 
 import { useConnectionStore } from '@/stores/connection';
 
 const app = setUpApp();
+const changeAppState = setUpAppState();
 const rim = buildItem({ name: 'Road rim' });
 
 function serveItem(name: string): void {
@@ -63,4 +65,37 @@ test('a covered list shows the change when the user returns', async () => {
 
   expect(screen.getByRole('heading', { name: 'Items' })).toBeOnTheScreen();
   expect(await screen.findByText('Renamed rim')).toBeOnTheScreen();
+});
+
+test('a list catches up after the hub reconnects', async () => {
+  await openLiveList();
+  serveItem('Renamed rim');
+
+  app.server.disconnectHubClients();
+
+  expect(await screen.findByText('Renamed rim')).toBeOnTheScreen();
+});
+
+test('the hub closes in the background and reconnects in the foreground', async () => {
+  await openLiveList();
+
+  changeAppState('background');
+  await waitFor(() => expect(app.server.hubClientCount).toBe(0));
+  changeAppState('active');
+
+  await waitFor(() => expect(app.server.hubClientCount).toBe(1));
+});
+
+test('the dashboard is polled after 60 seconds without the hub', async () => {
+  const setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
+  app.server.isHubAvailable = false;
+  app.server.failRoute('GET /dashboard');
+  await app.open('Home');
+  await screen.findByRole('button', { name: 'Retry' });
+  const requestCount = app.server.listRequests('GET /dashboard').length;
+
+  act(() => setIntervalSpy.mock.calls.filter(([, delayMs]) => delayMs === 60_000).forEach(([poll]) => poll()));
+
+  await waitFor(() => expect(app.server.listRequests('GET /dashboard')).toHaveLength(requestCount + 1));
+  setIntervalSpy.mockRestore();
 });

@@ -31,6 +31,8 @@ test('QrCode draws the modules of its content', () => {
   render(<QrCode content="BR-6204" size={100} />);
 
   const path = String(screen.getByTestId('qr-modules').props.d);
-  const rows = EXPECTED_ROWS.map((row, y) => [...row].map((_, x) => (path.includes(`M${x} ${y}h1`) ? '#' : '.')).join(''));
+  const rows = EXPECTED_ROWS.map((row, y) =>
+    [...row].map((_, x) => (path.includes(`M${x} ${y}h1`) ? '#' : '.')).join(''),
+  );
   expect(rows).toEqual(EXPECTED_ROWS);
 });
