@@ -7,6 +7,10 @@ CREATE FUNCTION narrow_code_pattern(pattern text) RETURNS text LANGUAGE sql IMMU
     SELECT CASE length(pattern) WHEN 3 THEN substr(pattern, 2, 1) WHEN 4 THEN left(pattern, 3) ELSE pattern END
 $$;
 
+-- The planner samples this column to choose between the index and a scan in list order. With the default of 100
+-- samples, one chance match makes a rare text look common.
+ALTER TABLE items ALTER search_text SET STATISTICS 1000;
+
 -- A short pending list keeps the posting that has to merge it fast.
 CREATE INDEX items_search_index ON items USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 128);
 CREATE INDEX stock_lots_search_index ON stock_lots USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 128);

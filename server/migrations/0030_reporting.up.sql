@@ -10,7 +10,7 @@ RETURNS TABLE (item_id uuid, name text, sku text, qty numeric, reorder_point num
     FROM items
     JOIN sites ON sites.id = ANY (site_ids)
     LEFT JOIN stock_totals AS totals ON totals.item_id = items.id AND totals.site_id = sites.id
-    WHERE items.company_id = item_company_id AND NOT items.archived AND items.type <> 'service'
+    WHERE items.company_id = item_company_id AND NOT items.archived AND items.type <> 'service' AND items.reorder_point > 0
       AND coalesce(totals.qty - totals.quarantine_qty, 0) < items.reorder_point
     GROUP BY items.id, items.company_id
 $$;
