@@ -16,6 +16,7 @@ import { useOverlayStore } from '@/stores/overlays';
 import { changePosting, openQueue } from '@/stores/queue';
 import { useSessionStore } from '@/stores/session';
 import { useSettingsStore } from '@/stores/settings';
+import { useUnsentPhotoStore } from '@/stores/unsent-photos';
 
 import { startMemoryServer } from '../memory-server';
 import { standInServices } from '../stand-ins';
@@ -35,6 +36,7 @@ export function setUpApp() {
     useSessionStore.setState({ isSignedIn: false });
     useConnectionStore.setState(useConnectionStore.getInitialState());
     useOverlayStore.setState(useOverlayStore.getInitialState());
+    useUnsentPhotoStore.setState(useUnsentPhotoStore.getInitialState());
     await AsyncStorage.clear();
   });
 

@@ -34,7 +34,7 @@ export function usePickFile(): (source: FileSource) => Promise<LocalFile | undef
 }
 
 interface UploadCallbacks {
-  onSuccess?: (document: Document) => void;
+  onSuccess?: (document: Document, input: { file: LocalFile }) => void;
   /** Replaces the default, which shows the error in a toast. */
   onError?: (error: unknown) => void;
 }

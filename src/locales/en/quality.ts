@@ -85,6 +85,7 @@ export const quality = {
   pass: 'Pass',
   passNotice: 'Every check passed. The stock leaves quarantine.',
   pendingInspection: 'Waiting for inspection',
+  discardPhoto: 'Discard the photo',
   photoNotSent_one: 'The photo was not uploaded.',
   photoNotSent_other: '{{count}} photos were not uploaded.',
   photoNumber: 'Photo {{number}}',

@@ -86,6 +86,20 @@ describe('a photo whose upload failed', () => {
     expect(screen.queryByText('The photo was not uploaded.')).toBeNull();
   });
 
+  test('is still offered when the inspection is opened again', async () => {
+    screen.unmount();
+
+    await openInspection();
+
+    expect(await screen.findByText('The photo was not uploaded.')).toBeOnTheScreen();
+  });
+
+  test('can be discarded', () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Discard the photo' }));
+
+    expect(screen.queryByText('The photo was not uploaded.')).toBeNull();
+  });
+
   test('is kept while another photo is uploaded', async () => {
     await takePhoto();
 

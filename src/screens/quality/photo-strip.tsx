@@ -1,20 +1,20 @@
-import without from 'lodash/without';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { DocumentThumbnail } from '@/components/files/document-thumbnail';
 import { FileSourceSheet } from '@/components/files/file-source-sheet';
-import { Button, Icon, Notice, Row, Section, Text, Touchable } from '@/components/ui';
+import { Button, Icon, IconButton, Notice, Row, Section, Text, Touchable } from '@/components/ui';
 import { radii } from '@/constants/metrics';
 import { useDocumentUpload } from '@/hooks/use-document-upload';
-import { useCan } from '@/hooks/use-session';
+import { useCan, useMe } from '@/hooks/use-session';
 import { useTheme } from '@/hooks/use-theme';
 import { formatNumber, formatPercent } from '@/lib/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { LocalFile } from '@/platform/files';
 import { isImage, useDocuments } from '@/services/documents';
 import type { RecordType } from '@/services/generated';
+import { addUnsentPhoto, removeUnsentPhoto, useUnsentPhotoStore } from '@/stores/unsent-photos';
 
 interface PhotoStripProps {
   refType: RecordType;
@@ -29,23 +29,28 @@ export function PhotoStrip({ refType, refId, canAdd }: PhotoStripProps) {
   const navigation = useAppNavigation();
   const canUpload = useCan()('document.write') && canAdd;
   const [isChoosing, setIsChoosing] = useState(false);
-  // A photo stays here until it is uploaded, so a failed upload can be repeated.
-  const [unsentFiles, setUnsentFiles] = useState<LocalFile[]>([]);
-  // The last of them is the one that is being uploaded.
-  const upload = useDocumentUpload({ onSuccess: () => setUnsentFiles((files) => files.slice(0, -1)) });
-  const [oldestUnsentFile] = unsentFiles;
+  const userId = useMe().id;
+  const unsentPhotos = useUnsentPhotoStore((state) => state.photos).filter(
+    (photo) => photo.userId === userId && photo.recordId === refId,
+  );
+  const oldestUnsentFile = unsentPhotos[0]?.file;
+  const upload = useDocumentUpload({ onSuccess: (_, { file }) => removeUnsentPhoto(file) });
   const documents = useDocuments({ ref_type: refType, ref_id: refId }).data?.pages[0]?.data ?? [];
   const photos = documents.filter(isImage).reverse();
-  if (photos.length === 0 && !canUpload) return null;
+  if (photos.length === 0 && !canUpload && !oldestUnsentFile) return null;
 
   const uploadPhoto = (file: LocalFile) => {
-    setUnsentFiles([...without(unsentFiles, file), file]);
     upload.run({
       file,
       ref_type: refType,
       ref_id: refId,
       title: t('quality.photoNumber', { number: photos.length + 1 }),
     });
+  };
+
+  const addPhoto = (file: LocalFile) => {
+    addUnsentPhoto({ userId, recordId: refId, file });
+    uploadPhoto(file);
   };
 
   return (
@@ -84,15 +89,24 @@ export function PhotoStrip({ refType, refId, canAdd }: PhotoStripProps) {
       {oldestUnsentFile && !upload.isPending && (
         <Notice
           tone="red"
-          message={t('quality.photoNotSent', { count: unsentFiles.length })}
-          action={<Button variant="text" label={t('common.retry')} onPress={() => uploadPhoto(oldestUnsentFile)} />}
+          message={t('quality.photoNotSent', { count: unsentPhotos.length })}
+          action={
+            <>
+              <Button variant="text" label={t('common.retry')} onPress={() => uploadPhoto(oldestUnsentFile)} />
+              <IconButton
+                icon="delete-outline"
+                label={t('quality.discardPhoto')}
+                onPress={() => removeUnsentPhoto(oldestUnsentFile)}
+              />
+            </>
+          }
         />
       )}
       {isChoosing && (
         <FileSourceSheet
           isPhotoOnly
           title={t('quality.addPhoto')}
-          onPick={uploadPhoto}
+          onPick={addPhoto}
           onClose={() => setIsChoosing(false)}
         />
       )}
