@@ -42,7 +42,7 @@ CREATE INDEX audit_entries_user_index ON audit_entries (user_id, at, id);
 -- It runs once per INSERT statement, which keeps imports fast, and once per updated or deleted row.
 CREATE FUNCTION write_audit_entry() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
-    ignored_columns CONSTANT text[] := '{id, company_id, version, created_at, search_text, site_date, qty_on_time, dispatch_value}';
+    ignored_columns CONSTANT text[] := '{id, company_id, version, created_at, search_text, site_date, first_promised_date, qty_on_time, dispatch_value}';
     secret_columns CONSTANT text[] := '{password_hash, secret, secret_hash}';
     actor_id CONSTANT uuid := nullif(current_setting('taktline.user_id', true), '');
     recorded_at CONSTANT timestamptz := transaction_time();

@@ -3,9 +3,9 @@ package blackbox
 import (
 	"bytes"
 	"encoding/json"
-	"io"
 	"mime/multipart"
 	"net/http"
+	"sync"
 	"testing"
 	"time"
 
@@ -19,7 +19,11 @@ import (
 
 const requestTimeout = 5 * time.Minute
 
-var httpClient = &http.Client{Timeout: requestTimeout, Transport: &http.Transport{MaxIdleConnsPerHost: 256}}
+// The clients share the server's cores, so they read with few system calls and allocations.
+var (
+	httpClient  = &http.Client{Timeout: requestTimeout, Transport: &http.Transport{MaxIdleConnsPerHost: 256, ReadBufferSize: 64 << 10}}
+	readBuffers = sync.Pool{New: func() any { return &bytes.Buffer{} }}
+)
 
 // Client calls a process over HTTP as a company's admin.
 type Client struct {
@@ -84,11 +88,14 @@ func (c *Client) trySendBytes(method, path, contentType string, content []byte) 
 		return Response{}, err
 	}
 	defer func() { _ = response.Body.Close() }()
-	body, err := io.ReadAll(response.Body)
+	buffer := readBuffers.Get().(*bytes.Buffer)
+	defer readBuffers.Put(buffer)
+	buffer.Reset()
+	_, err = buffer.ReadFrom(response.Body)
 	if c.Observe != nil {
 		c.Observe(request, time.Since(start))
 	}
-	return Response{Status: response.StatusCode, Body: body}, err
+	return Response{Status: response.StatusCode, Body: bytes.Clone(buffer.Bytes())}, err
 }
 
 func (c *Client) requireSuccess(route string, response Response, err error) gjson.Result {

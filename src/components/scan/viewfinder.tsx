@@ -97,7 +97,9 @@ export function CameraDeniedMessage() {
       <Text color="onHeaderSecondary" align="center" style={styles.deniedMessage}>
         {t('scan.deniedMessage')}
       </Text>
-      <Button variant="tonal" icon="cog" label={t('scan.openSettings')} onPress={() => void camera.openSettings()} />
+      <View style={styles.settingsButton}>
+        <Button variant="tonal" icon="cog" label={t('scan.openSettings')} onPress={() => void camera.openSettings()} />
+      </View>
     </Column>
   );
 }
@@ -111,5 +113,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  settingsButton: { minWidth: 200 },
   deniedMessage: { paddingBottom: spacing.sm },
 });
