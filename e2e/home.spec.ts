@@ -5,7 +5,7 @@ import { expect, test } from './support/phone';
 
 const LOW_ITEM = { sku: 'SEAL', name: 'Shaft seal', type: 'raw', unit: 'ea', reorder_point: '5' } as const;
 
-test('acceptance 1: a new admin finishes onboarding and sees zero tiles and a prompt to add an item', async ({
+test('acceptance check 1: a new admin finishes onboarding and sees zero tiles and a prompt to add an item', async ({
   phone,
 }) => {
   await phone.start();

@@ -22,7 +22,7 @@ async function createOverduePlan(admin: Account) {
   return (await createMaintenancePlan({ client: admin.client, body })).data;
 }
 
-test('acceptance 12: a plan every 30 days, last done 31 days ago, has an open job and a task', async ({
+test('acceptance check 12: a plan every 30 days, last done 31 days ago, has an open job and a task', async ({
   phone,
   admin,
 }) => {

@@ -21,7 +21,7 @@ const receiveTires = async ({ client }: Account, { order, lineId }: TireOrder, q
     })
   ).data;
 
-test('acceptance 2: receiving 50 against an order for 50 stocks 50 and completes the order', async ({
+test('acceptance check 2: receiving 50 against an order for 50 stocks 50 and completes the order', async ({
   phone,
   admin,
 }) => {

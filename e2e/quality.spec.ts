@@ -19,7 +19,7 @@ async function openPendingInspection(phone: Phone, admin: Account): Promise<void
   await phone.tapText('Hub');
 }
 
-test('acceptance 7: 10.4 against limits of 9.8 to 10.2 fails, holds the lot and opens a non-conformance', async ({
+test('acceptance check 7: 10.4 against limits of 9.8 to 10.2 fails, holds the lot and opens a non-conformance', async ({
   phone,
   admin,
 }) => {

@@ -79,7 +79,7 @@ test('an inspector sets up checks, rejects and reworks stock, and recalls a lot'
   });
 
   await test.step('recall it', async () => {
-    await phone.tap('Hold this lot and what was made from it');
+    await phone.tap('Hold this lot and its products');
     await phone.fill({ Reason: 'Cracked flanges' });
     await phone.tap('Recall and hold');
     await phone.tap(/^Open NC-/);

@@ -99,5 +99,5 @@ captureScreen('LotTrace', {
   role,
   variant: 'recall',
   getParams: findShippedLot(CASTING_SEARCH),
-  prepare: (phone) => phone.tap('Hold this lot and what was made from it'),
+  prepare: (phone) => phone.tap('Hold this lot and its products'),
 });

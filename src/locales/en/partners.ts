@@ -4,7 +4,7 @@ export const partners = {
   new: { all: 'New partner', customer: 'New customer', supplier: 'New supplier' },
   edit: 'Edit partner',
   add: { all: 'Add a partner', customer: 'Add a customer', supplier: 'Add a supplier' },
-  import: 'Import from a spreadsheet',
+  import: 'Import from CSV',
   choose: { customer: 'Choose a customer', supplier: 'Choose a supplier' },
   createNamed: 'Add “{{name}}”',
   noneToChoose: { customer: 'Ask sales to add the customer.', supplier: 'Ask a buyer to add the supplier.' },

@@ -108,7 +108,7 @@ export const quality = {
     one: 'Recall',
     qtyShipped_one: '{{qty}} already with {{count}} customer.',
     qtyShipped_other: '{{qty}} already with {{count}} customers.',
-    start: 'Hold this lot and what was made from it',
+    start: 'Hold this lot and its products',
     title: 'Recall lot {{lot}}',
   },
   reject: 'Reject {{qty}}',
