@@ -23,7 +23,7 @@ RETURNS TABLE (date date, row_type text, row_id uuid, reason text, amount numeri
     SELECT lines.first_promised_date, 'sales_order_line', lines.id, '', CASE WHEN lines.qty_on_time >= lines.qty THEN 1.0 ELSE 0.0 END, 1.0
     FROM sales_order_lines AS lines
     JOIN sales_orders AS orders ON orders.id = lines.sales_order_id
-    JOIN sites ON sites.id = orders.site_id
+    JOIN sites ON sites.id = orders.site_id AND sites.id = ANY (site_ids)
     WHERE report_name = 'on-time-delivery' AND lines.company_id = report_company_id AND orders.site_id = ANY (site_ids)
       AND orders.status NOT IN ('draft', 'cancelled') AND lines.first_promised_date BETWEEN first_date AND last_date
       AND (lines.qty_on_time >= lines.qty OR lines.first_promised_date < timezone(sites.timezone, report_time)::date)
@@ -31,7 +31,7 @@ RETURNS TABLE (date date, row_type text, row_id uuid, reason text, amount numeri
     SELECT lines.first_expected_date, 'purchase_order_line', lines.id, '', CASE WHEN lines.qty_on_time >= lines.qty THEN 1.0 ELSE 0.0 END, 1.0
     FROM purchase_order_lines AS lines
     JOIN purchase_orders AS orders ON orders.id = lines.purchase_order_id
-    JOIN sites ON sites.id = orders.site_id
+    JOIN sites ON sites.id = orders.site_id AND sites.id = ANY (site_ids)
     WHERE report_name = 'supplier-on-time' AND lines.company_id = report_company_id AND orders.site_id = ANY (site_ids)
       AND orders.status NOT IN ('draft', 'cancelled') AND lines.first_expected_date BETWEEN first_date AND last_date
       AND (lines.qty_on_time >= lines.qty OR lines.first_expected_date < timezone(sites.timezone, report_time)::date)

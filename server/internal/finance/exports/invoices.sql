@@ -14,7 +14,7 @@ FROM (
 CROSS JOIN jsonb_to_recordset(documents.taxes) AS rates (rate_pct numeric, net numeric, tax numeric)
 JOIN invoices ON invoices.id = documents.invoice_id
 JOIN sales_orders AS orders ON orders.id = invoices.so_id
-JOIN sites ON sites.id = invoices.site_id
+JOIN sites ON sites.id = invoices.site_id AND sites.id = ANY (@site_ids::uuid[])
 WHERE invoices.company_id = @company_id AND documents.site_id = ANY (@site_ids::uuid[])
   AND documents.issue_date BETWEEN coalesce(@from_date::date, '-infinity') AND coalesce(@to_date::date, 'infinity')
 ORDER BY documents.issue_date, documents.id, rates.rate_pct

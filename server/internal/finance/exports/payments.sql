@@ -16,7 +16,7 @@ SELECT entries.type, to_char(entries.date, 'YYYY-MM-DD') AS date, customers.name
 FROM transfers
 JOIN payments ON payments.id = transfers.payment_id
 JOIN partners AS customers ON customers.id = payments.customer_id
-JOIN sites ON sites.id = payments.site_id
+JOIN sites ON sites.id = payments.site_id AND sites.id = ANY (@site_ids::uuid[])
 CROSS JOIN LATERAL (
     SELECT false, transfers.type, transfers.date, '', transfers.amount
     UNION ALL

@@ -7,11 +7,11 @@ SELECT sqlc.embed(tasks), get_task_sort_key(tasks.due, tasks.completed_at)::bigi
        (SELECT count(*) FROM workflow_steps WHERE workflow_steps.workflow_id = tasks.workflow_id)::integer AS workflow_step_count
 FROM tasks
 JOIN task_relations AS relations ON relations.task_id = tasks.id AND relations.company_id = tasks.company_id
-LEFT JOIN users AS assignees ON assignees.id = tasks.assignee_id AND assignees.company_id = tasks.company_id
-LEFT JOIN users AS creators ON creators.id = tasks.created_by AND creators.company_id = tasks.company_id
-LEFT JOIN users AS completers ON completers.id = tasks.completed_by AND completers.company_id = tasks.company_id
-LEFT JOIN departments ON departments.id = tasks.department_id AND departments.company_id = tasks.company_id
-LEFT JOIN workflows ON workflows.id = tasks.workflow_id AND workflows.company_id = tasks.company_id
+LEFT JOIN users AS assignees ON assignees.id = tasks.assignee_id
+LEFT JOIN users AS creators ON creators.id = tasks.created_by
+LEFT JOIN users AS completers ON completers.id = tasks.completed_by
+LEFT JOIN departments ON departments.id = tasks.department_id
+LEFT JOIN workflows ON workflows.id = tasks.workflow_id
 WHERE tasks.company_id = @company_id AND relations.user_id = @user_id
   AND (tasks.site_id IS NULL OR tasks.site_id = ANY (@site_ids::uuid[]))
   AND CASE @scope::text
