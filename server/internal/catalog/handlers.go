@@ -24,7 +24,7 @@ func (h handlers) GetItemSupply(ctx context.Context, request catalogapi.GetItemS
 
 func (h handlers) CreateItem(ctx context.Context, request catalogapi.CreateItemRequestObject) (catalogapi.CreateItemResponseObject, error) {
 	item, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (catalogapi.Item, error) {
-		return CreateItem(ctx, tx, *request.Body)
+		return createItem(ctx, tx, *request.Body)
 	})
 	return catalogapi.CreateItem201JSONResponse(item), err
 }

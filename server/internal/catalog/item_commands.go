@@ -23,8 +23,7 @@ func IsIntegerUnit(unit string) bool {
 	return slices.Contains(integerUnits, strings.ToLower(strings.TrimSpace(unit)))
 }
 
-// CreateItem creates an item.
-func CreateItem(ctx context.Context, tx *database.Tx, input catalogapi.ItemInput) (catalogapi.Item, error) {
+func createItem(ctx context.Context, tx *database.Tx, input catalogapi.ItemInput) (catalogapi.Item, error) {
 	id := uuid.Must(uuid.NewV7())
 	if err := db.New(tx).InsertItem(ctx, buildItemRow(tx, id, input)); err != nil {
 		return catalogapi.Item{}, err

@@ -24,8 +24,8 @@ type Revision struct {
 	Operations []engineeringapi.BomOperationInput
 }
 
-// CreateBom creates the item's next revision as a draft.
-func CreateBom(ctx context.Context, tx *database.Tx, input engineeringapi.BomInput) (engineeringapi.Bom, error) {
+// createBom creates the item's next revision as a draft.
+func createBom(ctx context.Context, tx *database.Tx, input engineeringapi.BomInput) (engineeringapi.Bom, error) {
 	revision := Revision{ItemID: input.ItemID, Lines: input.Lines, Operations: input.Operations}
 	if err := checkDraft(ctx, tx, revision); err != nil {
 		return engineeringapi.Bom{}, err

@@ -23,8 +23,8 @@ const MaxBomDepth = 100
 
 const verbReleased = "released"
 
-// ReleaseBom releases a draft and makes the item's previous revision obsolete.
-func ReleaseBom(ctx context.Context, tx *database.Tx, id uuid.UUID) (engineeringapi.Bom, error) {
+// releaseBom releases a draft and makes the item's previous revision obsolete.
+func releaseBom(ctx context.Context, tx *database.Tx, id uuid.UUID) (engineeringapi.Bom, error) {
 	draft, err := lockDraft(ctx, tx, id, "release")
 	if err != nil {
 		return engineeringapi.Bom{}, err

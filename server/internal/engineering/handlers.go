@@ -19,14 +19,14 @@ func (h handlers) GetWorkCentre(ctx context.Context, request engineeringapi.GetW
 
 func (h handlers) CreateWorkCentre(ctx context.Context, request engineeringapi.CreateWorkCentreRequestObject) (engineeringapi.CreateWorkCentreResponseObject, error) {
 	workCentre, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (engineeringapi.WorkCentre, error) {
-		return CreateWorkCentre(ctx, tx, *request.Body)
+		return createWorkCentre(ctx, tx, *request.Body)
 	})
 	return engineeringapi.CreateWorkCentre201JSONResponse(workCentre), err
 }
 
 func (h handlers) UpdateWorkCentre(ctx context.Context, request engineeringapi.UpdateWorkCentreRequestObject) (engineeringapi.UpdateWorkCentreResponseObject, error) {
 	workCentre, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (engineeringapi.WorkCentre, error) {
-		return UpdateWorkCentre(ctx, tx, request.ID, *request.Body)
+		return updateWorkCentre(ctx, tx, request.ID, *request.Body)
 	})
 	return engineeringapi.UpdateWorkCentre200JSONResponse(workCentre), err
 }
@@ -67,7 +67,7 @@ func (h handlers) GetBomDifferences(ctx context.Context, request engineeringapi.
 
 func (h handlers) CreateBom(ctx context.Context, request engineeringapi.CreateBomRequestObject) (engineeringapi.CreateBomResponseObject, error) {
 	bom, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (engineeringapi.Bom, error) {
-		return CreateBom(ctx, tx, *request.Body)
+		return createBom(ctx, tx, *request.Body)
 	})
 	return engineeringapi.CreateBom201JSONResponse(bom), err
 }
@@ -81,7 +81,7 @@ func (h handlers) UpdateBom(ctx context.Context, request engineeringapi.UpdateBo
 
 func (h handlers) ReleaseBom(ctx context.Context, request engineeringapi.ReleaseBomRequestObject) (engineeringapi.ReleaseBomResponseObject, error) {
 	bom, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (engineeringapi.Bom, error) {
-		return ReleaseBom(ctx, tx, request.ID)
+		return releaseBom(ctx, tx, request.ID)
 	})
 	return engineeringapi.ReleaseBom200JSONResponse(bom), err
 }

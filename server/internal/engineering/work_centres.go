@@ -17,8 +17,7 @@ import (
 	"taktline/server/internal/platform/paging"
 )
 
-// CreateWorkCentre creates a work centre.
-func CreateWorkCentre(ctx context.Context, tx *database.Tx, input engineeringapi.WorkCentreInput) (engineeringapi.WorkCentre, error) {
+func createWorkCentre(ctx context.Context, tx *database.Tx, input engineeringapi.WorkCentreInput) (engineeringapi.WorkCentre, error) {
 	if _, err := tx.Actor.GetSite(input.SiteID); err != nil {
 		return engineeringapi.WorkCentre{}, err
 	}
@@ -38,8 +37,8 @@ func CreateWorkCentre(ctx context.Context, tx *database.Tx, input engineeringapi
 	return getWorkCentre(ctx, tx, id)
 }
 
-// UpdateWorkCentre replaces a work centre. Existing work orders keep the hourly rate that they copied.
-func UpdateWorkCentre(ctx context.Context, tx *database.Tx, id uuid.UUID, input engineeringapi.WorkCentreInput) (engineeringapi.WorkCentre, error) {
+// updateWorkCentre replaces a work centre. Existing work orders keep the hourly rate that they copied.
+func updateWorkCentre(ctx context.Context, tx *database.Tx, id uuid.UUID, input engineeringapi.WorkCentreInput) (engineeringapi.WorkCentre, error) {
 	stored, err := lockWorkCentre(ctx, tx, id)
 	if err != nil {
 		return engineeringapi.WorkCentre{}, err

@@ -8,7 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"taktline/server/internal/apptest"
-	api "taktline/server/internal/finance/financeapi"
+	"taktline/server/internal/finance/financeapi"
 )
 
 const elapsedDays = 100
@@ -21,8 +21,8 @@ func (f fixture) createAgedInvoices(amountsByDaysPastDue map[int]string) {
 	f.Server.Clock.Set(apptest.StartTime.AddDate(0, 0, elapsedDays))
 }
 
-func (f fixture) listInvoices(query string) api.InvoicePage {
-	return apptest.Decode[api.InvoicePage](f.Get("/invoices?" + query))
+func (f fixture) listInvoices(query string) financeapi.InvoicePage {
+	return apptest.Decode[financeapi.InvoicePage](f.Get("/invoices?" + query))
 }
 
 func (f fixture) listAgingAmounts() []string {

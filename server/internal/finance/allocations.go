@@ -6,7 +6,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
 
-	api "taktline/server/internal/finance/financeapi"
+	"taktline/server/internal/finance/financeapi"
 	"taktline/server/internal/finance/internal/db"
 	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/commonapi"
@@ -41,13 +41,13 @@ func lockInvoice(ctx context.Context, tx *database.Tx, id uuid.UUID) (db.Invoice
 }
 
 // lockPayment locks the account of the payment's customer, and returns the payment as it is under that lock.
-func lockPayment(ctx context.Context, tx *database.Tx, id uuid.UUID) (api.Payment, error) {
+func lockPayment(ctx context.Context, tx *database.Tx, id uuid.UUID) (financeapi.Payment, error) {
 	payment, err := getPayment(ctx, tx, id)
 	if err != nil {
-		return api.Payment{}, err
+		return financeapi.Payment{}, err
 	}
 	if err := lockCustomerAccount(ctx, tx, payment.CustomerID); err != nil {
-		return api.Payment{}, err
+		return financeapi.Payment{}, err
 	}
 	return getPayment(ctx, tx, id)
 }
@@ -75,26 +75,26 @@ func changeAllocations(ctx context.Context, tx *database.Tx, changes []allocatio
 	return db.New(tx).ChangeAllocations(ctx, rows)
 }
 
-func applyCustomerCredit(ctx context.Context, tx *database.Tx, invoiceID uuid.UUID) (api.Invoice, error) {
+func applyCustomerCredit(ctx context.Context, tx *database.Tx, invoiceID uuid.UUID) (financeapi.Invoice, error) {
 	invoice, err := lockInvoice(ctx, tx, invoiceID)
 	if err != nil {
-		return api.Invoice{}, err
+		return financeapi.Invoice{}, err
 	}
 	if !invoice.OpenAmount.IsPositive() {
-		return api.Invoice{}, apperror.InvalidStatus("apply credit to", invoice.Number, invoice.Status)
+		return financeapi.Invoice{}, apperror.InvalidStatus("apply credit to", invoice.Number, invoice.Status)
 	}
 	payments, err := db.New(tx).ListUnallocatedPayments(ctx, db.ListUnallocatedPaymentsParams{
 		CompanyID: invoice.CompanyID, SiteID: invoice.SiteID, CustomerID: invoice.CustomerID,
 	})
 	if err != nil {
-		return api.Invoice{}, err
+		return financeapi.Invoice{}, err
 	}
 	if len(payments) == 0 {
-		return api.Invoice{}, apperror.Conflict("no_customer_credit", "%s has no credit at the site of %s", invoice.CustomerName, invoice.Number).
+		return financeapi.Invoice{}, apperror.Conflict("no_customer_credit", "%s has no credit at the site of %s", invoice.CustomerName, invoice.Number).
 			WithValue("customer_name", invoice.CustomerName)
 	}
 	if err := changeAllocations(ctx, tx, spreadOverPayments(tx, invoice, payments, invoice.OpenAmount)); err != nil {
-		return api.Invoice{}, err
+		return financeapi.Invoice{}, err
 	}
 	return getInvoice(ctx, tx, invoiceID)
 }

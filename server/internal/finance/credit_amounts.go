@@ -7,7 +7,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
 
-	api "taktline/server/internal/finance/financeapi"
+	"taktline/server/internal/finance/financeapi"
 	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/money"
 	"taktline/server/internal/sales/salesapi"
@@ -22,19 +22,19 @@ type credit struct {
 }
 
 type creditLine struct {
-	invoiceLine api.InvoiceLine
+	invoiceLine financeapi.InvoiceLine
 	qty         decimal.Decimal
 	net         decimal.Decimal
 }
 
-func hasUncreditedQty(line api.InvoiceLine) bool { return line.QtyCredited.LessThan(line.Qty) }
+func hasUncreditedQty(line financeapi.InvoiceLine) bool { return line.QtyCredited.LessThan(line.Qty) }
 
 // buildFullCredit returns the inputs that credit all that remains of lines.
-func buildFullCredit(lines []api.InvoiceLine) []api.CreditNoteLineInput {
-	var inputs []api.CreditNoteLineInput
+func buildFullCredit(lines []financeapi.InvoiceLine) []financeapi.CreditNoteLineInput {
+	var inputs []financeapi.CreditNoteLineInput
 	for _, line := range lines {
 		if hasUncreditedQty(line) {
-			inputs = append(inputs, api.CreditNoteLineInput{InvoiceLineID: line.ID, Qty: new(line.Qty.Sub(line.QtyCredited))})
+			inputs = append(inputs, financeapi.CreditNoteLineInput{InvoiceLineID: line.ID, Qty: new(line.Qty.Sub(line.QtyCredited))})
 		}
 	}
 	return inputs
@@ -42,8 +42,8 @@ func buildFullCredit(lines []api.InvoiceLine) []api.CreditNoteLineInput {
 
 // computeCredit prices inputs against what earlier credit notes have left of invoiceLines.
 // However an invoice is split, the credit notes that cover all of it sum to its net and tax exactly.
-func computeCredit(currency money.Currency, invoiceLines []api.InvoiceLine, inputs []api.CreditNoteLineInput) (credit, error) {
-	unusedLines := make(map[uuid.UUID]api.InvoiceLine, len(invoiceLines))
+func computeCredit(currency money.Currency, invoiceLines []financeapi.InvoiceLine, inputs []financeapi.CreditNoteLineInput) (credit, error) {
+	unusedLines := make(map[uuid.UUID]financeapi.InvoiceLine, len(invoiceLines))
 	for _, line := range invoiceLines {
 		unusedLines[line.ID] = line
 	}
@@ -68,7 +68,7 @@ func computeCredit(currency money.Currency, invoiceLines []api.InvoiceLine, inpu
 	return result, nil
 }
 
-func computeCreditLine(currency money.Currency, line api.InvoiceLine, input api.CreditNoteLineInput, fieldPrefix string) (creditLine, error) {
+func computeCreditLine(currency money.Currency, line financeapi.InvoiceLine, input financeapi.CreditNoteLineInput, fieldPrefix string) (creditLine, error) {
 	remainingQty, remainingNet := line.Qty.Sub(line.QtyCredited), line.NetAmount.Sub(line.CreditedNetAmount)
 	refuseExcess := func(field string, requested, remaining decimal.Decimal) error {
 		return apperror.Conflict("over_credit", "%s %s of %s exceeds the uncredited %s", field, requested, line.Sku, remaining).
@@ -90,7 +90,7 @@ func computeCreditLine(currency money.Currency, line api.InvoiceLine, input api.
 }
 
 // computeCreditTaxes returns, per rate, the tax on all that is credited less the tax on what was credited before.
-func computeCreditTaxes(currency money.Currency, invoiceLines []api.InvoiceLine, lines []creditLine) []salesapi.TaxAmount {
+func computeCreditTaxes(currency money.Currency, invoiceLines []financeapi.InvoiceLine, lines []creditLine) []salesapi.TaxAmount {
 	rates := make([]decimal.Decimal, len(lines))
 	for index, line := range lines {
 		rates[index] = line.invoiceLine.TaxRatePct

@@ -9,7 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 	"pgregory.net/rapid"
 
-	api "taktline/server/internal/finance/financeapi"
+	"taktline/server/internal/finance/financeapi"
 	"taktline/server/internal/platform/money"
 	"taktline/server/internal/sales"
 )
@@ -27,15 +27,15 @@ func TestComputeCredit_OneUnitAtATime_SumsToTheInvoice(t *testing.T) {
 		currency := money.Currency{Digits: rapid.Int32Range(0, 3).Draw(t, "digits")}
 		pricedLines := rapid.SliceOfN(pricedLineGenerator, 1, 4).Draw(t, "lines")
 		expected := sales.ComputeTotals(currency, pricedLines)
-		lines := make([]api.InvoiceLine, len(pricedLines))
+		lines := make([]financeapi.InvoiceLine, len(pricedLines))
 		for index, line := range pricedLines {
-			lines[index] = api.InvoiceLine{ID: uuid.New(), Qty: line.Qty, TaxRatePct: line.TaxRatePct, NetAmount: expected.LineNets[index]}
+			lines[index] = financeapi.InvoiceLine{ID: uuid.New(), Qty: line.Qty, TaxRatePct: line.TaxRatePct, NetAmount: expected.LineNets[index]}
 		}
 
 		var net, tax decimal.Decimal
 		for slices.ContainsFunc(lines, hasUncreditedQty) {
 			line, qty := &lines[slices.IndexFunc(lines, hasUncreditedQty)], decimal.NewFromInt(1)
-			actual, err := computeCredit(currency, lines, []api.CreditNoteLineInput{{InvoiceLineID: line.ID, Qty: &qty}})
+			actual, err := computeCredit(currency, lines, []financeapi.CreditNoteLineInput{{InvoiceLineID: line.ID, Qty: &qty}})
 			require.NoError(t, err)
 			line.QtyCredited, line.CreditedNetAmount = line.QtyCredited.Add(qty), line.CreditedNetAmount.Add(actual.net)
 			net, tax = net.Add(actual.net), tax.Add(actual.tax)

@@ -8,7 +8,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
 
-	api "taktline/server/internal/finance/financeapi"
+	"taktline/server/internal/finance/financeapi"
 	"taktline/server/internal/finance/internal/db"
 	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/commonapi"
@@ -19,35 +19,35 @@ import (
 	"taktline/server/internal/sales"
 )
 
-// CreateCreditNote credits all or part of an invoice. It moves no stock.
-func CreateCreditNote(ctx context.Context, tx *database.Tx, input api.CreditNoteInput) (api.CreditNote, error) {
+// createCreditNote credits all or part of an invoice. It moves no stock.
+func createCreditNote(ctx context.Context, tx *database.Tx, input financeapi.CreditNoteInput) (financeapi.CreditNote, error) {
 	invoice, err := lockInvoice(ctx, tx, input.InvoiceID)
 	if err != nil {
-		return api.CreditNote{}, err
+		return financeapi.CreditNote{}, err
 	}
 	invoiceLines, err := listInvoiceLines(ctx, tx, invoice.ID)
 	if err != nil {
-		return api.CreditNote{}, err
+		return financeapi.CreditNote{}, err
 	}
 	lineInputs := optional.GetOr(input.Lines, buildFullCredit(invoiceLines))
 	if len(lineInputs) == 0 {
-		return api.CreditNote{}, apperror.Conflict("nothing_to_credit", "%s is fully credited", invoice.Number).WithValue("number", invoice.Number)
+		return financeapi.CreditNote{}, apperror.Conflict("nothing_to_credit", "%s is fully credited", invoice.Number).WithValue("number", invoice.Number)
 	}
 	content, err := computeCredit(tx.Actor.Currency, invoiceLines, lineInputs)
 	if err != nil {
-		return api.CreditNote{}, err
+		return financeapi.CreditNote{}, err
 	}
 	if optional.Get(input.ReopensOrder) {
 		if err := reopenOrder(ctx, tx, invoice.SoID, content); err != nil {
-			return api.CreditNote{}, err
+			return financeapi.CreditNote{}, err
 		}
 	}
 	id := uuid.Must(uuid.NewV7())
 	if err := insertCreditNote(ctx, tx, id, invoice, input, content); err != nil {
-		return api.CreditNote{}, err
+		return financeapi.CreditNote{}, err
 	}
 	if err := creditInvoice(ctx, tx, invoice, content.net.Add(content.tax)); err != nil {
-		return api.CreditNote{}, err
+		return financeapi.CreditNote{}, err
 	}
 	tx.Publish(commonapi.RecordTypeCreditNote, event.Created, id, invoice.SiteID)
 	return getCreditNote(ctx, tx, id)
@@ -61,7 +61,7 @@ func reopenOrder(ctx context.Context, tx *database.Tx, orderID uuid.UUID, conten
 	return sales.ReopenInvoicedQuantities(ctx, tx, orderID, qtyByLineID)
 }
 
-func insertCreditNote(ctx context.Context, tx *database.Tx, id uuid.UUID, invoice db.Invoice, input api.CreditNoteInput, content credit) error {
+func insertCreditNote(ctx context.Context, tx *database.Tx, id uuid.UUID, invoice db.Invoice, input financeapi.CreditNoteInput, content credit) error {
 	taxes, err := json.Marshal(content.taxes)
 	if err != nil {
 		return err

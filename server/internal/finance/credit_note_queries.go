@@ -5,7 +5,7 @@ import (
 
 	"github.com/google/uuid"
 
-	api "taktline/server/internal/finance/financeapi"
+	"taktline/server/internal/finance/financeapi"
 	"taktline/server/internal/finance/internal/db"
 	"taktline/server/internal/platform/access"
 	"taktline/server/internal/platform/commonapi"
@@ -14,10 +14,10 @@ import (
 	"taktline/server/internal/platform/paging"
 )
 
-func listCreditNotes(ctx context.Context, tx *database.Tx, filter api.ListCreditNotesParams) (api.CreditNotePage, error) {
+func listCreditNotes(ctx context.Context, tx *database.Tx, filter financeapi.ListCreditNotesParams) (financeapi.CreditNotePage, error) {
 	scope, err := parseListScope(tx, filter.SiteID, filter.Limit, filter.Cursor)
 	if err != nil {
-		return api.CreditNotePage{}, err
+		return financeapi.CreditNotePage{}, err
 	}
 	notes, err := loadCreditNotes(ctx, tx, db.ListCreditNotesParams{
 		CompanyID: tx.Actor.CompanyID,
@@ -28,18 +28,18 @@ func listCreditNotes(ctx context.Context, tx *database.Tx, filter api.ListCredit
 		RowLimit:  scope.RowLimit,
 	})
 	if err != nil {
-		return api.CreditNotePage{}, err
+		return financeapi.CreditNotePage{}, err
 	}
-	notes, nextCursor, err := cutPage(scope, notes, func(note api.CreditNote) uuid.UUID { return note.ID })
-	return api.CreditNotePage{Data: notes, NextCursor: nextCursor}, err
+	notes, nextCursor, err := cutPage(scope, notes, func(note financeapi.CreditNote) uuid.UUID { return note.ID })
+	return financeapi.CreditNotePage{Data: notes, NextCursor: nextCursor}, err
 }
 
-func getCreditNote(ctx context.Context, tx *database.Tx, id uuid.UUID) (api.CreditNote, error) {
+func getCreditNote(ctx context.Context, tx *database.Tx, id uuid.UUID) (financeapi.CreditNote, error) {
 	notes, err := loadCreditNotes(ctx, tx, db.ListCreditNotesParams{CompanyID: tx.Actor.CompanyID, SiteIds: tx.Actor.GetSiteIDs(), ID: &id, RowLimit: 1})
 	return getOnlyRow(notes, err, commonapi.RecordTypeCreditNote, id)
 }
 
-func loadCreditNotes(ctx context.Context, tx *database.Tx, filter db.ListCreditNotesParams) ([]api.CreditNote, error) {
+func loadCreditNotes(ctx context.Context, tx *database.Tx, filter db.ListCreditNotesParams) ([]financeapi.CreditNote, error) {
 	rows, err := db.New(tx).ListCreditNotes(ctx, filter)
 	if err != nil {
 		return nil, err
@@ -52,7 +52,7 @@ func loadCreditNotes(ctx context.Context, tx *database.Tx, filter db.ListCreditN
 	if err != nil {
 		return nil, err
 	}
-	notes := make([]api.CreditNote, len(rows))
+	notes := make([]financeapi.CreditNote, len(rows))
 	for index, row := range rows {
 		if notes[index], err = convertCreditNote(tx.Actor, row, linesByNoteID[row.CreditNote.ID]); err != nil {
 			return nil, err
@@ -61,12 +61,12 @@ func loadCreditNotes(ctx context.Context, tx *database.Tx, filter db.ListCreditN
 	return notes, nil
 }
 
-func loadCreditNoteLines(ctx context.Context, tx *database.Tx, noteIDs []uuid.UUID) (map[uuid.UUID][]api.CreditNoteLine, error) {
+func loadCreditNoteLines(ctx context.Context, tx *database.Tx, noteIDs []uuid.UUID) (map[uuid.UUID][]financeapi.CreditNoteLine, error) {
 	rows, err := db.New(tx).ListCreditNoteLines(ctx, db.ListCreditNoteLinesParams{CreditNoteIds: noteIDs, CompanyID: tx.Actor.CompanyID})
-	linesByNoteID := make(map[uuid.UUID][]api.CreditNoteLine, len(noteIDs))
+	linesByNoteID := make(map[uuid.UUID][]financeapi.CreditNoteLine, len(noteIDs))
 	for _, row := range rows {
 		line := row.CreditNoteLine
-		linesByNoteID[line.CreditNoteID] = append(linesByNoteID[line.CreditNoteID], api.CreditNoteLine{
+		linesByNoteID[line.CreditNoteID] = append(linesByNoteID[line.CreditNoteID], financeapi.CreditNoteLine{
 			ID:            line.ID,
 			InvoiceLineID: line.InvoiceLineID,
 			ItemID:        row.ItemID,
@@ -81,10 +81,10 @@ func loadCreditNoteLines(ctx context.Context, tx *database.Tx, noteIDs []uuid.UU
 	return linesByNoteID, err
 }
 
-func convertCreditNote(actor *access.Actor, row db.ListCreditNotesRow, lines []api.CreditNoteLine) (api.CreditNote, error) {
+func convertCreditNote(actor *access.Actor, row db.ListCreditNotesRow, lines []financeapi.CreditNoteLine) (financeapi.CreditNote, error) {
 	note := row.CreditNote
 	taxes, err := parseTaxes(note.Taxes)
-	return api.CreditNote{
+	return financeapi.CreditNote{
 		ID:             note.ID,
 		Number:         note.Number,
 		SiteID:         note.SiteID,
@@ -101,6 +101,6 @@ func convertCreditNote(actor *access.Actor, row db.ListCreditNotesRow, lines []a
 		TaxAmount:      note.TaxAmount,
 		Amount:         note.Amount,
 		Lines:          lines,
-		AllowedActions: access.ListActions(access.AllowIf(api.CreditNoteActionSend, actor.Can(commonapi.PermissionInvoiceWrite))),
+		AllowedActions: access.ListActions(access.AllowIf(financeapi.CreditNoteActionSend, actor.Can(commonapi.PermissionInvoiceWrite))),
 	}, err
 }

@@ -7,7 +7,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"taktline/server/internal/apptest"
-	api "taktline/server/internal/finance/financeapi"
+	"taktline/server/internal/finance/financeapi"
 	"taktline/server/internal/sales/salesapi"
 )
 
@@ -15,7 +15,7 @@ func TestCreateCreditNote_PartOfALine_ReducesTheBalanceWithTax(t *testing.T) {
 	f := newFixture(t)
 	invoice := f.invoiceLines(f.buildLine("10", "10", apptest.JSON{"tax_rate_pct": "20"}))
 
-	actual := apptest.Decode[api.CreditNote](f.creditFirstLine(invoice, apptest.JSON{"qty": "2"}))
+	actual := apptest.Decode[financeapi.CreditNote](f.creditFirstLine(invoice, apptest.JSON{"qty": "2"}))
 
 	assert.Equal(t, []string{"CN-2027-0001", "24"}, []string{actual.Number, actual.Amount.String()})
 	assert.Equal(t, balance{"open", "0", "96", "0"}, f.getBalance(invoice))

@@ -8,7 +8,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
 
-	api "taktline/server/internal/finance/financeapi"
+	"taktline/server/internal/finance/financeapi"
 	"taktline/server/internal/finance/internal/db"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/module"
@@ -17,24 +17,24 @@ import (
 	"taktline/server/internal/sales/salesapi"
 )
 
-func mailInvoice(ctx context.Context, tx *database.Tx, host *module.Host, id uuid.UUID, recipient string) (api.Invoice, error) {
+func mailInvoice(ctx context.Context, tx *database.Tx, host *module.Host, id uuid.UUID, recipient string) (financeapi.Invoice, error) {
 	document, err := buildInvoiceDocument(ctx, tx, id)
 	if err != nil {
-		return api.Invoice{}, err
+		return financeapi.Invoice{}, err
 	}
 	if err := pdf.QueueMail(ctx, tx, host, id, recipient, document); err != nil {
-		return api.Invoice{}, err
+		return financeapi.Invoice{}, err
 	}
 	return getInvoice(ctx, tx, id)
 }
 
-func mailCreditNote(ctx context.Context, tx *database.Tx, host *module.Host, id uuid.UUID, recipient string) (api.CreditNote, error) {
+func mailCreditNote(ctx context.Context, tx *database.Tx, host *module.Host, id uuid.UUID, recipient string) (financeapi.CreditNote, error) {
 	document, err := buildCreditNoteDocument(ctx, tx, id)
 	if err != nil {
-		return api.CreditNote{}, err
+		return financeapi.CreditNote{}, err
 	}
 	if err := pdf.QueueMail(ctx, tx, host, id, recipient, document); err != nil {
-		return api.CreditNote{}, err
+		return financeapi.CreditNote{}, err
 	}
 	return getCreditNote(ctx, tx, id)
 }

@@ -7,7 +7,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"taktline/server/internal/apptest"
-	api "taktline/server/internal/finance/financeapi"
+	"taktline/server/internal/finance/financeapi"
 	"taktline/server/internal/platform/pdf/pdftest"
 )
 
@@ -29,7 +29,7 @@ func TestGetInvoicePdf_PrintsTheTaxOfEachRate(t *testing.T) {
 
 func TestGetCreditNotePdf_NamesTheInvoiceAndTheReason(t *testing.T) {
 	f := newFixture(t)
-	note := apptest.Decode[api.CreditNote](f.Post("/credit-notes", buildCreditNote(f.invoiceAmount("10"))))
+	note := apptest.Decode[financeapi.CreditNote](f.Post("/credit-notes", buildCreditNote(f.invoiceAmount("10"))))
 
 	actual := pdftest.ExtractPages(t, f.Get("/credit-notes/"+note.ID.String()+"/pdf").Body)[0]
 
@@ -48,7 +48,7 @@ func TestSendInvoice_MailsThePdf(t *testing.T) {
 func TestSendCreditNote_MailsThePdf(t *testing.T) {
 	company, mailbox := apptest.NewCompanyWithMailbox(t)
 	f := buildFixture(company)
-	note := apptest.Decode[api.CreditNote](f.Post("/credit-notes", buildCreditNote(f.invoiceAmount("10"))))
+	note := apptest.Decode[financeapi.CreditNote](f.Post("/credit-notes", buildCreditNote(f.invoiceAmount("10"))))
 
 	f.Post("/credit-notes/"+note.ID.String()+"/send", apptest.JSON{"email": "ap@acme.example"}).RequireSuccess()
 

@@ -6,7 +6,7 @@ import (
 
 	"github.com/jackc/pgx/v5"
 
-	api "taktline/server/internal/finance/financeapi"
+	"taktline/server/internal/finance/financeapi"
 	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/csvexport"
 	"taktline/server/internal/platform/database"
@@ -17,15 +17,15 @@ import (
 //go:embed exports/*.sql
 var exportQueries embed.FS
 
-var exportHeaders = map[api.FinanceExportType][]string{
-	api.FinanceExportTypeInvoices: {
+var exportHeaders = map[financeapi.FinanceExportType][]string{
+	financeapi.FinanceExportTypeInvoices: {
 		"type", "number", "date", "due_date", "credited_invoice", "customer", "customer_tax_id", "customer_reference",
 		"sales_order", "site", "currency", "tax_rate_pct", "net", "tax", "gross",
 	},
-	api.FinanceExportTypePayments: {"type", "date", "customer", "reference", "invoices", "reversal_reason", "site", "currency", "amount"},
+	financeapi.FinanceExportTypePayments: {"type", "date", "customer", "reference", "invoices", "reversal_reason", "site", "currency", "amount"},
 }
 
-func exportCSV(ctx context.Context, tx *database.Tx, filter api.ExportFinanceParams) ([]byte, error) {
+func exportCSV(ctx context.Context, tx *database.Tx, filter financeapi.ExportFinanceParams) ([]byte, error) {
 	siteIDs, err := tx.Actor.ResolveSiteFilter(filter.SiteID)
 	if err != nil {
 		return nil, err

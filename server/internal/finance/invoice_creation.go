@@ -6,7 +6,7 @@ import (
 
 	"github.com/google/uuid"
 
-	api "taktline/server/internal/finance/financeapi"
+	"taktline/server/internal/finance/financeapi"
 	"taktline/server/internal/finance/internal/db"
 	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/calendar"
@@ -17,22 +17,22 @@ import (
 	"taktline/server/internal/sales"
 )
 
-// CreateInvoice invoices all the shipped, uninvoiced quantities of a sales order, dated today.
-func CreateInvoice(ctx context.Context, tx *database.Tx, orderID uuid.UUID) (api.Invoice, error) {
+// createInvoice invoices all the shipped, uninvoiced quantities of a sales order, dated today.
+func createInvoice(ctx context.Context, tx *database.Tx, orderID uuid.UUID) (financeapi.Invoice, error) {
 	order, err := sales.LockUninvoicedOrder(ctx, tx, orderID)
 	if err != nil {
-		return api.Invoice{}, err
+		return financeapi.Invoice{}, err
 	}
 	if len(order.Lines) == 0 {
-		return api.Invoice{}, apperror.Conflict("nothing_to_invoice", "%s has no shipped, uninvoiced quantity", order.Number).
+		return financeapi.Invoice{}, apperror.Conflict("nothing_to_invoice", "%s has no shipped, uninvoiced quantity", order.Number).
 			WithValue("number", order.Number)
 	}
 	id := uuid.Must(uuid.NewV7())
 	if err := insertInvoice(ctx, tx, id, order); err != nil {
-		return api.Invoice{}, err
+		return financeapi.Invoice{}, err
 	}
 	if err := sales.MarkShipmentsInvoiced(ctx, tx, orderID, id); err != nil {
-		return api.Invoice{}, err
+		return financeapi.Invoice{}, err
 	}
 	tx.Publish(commonapi.RecordTypeInvoice, event.Created, id, order.SiteID)
 	return getInvoice(ctx, tx, id)

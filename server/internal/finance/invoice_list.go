@@ -5,27 +5,27 @@ import (
 
 	"github.com/google/uuid"
 
-	api "taktline/server/internal/finance/financeapi"
+	"taktline/server/internal/finance/financeapi"
 	"taktline/server/internal/finance/internal/db"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/optional"
 	"taktline/server/internal/platform/paging"
 )
 
-func listInvoices(ctx context.Context, tx *database.Tx, filter api.ListInvoicesParams) (api.InvoicePage, error) {
+func listInvoices(ctx context.Context, tx *database.Tx, filter financeapi.ListInvoicesParams) (financeapi.InvoicePage, error) {
 	scope, err := parseListScope(tx, filter.SiteID, filter.Limit, filter.Cursor)
 	if err != nil {
-		return api.InvoicePage{}, err
+		return financeapi.InvoicePage{}, err
 	}
 	rows, err := db.New(tx).ListInvoices(ctx, buildInvoiceFilter(tx, scope, filter))
 	if err != nil {
-		return api.InvoicePage{}, err
+		return financeapi.InvoicePage{}, err
 	}
-	page := api.InvoicePage{Data: make([]api.InvoiceRow, len(rows))}
+	page := financeapi.InvoicePage{Data: make([]financeapi.InvoiceRow, len(rows))}
 	for index, row := range rows {
 		page.Data[index] = convertInvoiceRow(row)
 	}
-	page.Data, page.NextCursor, err = cutPage(scope, page.Data, func(row api.InvoiceRow) uuid.UUID { return row.ID })
+	page.Data, page.NextCursor, err = cutPage(scope, page.Data, func(row financeapi.InvoiceRow) uuid.UUID { return row.ID })
 	if err != nil || scope.AfterID != nil {
 		return page, err
 	}
@@ -33,12 +33,12 @@ func listInvoices(ctx context.Context, tx *database.Tx, filter api.ListInvoicesP
 	return page, err
 }
 
-func buildInvoiceFilter(tx *database.Tx, scope listScope, filter api.ListInvoicesParams) db.ListInvoicesParams {
+func buildInvoiceFilter(tx *database.Tx, scope listScope, filter financeapi.ListInvoicesParams) db.ListInvoicesParams {
 	parameters := db.ListInvoicesParams{
 		CompanyID:  tx.Actor.CompanyID,
 		SiteIds:    scope.siteIDs,
 		Now:        tx.Now,
-		OnlyUnpaid: optional.Get(filter.Status) == api.InvoiceStatusFilterUnpaid,
+		OnlyUnpaid: optional.Get(filter.Status) == financeapi.InvoiceStatusFilterUnpaid,
 		CustomerID: filter.CustomerID,
 		SoID:       filter.SoID,
 		Pattern:    paging.BuildSearchPattern(filter.Q),
@@ -56,9 +56,9 @@ func buildInvoiceFilter(tx *database.Tx, scope listScope, filter api.ListInvoice
 	return parameters
 }
 
-func convertInvoiceRow(row db.ListInvoicesRow) api.InvoiceRow {
+func convertInvoiceRow(row db.ListInvoicesRow) financeapi.InvoiceRow {
 	invoice := row.Invoice
-	return api.InvoiceRow{
+	return financeapi.InvoiceRow{
 		ID:             invoice.ID,
 		Number:         invoice.Number,
 		SiteID:         invoice.SiteID,
@@ -68,7 +68,7 @@ func convertInvoiceRow(row db.ListInvoicesRow) api.InvoiceRow {
 		IssueDate:      invoice.IssueDate,
 		DueDate:        invoice.DueDate,
 		DaysPastDue:    int(row.DaysPastDue),
-		Status:         api.InvoiceStatus(invoice.Status),
+		Status:         financeapi.InvoiceStatus(invoice.Status),
 		Amount:         invoice.Amount,
 		PaidAmount:     invoice.PaidAmount,
 		CreditedAmount: invoice.CreditedAmount,
@@ -76,7 +76,7 @@ func convertInvoiceRow(row db.ListInvoicesRow) api.InvoiceRow {
 	}
 }
 
-func summarizeInvoices(ctx context.Context, tx *database.Tx, siteIDs []uuid.UUID, customerID *uuid.UUID) (*api.InvoiceSummary, error) {
+func summarizeInvoices(ctx context.Context, tx *database.Tx, siteIDs []uuid.UUID, customerID *uuid.UUID) (*financeapi.InvoiceSummary, error) {
 	queries := db.New(tx)
 	balances, err := queries.SumOpenAmountsByAge(ctx, db.SumOpenAmountsByAgeParams{
 		CompanyID: tx.Actor.CompanyID, SiteIds: siteIDs, CustomerID: customerID, Now: tx.Now,
@@ -85,7 +85,7 @@ func summarizeInvoices(ctx context.Context, tx *database.Tx, siteIDs []uuid.UUID
 		return nil, err
 	}
 	customers, err := queries.SummarizeCustomers(ctx, db.SummarizeCustomersParams{CompanyID: tx.Actor.CompanyID, SiteIds: siteIDs, CustomerID: customerID})
-	summary := api.InvoiceSummary{
+	summary := financeapi.InvoiceSummary{
 		Aging:                computeAging(balances),
 		CustomerCredit:       customers.CustomerCredit,
 		UninvoicedOrderCount: int(customers.UninvoicedOrderCount),

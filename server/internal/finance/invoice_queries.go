@@ -8,7 +8,7 @@ import (
 
 	"github.com/google/uuid"
 
-	api "taktline/server/internal/finance/financeapi"
+	"taktline/server/internal/finance/financeapi"
 	"taktline/server/internal/finance/internal/db"
 	"taktline/server/internal/platform/access"
 	"taktline/server/internal/platform/commonapi"
@@ -22,40 +22,40 @@ func loadInvoice(ctx context.Context, tx *database.Tx, id uuid.UUID) (db.GetInvo
 	return row, database.MapNoRows(err, commonapi.RecordTypeInvoice, id)
 }
 
-func getInvoice(ctx context.Context, tx *database.Tx, id uuid.UUID) (api.Invoice, error) {
+func getInvoice(ctx context.Context, tx *database.Tx, id uuid.UUID) (financeapi.Invoice, error) {
 	row, err := loadInvoice(ctx, tx, id)
 	if err != nil {
-		return api.Invoice{}, err
+		return financeapi.Invoice{}, err
 	}
 	invoice, err := convertInvoice(tx, row)
 	if err != nil {
-		return api.Invoice{}, err
+		return financeapi.Invoice{}, err
 	}
 	if invoice.Lines, err = listInvoiceLines(ctx, tx, id); err != nil {
-		return api.Invoice{}, err
+		return financeapi.Invoice{}, err
 	}
 	if invoice.Settlements, err = listSettlements(ctx, tx, id); err != nil {
-		return api.Invoice{}, err
+		return financeapi.Invoice{}, err
 	}
 	invoice.AllowedActions = listInvoiceActions(tx.Actor, invoice)
 	if !tx.Actor.Can(commonapi.PermissionCostRead) {
 		return invoice, nil
 	}
-	margins, err := listOrderMargins(ctx, tx, api.ListOrderMarginsParams{SoID: &invoice.SoID})
+	margins, err := listOrderMargins(ctx, tx, financeapi.ListOrderMarginsParams{SoID: &invoice.SoID})
 	if len(margins.Data) > 0 {
 		invoice.OrderMargin = &margins.Data[0]
 	}
 	return invoice, err
 }
 
-func convertInvoice(tx *database.Tx, row db.GetInvoiceRow) (api.Invoice, error) {
+func convertInvoice(tx *database.Tx, row db.GetInvoiceRow) (financeapi.Invoice, error) {
 	invoice := row.Invoice
 	site, err := tx.Actor.GetSite(invoice.SiteID)
 	if err != nil {
-		return api.Invoice{}, err
+		return financeapi.Invoice{}, err
 	}
 	taxes, err := parseTaxes(invoice.Taxes)
-	return api.Invoice{
+	return financeapi.Invoice{
 		ID:                invoice.ID,
 		Number:            invoice.Number,
 		SiteID:            invoice.SiteID,
@@ -69,7 +69,7 @@ func convertInvoice(tx *database.Tx, row db.GetInvoiceRow) (api.Invoice, error) 
 		IssueDate:         invoice.IssueDate,
 		DueDate:           invoice.DueDate,
 		DaysPastDue:       site.GetDate(tx.Now).DaysSince(invoice.DueDate),
-		Status:            api.InvoiceStatus(invoice.Status),
+		Status:            financeapi.InvoiceStatus(invoice.Status),
 		NetAmount:         invoice.NetAmount,
 		Taxes:             taxes,
 		TaxAmount:         invoice.TaxAmount,
@@ -89,12 +89,12 @@ func parseTaxes(stored []byte) ([]salesapi.TaxAmount, error) {
 	return taxes, nil
 }
 
-func listInvoiceLines(ctx context.Context, tx *database.Tx, invoiceID uuid.UUID) ([]api.InvoiceLine, error) {
+func listInvoiceLines(ctx context.Context, tx *database.Tx, invoiceID uuid.UUID) ([]financeapi.InvoiceLine, error) {
 	rows, err := db.New(tx).ListInvoiceLines(ctx, db.ListInvoiceLinesParams{InvoiceID: invoiceID, CompanyID: tx.Actor.CompanyID})
-	lines := make([]api.InvoiceLine, len(rows))
+	lines := make([]financeapi.InvoiceLine, len(rows))
 	for index, row := range rows {
 		line := row.InvoiceLine
-		lines[index] = api.InvoiceLine{
+		lines[index] = financeapi.InvoiceLine{
 			ID:                line.ID,
 			SalesOrderLineID:  line.SalesOrderLineID,
 			ItemID:            line.ItemID,
@@ -114,24 +114,24 @@ func listInvoiceLines(ctx context.Context, tx *database.Tx, invoiceID uuid.UUID)
 	return lines, err
 }
 
-func listSettlements(ctx context.Context, tx *database.Tx, invoiceID uuid.UUID) ([]api.InvoiceSettlement, error) {
+func listSettlements(ctx context.Context, tx *database.Tx, invoiceID uuid.UUID) ([]financeapi.InvoiceSettlement, error) {
 	rows, err := db.New(tx).ListInvoiceSettlements(ctx, db.ListInvoiceSettlementsParams{InvoiceID: invoiceID, CompanyID: tx.Actor.CompanyID})
-	settlements := make([]api.InvoiceSettlement, len(rows))
+	settlements := make([]financeapi.InvoiceSettlement, len(rows))
 	for index, row := range rows {
-		settlements[index] = api.InvoiceSettlement{
-			Type: api.InvoiceSettlementType(row.Type), ID: row.ID, Reference: row.Reference, Date: row.Date, Amount: row.Amount, IsReversed: row.IsReversed,
+		settlements[index] = financeapi.InvoiceSettlement{
+			Type: financeapi.InvoiceSettlementType(row.Type), ID: row.ID, Reference: row.Reference, Date: row.Date, Amount: row.Amount, IsReversed: row.IsReversed,
 		}
 	}
 	return settlements, err
 }
 
-func listInvoiceActions(actor *access.Actor, invoice api.Invoice) []api.InvoiceAction {
+func listInvoiceActions(actor *access.Actor, invoice financeapi.Invoice) []financeapi.InvoiceAction {
 	canWrite := actor.Can(commonapi.PermissionInvoiceWrite)
 	canSettle := canWrite && invoice.OpenAmount.IsPositive()
 	return access.ListActions(
-		access.AllowIf(api.InvoiceActionRecordPayment, canSettle),
-		access.AllowIf(api.InvoiceActionApplyCredit, canSettle && invoice.CustomerCredit.IsPositive()),
-		access.AllowIf(api.InvoiceActionCredit, canWrite && slices.ContainsFunc(invoice.Lines, hasUncreditedQty)),
-		access.AllowIf(api.InvoiceActionSend, canWrite),
+		access.AllowIf(financeapi.InvoiceActionRecordPayment, canSettle),
+		access.AllowIf(financeapi.InvoiceActionApplyCredit, canSettle && invoice.CustomerCredit.IsPositive()),
+		access.AllowIf(financeapi.InvoiceActionCredit, canWrite && slices.ContainsFunc(invoice.Lines, hasUncreditedQty)),
+		access.AllowIf(financeapi.InvoiceActionSend, canWrite),
 	)
 }

@@ -10,7 +10,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"taktline/server/internal/apptest"
-	api "taktline/server/internal/finance/financeapi"
+	"taktline/server/internal/finance/financeapi"
 	"taktline/server/internal/sales/salesapi"
 )
 
@@ -108,7 +108,7 @@ func TestListUninvoicedOrders_ReturnsTheShippedUninvoicedNet(t *testing.T) {
 	f.invoiceAmount("100")
 	f.ShipLine(f.confirmOrder(f.buildLine("10", "9")), 0, "4")
 
-	actual := apptest.Decode[api.UninvoicedOrderPage](f.Get("/uninvoiced-orders")).Data
+	actual := apptest.Decode[financeapi.UninvoicedOrderPage](f.Get("/uninvoiced-orders")).Data
 
 	require.Len(t, actual, 1)
 	assert.Equal(t, "36", actual[0].NetAmount.String())
@@ -146,7 +146,7 @@ func TestListOrderMargins_WithoutCostRead_HasNoCostOrMargin(t *testing.T) {
 	f := newFixture(t)
 	f.invoiceAmount("9")
 
-	actual := apptest.Decode[api.OrderMarginPage](f.CreateUserWithPermissions("invoice.read").Get("/order-margins")).Data[0]
+	actual := apptest.Decode[financeapi.OrderMarginPage](f.CreateUserWithPermissions("invoice.read").Get("/order-margins")).Data[0]
 
 	assert.Nil(t, actual.Cost)
 	assert.Nil(t, actual.Margin)

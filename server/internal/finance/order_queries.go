@@ -5,7 +5,7 @@ import (
 
 	"github.com/google/uuid"
 
-	api "taktline/server/internal/finance/financeapi"
+	"taktline/server/internal/finance/financeapi"
 	"taktline/server/internal/finance/internal/db"
 	"taktline/server/internal/platform/access"
 	"taktline/server/internal/platform/database"
@@ -14,10 +14,10 @@ import (
 
 const marginPctPlaces = 1
 
-func listUninvoicedOrders(ctx context.Context, tx *database.Tx, filter api.ListUninvoicedOrdersParams) (api.UninvoicedOrderPage, error) {
+func listUninvoicedOrders(ctx context.Context, tx *database.Tx, filter financeapi.ListUninvoicedOrdersParams) (financeapi.UninvoicedOrderPage, error) {
 	scope, err := parseListScope(tx, filter.SiteID, filter.Limit, filter.Cursor)
 	if err != nil {
-		return api.UninvoicedOrderPage{}, err
+		return financeapi.UninvoicedOrderPage{}, err
 	}
 	rows, err := db.New(tx).ListUninvoicedOrders(ctx, db.ListUninvoicedOrdersParams{
 		CompanyID:      tx.Actor.CompanyID,
@@ -28,11 +28,11 @@ func listUninvoicedOrders(ctx context.Context, tx *database.Tx, filter api.ListU
 		RowLimit:       scope.RowLimit,
 	})
 	if err != nil {
-		return api.UninvoicedOrderPage{}, err
+		return financeapi.UninvoicedOrderPage{}, err
 	}
-	orders := make([]api.UninvoicedOrder, len(rows))
+	orders := make([]financeapi.UninvoicedOrder, len(rows))
 	for index, row := range rows {
-		orders[index] = api.UninvoicedOrder{
+		orders[index] = financeapi.UninvoicedOrder{
 			SoID:           row.ID,
 			SoNumber:       row.Number,
 			SiteID:         row.SiteID,
@@ -43,14 +43,14 @@ func listUninvoicedOrders(ctx context.Context, tx *database.Tx, filter api.ListU
 			NetAmount:      row.NetAmount,
 		}
 	}
-	orders, nextCursor, err := cutPage(scope, orders, func(order api.UninvoicedOrder) uuid.UUID { return order.SoID })
-	return api.UninvoicedOrderPage{Data: orders, NextCursor: nextCursor}, err
+	orders, nextCursor, err := cutPage(scope, orders, func(order financeapi.UninvoicedOrder) uuid.UUID { return order.SoID })
+	return financeapi.UninvoicedOrderPage{Data: orders, NextCursor: nextCursor}, err
 }
 
-func listOrderMargins(ctx context.Context, tx *database.Tx, filter api.ListOrderMarginsParams) (api.OrderMarginPage, error) {
+func listOrderMargins(ctx context.Context, tx *database.Tx, filter financeapi.ListOrderMarginsParams) (financeapi.OrderMarginPage, error) {
 	scope, err := parseListScope(tx, filter.SiteID, filter.Limit, filter.Cursor)
 	if err != nil {
-		return api.OrderMarginPage{}, err
+		return financeapi.OrderMarginPage{}, err
 	}
 	rows, err := db.New(tx).ListOrderMargins(ctx, db.ListOrderMarginsParams{
 		CompanyID: tx.Actor.CompanyID,
@@ -61,19 +61,19 @@ func listOrderMargins(ctx context.Context, tx *database.Tx, filter api.ListOrder
 		RowLimit:  scope.RowLimit,
 	})
 	if err != nil {
-		return api.OrderMarginPage{}, err
+		return financeapi.OrderMarginPage{}, err
 	}
-	margins := make([]api.OrderMargin, len(rows))
+	margins := make([]financeapi.OrderMargin, len(rows))
 	for index, row := range rows {
 		margins[index] = convertOrderMargin(tx.Actor, row)
 	}
-	margins, nextCursor, err := cutPage(scope, margins, func(margin api.OrderMargin) uuid.UUID { return margin.SoID })
-	return api.OrderMarginPage{Data: margins, NextCursor: nextCursor}, err
+	margins, nextCursor, err := cutPage(scope, margins, func(margin financeapi.OrderMargin) uuid.UUID { return margin.SoID })
+	return financeapi.OrderMarginPage{Data: margins, NextCursor: nextCursor}, err
 }
 
-func convertOrderMargin(actor *access.Actor, row db.ListOrderMarginsRow) api.OrderMargin {
+func convertOrderMargin(actor *access.Actor, row db.ListOrderMarginsRow) financeapi.OrderMargin {
 	margin := row.NetAmount.Sub(row.Cost)
-	converted := api.OrderMargin{
+	converted := financeapi.OrderMargin{
 		SoID:         row.ID,
 		SoNumber:     row.Number,
 		CustomerName: row.CustomerName,

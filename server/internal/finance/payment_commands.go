@@ -9,7 +9,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
 
-	api "taktline/server/internal/finance/financeapi"
+	"taktline/server/internal/finance/financeapi"
 	"taktline/server/internal/finance/internal/db"
 	"taktline/server/internal/partners"
 	"taktline/server/internal/platform/apperror"
@@ -21,26 +21,26 @@ import (
 	"taktline/server/internal/platform/optional"
 )
 
-// CreatePayment records a payment. What its allocations do not use stays as customer credit.
+// createPayment records a payment. What its allocations do not use stays as customer credit.
 // The customer may be archived, because old invoices are still paid.
-func CreatePayment(ctx context.Context, tx *database.Tx, input api.PaymentInput) (api.Payment, error) {
+func createPayment(ctx context.Context, tx *database.Tx, input financeapi.PaymentInput) (financeapi.Payment, error) {
 	receivedDate, err := resolveTransferDate(tx, input.SiteID, "received_date", input.ReceivedDate)
 	if err != nil {
-		return api.Payment{}, err
+		return financeapi.Payment{}, err
 	}
 	if _, err := partners.LoadPartner(ctx, tx, input.CustomerID, "customer_id"); err != nil {
-		return api.Payment{}, err
+		return financeapi.Payment{}, err
 	}
 	if err := checkPaymentAmounts(tx.Actor.Currency, input); err != nil {
-		return api.Payment{}, err
+		return financeapi.Payment{}, err
 	}
 	if err := lockCustomerAccount(ctx, tx, input.CustomerID); err != nil {
-		return api.Payment{}, err
+		return financeapi.Payment{}, err
 	}
 	id := uuid.Must(uuid.NewV7())
 	changes, err := resolveAllocations(ctx, tx, id, input)
 	if err != nil {
-		return api.Payment{}, err
+		return financeapi.Payment{}, err
 	}
 	if err := db.New(tx).InsertPayment(ctx, db.InsertPaymentParams{
 		ID:           id,
@@ -51,10 +51,10 @@ func CreatePayment(ctx context.Context, tx *database.Tx, input api.PaymentInput)
 		Reference:    optional.TrimText(input.Reference),
 		Amount:       input.Amount,
 	}); err != nil {
-		return api.Payment{}, err
+		return financeapi.Payment{}, err
 	}
 	if err := changeAllocations(ctx, tx, changes); err != nil {
-		return api.Payment{}, err
+		return financeapi.Payment{}, err
 	}
 	tx.Publish(commonapi.RecordTypePayment, event.Created, id, input.SiteID)
 	return getPayment(ctx, tx, id)
@@ -73,7 +73,7 @@ func resolveTransferDate(tx *database.Tx, siteID uuid.UUID, field string, date *
 	return optional.GetOr(date, today), nil
 }
 
-func checkPaymentAmounts(currency money.Currency, input api.PaymentInput) error {
+func checkPaymentAmounts(currency money.Currency, input financeapi.PaymentInput) error {
 	if err := checkMinorUnit(currency, "amount", input.Amount); err != nil {
 		return err
 	}
@@ -98,7 +98,7 @@ func checkMinorUnit(currency money.Currency, field string, amount decimal.Decima
 }
 
 // resolveAllocations limits each allocation to its invoice's open amount.
-func resolveAllocations(ctx context.Context, tx *database.Tx, paymentID uuid.UUID, input api.PaymentInput) ([]allocationChange, error) {
+func resolveAllocations(ctx context.Context, tx *database.Tx, paymentID uuid.UUID, input financeapi.PaymentInput) ([]allocationChange, error) {
 	invoiceIDs := make([]uuid.UUID, len(input.Allocations))
 	for index, allocation := range input.Allocations {
 		invoiceIDs[index] = allocation.InvoiceID
@@ -130,25 +130,25 @@ func resolveAllocations(ctx context.Context, tx *database.Tx, paymentID uuid.UUI
 	return changes, nil
 }
 
-func reversePayment(ctx context.Context, tx *database.Tx, id uuid.UUID, reason string) (api.Payment, error) {
+func reversePayment(ctx context.Context, tx *database.Tx, id uuid.UUID, reason string) (financeapi.Payment, error) {
 	payment, err := lockPayment(ctx, tx, id)
 	if err != nil {
-		return api.Payment{}, err
+		return financeapi.Payment{}, err
 	}
 	if payment.RefundedAmount.IsPositive() {
-		return api.Payment{}, apperror.Conflict("payment_refunded", "payment %s has refunds of %s; reverse them first", id, payment.RefundedAmount)
+		return financeapi.Payment{}, apperror.Conflict("payment_refunded", "payment %s has refunds of %s; reverse them first", id, payment.RefundedAmount)
 	}
 	queries := db.New(tx)
 	rowCount, err := queries.MarkPaymentReversed(ctx, db.MarkPaymentReversedParams{ID: id, CompanyID: tx.Actor.CompanyID, Reason: strings.TrimSpace(reason)})
 	if err != nil {
-		return api.Payment{}, err
+		return financeapi.Payment{}, err
 	}
 	if rowCount == 0 {
-		return api.Payment{}, apperror.Conflict("already_reversed", "payment %s is already reversed", id)
+		return financeapi.Payment{}, apperror.Conflict("already_reversed", "payment %s is already reversed", id)
 	}
 	invoiceIDs, err := queries.SubtractPaymentFromInvoices(ctx, db.SubtractPaymentFromInvoicesParams{PaymentID: id, CompanyID: tx.Actor.CompanyID})
 	if err != nil {
-		return api.Payment{}, err
+		return financeapi.Payment{}, err
 	}
 	for _, invoiceID := range invoiceIDs {
 		tx.Publish(commonapi.RecordTypeInvoice, event.Updated, invoiceID, payment.SiteID)

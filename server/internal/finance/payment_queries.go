@@ -5,7 +5,7 @@ import (
 
 	"github.com/google/uuid"
 
-	api "taktline/server/internal/finance/financeapi"
+	"taktline/server/internal/finance/financeapi"
 	"taktline/server/internal/finance/internal/db"
 	"taktline/server/internal/platform/access"
 	"taktline/server/internal/platform/commonapi"
@@ -14,10 +14,10 @@ import (
 	"taktline/server/internal/platform/paging"
 )
 
-func listPayments(ctx context.Context, tx *database.Tx, filter api.ListPaymentsParams) (api.PaymentPage, error) {
+func listPayments(ctx context.Context, tx *database.Tx, filter financeapi.ListPaymentsParams) (financeapi.PaymentPage, error) {
 	scope, err := parseListScope(tx, filter.SiteID, filter.Limit, filter.Cursor)
 	if err != nil {
-		return api.PaymentPage{}, err
+		return financeapi.PaymentPage{}, err
 	}
 	payments, err := loadPayments(ctx, tx, db.ListPaymentsParams{
 		CompanyID:  tx.Actor.CompanyID,
@@ -29,24 +29,24 @@ func listPayments(ctx context.Context, tx *database.Tx, filter api.ListPaymentsP
 		RowLimit:   scope.RowLimit,
 	})
 	if err != nil {
-		return api.PaymentPage{}, err
+		return financeapi.PaymentPage{}, err
 	}
-	payments, nextCursor, err := cutPage(scope, payments, func(payment api.Payment) uuid.UUID { return payment.ID })
-	return api.PaymentPage{Data: payments, NextCursor: nextCursor}, err
+	payments, nextCursor, err := cutPage(scope, payments, func(payment financeapi.Payment) uuid.UUID { return payment.ID })
+	return financeapi.PaymentPage{Data: payments, NextCursor: nextCursor}, err
 }
 
-func getPayment(ctx context.Context, tx *database.Tx, id uuid.UUID) (api.Payment, error) {
+func getPayment(ctx context.Context, tx *database.Tx, id uuid.UUID) (financeapi.Payment, error) {
 	payments, err := loadPayments(ctx, tx, db.ListPaymentsParams{CompanyID: tx.Actor.CompanyID, SiteIds: tx.Actor.GetSiteIDs(), ID: &id, RowLimit: 1})
 	return getOnlyRow(payments, err, commonapi.RecordTypePayment, id)
 }
 
-func loadPayments(ctx context.Context, tx *database.Tx, filter db.ListPaymentsParams) ([]api.Payment, error) {
+func loadPayments(ctx context.Context, tx *database.Tx, filter db.ListPaymentsParams) ([]financeapi.Payment, error) {
 	rows, err := db.New(tx).ListPayments(ctx, filter)
 	if err != nil {
 		return nil, err
 	}
-	ids, payments := make([]uuid.UUID, len(rows)), make([]api.Payment, len(rows))
-	paymentsByID := make(map[uuid.UUID]*api.Payment, len(rows))
+	ids, payments := make([]uuid.UUID, len(rows)), make([]financeapi.Payment, len(rows))
+	paymentsByID := make(map[uuid.UUID]*financeapi.Payment, len(rows))
 	for index, row := range rows {
 		ids[index], payments[index] = row.Payment.ID, convertPayment(tx.Actor, row)
 		paymentsByID[row.Payment.ID] = &payments[index]
@@ -57,7 +57,7 @@ func loadPayments(ctx context.Context, tx *database.Tx, filter db.ListPaymentsPa
 	}
 	for _, row := range allocations {
 		payment := paymentsByID[row.PaymentID]
-		payment.Allocations = append(payment.Allocations, api.PaymentAllocation{InvoiceID: row.InvoiceID, InvoiceNumber: row.InvoiceNumber, Amount: row.Amount})
+		payment.Allocations = append(payment.Allocations, financeapi.PaymentAllocation{InvoiceID: row.InvoiceID, InvoiceNumber: row.InvoiceNumber, Amount: row.Amount})
 	}
 	refunds, err := db.New(tx).ListRefunds(ctx, db.ListRefundsParams{PaymentIds: ids, CompanyID: filter.CompanyID})
 	for _, refund := range refunds {
@@ -67,40 +67,40 @@ func loadPayments(ctx context.Context, tx *database.Tx, filter db.ListPaymentsPa
 	return payments, err
 }
 
-func convertPayment(actor *access.Actor, row db.ListPaymentsRow) api.Payment {
+func convertPayment(actor *access.Actor, row db.ListPaymentsRow) financeapi.Payment {
 	payment := row.Payment
 	canWrite := actor.Can(commonapi.PermissionInvoiceWrite)
-	return api.Payment{
+	return financeapi.Payment{
 		ID:                payment.ID,
 		SiteID:            payment.SiteID,
 		CustomerID:        payment.CustomerID,
 		CustomerName:      row.CustomerName,
 		ReceivedDate:      payment.ReceivedDate,
 		Reference:         payment.Reference,
-		Status:            api.PaymentStatus(row.Status),
+		Status:            financeapi.PaymentStatus(row.Status),
 		Amount:            payment.Amount,
 		UnallocatedAmount: payment.UnallocatedAmount,
 		RefundedAmount:    payment.RefundedAmount,
 		ReversedAt:        payment.ReversedAt,
 		ReversalReason:    optional.OmitZero(payment.ReversalReason),
-		Allocations:       []api.PaymentAllocation{},
-		Refunds:           []api.Refund{},
+		Allocations:       []financeapi.PaymentAllocation{},
+		Refunds:           []financeapi.Refund{},
 		AllowedActions: access.ListActions(
-			access.AllowIf(api.PaymentActionRefund, canWrite && payment.UnallocatedAmount.IsPositive()),
-			access.AllowIf(api.PaymentActionReverse, canWrite && payment.ReversedAt == nil),
+			access.AllowIf(financeapi.PaymentActionRefund, canWrite && payment.UnallocatedAmount.IsPositive()),
+			access.AllowIf(financeapi.PaymentActionReverse, canWrite && payment.ReversedAt == nil),
 		),
 	}
 }
 
-func convertRefund(actor *access.Actor, refund db.Refund) api.Refund {
+func convertRefund(actor *access.Actor, refund db.Refund) financeapi.Refund {
 	canReverse := actor.Can(commonapi.PermissionInvoiceWrite) && refund.ReversedAt == nil
-	return api.Refund{
+	return financeapi.Refund{
 		ID:             refund.ID,
 		PaidDate:       refund.PaidDate,
 		Reference:      refund.Reference,
 		Amount:         refund.Amount,
 		ReversedAt:     refund.ReversedAt,
 		ReversalReason: optional.OmitZero(refund.ReversalReason),
-		AllowedActions: access.ListActions(access.AllowIf(api.RefundActionReverse, canReverse)),
+		AllowedActions: access.ListActions(access.AllowIf(financeapi.RefundActionReverse, canReverse)),
 	}
 }

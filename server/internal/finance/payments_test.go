@@ -9,7 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"taktline/server/internal/apptest"
-	api "taktline/server/internal/finance/financeapi"
+	"taktline/server/internal/finance/financeapi"
 )
 
 func TestCreatePayment_Overpayment_LeavesCustomerCredit(t *testing.T) {
@@ -68,7 +68,7 @@ func TestCreatePayment_InvalidInput_NamesTheFieldAndCreatesNothing(t *testing.T)
 		f.Post("/payments", body).RequireInvalidField(field)
 	}
 
-	assert.Empty(t, apptest.Decode[api.PaymentPage](f.Get("/payments")).Data)
+	assert.Empty(t, apptest.Decode[financeapi.PaymentPage](f.Get("/payments")).Data)
 }
 
 func TestReversePayment_ReopensTheInvoiceAndRemovesTheCredit(t *testing.T) {
@@ -96,7 +96,7 @@ func TestApplyCustomerCredit_TakesTheOldestPaymentFirst(t *testing.T) {
 
 	f.Post(formatInvoicePath(invoice)+"/apply-credit", nil).RequireSuccess()
 
-	actual := apptest.Decode[api.PaymentPage](f.Get("/payments?status=unallocated")).Data
+	actual := apptest.Decode[financeapi.PaymentPage](f.Get("/payments?status=unallocated")).Data
 	require.Len(t, actual, 1)
 	assert.Equal(t, newer.ID, actual[0].ID)
 	assert.Equal(t, balance{"paid", "50", "0", "80"}, f.getBalance(invoice))

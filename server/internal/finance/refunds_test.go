@@ -8,19 +8,19 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"taktline/server/internal/apptest"
-	api "taktline/server/internal/finance/financeapi"
+	"taktline/server/internal/finance/financeapi"
 )
 
-func (f fixture) postRefund(payment api.Payment, amount string, overrides ...apptest.JSON) *apptest.Response {
+func (f fixture) postRefund(payment financeapi.Payment, amount string, overrides ...apptest.JSON) *apptest.Response {
 	return f.Post("/payments/"+payment.ID.String()+"/refunds", apptest.JSON{"amount": amount}.With(overrides...))
 }
 
-func (f fixture) createRefund(payment api.Payment, amount string) api.Refund {
-	refunds := apptest.Decode[api.Payment](f.postRefund(payment, amount)).Refunds
+func (f fixture) createRefund(payment financeapi.Payment, amount string) financeapi.Refund {
+	refunds := apptest.Decode[financeapi.Payment](f.postRefund(payment, amount)).Refunds
 	return refunds[len(refunds)-1]
 }
 
-func (f fixture) reverseRefund(refund api.Refund) *apptest.Response {
+func (f fixture) reverseRefund(refund financeapi.Refund) *apptest.Response {
 	return f.Post("/refunds/"+refund.ID.String()+"/reverse", apptest.JSON{"reason": "Wrong account"})
 }
 
@@ -86,7 +86,7 @@ func TestReverseRefund_RestoresTheCredit(t *testing.T) {
 	f := newFixture(t)
 	refund := f.createRefund(f.createPayment("50"), "30")
 
-	actual := apptest.Decode[api.Payment](f.reverseRefund(refund))
+	actual := apptest.Decode[financeapi.Payment](f.reverseRefund(refund))
 
 	assert.Equal(t, "50", actual.UnallocatedAmount.String())
 }

@@ -15,8 +15,8 @@ import (
 	"taktline/server/internal/purchasing"
 )
 
-// AcceptRun accepts every open suggestion of a run that has the input's action, or any action.
-func AcceptRun(ctx context.Context, tx *database.Tx, runID uuid.UUID, input planningapi.MrpRunAcceptanceInput) (planningapi.MrpAcceptance, error) {
+// acceptRun accepts every open suggestion of a run that has the input's action, or any action.
+func acceptRun(ctx context.Context, tx *database.Tx, runID uuid.UUID, input planningapi.MrpRunAcceptanceInput) (planningapi.MrpAcceptance, error) {
 	run, err := getRunHeader(ctx, tx, runID)
 	if err != nil {
 		return planningapi.MrpAcceptance{}, err

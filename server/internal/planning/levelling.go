@@ -29,8 +29,8 @@ func previewLevelling(ctx context.Context, tx *database.Tx, siteID uuid.UUID) (p
 	return loaded.describePlan(placements), err
 }
 
-// ApplyLevelling stores the finite-capacity plan of a site. With a fingerprint, it must be the previewed plan.
-func ApplyLevelling(ctx context.Context, tx *database.Tx, input planningapi.LevellingInput) (planningapi.LevellingPlan, error) {
+// applyLevelling stores the finite-capacity plan of a site. With a fingerprint, it must be the previewed plan.
+func applyLevelling(ctx context.Context, tx *database.Tx, input planningapi.LevellingInput) (planningapi.LevellingPlan, error) {
 	loaded, err := lockWorkload(ctx, tx, input.SiteID)
 	if err != nil {
 		return planningapi.LevellingPlan{}, err

@@ -24,7 +24,7 @@ func (h handlers) GetMrpRun(ctx context.Context, request planningapi.GetMrpRunRe
 
 func (h handlers) AcceptMrpRun(ctx context.Context, request planningapi.AcceptMrpRunRequestObject) (planningapi.AcceptMrpRunResponseObject, error) {
 	acceptance, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (planningapi.MrpAcceptance, error) {
-		return AcceptRun(ctx, tx, request.ID, *request.Body)
+		return acceptRun(ctx, tx, request.ID, *request.Body)
 	})
 	return planningapi.AcceptMrpRun200JSONResponse(acceptance), err
 }
@@ -67,7 +67,7 @@ func (h handlers) UpdateMrpSuggestion(ctx context.Context, request planningapi.U
 
 func (h handlers) CreateShortageWorkOrders(ctx context.Context, request planningapi.CreateShortageWorkOrdersRequestObject) (planningapi.CreateShortageWorkOrdersResponseObject, error) {
 	result, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (planningapi.ShortageWorkOrders, error) {
-		return CreateShortageWorkOrders(ctx, tx, request.ID)
+		return createShortageWorkOrders(ctx, tx, request.ID)
 	})
 	return planningapi.CreateShortageWorkOrders200JSONResponse(result), err
 }

@@ -33,7 +33,7 @@ func (h handlers) PreviewLevelling(ctx context.Context, request planningapi.Prev
 
 func (h handlers) ApplyLevelling(ctx context.Context, request planningapi.ApplyLevellingRequestObject) (planningapi.ApplyLevellingResponseObject, error) {
 	plan, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (planningapi.LevellingPlan, error) {
-		return ApplyLevelling(ctx, tx, *request.Body)
+		return applyLevelling(ctx, tx, *request.Body)
 	})
 	return planningapi.ApplyLevelling200JSONResponse(plan), err
 }

@@ -15,9 +15,9 @@ import (
 	"taktline/server/internal/production"
 )
 
-// CreateShortageWorkOrders creates a linked work order for the part of each line of a confirmed sales order
+// createShortageWorkOrders creates a linked work order for the part of each line of a confirmed sales order
 // that neither its own reservation and work orders nor uncommitted stock and supply cover.
-func CreateShortageWorkOrders(ctx context.Context, tx *database.Tx, salesOrderID uuid.UUID) (planningapi.ShortageWorkOrders, error) {
+func createShortageWorkOrders(ctx context.Context, tx *database.Tx, salesOrderID uuid.UUID) (planningapi.ShortageWorkOrders, error) {
 	queries := db.New(tx)
 	order, err := queries.LockSalesOrder(ctx, db.LockSalesOrderParams{ID: salesOrderID, CompanyID: tx.Actor.CompanyID, SiteIds: tx.Actor.GetSiteIDs()})
 	if err != nil {

@@ -5,100 +5,100 @@ import (
 
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/optional"
-	api "taktline/server/internal/purchasing/purchasingapi"
+	"taktline/server/internal/purchasing/purchasingapi"
 )
 
-func (h handlers) ListPurchaseOrders(ctx context.Context, request api.ListPurchaseOrdersRequestObject) (api.ListPurchaseOrdersResponseObject, error) {
+func (h handlers) ListPurchaseOrders(ctx context.Context, request purchasingapi.ListPurchaseOrdersRequestObject) (purchasingapi.ListPurchaseOrdersResponseObject, error) {
 	page, err := listOrders(ctx, h.DB.Read(ctx), request.Params)
-	return api.ListPurchaseOrders200JSONResponse(page), err
+	return purchasingapi.ListPurchaseOrders200JSONResponse(page), err
 }
 
-func (h handlers) GetPurchaseOrder(ctx context.Context, request api.GetPurchaseOrderRequestObject) (api.GetPurchaseOrderResponseObject, error) {
+func (h handlers) GetPurchaseOrder(ctx context.Context, request purchasingapi.GetPurchaseOrderRequestObject) (purchasingapi.GetPurchaseOrderResponseObject, error) {
 	order, err := getOrder(ctx, h.DB.Read(ctx), request.ID)
-	return api.GetPurchaseOrder200JSONResponse(order), err
+	return purchasingapi.GetPurchaseOrder200JSONResponse(order), err
 }
 
-func (h handlers) CreatePurchaseOrder(ctx context.Context, request api.CreatePurchaseOrderRequestObject) (api.CreatePurchaseOrderResponseObject, error) {
-	order, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (api.PurchaseOrder, error) {
-		return CreatePurchaseOrder(ctx, tx, *request.Body)
+func (h handlers) CreatePurchaseOrder(ctx context.Context, request purchasingapi.CreatePurchaseOrderRequestObject) (purchasingapi.CreatePurchaseOrderResponseObject, error) {
+	order, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (purchasingapi.PurchaseOrder, error) {
+		return createOrder(ctx, tx, *request.Body)
 	})
-	return api.CreatePurchaseOrder201JSONResponse(order), err
+	return purchasingapi.CreatePurchaseOrder201JSONResponse(order), err
 }
 
-func (h handlers) UpdatePurchaseOrder(ctx context.Context, request api.UpdatePurchaseOrderRequestObject) (api.UpdatePurchaseOrderResponseObject, error) {
-	order, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (api.PurchaseOrder, error) {
+func (h handlers) UpdatePurchaseOrder(ctx context.Context, request purchasingapi.UpdatePurchaseOrderRequestObject) (purchasingapi.UpdatePurchaseOrderResponseObject, error) {
+	order, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (purchasingapi.PurchaseOrder, error) {
 		return updateOrder(ctx, tx, request.ID, *request.Body)
 	})
-	return api.UpdatePurchaseOrder200JSONResponse(order), err
+	return purchasingapi.UpdatePurchaseOrder200JSONResponse(order), err
 }
 
-func (h handlers) DeletePurchaseOrder(ctx context.Context, request api.DeletePurchaseOrderRequestObject) (api.DeletePurchaseOrderResponseObject, error) {
+func (h handlers) DeletePurchaseOrder(ctx context.Context, request purchasingapi.DeletePurchaseOrderRequestObject) (purchasingapi.DeletePurchaseOrderResponseObject, error) {
 	err := h.DB.Transact(ctx, func(tx *database.Tx) error { return deleteOrder(ctx, tx, request.ID) })
-	return api.DeletePurchaseOrder204Response{}, err
+	return purchasingapi.DeletePurchaseOrder204Response{}, err
 }
 
-func (h handlers) SendPurchaseOrder(ctx context.Context, request api.SendPurchaseOrderRequestObject) (api.SendPurchaseOrderResponseObject, error) {
-	order, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (api.PurchaseOrder, error) {
+func (h handlers) SendPurchaseOrder(ctx context.Context, request purchasingapi.SendPurchaseOrderRequestObject) (purchasingapi.SendPurchaseOrderResponseObject, error) {
+	order, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (purchasingapi.PurchaseOrder, error) {
 		if recipient := optional.Get(request.Body).Email; recipient != nil {
 			return mailOrder(ctx, tx, h.Host, request.ID, *recipient)
 		}
-		return SendPurchaseOrder(ctx, tx, request.ID)
+		return sendOrder(ctx, tx, request.ID)
 	})
-	return api.SendPurchaseOrder200JSONResponse(order), err
+	return purchasingapi.SendPurchaseOrder200JSONResponse(order), err
 }
 
-func (h handlers) ClosePurchaseOrderShort(ctx context.Context, request api.ClosePurchaseOrderShortRequestObject) (api.ClosePurchaseOrderShortResponseObject, error) {
-	order, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (api.PurchaseOrder, error) {
+func (h handlers) ClosePurchaseOrderShort(ctx context.Context, request purchasingapi.ClosePurchaseOrderShortRequestObject) (purchasingapi.ClosePurchaseOrderShortResponseObject, error) {
+	order, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (purchasingapi.PurchaseOrder, error) {
 		return closeOrderShort(ctx, tx, request.ID, optional.Get(optional.Get(request.Body).LineIds))
 	})
-	return api.ClosePurchaseOrderShort200JSONResponse(order), err
+	return purchasingapi.ClosePurchaseOrderShort200JSONResponse(order), err
 }
 
-func (h handlers) CancelPurchaseOrder(ctx context.Context, request api.CancelPurchaseOrderRequestObject) (api.CancelPurchaseOrderResponseObject, error) {
-	order, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (api.PurchaseOrder, error) {
+func (h handlers) CancelPurchaseOrder(ctx context.Context, request purchasingapi.CancelPurchaseOrderRequestObject) (purchasingapi.CancelPurchaseOrderResponseObject, error) {
+	order, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (purchasingapi.PurchaseOrder, error) {
 		return cancelOrder(ctx, tx, request.ID)
 	})
-	return api.CancelPurchaseOrder200JSONResponse(order), err
+	return purchasingapi.CancelPurchaseOrder200JSONResponse(order), err
 }
 
-func (h handlers) GetPurchaseOrderPdf(ctx context.Context, request api.GetPurchaseOrderPdfRequestObject) (api.GetPurchaseOrderPdfResponseObject, error) {
+func (h handlers) GetPurchaseOrderPdf(ctx context.Context, request purchasingapi.GetPurchaseOrderPdfRequestObject) (purchasingapi.GetPurchaseOrderPdfResponseObject, error) {
 	file, err := renderOrder(ctx, h.DB.Read(ctx), request.ID)
-	headers := api.GetPurchaseOrderPdf200ResponseHeaders{ContentDisposition: file.FormatDisposition()}
-	return api.GetPurchaseOrderPdf200ApplicationPdfResponse{Body: file.NewReader(), Headers: headers}, err
+	headers := purchasingapi.GetPurchaseOrderPdf200ResponseHeaders{ContentDisposition: file.FormatDisposition()}
+	return purchasingapi.GetPurchaseOrderPdf200ApplicationPdfResponse{Body: file.NewReader(), Headers: headers}, err
 }
 
-func (h handlers) ListSupplierPrices(ctx context.Context, request api.ListSupplierPricesRequestObject) (api.ListSupplierPricesResponseObject, error) {
+func (h handlers) ListSupplierPrices(ctx context.Context, request purchasingapi.ListSupplierPricesRequestObject) (purchasingapi.ListSupplierPricesResponseObject, error) {
 	page, err := listSupplierPrices(ctx, h.DB.Read(ctx), request.Params.SupplierID)
-	return api.ListSupplierPrices200JSONResponse(page), err
+	return purchasingapi.ListSupplierPrices200JSONResponse(page), err
 }
 
-func (h handlers) ListReceipts(ctx context.Context, request api.ListReceiptsRequestObject) (api.ListReceiptsResponseObject, error) {
+func (h handlers) ListReceipts(ctx context.Context, request purchasingapi.ListReceiptsRequestObject) (purchasingapi.ListReceiptsResponseObject, error) {
 	page, err := listReceipts(ctx, h.DB.Read(ctx), request.Params)
-	return api.ListReceipts200JSONResponse(page), err
+	return purchasingapi.ListReceipts200JSONResponse(page), err
 }
 
-func (h handlers) GetReceipt(ctx context.Context, request api.GetReceiptRequestObject) (api.GetReceiptResponseObject, error) {
+func (h handlers) GetReceipt(ctx context.Context, request purchasingapi.GetReceiptRequestObject) (purchasingapi.GetReceiptResponseObject, error) {
 	receipt, err := getReceipt(ctx, h.DB.Read(ctx), request.ID)
-	return api.GetReceipt200JSONResponse(receipt), err
+	return purchasingapi.GetReceipt200JSONResponse(receipt), err
 }
 
-func (h handlers) CreateReceipt(ctx context.Context, request api.CreateReceiptRequestObject) (api.CreateReceiptResponseObject, error) {
-	receipt, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (api.Receipt, error) {
+func (h handlers) CreateReceipt(ctx context.Context, request purchasingapi.CreateReceiptRequestObject) (purchasingapi.CreateReceiptResponseObject, error) {
+	receipt, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (purchasingapi.Receipt, error) {
 		return CreateReceipt(ctx, tx, *request.Body)
 	})
-	return api.CreateReceipt201JSONResponse(receipt), err
+	return purchasingapi.CreateReceipt201JSONResponse(receipt), err
 }
 
-func (h handlers) ReverseReceipt(ctx context.Context, request api.ReverseReceiptRequestObject) (api.ReverseReceiptResponseObject, error) {
-	receipt, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (api.Receipt, error) {
+func (h handlers) ReverseReceipt(ctx context.Context, request purchasingapi.ReverseReceiptRequestObject) (purchasingapi.ReverseReceiptResponseObject, error) {
+	receipt, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (purchasingapi.Receipt, error) {
 		return reverseReceipt(ctx, tx, request.ID, *request.Body)
 	})
-	return api.ReverseReceipt200JSONResponse(receipt), err
+	return purchasingapi.ReverseReceipt200JSONResponse(receipt), err
 }
 
-func (h handlers) CreateSupplierReturn(ctx context.Context, request api.CreateSupplierReturnRequestObject) (api.CreateSupplierReturnResponseObject, error) {
-	supplierReturn, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (api.SupplierReturn, error) {
+func (h handlers) CreateSupplierReturn(ctx context.Context, request purchasingapi.CreateSupplierReturnRequestObject) (purchasingapi.CreateSupplierReturnResponseObject, error) {
+	supplierReturn, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (purchasingapi.SupplierReturn, error) {
 		return createSupplierReturn(ctx, tx, *request.Body)
 	})
-	return api.CreateSupplierReturn201JSONResponse(supplierReturn), err
+	return purchasingapi.CreateSupplierReturn201JSONResponse(supplierReturn), err
 }

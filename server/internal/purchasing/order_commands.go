@@ -15,7 +15,7 @@ import (
 	"taktline/server/internal/platform/event"
 	"taktline/server/internal/platform/optional"
 	"taktline/server/internal/purchasing/internal/db"
-	api "taktline/server/internal/purchasing/purchasingapi"
+	"taktline/server/internal/purchasing/purchasingapi"
 )
 
 // lockOrder locks an order for command, which only the given statuses allow.
@@ -46,24 +46,24 @@ func refreshOrderStatus(ctx context.Context, tx *database.Tx, order db.PurchaseO
 	return err
 }
 
-func updateOrder(ctx context.Context, tx *database.Tx, id uuid.UUID, input api.PurchaseOrderInput) (api.PurchaseOrder, error) {
+func updateOrder(ctx context.Context, tx *database.Tx, id uuid.UUID, input purchasingapi.PurchaseOrderInput) (purchasingapi.PurchaseOrder, error) {
 	order, err := lockOrder(ctx, tx, id, "edit", statusDraft, statusSent, statusPartial, statusReceived)
 	if err != nil {
-		return api.PurchaseOrder{}, err
+		return purchasingapi.PurchaseOrder{}, err
 	}
 	if err := apperror.CheckVersion(input.Version, order.Version); err != nil {
-		return api.PurchaseOrder{}, err
+		return purchasingapi.PurchaseOrder{}, err
 	}
 	if err := checkSiteAndSupplier(ctx, tx, order, input); err != nil {
-		return api.PurchaseOrder{}, err
+		return purchasingapi.PurchaseOrder{}, err
 	}
 	storedLines, err := listStoredLines(ctx, tx, order)
 	if err != nil {
-		return api.PurchaseOrder{}, err
+		return purchasingapi.PurchaseOrder{}, err
 	}
 	lines, err := resolveLines(ctx, tx, input, storedLines)
 	if err != nil {
-		return api.PurchaseOrder{}, err
+		return purchasingapi.PurchaseOrder{}, err
 	}
 	if err := db.New(tx).UpdateOrder(ctx, db.UpdateOrderParams{
 		ID:           id,
@@ -74,16 +74,16 @@ func updateOrder(ctx context.Context, tx *database.Tx, id uuid.UUID, input api.P
 		Notes:        optional.TrimText(input.Notes),
 		Total:        computeTotal(tx.Actor.Currency, lines),
 	}); err != nil {
-		return api.PurchaseOrder{}, err
+		return purchasingapi.PurchaseOrder{}, err
 	}
 	if err := replaceLines(ctx, tx, order, lines); err != nil {
-		return api.PurchaseOrder{}, err
+		return purchasingapi.PurchaseOrder{}, err
 	}
 	return getOrder(ctx, tx, id)
 }
 
 // checkSiteAndSupplier lets only a draft move to another site or supplier.
-func checkSiteAndSupplier(ctx context.Context, tx *database.Tx, order db.PurchaseOrder, input api.PurchaseOrderInput) error {
+func checkSiteAndSupplier(ctx context.Context, tx *database.Tx, order db.PurchaseOrder, input purchasingapi.PurchaseOrderInput) error {
 	if _, err := tx.Actor.GetSite(input.SiteID); err != nil {
 		return err
 	}
@@ -117,14 +117,14 @@ func replaceLines(ctx context.Context, tx *database.Tx, order db.PurchaseOrder, 
 	return refreshOrderStatus(ctx, tx, order)
 }
 
-// SendPurchaseOrder marks a draft as sent, without mailing it.
-func SendPurchaseOrder(ctx context.Context, tx *database.Tx, id uuid.UUID) (api.PurchaseOrder, error) {
+// sendOrder marks a draft as sent, without mailing it.
+func sendOrder(ctx context.Context, tx *database.Tx, id uuid.UUID) (purchasingapi.PurchaseOrder, error) {
 	order, err := lockOrder(ctx, tx, id, "send", statusDraft)
 	if err != nil {
-		return api.PurchaseOrder{}, err
+		return purchasingapi.PurchaseOrder{}, err
 	}
 	if err := markOrderSent(ctx, tx, order); err != nil {
-		return api.PurchaseOrder{}, err
+		return purchasingapi.PurchaseOrder{}, err
 	}
 	return getOrder(ctx, tx, id)
 }
@@ -139,36 +139,36 @@ func markOrderSent(ctx context.Context, tx *database.Tx, order db.PurchaseOrder)
 }
 
 // closeOrderShort closes the lines with lineIDs, or every open line if lineIDs is nil.
-func closeOrderShort(ctx context.Context, tx *database.Tx, id uuid.UUID, lineIDs []uuid.UUID) (api.PurchaseOrder, error) {
+func closeOrderShort(ctx context.Context, tx *database.Tx, id uuid.UUID, lineIDs []uuid.UUID) (purchasingapi.PurchaseOrder, error) {
 	order, err := lockOrder(ctx, tx, id, "close", statusSent, statusPartial)
 	if err != nil {
-		return api.PurchaseOrder{}, err
+		return purchasingapi.PurchaseOrder{}, err
 	}
 	storedLines, err := listStoredLines(ctx, tx, order)
 	if err != nil {
-		return api.PurchaseOrder{}, err
+		return purchasingapi.PurchaseOrder{}, err
 	}
 	for index, lineID := range lineIDs {
 		if !slices.ContainsFunc(storedLines, func(row db.ListOrderLinesRow) bool { return row.PurchaseOrderLine.ID == lineID }) {
-			return api.PurchaseOrder{}, apperror.Invalid(fmt.Sprintf("line_ids.%d", index), "invalid", "line %s is not on %s", lineID, order.Number)
+			return purchasingapi.PurchaseOrder{}, apperror.Invalid(fmt.Sprintf("line_ids.%d", index), "invalid", "line %s is not on %s", lineID, order.Number)
 		}
 	}
 	if err := closeLines(ctx, tx, order, lineIDs, order.Status); err != nil {
-		return api.PurchaseOrder{}, err
+		return purchasingapi.PurchaseOrder{}, err
 	}
 	if err := refreshOrderStatus(ctx, tx, order); err != nil {
-		return api.PurchaseOrder{}, err
+		return purchasingapi.PurchaseOrder{}, err
 	}
 	return getOrder(ctx, tx, id)
 }
 
-func cancelOrder(ctx context.Context, tx *database.Tx, id uuid.UUID) (api.PurchaseOrder, error) {
+func cancelOrder(ctx context.Context, tx *database.Tx, id uuid.UUID) (purchasingapi.PurchaseOrder, error) {
 	order, err := lockOrder(ctx, tx, id, "cancel", statusDraft, statusSent, statusPartial)
 	if err != nil {
-		return api.PurchaseOrder{}, err
+		return purchasingapi.PurchaseOrder{}, err
 	}
 	if err := closeLines(ctx, tx, order, nil, statusCancelled); err != nil {
-		return api.PurchaseOrder{}, err
+		return purchasingapi.PurchaseOrder{}, err
 	}
 	tx.Publish(commonapi.RecordTypePurchaseOrder, "cancelled", id, order.SiteID)
 	return getOrder(ctx, tx, id)

@@ -17,7 +17,7 @@ import (
 	"taktline/server/internal/platform/numbering"
 	"taktline/server/internal/platform/optional"
 	"taktline/server/internal/purchasing/internal/db"
-	api "taktline/server/internal/purchasing/purchasingapi"
+	"taktline/server/internal/purchasing/purchasingapi"
 )
 
 // DraftOrder is an order for CreateDraftOrders. It needs at least one line.
@@ -46,20 +46,20 @@ type newOrder struct {
 	lines        []orderLine
 }
 
-// CreatePurchaseOrder creates a draft.
-func CreatePurchaseOrder(ctx context.Context, tx *database.Tx, input api.PurchaseOrderInput) (api.PurchaseOrder, error) {
+// createOrder creates a draft.
+func createOrder(ctx context.Context, tx *database.Tx, input purchasingapi.PurchaseOrderInput) (purchasingapi.PurchaseOrder, error) {
 	if _, err := partners.LoadActivePartner(ctx, tx, input.SupplierID, partnersapi.PartnerKindSupplier); err != nil {
-		return api.PurchaseOrder{}, err
+		return purchasingapi.PurchaseOrder{}, err
 	}
 	lines, err := resolveLines(ctx, tx, input, nil)
 	if err != nil {
-		return api.PurchaseOrder{}, err
+		return purchasingapi.PurchaseOrder{}, err
 	}
 	created, err := insertOrders(ctx, tx, input.SiteID, []newOrder{{
 		supplierID: input.SupplierID, expectedDate: input.ExpectedDate, notes: optional.TrimText(input.Notes), lines: lines,
 	}})
 	if err != nil {
-		return api.PurchaseOrder{}, err
+		return purchasingapi.PurchaseOrder{}, err
 	}
 	return getOrder(ctx, tx, created[0].ID)
 }

@@ -14,12 +14,12 @@ import (
 	"taktline/server/internal/platform/optional"
 	"taktline/server/internal/platform/pdf"
 	"taktline/server/internal/purchasing/internal/db"
-	api "taktline/server/internal/purchasing/purchasingapi"
+	"taktline/server/internal/purchasing/purchasingapi"
 )
 
-var stampsByStatus = map[api.PurchaseOrderStatus]string{
-	api.PurchaseOrderStatusDraft:     "Draft",
-	api.PurchaseOrderStatusCancelled: "Cancelled",
+var stampsByStatus = map[purchasingapi.PurchaseOrderStatus]string{
+	purchasingapi.PurchaseOrderStatusDraft:     "Draft",
+	purchasingapi.PurchaseOrderStatusCancelled: "Cancelled",
 }
 
 func renderOrder(ctx context.Context, tx *database.Tx, id uuid.UUID) (pdf.File, error) {
@@ -35,28 +35,28 @@ func renderOrder(ctx context.Context, tx *database.Tx, id uuid.UUID) (pdf.File, 
 }
 
 // mailOrder mails an order to recipient, and marks it as sent if it is a draft.
-func mailOrder(ctx context.Context, tx *database.Tx, host *module.Host, id uuid.UUID, recipient string) (api.PurchaseOrder, error) {
+func mailOrder(ctx context.Context, tx *database.Tx, host *module.Host, id uuid.UUID, recipient string) (purchasingapi.PurchaseOrder, error) {
 	stored, err := lockOrder(ctx, tx, id, "send", statusDraft, statusSent, statusPartial)
 	if err != nil {
-		return api.PurchaseOrder{}, err
+		return purchasingapi.PurchaseOrder{}, err
 	}
 	if stored.Status == statusDraft {
 		if err := markOrderSent(ctx, tx, stored); err != nil {
-			return api.PurchaseOrder{}, err
+			return purchasingapi.PurchaseOrder{}, err
 		}
 	}
 	order, err := getOrder(ctx, tx, id)
 	if err != nil {
-		return api.PurchaseOrder{}, err
+		return purchasingapi.PurchaseOrder{}, err
 	}
 	document, err := buildOrderDocument(ctx, tx, order)
 	if err != nil {
-		return api.PurchaseOrder{}, err
+		return purchasingapi.PurchaseOrder{}, err
 	}
 	return order, pdf.QueueMail(ctx, tx, host, id, recipient, document)
 }
 
-func buildOrderDocument(ctx context.Context, tx *database.Tx, order api.PurchaseOrder) (pdf.Document, error) {
+func buildOrderDocument(ctx context.Context, tx *database.Tx, order purchasingapi.PurchaseOrder) (pdf.Document, error) {
 	company, err := pdf.LoadCompany(ctx, tx)
 	if err != nil {
 		return pdf.Document{}, err
@@ -102,9 +102,9 @@ func buildOrderDocument(ctx context.Context, tx *database.Tx, order api.Purchase
 	return document, nil
 }
 
-func buildOrderRows(currency money.Currency, order api.PurchaseOrder) []pdf.Row {
+func buildOrderRows(currency money.Currency, order purchasingapi.PurchaseOrder) []pdf.Row {
 	rows := make([]pdf.Row, len(order.Lines))
-	hasOwnDates := slices.ContainsFunc(order.Lines, func(line api.PurchaseOrderLine) bool { return line.ExpectedDate != order.ExpectedDate })
+	hasOwnDates := slices.ContainsFunc(order.Lines, func(line purchasingapi.PurchaseOrderLine) bool { return line.ExpectedDate != order.ExpectedDate })
 	for index, line := range order.Lines {
 		var date, price, amount string
 		if hasOwnDates {

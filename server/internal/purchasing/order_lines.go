@@ -14,7 +14,7 @@ import (
 	"taktline/server/internal/platform/money"
 	"taktline/server/internal/platform/optional"
 	"taktline/server/internal/purchasing/internal/db"
-	api "taktline/server/internal/purchasing/purchasingapi"
+	"taktline/server/internal/purchasing/purchasingapi"
 )
 
 // orderLine is a line to store, with every default applied.
@@ -27,7 +27,7 @@ type orderLine struct {
 }
 
 // resolveLines validates the lines of input against the order's stored lines, which are nil for a new order.
-func resolveLines(ctx context.Context, tx *database.Tx, input api.PurchaseOrderInput, storedRows []db.ListOrderLinesRow) ([]orderLine, error) {
+func resolveLines(ctx context.Context, tx *database.Tx, input purchasingapi.PurchaseOrderInput, storedRows []db.ListOrderLinesRow) ([]orderLine, error) {
 	itemIDs := make([]uuid.UUID, len(input.Lines))
 	for index, line := range input.Lines {
 		itemIDs[index] = line.ItemID
@@ -37,7 +37,7 @@ func resolveLines(ctx context.Context, tx *database.Tx, input api.PurchaseOrderI
 		return nil, err
 	}
 	var prices lastPrices
-	if slices.ContainsFunc(input.Lines, func(line api.PurchaseOrderLineInput) bool { return line.Price == nil }) {
+	if slices.ContainsFunc(input.Lines, func(line purchasingapi.PurchaseOrderLineInput) bool { return line.Price == nil }) {
 		if prices, err = loadLastPrices(ctx, tx, input.SupplierID); err != nil {
 			return nil, err
 		}
@@ -78,7 +78,7 @@ func resolveLines(ctx context.Context, tx *database.Tx, input api.PurchaseOrderI
 }
 
 // checkLine validates one line. stored is the zero value for a new line.
-func checkLine(index int, input api.PurchaseOrderLineInput, item catalog.Item, stored db.ListOrderLinesRow) error {
+func checkLine(index int, input purchasingapi.PurchaseOrderLineInput, item catalog.Item, stored db.ListOrderLinesRow) error {
 	line := stored.PurchaseOrderLine
 	hasNewItem, hasNewQty := line.ItemID != item.ID, !line.Qty.Equal(input.Qty)
 	switch {

@@ -10,24 +10,24 @@ import (
 	"taktline/server/internal/platform/optional"
 	"taktline/server/internal/platform/paging"
 	"taktline/server/internal/purchasing/internal/db"
-	api "taktline/server/internal/purchasing/purchasingapi"
+	"taktline/server/internal/purchasing/purchasingapi"
 )
 
 // openStatusesByFilter holds the filters whose orders still expect goods.
-var openStatusesByFilter = map[api.PurchaseOrderStatusFilter][]string{
-	api.PurchaseOrderStatusFilterOpen:       {statusDraft, statusSent, statusPartial},
-	api.PurchaseOrderStatusFilterReceivable: {statusSent, statusPartial},
-	api.PurchaseOrderStatusFilterLate:       {statusSent, statusPartial},
-	api.PurchaseOrderStatusFilterDueToday:   {statusSent, statusPartial},
-	api.PurchaseOrderStatusFilterDraft:      {statusDraft},
-	api.PurchaseOrderStatusFilterSent:       {statusSent},
-	api.PurchaseOrderStatusFilterPartial:    {statusPartial},
+var openStatusesByFilter = map[purchasingapi.PurchaseOrderStatusFilter][]string{
+	purchasingapi.PurchaseOrderStatusFilterOpen:       {statusDraft, statusSent, statusPartial},
+	purchasingapi.PurchaseOrderStatusFilterReceivable: {statusSent, statusPartial},
+	purchasingapi.PurchaseOrderStatusFilterLate:       {statusSent, statusPartial},
+	purchasingapi.PurchaseOrderStatusFilterDueToday:   {statusSent, statusPartial},
+	purchasingapi.PurchaseOrderStatusFilterDraft:      {statusDraft},
+	purchasingapi.PurchaseOrderStatusFilterSent:       {statusSent},
+	purchasingapi.PurchaseOrderStatusFilterPartial:    {statusPartial},
 }
 
-func listOrders(ctx context.Context, tx *database.Tx, filter api.ListPurchaseOrdersParams) (api.PurchaseOrderPage, error) {
+func listOrders(ctx context.Context, tx *database.Tx, filter purchasingapi.ListPurchaseOrdersParams) (purchasingapi.PurchaseOrderPage, error) {
 	siteIDs, err := tx.Actor.ResolveSiteFilter(filter.SiteID)
 	if err != nil {
-		return api.PurchaseOrderPage{}, err
+		return purchasingapi.PurchaseOrderPage{}, err
 	}
 	listIDs := listNewestOrderIDs
 	if _, isOpenFilter := openStatusesByFilter[optional.Get(filter.Status)]; isOpenFilter {
@@ -35,9 +35,9 @@ func listOrders(ctx context.Context, tx *database.Tx, filter api.ListPurchaseOrd
 	}
 	ids, nextCursor, err := listIDs(ctx, tx, siteIDs, filter)
 	if err != nil {
-		return api.PurchaseOrderPage{}, err
+		return purchasingapi.PurchaseOrderPage{}, err
 	}
-	page := api.PurchaseOrderPage{NextCursor: nextCursor}
+	page := purchasingapi.PurchaseOrderPage{NextCursor: nextCursor}
 	if page.Data, err = loadOrders(ctx, tx, ids); err != nil || optional.Get(filter.Cursor) != "" {
 		return page, err
 	}
@@ -45,7 +45,7 @@ func listOrders(ctx context.Context, tx *database.Tx, filter api.ListPurchaseOrd
 	return page, err
 }
 
-func listNewestOrderIDs(ctx context.Context, tx *database.Tx, siteIDs []uuid.UUID, filter api.ListPurchaseOrdersParams) ([]uuid.UUID, *string, error) {
+func listNewestOrderIDs(ctx context.Context, tx *database.Tx, siteIDs []uuid.UUID, filter purchasingapi.ListPurchaseOrdersParams) ([]uuid.UUID, *string, error) {
 	page, err := paging.ParsePage[struct{}](filter.Limit, filter.Cursor)
 	if err != nil {
 		return nil, nil, err
@@ -68,7 +68,7 @@ func listNewestOrderIDs(ctx context.Context, tx *database.Tx, siteIDs []uuid.UUI
 
 func buildIDKey(id uuid.UUID) paging.Key[struct{}] { return paging.Key[struct{}]{ID: id} }
 
-func listOpenOrderIDs(ctx context.Context, tx *database.Tx, siteIDs []uuid.UUID, filter api.ListPurchaseOrdersParams) ([]uuid.UUID, *string, error) {
+func listOpenOrderIDs(ctx context.Context, tx *database.Tx, siteIDs []uuid.UUID, filter purchasingapi.ListPurchaseOrdersParams) ([]uuid.UUID, *string, error) {
 	page, err := paging.ParsePage[calendar.Date](filter.Limit, filter.Cursor)
 	if err != nil {
 		return nil, nil, err
@@ -77,8 +77,8 @@ func listOpenOrderIDs(ctx context.Context, tx *database.Tx, siteIDs []uuid.UUID,
 		CompanyID:    tx.Actor.CompanyID,
 		SiteIds:      siteIDs,
 		Statuses:     openStatusesByFilter[*filter.Status],
-		OnlyLate:     *filter.Status == api.PurchaseOrderStatusFilterLate,
-		OnlyDueToday: *filter.Status == api.PurchaseOrderStatusFilterDueToday,
+		OnlyLate:     *filter.Status == purchasingapi.PurchaseOrderStatusFilterLate,
+		OnlyDueToday: *filter.Status == purchasingapi.PurchaseOrderStatusFilterDueToday,
 		Now:          tx.Now,
 		SupplierID:   filter.SupplierID,
 		ItemID:       filter.ItemID,
@@ -100,11 +100,11 @@ func listOpenOrderIDs(ctx context.Context, tx *database.Tx, siteIDs []uuid.UUID,
 	return ids, nextCursor, err
 }
 
-func summarizeOpenOrders(ctx context.Context, tx *database.Tx, siteIDs []uuid.UUID, supplierID *uuid.UUID) (*api.PurchaseOrderSummary, error) {
+func summarizeOpenOrders(ctx context.Context, tx *database.Tx, siteIDs []uuid.UUID, supplierID *uuid.UUID) (*purchasingapi.PurchaseOrderSummary, error) {
 	row, err := db.New(tx).SummarizeOpenOrders(ctx, db.SummarizeOpenOrdersParams{
 		CompanyID: tx.Actor.CompanyID, SiteIds: siteIDs, SupplierID: supplierID, Now: tx.Now, CurrencyDigits: tx.Actor.Currency.Digits,
 	})
-	return &api.PurchaseOrderSummary{
+	return &purchasingapi.PurchaseOrderSummary{
 		OpenValue:       tx.Actor.RevealCost(row.OpenValue),
 		OpenCount:       int(row.OpenCount),
 		DraftCount:      int(row.DraftCount),

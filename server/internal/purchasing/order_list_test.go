@@ -8,18 +8,18 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"taktline/server/internal/apptest"
-	api "taktline/server/internal/purchasing/purchasingapi"
+	"taktline/server/internal/purchasing/purchasingapi"
 )
 
-func (f fixture) listOrders(query string) api.PurchaseOrderPage {
-	return apptest.Decode[api.PurchaseOrderPage](f.Get("/purchase-orders?" + query))
+func (f fixture) listOrders(query string) purchasingapi.PurchaseOrderPage {
+	return apptest.Decode[purchasingapi.PurchaseOrderPage](f.Get("/purchase-orders?" + query))
 }
 
-func (f fixture) sendOrderDueIn(dayCount int) api.PurchaseOrder {
+func (f fixture) sendOrderDueIn(dayCount int) purchasingapi.PurchaseOrder {
 	return f.sendOrder("10", apptest.JSON{"expected_date": f.GetDate(dayCount)})
 }
 
-func listNumbers(orders ...api.PurchaseOrder) []string {
+func listNumbers(orders ...purchasingapi.PurchaseOrder) []string {
 	numbers := make([]string, len(orders))
 	for index, order := range orders {
 		numbers[index] = order.Number
@@ -70,7 +70,7 @@ func TestListPurchaseOrders_Summary_CountsWhatIsStillExpected(t *testing.T) {
 
 	assert.Equal(t, "64", actual.OpenValue.String())
 	actual.OpenValue = nil
-	assert.Equal(t, api.PurchaseOrderSummary{OpenCount: 3, DraftCount: 1, ReceivableCount: 2, PartialCount: 1, DueTodayCount: 1, LateCount: 1}, actual)
+	assert.Equal(t, purchasingapi.PurchaseOrderSummary{OpenCount: 3, DraftCount: 1, ReceivableCount: 2, PartialCount: 1, DueTodayCount: 1, LateCount: 1}, actual)
 }
 
 func TestListPurchaseOrders_Filters_ApplyToOpenAndFullLists(t *testing.T) {

@@ -13,16 +13,16 @@ import (
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/optional"
 	"taktline/server/internal/purchasing/internal/db"
-	api "taktline/server/internal/purchasing/purchasingapi"
+	"taktline/server/internal/purchasing/purchasingapi"
 )
 
 // The stored statuses of an order.
 const (
-	statusDraft     = string(api.PurchaseOrderStatusDraft)
-	statusSent      = string(api.PurchaseOrderStatusSent)
-	statusPartial   = string(api.PurchaseOrderStatusPartial)
-	statusReceived  = string(api.PurchaseOrderStatusReceived)
-	statusCancelled = string(api.PurchaseOrderStatusCancelled)
+	statusDraft     = string(purchasingapi.PurchaseOrderStatusDraft)
+	statusSent      = string(purchasingapi.PurchaseOrderStatusSent)
+	statusPartial   = string(purchasingapi.PurchaseOrderStatusPartial)
+	statusReceived  = string(purchasingapi.PurchaseOrderStatusReceived)
+	statusCancelled = string(purchasingapi.PurchaseOrderStatusCancelled)
 )
 
 // isAwaitingGoods reports whether the supplier has the order and still owes part of it.
@@ -31,13 +31,13 @@ func isAwaitingGoods(status string) bool { return status == statusSent || status
 // isPlaced reports whether the supplier has the order and it still stands.
 func isPlaced(status string) bool { return isAwaitingGoods(status) || status == statusReceived }
 
-func getOrder(ctx context.Context, tx *database.Tx, id uuid.UUID) (api.PurchaseOrder, error) {
+func getOrder(ctx context.Context, tx *database.Tx, id uuid.UUID) (purchasingapi.PurchaseOrder, error) {
 	orders, err := loadOrders(ctx, tx, []uuid.UUID{id})
 	if err := database.RequireRow(orders, err, commonapi.RecordTypePurchaseOrder, id); err != nil {
-		return api.PurchaseOrder{}, err
+		return purchasingapi.PurchaseOrder{}, err
 	}
-	order, receipts := orders[0], []api.Receipt{}
-	if slices.ContainsFunc(order.Lines, func(line api.PurchaseOrderLine) bool { return line.HasReceipts }) {
+	order, receipts := orders[0], []purchasingapi.Receipt{}
+	if slices.ContainsFunc(order.Lines, func(line purchasingapi.PurchaseOrderLine) bool { return line.HasReceipts }) {
 		receipts, err = loadOrderReceipts(ctx, tx, id)
 	}
 	order.Receipts = &receipts
@@ -45,7 +45,7 @@ func getOrder(ctx context.Context, tx *database.Tx, id uuid.UUID) (api.PurchaseO
 }
 
 // loadOrders returns the orders that the actor may read, in the order of ids and without their receipts.
-func loadOrders(ctx context.Context, tx *database.Tx, ids []uuid.UUID) ([]api.PurchaseOrder, error) {
+func loadOrders(ctx context.Context, tx *database.Tx, ids []uuid.UUID) ([]purchasingapi.PurchaseOrder, error) {
 	queries := db.New(tx)
 	rows, err := queries.ListOrdersByID(ctx, db.ListOrdersByIDParams{Ids: ids, CompanyID: tx.Actor.CompanyID, SiteIds: tx.Actor.GetSiteIDs()})
 	if err != nil {
@@ -55,12 +55,12 @@ func loadOrders(ctx context.Context, tx *database.Tx, ids []uuid.UUID) ([]api.Pu
 	if err != nil {
 		return nil, err
 	}
-	linesByOrderID := make(map[uuid.UUID][]api.PurchaseOrderLine, len(rows))
+	linesByOrderID := make(map[uuid.UUID][]purchasingapi.PurchaseOrderLine, len(rows))
 	for _, row := range lineRows {
 		orderID := row.PurchaseOrderLine.PurchaseOrderID
 		linesByOrderID[orderID] = append(linesByOrderID[orderID], convertOrderLine(tx.Actor, row))
 	}
-	orders := make([]api.PurchaseOrder, 0, len(rows))
+	orders := make([]purchasingapi.PurchaseOrder, 0, len(rows))
 	for _, row := range rows {
 		site, err := tx.Actor.GetSite(row.PurchaseOrder.SiteID)
 		if err != nil {
@@ -74,20 +74,20 @@ func loadOrders(ctx context.Context, tx *database.Tx, ids []uuid.UUID) ([]api.Pu
 	return orders, nil
 }
 
-func convertOrder(actor *access.Actor, row db.ListOrdersByIDRow, lines []api.PurchaseOrderLine, today calendar.Date) api.PurchaseOrder {
+func convertOrder(actor *access.Actor, row db.ListOrdersByIDRow, lines []purchasingapi.PurchaseOrderLine, today calendar.Date) purchasingapi.PurchaseOrder {
 	order := row.PurchaseOrder
 	nextExpectedDate, lateDays := optional.GetOr(findNextExpectedDate(lines), order.ExpectedDate), 0
 	if isAwaitingGoods(order.Status) {
 		lateDays = max(today.DaysSince(nextExpectedDate), 0)
 	}
-	return api.PurchaseOrder{
+	return purchasingapi.PurchaseOrder{
 		ID:               order.ID,
 		Number:           order.Number,
 		SiteID:           order.SiteID,
 		SupplierID:       order.SupplierID,
 		SupplierName:     row.SupplierName,
 		SupplierEmail:    optional.OmitZero(row.SupplierEmail),
-		Status:           api.PurchaseOrderStatus(order.Status),
+		Status:           purchasingapi.PurchaseOrderStatus(order.Status),
 		ExpectedDate:     order.ExpectedDate,
 		NextExpectedDate: nextExpectedDate,
 		LateDays:         lateDays,
@@ -102,7 +102,7 @@ func convertOrder(actor *access.Actor, row db.ListOrdersByIDRow, lines []api.Pur
 }
 
 // findNextExpectedDate returns the earliest date of the open lines, or nil if none is open.
-func findNextExpectedDate(lines []api.PurchaseOrderLine) *calendar.Date {
+func findNextExpectedDate(lines []purchasingapi.PurchaseOrderLine) *calendar.Date {
 	var earliest *calendar.Date
 	for _, line := range lines {
 		if line.QtyOpen.IsPositive() && (earliest == nil || line.ExpectedDate.Before(*earliest)) {
@@ -112,9 +112,9 @@ func findNextExpectedDate(lines []api.PurchaseOrderLine) *calendar.Date {
 	return earliest
 }
 
-func convertOrderLine(actor *access.Actor, row db.ListOrderLinesRow) api.PurchaseOrderLine {
+func convertOrderLine(actor *access.Actor, row db.ListOrderLinesRow) purchasingapi.PurchaseOrderLine {
 	line := row.PurchaseOrderLine
-	return api.PurchaseOrderLine{
+	return purchasingapi.PurchaseOrderLine{
 		ID:                    line.ID,
 		ItemID:                line.ItemID,
 		Sku:                   row.Sku,
@@ -136,16 +136,16 @@ func convertOrderLine(actor *access.Actor, row db.ListOrderLinesRow) api.Purchas
 	}
 }
 
-func listOrderActions(actor *access.Actor, status string) []api.PurchaseOrderAction {
+func listOrderActions(actor *access.Actor, status string) []purchasingapi.PurchaseOrderAction {
 	canWrite := actor.Can(commonapi.PermissionPoWrite)
 	return access.ListActions(
-		access.AllowIf(api.PurchaseOrderActionEdit, canWrite && status == statusDraft),
-		access.AllowIf(api.PurchaseOrderActionAmend, canWrite && isPlaced(status)),
-		access.AllowIf(api.PurchaseOrderActionSend, canWrite && status == statusDraft),
-		access.AllowIf(api.PurchaseOrderActionResend, canWrite && isAwaitingGoods(status)),
-		access.AllowIf(api.PurchaseOrderActionReceive, actor.Can(commonapi.PermissionReceiptWrite) && isAwaitingGoods(status)),
-		access.AllowIf(api.PurchaseOrderActionCloseShort, canWrite && isAwaitingGoods(status)),
-		access.AllowIf(api.PurchaseOrderActionCancel, canWrite && isAwaitingGoods(status)),
-		access.AllowIf(api.PurchaseOrderActionDelete, canWrite && status == statusDraft),
+		access.AllowIf(purchasingapi.PurchaseOrderActionEdit, canWrite && status == statusDraft),
+		access.AllowIf(purchasingapi.PurchaseOrderActionAmend, canWrite && isPlaced(status)),
+		access.AllowIf(purchasingapi.PurchaseOrderActionSend, canWrite && status == statusDraft),
+		access.AllowIf(purchasingapi.PurchaseOrderActionResend, canWrite && isAwaitingGoods(status)),
+		access.AllowIf(purchasingapi.PurchaseOrderActionReceive, actor.Can(commonapi.PermissionReceiptWrite) && isAwaitingGoods(status)),
+		access.AllowIf(purchasingapi.PurchaseOrderActionCloseShort, canWrite && isAwaitingGoods(status)),
+		access.AllowIf(purchasingapi.PurchaseOrderActionCancel, canWrite && isAwaitingGoods(status)),
+		access.AllowIf(purchasingapi.PurchaseOrderActionDelete, canWrite && status == statusDraft),
 	)
 }

@@ -12,7 +12,7 @@ import (
 	"taktline/server/internal/apptest"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/purchasing"
-	api "taktline/server/internal/purchasing/purchasingapi"
+	"taktline/server/internal/purchasing/purchasingapi"
 )
 
 func TestCreatePurchaseOrder_RoundsEachLineOnce(t *testing.T) {
@@ -50,7 +50,7 @@ func TestListSupplierPrices_ReturnsTheLastPrice(t *testing.T) {
 	f := newFixture(t)
 	f.sendOrder("1")
 
-	actual := apptest.Decode[api.SupplierPricePage](f.Get("/supplier-prices?supplier_id=" + f.supplierID.String())).Data
+	actual := apptest.Decode[purchasingapi.SupplierPricePage](f.Get("/supplier-prices?supplier_id=" + f.supplierID.String())).Data
 
 	require.Len(t, actual, 1)
 	assert.Equal(t, "4", actual[0].Price.String())
@@ -93,7 +93,7 @@ func TestCreateDraftOrders_PricesEachSupplierSeparately(t *testing.T) {
 func TestGetPurchaseOrder_WithoutCostRead_HasNoPrices(t *testing.T) {
 	f := newFixture(t)
 
-	actual := apptest.Decode[api.PurchaseOrder](f.CreateUser("Storekeeper").Get(formatOrderPath(f.sendOrder("1"))))
+	actual := apptest.Decode[purchasingapi.PurchaseOrder](f.CreateUser("Storekeeper").Get(formatOrderPath(f.sendOrder("1"))))
 
 	assert.Nil(t, actual.Total)
 	assert.Nil(t, actual.Lines[0].Price)
@@ -154,7 +154,7 @@ func TestUpdatePurchaseOrder_RemovingAReceivedLine_IsRefused(t *testing.T) {
 func TestUpdatePurchaseOrder_RemovingAnUnreceivedLine_LowersTheTotal(t *testing.T) {
 	f := newFixture(t)
 
-	actual := apptest.Decode[api.PurchaseOrder](f.amendFirstLine(f.sendTwoLineOrder(), nil))
+	actual := apptest.Decode[purchasingapi.PurchaseOrder](f.amendFirstLine(f.sendTwoLineOrder(), nil))
 
 	assert.Len(t, actual.Lines, 1)
 	assert.Equal(t, "40", actual.Total.String())
@@ -178,7 +178,7 @@ func TestUpdatePurchaseOrder_LineWithoutAPrice_KeepsItsPrice(t *testing.T) {
 
 	response := f.Put(formatOrderPath(order), f.BuildPurchaseOrder(f.supplierID, lines).With(apptest.JSON{"version": order.Version}))
 
-	assert.Equal(t, "4", apptest.Decode[api.PurchaseOrder](response).Lines[0].Price.String())
+	assert.Equal(t, "4", apptest.Decode[purchasingapi.PurchaseOrder](response).Lines[0].Price.String())
 }
 
 func TestUpdatePurchaseOrder_SupplierOfASentOrder_IsRefused(t *testing.T) {

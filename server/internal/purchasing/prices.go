@@ -9,7 +9,7 @@ import (
 	"taktline/server/internal/catalog"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/purchasing/internal/db"
-	api "taktline/server/internal/purchasing/purchasingapi"
+	"taktline/server/internal/purchasing/purchasingapi"
 )
 
 type priceKey struct{ supplierID, itemID uuid.UUID }
@@ -39,11 +39,11 @@ func loadLastPrices(ctx context.Context, tx *database.Tx, supplierIDs ...uuid.UU
 	return prices, err
 }
 
-func listSupplierPrices(ctx context.Context, tx *database.Tx, supplierID uuid.UUID) (api.SupplierPricePage, error) {
+func listSupplierPrices(ctx context.Context, tx *database.Tx, supplierID uuid.UUID) (purchasingapi.SupplierPricePage, error) {
 	rows, err := listLastPriceRows(ctx, tx, supplierID)
-	prices := make([]api.SupplierPrice, len(rows))
+	prices := make([]purchasingapi.SupplierPrice, len(rows))
 	for index, row := range rows {
-		prices[index] = api.SupplierPrice{ItemID: row.ItemID, Price: tx.Actor.RevealCost(row.Price)}
+		prices[index] = purchasingapi.SupplierPrice{ItemID: row.ItemID, Price: tx.Actor.RevealCost(row.Price)}
 	}
-	return api.SupplierPricePage{Data: prices}, err
+	return purchasingapi.SupplierPricePage{Data: prices}, err
 }

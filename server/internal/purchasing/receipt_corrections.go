@@ -13,58 +13,58 @@ import (
 	"taktline/server/internal/platform/event"
 	"taktline/server/internal/platform/optional"
 	"taktline/server/internal/purchasing/internal/db"
-	api "taktline/server/internal/purchasing/purchasingapi"
+	"taktline/server/internal/purchasing/purchasingapi"
 	"taktline/server/internal/quality"
 )
 
-func reverseReceipt(ctx context.Context, tx *database.Tx, id uuid.UUID, input commonapi.StockReversalInput) (api.Receipt, error) {
+func reverseReceipt(ctx context.Context, tx *database.Tx, id uuid.UUID, input commonapi.StockReversalInput) (purchasingapi.Receipt, error) {
 	queries := db.New(tx)
 	order, err := queries.LockReceiptOrder(ctx, db.LockReceiptOrderParams{ReceiptID: id, CompanyID: tx.Actor.CompanyID, SiteIds: tx.Actor.GetSiteIDs()})
 	if err != nil {
-		return api.Receipt{}, database.MapNoRows(err, commonapi.RecordTypeReceipt, id)
+		return purchasingapi.Receipt{}, database.MapNoRows(err, commonapi.RecordTypeReceipt, id)
 	}
 	receipt, err := getReceipt(ctx, tx, id)
 	if err != nil {
-		return api.Receipt{}, err
+		return purchasingapi.Receipt{}, err
 	}
 	if receipt.ReversedAt != nil {
-		return api.Receipt{}, apperror.Conflict("already_reversed", "%s is already reversed", receipt.Number).WithValue("number", receipt.Number)
+		return purchasingapi.Receipt{}, apperror.Conflict("already_reversed", "%s is already reversed", receipt.Number).WithValue("number", receipt.Number)
 	}
 	var lineIDs, orderLineIDs []uuid.UUID
 	for _, line := range receipt.Lines {
 		lineIDs, orderLineIDs = append(lineIDs, line.ID), append(orderLineIDs, line.PurchaseOrderLineID)
 	}
 	if err := quality.CancelInspections(ctx, tx, lineIDs); err != nil {
-		return api.Receipt{}, err
+		return purchasingapi.Receipt{}, err
 	}
 	if err := inventory.ReverseMoves(ctx, tx, id, uuid.Nil, inventory.Correction{KeepCountedQty: input.KeepCountedQty}); err != nil {
-		return api.Receipt{}, err
+		return purchasingapi.Receipt{}, err
 	}
 	err = queries.MarkReceiptReversed(ctx, db.MarkReceiptReversedParams{ID: id, CompanyID: order.CompanyID, Reason: strings.TrimSpace(input.Reason)})
 	if err != nil {
-		return api.Receipt{}, err
+		return purchasingapi.Receipt{}, err
 	}
 	if err := refreshReceivedQty(ctx, tx, order, orderLineIDs); err != nil {
-		return api.Receipt{}, err
+		return purchasingapi.Receipt{}, err
 	}
 	tx.Publish(commonapi.RecordTypeReceipt, "reversed", id, order.SiteID)
 	return getReceipt(ctx, tx, id)
 }
 
-func createSupplierReturn(ctx context.Context, tx *database.Tx, input api.SupplierReturnInput) (api.SupplierReturn, error) {
+func createSupplierReturn(ctx context.Context, tx *database.Tx, input purchasingapi.SupplierReturnInput) (purchasingapi.SupplierReturn, error) {
 	queries := db.New(tx)
 	// The orders are locked before the stock, as a receipt does.
 	orders, err := queries.LockOrdersOfNonConformance(ctx, db.LockOrdersOfNonConformanceParams{
 		NonConformanceID: input.NonConformanceID, CompanyID: tx.Actor.CompanyID,
 	})
 	if err != nil {
-		return api.SupplierReturn{}, err
+		return purchasingapi.SupplierReturn{}, err
 	}
 	returnedLines, err := quality.ReturnToSupplier(ctx, tx, input.NonConformanceID, optional.TrimText(input.Note))
 	if err != nil {
-		return api.SupplierReturn{}, err
+		return purchasingapi.SupplierReturn{}, err
 	}
-	result := api.SupplierReturn{NonConformanceID: input.NonConformanceID, PurchaseOrderIds: []uuid.UUID{}}
+	result := purchasingapi.SupplierReturn{NonConformanceID: input.NonConformanceID, PurchaseOrderIds: []uuid.UUID{}}
 	returned := db.AddReturnedQtyParams{CompanyID: tx.Actor.CompanyID}
 	for _, line := range returnedLines {
 		returned.Ids, returned.Qtys = append(returned.Ids, line.ReceiptLineID), append(returned.Qtys, line.Qty)
@@ -72,7 +72,7 @@ func createSupplierReturn(ctx context.Context, tx *database.Tx, input api.Suppli
 	}
 	receiptLines, err := queries.AddReturnedQty(ctx, returned)
 	if err != nil {
-		return api.SupplierReturn{}, err
+		return purchasingapi.SupplierReturn{}, err
 	}
 	for _, order := range orders {
 		var orderLineIDs []uuid.UUID
@@ -86,7 +86,7 @@ func createSupplierReturn(ctx context.Context, tx *database.Tx, input api.Suppli
 			continue
 		}
 		if err := refreshReceivedQty(ctx, tx, order, orderLineIDs); err != nil {
-			return api.SupplierReturn{}, err
+			return purchasingapi.SupplierReturn{}, err
 		}
 		result.PurchaseOrderIds = append(result.PurchaseOrderIds, order.ID)
 	}

@@ -8,12 +8,12 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"taktline/server/internal/apptest"
-	api "taktline/server/internal/purchasing/purchasingapi"
+	"taktline/server/internal/purchasing/purchasingapi"
 	"taktline/server/internal/quality/qualityapi"
 )
 
 // receiveAndReturn receives 30, rejects 8 at inspection and returns those.
-func (f fixture) receiveAndReturn(t *testing.T, order api.PurchaseOrder) api.Receipt {
+func (f fixture) receiveAndReturn(t *testing.T, order purchasingapi.PurchaseOrder) purchasingapi.Receipt {
 	t.Helper()
 	receipt := f.ReceiveLine(order, 0, "30", apptest.JSON{"request_inspection": true})
 	result := apptest.JSON{"results": []apptest.JSON{{"name": "Thread", "pass": false}}, "rejected_qty": "8"}
@@ -71,7 +71,7 @@ func TestReverseReceipt_PendingInspection_CancelsIt(t *testing.T) {
 	f := newFixture(t)
 	receipt := f.ReceiveLine(f.sendOrder("5"), 0, "5", apptest.JSON{"request_inspection": true})
 
-	actual := apptest.Decode[api.Receipt](f.reverseReceipt(receipt))
+	actual := apptest.Decode[purchasingapi.Receipt](f.reverseReceipt(receipt))
 
 	assert.Equal(t, new(qualityapi.InspectionStatusCancelled), actual.Lines[0].InspectionStatus)
 }

@@ -19,7 +19,7 @@ import (
 	"taktline/server/internal/platform/numbering"
 	"taktline/server/internal/platform/optional"
 	"taktline/server/internal/purchasing/internal/db"
-	api "taktline/server/internal/purchasing/purchasingapi"
+	"taktline/server/internal/purchasing/purchasingapi"
 	"taktline/server/internal/quality"
 )
 
@@ -27,22 +27,22 @@ import (
 var overReceiptLimitPct = decimal.NewFromInt(110)
 
 // CreateReceipt receives goods against a sent order, at the order's prices.
-func CreateReceipt(ctx context.Context, tx *database.Tx, input api.ReceiptInput) (api.Receipt, error) {
+func CreateReceipt(ctx context.Context, tx *database.Tx, input purchasingapi.ReceiptInput) (purchasingapi.Receipt, error) {
 	order, err := lockOrder(ctx, tx, input.PurchaseOrderID, "receive", statusSent, statusPartial, statusReceived)
 	if err != nil {
-		return api.Receipt{}, err
+		return purchasingapi.Receipt{}, err
 	}
 	site, err := tx.Actor.GetSite(order.SiteID)
 	if err != nil {
-		return api.Receipt{}, err
+		return purchasingapi.Receipt{}, err
 	}
 	orderLines, err := matchOrderLines(ctx, tx, order, input.Lines)
 	if err != nil {
-		return api.Receipt{}, err
+		return purchasingapi.Receipt{}, err
 	}
 	if !optional.Get(input.ConfirmOverReceipt) {
 		if err := checkOverReceipt(input.Lines, orderLines); err != nil {
-			return api.Receipt{}, err
+			return purchasingapi.Receipt{}, err
 		}
 	}
 	posting := inventory.Posting{
@@ -53,24 +53,24 @@ func CreateReceipt(ctx context.Context, tx *database.Tx, input api.ReceiptInput)
 		At:      inventory.ResolveOccurredAt(tx, input.OccurredAt),
 	}
 	if posting.RefLabel, err = numbering.TakeNumber(ctx, tx, numbering.Receipt, site.GetDate(posting.At)); err != nil {
-		return api.Receipt{}, err
+		return purchasingapi.Receipt{}, err
 	}
 	stockLines, inspections := buildStockLines(site, posting, input.Lines, orderLines)
 	if _, err := inventory.PostStockIn(ctx, tx, posting, stockLines); err != nil {
-		return api.Receipt{}, err
+		return purchasingapi.Receipt{}, err
 	}
 	if err := insertReceipt(ctx, tx, site, order, posting, stockLines, orderLines); err != nil {
-		return api.Receipt{}, err
+		return purchasingapi.Receipt{}, err
 	}
 	if err := quality.RequestInspections(ctx, tx, inspections); err != nil {
-		return api.Receipt{}, err
+		return purchasingapi.Receipt{}, err
 	}
 	tx.Publish(commonapi.RecordTypeReceipt, event.Created, posting.RefID, site.ID)
 	return getReceipt(ctx, tx, posting.RefID)
 }
 
 // matchOrderLines returns the order line of each input. Several inputs may share one, to receive several lots.
-func matchOrderLines(ctx context.Context, tx *database.Tx, order db.PurchaseOrder, inputs []api.ReceiptLineInput) ([]db.ListReceivableLinesRow, error) {
+func matchOrderLines(ctx context.Context, tx *database.Tx, order db.PurchaseOrder, inputs []purchasingapi.ReceiptLineInput) ([]db.ListReceivableLinesRow, error) {
 	rows, err := db.New(tx).ListReceivableLines(ctx, db.ListReceivableLinesParams{OrderID: order.ID, CompanyID: order.CompanyID})
 	if err != nil {
 		return nil, err
@@ -98,7 +98,7 @@ func matchOrderLines(ctx context.Context, tx *database.Tx, order db.PurchaseOrde
 	return orderLines, nil
 }
 
-func checkOverReceipt(inputs []api.ReceiptLineInput, orderLines []db.ListReceivableLinesRow) error {
+func checkOverReceipt(inputs []purchasingapi.ReceiptLineInput, orderLines []db.ListReceivableLinesRow) error {
 	addedQtys := make(map[uuid.UUID]decimal.Decimal, len(inputs))
 	for _, input := range inputs {
 		addedQtys[input.PurchaseOrderLineID] = addedQtys[input.PurchaseOrderLineID].Add(input.Qty)
@@ -118,7 +118,7 @@ func checkOverReceipt(inputs []api.ReceiptLineInput, orderLines []db.ListReceiva
 
 // buildStockLines returns one stock line per input; the ledger skips those of service items.
 func buildStockLines(
-	site access.Site, posting inventory.Posting, inputs []api.ReceiptLineInput, orderLines []db.ListReceivableLinesRow,
+	site access.Site, posting inventory.Posting, inputs []purchasingapi.ReceiptLineInput, orderLines []db.ListReceivableLinesRow,
 ) ([]inventory.InLine, []quality.InspectionRequest) {
 	stockLines := make([]inventory.InLine, len(inputs))
 	var inspections []quality.InspectionRequest

@@ -11,18 +11,18 @@ import (
 	"taktline/server/internal/platform/optional"
 	"taktline/server/internal/platform/paging"
 	"taktline/server/internal/purchasing/internal/db"
-	api "taktline/server/internal/purchasing/purchasingapi"
+	"taktline/server/internal/purchasing/purchasingapi"
 	"taktline/server/internal/quality/qualityapi"
 )
 
-func listReceipts(ctx context.Context, tx *database.Tx, filter api.ListReceiptsParams) (api.ReceiptPage, error) {
+func listReceipts(ctx context.Context, tx *database.Tx, filter purchasingapi.ListReceiptsParams) (purchasingapi.ReceiptPage, error) {
 	page, err := paging.ParsePage[struct{}](filter.Limit, filter.Cursor)
 	if err != nil {
-		return api.ReceiptPage{}, err
+		return purchasingapi.ReceiptPage{}, err
 	}
 	siteIDs, err := tx.Actor.ResolveSiteFilter(filter.SiteID)
 	if err != nil {
-		return api.ReceiptPage{}, err
+		return purchasingapi.ReceiptPage{}, err
 	}
 	ids, err := db.New(tx).ListReceiptIDs(ctx, db.ListReceiptIDsParams{
 		CompanyID: tx.Actor.CompanyID,
@@ -33,25 +33,25 @@ func listReceipts(ctx context.Context, tx *database.Tx, filter api.ListReceiptsP
 		RowLimit:  page.RowLimit,
 	})
 	if err != nil {
-		return api.ReceiptPage{}, err
+		return purchasingapi.ReceiptPage{}, err
 	}
 	ids, nextCursor, err := paging.CutPage(page, ids, buildIDKey)
 	if err != nil {
-		return api.ReceiptPage{}, err
+		return purchasingapi.ReceiptPage{}, err
 	}
 	receipts, err := loadReceipts(ctx, tx, ids)
-	return api.ReceiptPage{Data: receipts, NextCursor: nextCursor}, err
+	return purchasingapi.ReceiptPage{Data: receipts, NextCursor: nextCursor}, err
 }
 
-func getReceipt(ctx context.Context, tx *database.Tx, id uuid.UUID) (api.Receipt, error) {
+func getReceipt(ctx context.Context, tx *database.Tx, id uuid.UUID) (purchasingapi.Receipt, error) {
 	receipts, err := loadReceipts(ctx, tx, []uuid.UUID{id})
 	if err := database.RequireRow(receipts, err, commonapi.RecordTypeReceipt, id); err != nil {
-		return api.Receipt{}, err
+		return purchasingapi.Receipt{}, err
 	}
 	return receipts[0], nil
 }
 
-func loadOrderReceipts(ctx context.Context, tx *database.Tx, orderID uuid.UUID) ([]api.Receipt, error) {
+func loadOrderReceipts(ctx context.Context, tx *database.Tx, orderID uuid.UUID) ([]purchasingapi.Receipt, error) {
 	ids, err := db.New(tx).ListOrderReceiptIDs(ctx, db.ListOrderReceiptIDsParams{OrderID: orderID, CompanyID: tx.Actor.CompanyID})
 	if err != nil {
 		return nil, err
@@ -60,7 +60,7 @@ func loadOrderReceipts(ctx context.Context, tx *database.Tx, orderID uuid.UUID) 
 }
 
 // loadReceipts returns the receipts that the actor may read, newest first.
-func loadReceipts(ctx context.Context, tx *database.Tx, ids []uuid.UUID) ([]api.Receipt, error) {
+func loadReceipts(ctx context.Context, tx *database.Tx, ids []uuid.UUID) ([]purchasingapi.Receipt, error) {
 	queries := db.New(tx)
 	rows, err := queries.ListReceipts(ctx, db.ListReceiptsParams{Ids: ids, CompanyID: tx.Actor.CompanyID, SiteIds: tx.Actor.GetSiteIDs()})
 	if err != nil {
@@ -70,16 +70,16 @@ func loadReceipts(ctx context.Context, tx *database.Tx, ids []uuid.UUID) ([]api.
 	if err != nil {
 		return nil, err
 	}
-	linesByReceiptID := make(map[uuid.UUID][]api.ReceiptLine, len(rows))
+	linesByReceiptID := make(map[uuid.UUID][]purchasingapi.ReceiptLine, len(rows))
 	for _, row := range lineRows {
 		receiptID := row.ReceiptLine.ReceiptID
 		linesByReceiptID[receiptID] = append(linesByReceiptID[receiptID], convertReceiptLine(row))
 	}
 	canReverse := tx.Actor.Can(commonapi.PermissionStockReverse)
-	receipts := make([]api.Receipt, len(rows))
+	receipts := make([]purchasingapi.Receipt, len(rows))
 	for index, row := range rows {
 		receipt := row.Receipt
-		receipts[index] = api.Receipt{
+		receipts[index] = purchasingapi.Receipt{
 			ID:                  receipt.ID,
 			Number:              receipt.Number,
 			SiteID:              receipt.SiteID,
@@ -92,15 +92,15 @@ func loadReceipts(ctx context.Context, tx *database.Tx, ids []uuid.UUID) ([]api.
 			ReversedAt:          receipt.ReversedAt,
 			ReversalReason:      optional.OmitZero(receipt.ReversalReason),
 			Lines:               linesByReceiptID[receipt.ID],
-			AllowedActions:      access.ListActions(access.AllowIf(api.ReceiptActionReverse, canReverse && receipt.ReversedAt == nil)),
+			AllowedActions:      access.ListActions(access.AllowIf(purchasingapi.ReceiptActionReverse, canReverse && receipt.ReversedAt == nil)),
 		}
 	}
 	return receipts, nil
 }
 
-func convertReceiptLine(row db.ListReceiptLinesRow) api.ReceiptLine {
+func convertReceiptLine(row db.ListReceiptLinesRow) purchasingapi.ReceiptLine {
 	line := row.ReceiptLine
-	return api.ReceiptLine{
+	return purchasingapi.ReceiptLine{
 		ID:                  line.ID,
 		PurchaseOrderLineID: line.PurchaseOrderLineID,
 		ItemID:              row.ItemID,

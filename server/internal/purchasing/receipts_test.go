@@ -11,7 +11,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"taktline/server/internal/apptest"
-	api "taktline/server/internal/purchasing/purchasingapi"
+	"taktline/server/internal/purchasing/purchasingapi"
 	"taktline/server/internal/quality/qualityapi"
 )
 
@@ -163,14 +163,14 @@ func TestCreateReceipt_OccurredAt_DatesTheReceipt(t *testing.T) {
 	expected := apptest.StartTime.Add(-time.Hour)
 	body := apptest.BuildReceipt(f.sendOrder("1"), 0, "1").With(apptest.JSON{"occurred_at": expected})
 
-	assert.WithinDuration(t, expected, apptest.Decode[api.Receipt](f.Post("/receipts", body)).At, 0)
+	assert.WithinDuration(t, expected, apptest.Decode[purchasingapi.Receipt](f.Post("/receipts", body)).At, 0)
 }
 
 func TestCreateReceipt_OccurredInTheSitesOldYear_TakesANumberOfThatYear(t *testing.T) {
 	f := newFixture(t, apptest.JSON{"timezone": "America/Chicago"})
 	body := apptest.BuildReceipt(f.sendOrder("1"), 0, "1").With(apptest.JSON{"occurred_at": "2027-01-01T03:00:00Z"})
 
-	assert.Equal(t, "GR-2026-0001", apptest.Decode[api.Receipt](f.Post("/receipts", body)).Number)
+	assert.Equal(t, "GR-2026-0001", apptest.Decode[purchasingapi.Receipt](f.Post("/receipts", body)).Number)
 }
 
 func TestListReceipts_ByOrder_ReturnsOnlyItsReceipts(t *testing.T) {
@@ -178,7 +178,7 @@ func TestListReceipts_ByOrder_ReturnsOnlyItsReceipts(t *testing.T) {
 	f.ReceiveLine(f.sendOrder("1"), 0, "1")
 	expected := f.ReceiveLine(f.sendOrder("2"), 0, "2")
 
-	actual := apptest.Decode[api.ReceiptPage](f.Get("/receipts?purchase_order_id=" + expected.PurchaseOrderID.String())).Data
+	actual := apptest.Decode[purchasingapi.ReceiptPage](f.Get("/receipts?purchase_order_id=" + expected.PurchaseOrderID.String())).Data
 
 	require.Len(t, actual, 1)
 	assert.Equal(t, expected.Number, actual[0].Number)

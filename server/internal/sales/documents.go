@@ -59,7 +59,7 @@ var orderStamps = map[salesapi.SalesOrderStatus]string{
 }
 
 func buildOrderDocument(ctx context.Context, tx *database.Tx, id uuid.UUID) (pdf.Document, error) {
-	order, err := GetSalesOrder(ctx, tx, id)
+	order, err := getOrder(ctx, tx, id)
 	if err != nil {
 		return pdf.Document{}, err
 	}

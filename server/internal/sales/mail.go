@@ -15,7 +15,7 @@ import (
 
 // sendAndMailQuote marks a quote as sent, and mails its PDF unless recipient is nil.
 func sendAndMailQuote(ctx context.Context, tx *database.Tx, host *module.Host, id uuid.UUID, recipient *string) (salesapi.Quote, error) {
-	quote, err := SendQuote(ctx, tx, id)
+	quote, err := sendQuote(ctx, tx, id)
 	if err != nil || recipient == nil {
 		return quote, err
 	}
@@ -23,7 +23,7 @@ func sendAndMailQuote(ctx context.Context, tx *database.Tx, host *module.Host, i
 }
 
 func mailOrder(ctx context.Context, tx *database.Tx, host *module.Host, id uuid.UUID, recipient string) (salesapi.SalesOrder, error) {
-	order, err := GetSalesOrder(ctx, tx, id)
+	order, err := getOrder(ctx, tx, id)
 	if err != nil {
 		return order, err
 	}

@@ -56,7 +56,7 @@ func updateOrder(ctx context.Context, tx *database.Tx, id uuid.UUID, input sales
 			return salesapi.SalesOrder{}, err
 		}
 	}
-	return GetSalesOrder(ctx, tx, id)
+	return getOrder(ctx, tx, id)
 }
 
 func checkHeaderChange(order lockedOrder, input salesapi.SalesOrderInput) error {
@@ -187,5 +187,5 @@ func closeLines(ctx context.Context, tx *database.Tx, order lockedOrder, lines [
 	if err := refreshOrderStatus(ctx, tx, order); err != nil {
 		return salesapi.SalesOrder{}, err
 	}
-	return GetSalesOrder(ctx, tx, order.ID)
+	return getOrder(ctx, tx, order.ID)
 }

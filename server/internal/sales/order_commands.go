@@ -17,8 +17,8 @@ import (
 	"taktline/server/internal/sales/salesapi"
 )
 
-// CreateSalesOrder creates a draft.
-func CreateSalesOrder(ctx context.Context, tx *database.Tx, input salesapi.SalesOrderInput) (salesapi.SalesOrder, error) {
+// createOrder creates a draft.
+func createOrder(ctx context.Context, tx *database.Tx, input salesapi.SalesOrderInput) (salesapi.SalesOrder, error) {
 	lines, total, err := resolveLines(ctx, tx, input.CustomerID, input.Lines, storedContent{})
 	if err != nil {
 		return salesapi.SalesOrder{}, err
@@ -35,7 +35,7 @@ func CreateSalesOrder(ctx context.Context, tx *database.Tx, input salesapi.Sales
 	if err != nil {
 		return salesapi.SalesOrder{}, err
 	}
-	return GetSalesOrder(ctx, tx, id)
+	return getOrder(ctx, tx, id)
 }
 
 // newOrder is a validated draft.
@@ -98,8 +98,8 @@ func buildOrderLineRows(tx *database.Tx, orderID uuid.UUID, orderDate calendar.D
 	return rows
 }
 
-// ConfirmSalesOrder confirms a draft, and fixes the dates that on-time delivery is measured against.
-func ConfirmSalesOrder(ctx context.Context, tx *database.Tx, id uuid.UUID) (salesapi.SalesOrder, error) {
+// confirmOrder confirms a draft, and fixes the dates that on-time delivery is measured against.
+func confirmOrder(ctx context.Context, tx *database.Tx, id uuid.UUID) (salesapi.SalesOrder, error) {
 	order, err := lockOrder(ctx, tx, id, "id")
 	if err != nil {
 		return salesapi.SalesOrder{}, err
@@ -113,7 +113,7 @@ func ConfirmSalesOrder(ctx context.Context, tx *database.Tx, id uuid.UUID) (sale
 	if err := refreshOrderStatus(ctx, tx, order); err != nil {
 		return salesapi.SalesOrder{}, err
 	}
-	return GetSalesOrder(ctx, tx, id)
+	return getOrder(ctx, tx, id)
 }
 
 func deleteOrder(ctx context.Context, tx *database.Tx, id uuid.UUID) error {

@@ -15,8 +15,8 @@ import (
 	"taktline/server/internal/sales/salesapi"
 )
 
-// GetSalesOrder returns an order with its lines and linked records.
-func GetSalesOrder(ctx context.Context, tx *database.Tx, id uuid.UUID) (salesapi.SalesOrder, error) {
+// getOrder returns an order with its lines and linked records.
+func getOrder(ctx context.Context, tx *database.Tx, id uuid.UUID) (salesapi.SalesOrder, error) {
 	orders, err := loadOrders(ctx, tx, []uuid.UUID{id})
 	if err := database.RequireRow(orders, err, commonapi.RecordTypeSalesOrder, id); err != nil {
 		return salesapi.SalesOrder{}, err

@@ -19,13 +19,13 @@ func (h handlers) ListOpenSalesOrders(ctx context.Context, request salesapi.List
 }
 
 func (h handlers) GetSalesOrder(ctx context.Context, request salesapi.GetSalesOrderRequestObject) (salesapi.GetSalesOrderResponseObject, error) {
-	order, err := GetSalesOrder(ctx, h.DB.Read(ctx), request.ID)
+	order, err := getOrder(ctx, h.DB.Read(ctx), request.ID)
 	return salesapi.GetSalesOrder200JSONResponse(order), err
 }
 
 func (h handlers) CreateSalesOrder(ctx context.Context, request salesapi.CreateSalesOrderRequestObject) (salesapi.CreateSalesOrderResponseObject, error) {
 	order, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (salesapi.SalesOrder, error) {
-		return CreateSalesOrder(ctx, tx, *request.Body)
+		return createOrder(ctx, tx, *request.Body)
 	})
 	return salesapi.CreateSalesOrder201JSONResponse(order), err
 }
@@ -44,14 +44,14 @@ func (h handlers) DeleteSalesOrder(ctx context.Context, request salesapi.DeleteS
 
 func (h handlers) ConfirmSalesOrder(ctx context.Context, request salesapi.ConfirmSalesOrderRequestObject) (salesapi.ConfirmSalesOrderResponseObject, error) {
 	order, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (salesapi.SalesOrder, error) {
-		return ConfirmSalesOrder(ctx, tx, request.ID)
+		return confirmOrder(ctx, tx, request.ID)
 	})
 	return salesapi.ConfirmSalesOrder200JSONResponse(order), err
 }
 
 func (h handlers) ReserveSalesOrder(ctx context.Context, request salesapi.ReserveSalesOrderRequestObject) (salesapi.ReserveSalesOrderResponseObject, error) {
 	order, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (salesapi.SalesOrder, error) {
-		return ReserveSalesOrder(ctx, tx, request.ID)
+		return reserveOrder(ctx, tx, request.ID)
 	})
 	return salesapi.ReserveSalesOrder200JSONResponse(order), err
 }

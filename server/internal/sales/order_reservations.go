@@ -14,8 +14,8 @@ import (
 	"taktline/server/internal/sales/salesapi"
 )
 
-// ReserveSalesOrder reserves each line's open quantity as far as stock allows. A shortage is not an error.
-func ReserveSalesOrder(ctx context.Context, tx *database.Tx, id uuid.UUID) (salesapi.SalesOrder, error) {
+// reserveOrder reserves each line's open quantity as far as stock allows. A shortage is not an error.
+func reserveOrder(ctx context.Context, tx *database.Tx, id uuid.UUID) (salesapi.SalesOrder, error) {
 	order, err := lockOpenOrder(ctx, tx, id, "reserve")
 	if err != nil {
 		return salesapi.SalesOrder{}, err
@@ -28,7 +28,7 @@ func ReserveSalesOrder(ctx context.Context, tx *database.Tx, id uuid.UUID) (sale
 		return salesapi.SalesOrder{}, err
 	}
 	tx.Publish(commonapi.RecordTypeSalesOrder, event.Updated, id, order.SiteID)
-	return GetSalesOrder(ctx, tx, id)
+	return getOrder(ctx, tx, id)
 }
 
 func unreserveOrder(ctx context.Context, tx *database.Tx, id uuid.UUID) (salesapi.SalesOrder, error) {
@@ -40,7 +40,7 @@ func unreserveOrder(ctx context.Context, tx *database.Tx, id uuid.UUID) (salesap
 		return salesapi.SalesOrder{}, err
 	}
 	tx.Publish(commonapi.RecordTypeSalesOrder, event.Updated, id, order.SiteID)
-	return GetSalesOrder(ctx, tx, id)
+	return getOrder(ctx, tx, id)
 }
 
 func releaseReservations(ctx context.Context, tx *database.Tx, siteID uuid.UUID, lines []db.ListStoredOrderLinesRow) error {

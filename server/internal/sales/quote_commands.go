@@ -18,8 +18,8 @@ import (
 
 const duplicateValidityDays = 30
 
-// CreateQuote creates a draft.
-func CreateQuote(ctx context.Context, tx *database.Tx, input salesapi.QuoteInput) (salesapi.Quote, error) {
+// createQuote creates a draft.
+func createQuote(ctx context.Context, tx *database.Tx, input salesapi.QuoteInput) (salesapi.Quote, error) {
 	site, err := tx.Actor.GetSite(input.SiteID)
 	if err != nil {
 		return salesapi.Quote{}, err
@@ -148,7 +148,7 @@ func duplicateQuote(ctx context.Context, tx *database.Tx, id uuid.UUID) (salesap
 			ItemID: line.ItemID, Qty: line.Qty, Price: line.Price, DiscountPct: &line.DiscountPct, TaxRatePct: &line.TaxRatePct,
 		})
 	}
-	return CreateQuote(ctx, tx, input)
+	return createQuote(ctx, tx, input)
 }
 
 func lockQuote(ctx context.Context, tx *database.Tx, id uuid.UUID) (salesapi.Quote, error) {

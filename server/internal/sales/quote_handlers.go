@@ -20,7 +20,7 @@ func (h handlers) GetQuote(ctx context.Context, request salesapi.GetQuoteRequest
 
 func (h handlers) CreateQuote(ctx context.Context, request salesapi.CreateQuoteRequestObject) (salesapi.CreateQuoteResponseObject, error) {
 	quote, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (salesapi.Quote, error) {
-		return CreateQuote(ctx, tx, *request.Body)
+		return createQuote(ctx, tx, *request.Body)
 	})
 	return salesapi.CreateQuote201JSONResponse(quote), err
 }
@@ -46,14 +46,14 @@ func (h handlers) SendQuote(ctx context.Context, request salesapi.SendQuoteReque
 
 func (h handlers) AcceptQuote(ctx context.Context, request salesapi.AcceptQuoteRequestObject) (salesapi.AcceptQuoteResponseObject, error) {
 	quote, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (salesapi.Quote, error) {
-		return AcceptQuote(ctx, tx, request.ID, optional.Get(request.Body))
+		return acceptQuote(ctx, tx, request.ID, optional.Get(request.Body))
 	})
 	return salesapi.AcceptQuote200JSONResponse(quote), err
 }
 
 func (h handlers) RejectQuote(ctx context.Context, request salesapi.RejectQuoteRequestObject) (salesapi.RejectQuoteResponseObject, error) {
 	quote, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (salesapi.Quote, error) {
-		return RejectQuote(ctx, tx, request.ID)
+		return rejectQuote(ctx, tx, request.ID)
 	})
 	return salesapi.RejectQuote200JSONResponse(quote), err
 }

@@ -13,8 +13,8 @@ import (
 	"taktline/server/internal/sales/salesapi"
 )
 
-// SendQuote marks a quote as sent. A sent quote can be sent again.
-func SendQuote(ctx context.Context, tx *database.Tx, id uuid.UUID) (salesapi.Quote, error) {
+// sendQuote marks a quote as sent. A sent quote can be sent again.
+func sendQuote(ctx context.Context, tx *database.Tx, id uuid.UUID) (salesapi.Quote, error) {
 	quote, err := lockQuote(ctx, tx, id)
 	if err != nil {
 		return salesapi.Quote{}, err
@@ -25,8 +25,8 @@ func SendQuote(ctx context.Context, tx *database.Tx, id uuid.UUID) (salesapi.Quo
 	return advanceQuote(ctx, tx, quote, salesapi.QuoteStatusSent)
 }
 
-// RejectQuote records that the customer declined a quote.
-func RejectQuote(ctx context.Context, tx *database.Tx, id uuid.UUID) (salesapi.Quote, error) {
+// rejectQuote records that the customer declined a quote.
+func rejectQuote(ctx context.Context, tx *database.Tx, id uuid.UUID) (salesapi.Quote, error) {
 	quote, err := lockQuote(ctx, tx, id)
 	if err != nil {
 		return salesapi.Quote{}, err
@@ -37,9 +37,9 @@ func RejectQuote(ctx context.Context, tx *database.Tx, id uuid.UUID) (salesapi.Q
 	return advanceQuote(ctx, tx, quote, salesapi.QuoteStatusRejected)
 }
 
-// AcceptQuote converts a quote to an order, which is confirmed if input has a promised date.
+// acceptQuote converts a quote to an order, which is confirmed if input has a promised date.
 // Accepting an accepted quote changes nothing.
-func AcceptQuote(ctx context.Context, tx *database.Tx, id uuid.UUID, input salesapi.QuoteAcceptanceInput) (salesapi.Quote, error) {
+func acceptQuote(ctx context.Context, tx *database.Tx, id uuid.UUID, input salesapi.QuoteAcceptanceInput) (salesapi.Quote, error) {
 	quote, err := lockQuote(ctx, tx, id)
 	if err != nil {
 		return salesapi.Quote{}, err
@@ -58,7 +58,7 @@ func AcceptQuote(ctx context.Context, tx *database.Tx, id uuid.UUID, input sales
 		return salesapi.Quote{}, err
 	}
 	if input.PromisedDate != nil {
-		if _, err := ConfirmSalesOrder(ctx, tx, orderID); err != nil {
+		if _, err := confirmOrder(ctx, tx, orderID); err != nil {
 			return salesapi.Quote{}, err
 		}
 	}

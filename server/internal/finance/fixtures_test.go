@@ -6,7 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"taktline/server/internal/apptest"
-	api "taktline/server/internal/finance/financeapi"
+	"taktline/server/internal/finance/financeapi"
 	"taktline/server/internal/sales/salesapi"
 )
 
@@ -54,25 +54,25 @@ func (f fixture) postInvoice(orderID uuid.UUID) *apptest.Response {
 	return f.Post("/invoices", apptest.JSON{"so_id": orderID})
 }
 
-func (f fixture) invoiceOrder(orderID uuid.UUID) api.Invoice {
-	return apptest.Decode[api.Invoice](f.postInvoice(orderID))
+func (f fixture) invoiceOrder(orderID uuid.UUID) financeapi.Invoice {
+	return apptest.Decode[financeapi.Invoice](f.postInvoice(orderID))
 }
 
-func (f fixture) invoiceLines(lines ...apptest.JSON) api.Invoice {
+func (f fixture) invoiceLines(lines ...apptest.JSON) financeapi.Invoice {
 	return f.invoiceOrder(f.shipOrder(lines...).ID)
 }
 
-func (f fixture) invoiceAmount(amount string) api.Invoice {
+func (f fixture) invoiceAmount(amount string) financeapi.Invoice {
 	return f.invoiceLines(f.buildLine("1", amount))
 }
 
-func formatInvoicePath(invoice api.Invoice) string { return "/invoices/" + invoice.ID.String() }
+func formatInvoicePath(invoice financeapi.Invoice) string { return "/invoices/" + invoice.ID.String() }
 
-func (f fixture) reloadInvoice(invoice api.Invoice) api.Invoice {
-	return apptest.Decode[api.Invoice](f.Get(formatInvoicePath(invoice)))
+func (f fixture) reloadInvoice(invoice financeapi.Invoice) financeapi.Invoice {
+	return apptest.Decode[financeapi.Invoice](f.Get(formatInvoicePath(invoice)))
 }
 
-func allocate(invoice api.Invoice, amount string) apptest.JSON {
+func allocate(invoice financeapi.Invoice, amount string) apptest.JSON {
 	return apptest.JSON{"invoice_id": invoice.ID, "amount": amount}
 }
 
@@ -80,28 +80,28 @@ func (f fixture) buildPayment(amount string, allocations ...apptest.JSON) apptes
 	return apptest.JSON{"customer_id": f.customerID, "site_id": f.SiteID, "amount": amount, "allocations": append([]apptest.JSON{}, allocations...)}
 }
 
-func (f fixture) createPayment(amount string, allocations ...apptest.JSON) api.Payment {
-	return apptest.Decode[api.Payment](f.Post("/payments", f.buildPayment(amount, allocations...)))
+func (f fixture) createPayment(amount string, allocations ...apptest.JSON) financeapi.Payment {
+	return apptest.Decode[financeapi.Payment](f.Post("/payments", f.buildPayment(amount, allocations...)))
 }
 
-func (f fixture) reversePayment(payment api.Payment) *apptest.Response {
+func (f fixture) reversePayment(payment financeapi.Payment) *apptest.Response {
 	return f.Post("/payments/"+payment.ID.String()+"/reverse", apptest.JSON{"reason": "Bounced"})
 }
 
 // buildCreditNote credits the whole invoice.
-func buildCreditNote(invoice api.Invoice) apptest.JSON {
+func buildCreditNote(invoice financeapi.Invoice) apptest.JSON {
 	return apptest.JSON{"invoice_id": invoice.ID, "reason": "Damaged"}
 }
 
 // creditFirstLine credits the qty or net_amount that line sets.
-func (f fixture) creditFirstLine(invoice api.Invoice, line apptest.JSON) *apptest.Response {
+func (f fixture) creditFirstLine(invoice financeapi.Invoice, line apptest.JSON) *apptest.Response {
 	lines := []apptest.JSON{line.With(apptest.JSON{"invoice_line_id": invoice.Lines[0].ID})}
 	return f.Post("/credit-notes", buildCreditNote(invoice).With(apptest.JSON{"lines": lines}))
 }
 
 type balance struct{ status, paidAmount, openAmount, customerCredit string }
 
-func (f fixture) getBalance(invoice api.Invoice) balance {
+func (f fixture) getBalance(invoice financeapi.Invoice) balance {
 	stored := f.reloadInvoice(invoice)
 	return balance{string(stored.Status), stored.PaidAmount.String(), stored.OpenAmount.String(), stored.CustomerCredit.String()}
 }
