@@ -72,8 +72,7 @@ func drawText(canvas pdf.Canvas, box textBox, text string) float64 {
 	}
 	y := box.y
 	for _, line := range lines {
-		canvas.SetXY(box.x, y)
-		canvas.Cell(box.width, box.fontSize*lineHeightPerPoint, line)
+		canvas.DrawLine(line, box.x, y, box.width, box.fontSize*lineHeightPerPoint, pdf.AlignLeft)
 		y += box.fontSize * lineHeightPerPoint
 	}
 	return y
@@ -83,7 +82,7 @@ func drawText(canvas pdf.Canvas, box textBox, text string) float64 {
 func fitFontSize(canvas pdf.Canvas, text string, width, maxSize float64) float64 {
 	canvas.SetFont(pdf.FontFamily, "B", maxSize)
 	const tolerance = 0.97
-	return min(maxSize, max(minShrunkenFontSize, maxSize*tolerance*width/canvas.GetStringWidth(pdf.CleanText(text))))
+	return min(maxSize, max(minShrunkenFontSize, maxSize*tolerance*width/canvas.MeasureLine(text)))
 }
 
 func encodeCanvas(canvas pdf.Canvas) (*bytes.Buffer, error) {

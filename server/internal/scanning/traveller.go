@@ -112,8 +112,7 @@ func (p *travellerPage) drawComponent(component db.ListComponentsRow) {
 	drawText(p.canvas, box, component.Sku)
 	box.x, box.width = pageMargin+40, 100
 	drawText(p.canvas, box, component.Name)
-	p.canvas.SetXY(pageMargin, p.y)
-	p.canvas.CellFormat(contentWidth, componentHeight, pdf.CleanText(component.RequiredQty.String()+" "+component.Unit), "", 0, "R", false, 0, "")
+	p.canvas.DrawLine(component.RequiredQty.String()+" "+component.Unit, pageMargin, p.y, contentWidth, componentHeight, pdf.AlignRight)
 	p.y += componentHeight
 }
 

@@ -3,26 +3,20 @@ package pdf
 import (
 	"bytes"
 	"strings"
-	"sync"
-	"unicode"
 
 	"codeberg.org/go-fonts/liberation/liberationsansbold"
 	"codeberg.org/go-fonts/liberation/liberationsansregular"
 	"codeberg.org/go-pdf/fpdf"
-	"golang.org/x/image/font/sfnt"
-	"golang.org/x/text/unicode/norm"
 )
 
-// FontFamily is the font of a Canvas, in the styles "" and "B". It covers Latin, Greek and Cyrillic.
+// FontFamily is the font of a Canvas, in the styles "" and "B".
 const FontFamily = "sans"
 
-const (
-	missingGlyph = '□'
-	// fpdf indexes glyph widths by code point, in a table that covers only the Basic Multilingual Plane.
-	maxCodePoint = 0xFFFF
-)
+// Alignments of Canvas.DrawLine, as fpdf names them.
+const AlignLeft, AlignRight = "L", "R"
 
 // Canvas is an empty PDF in millimetres, with the font loaded and without automatic page breaks.
+// Text must go through its own methods, which handle every script; fpdf's do not.
 type Canvas struct{ *fpdf.Fpdf }
 
 // NewCanvas returns a canvas whose pages are width by height millimetres.
@@ -38,41 +32,54 @@ func NewCanvas(width, height float64) Canvas {
 	return canvas
 }
 
-// WrapText cleans text and splits it into lines of at most width in the current font.
+// MeasureLine returns the width of text on one line in the current font.
+func (c Canvas) MeasureLine(text string) float64 {
+	text = cleanLine(text)
+	if !needsShaping(text) {
+		return c.GetStringWidth(text)
+	}
+	return c.shapeLine(text).width * c.getEmSize()
+}
+
+// WrapText splits text into lines of at most width in the current font.
 // It breaks inside a word only if the word is wider than width. Blank text gives no lines.
 func (c Canvas) WrapText(text string, width float64) []string {
-	text = strings.TrimSpace(CleanText(text))
-	if text == "" {
-		return nil
-	}
-	return c.SplitText(text, width)
-}
-
-var parseFont = sync.OnceValues(func() (*sfnt.Font, error) { return sfnt.Parse(liberationsansregular.TTF) })
-
-// CleanText composes accents, drops control characters other than the line feed, and replaces each
-// character that the font lacks with a box. Pass all user text through it before drawing.
-func CleanText(text string) string {
-	return strings.Map(func(character rune) rune {
-		switch {
-		case character == '\n' || (character >= ' ' && character <= '~'):
-			return character
-		case character == '\t' || unicode.Is(unicode.Zs, character):
-			return ' '
-		case unicode.In(character, unicode.Cc, unicode.Cf, unicode.Variation_Selector):
-			return -1
-		case hasGlyph(character):
-			return character
+	var lines []string
+	for paragraph := range strings.Lines(strings.TrimSpace(cleanText(text))) {
+		switch paragraph = strings.TrimSuffix(paragraph, "\n"); {
+		case paragraph == "":
+			lines = append(lines, "")
+		case needsShaping(paragraph):
+			lines = append(lines, loadShaper().wrapParagraph(paragraph, c.isBold(), width/c.getEmSize())...)
+		default:
+			lines = append(lines, c.SplitText(paragraph, width)...)
 		}
-		return missingGlyph
-	}, norm.NFC.String(text))
+	}
+	return lines
 }
 
-func hasGlyph(character rune) bool {
-	font, err := parseFont()
-	if err != nil || character > maxCodePoint {
-		return false
+// DrawLine draws text on one line in the current font, centred vertically in the box at x and y.
+func (c Canvas) DrawLine(text string, x, y, width, height float64, alignment string) {
+	text = cleanLine(text)
+	if !needsShaping(text) {
+		c.SetXY(x, y)
+		c.CellFormat(width, height, text, "", 0, alignment, false, 0, "")
+		return
 	}
-	index, err := font.GlyphIndex(nil, character)
-	return err == nil && index != 0
+	line := c.shapeLine(text)
+	if alignment == AlignRight {
+		x += width - line.width*c.getEmSize()
+	}
+	// This is where CellFormat puts the baseline.
+	c.drawShapedLine(line, x, y+height/2+0.3*c.getEmSize())
+}
+
+func (c Canvas) shapeLine(text string) shapedLine { return loadShaper().shapeLine(text, c.isBold()) }
+
+func (c Canvas) isBold() bool { return c.GetFontStyle() == "B" }
+
+// getEmSize returns the current font size in millimetres.
+func (c Canvas) getEmSize() float64 {
+	_, size := c.GetFontSize()
+	return size
 }

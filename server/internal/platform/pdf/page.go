@@ -45,9 +45,6 @@ var (
 	labelStyle     = textStyle{"B", 7, 4.4, secondaryColor}
 )
 
-// Alignments, as fpdf names them.
-const alignLeft, alignRight = "L", "R"
-
 // letterCurrencies identify the countries that print on US Letter instead of A4.
 var letterCurrencies = []string{"USD", "CAD", "MXN"}
 
@@ -67,7 +64,7 @@ func newPage(document Document) *page {
 	}
 	canvas := NewCanvas(paperWidth, paperHeight)
 	canvas.SetTitle(document.Title+" "+document.Number, true)
-	canvas.SetAuthor(CleanText(document.Company.Name), true)
+	canvas.SetAuthor(dropSupplementary(cleanLine(document.Company.Name)), true)
 	canvas.SetCreationDate(document.CreatedAt)
 	canvas.SetModificationDate(document.CreatedAt)
 	canvas.SetCatalogSort(true)
@@ -81,7 +78,7 @@ func (p *page) reserveSpace(height float64) bool {
 		return false
 	}
 	p.AddPage()
-	p.drawLine(p.document.Title+" "+p.document.Number, strongStyle, margin, margin, p.width, alignLeft)
+	p.drawFittedLine(p.document.Title+" "+p.document.Number, strongStyle, margin, margin, p.width, AlignLeft)
 	p.y = margin + strongStyle.lineHeight + sectionGap/2
 	return true
 }
@@ -93,7 +90,7 @@ func (p *page) applyStyle(style textStyle) {
 
 func (p *page) measureWidth(text string, style textStyle) float64 {
 	p.applyStyle(style)
-	return p.GetStringWidth(CleanText(text))
+	return p.MeasureLine(text)
 }
 
 func (p *page) wrapText(text string, style textStyle, width float64) []string {
@@ -105,19 +102,18 @@ func (p *page) measureHeight(text string, style textStyle, width float64) float6
 	return float64(len(p.wrapText(text, style, width))) * style.lineHeight
 }
 
-// drawLine draws text on one line, in a smaller size if it is wider than width.
-func (p *page) drawLine(text string, style textStyle, x, y, width float64, alignment string) {
+// drawFittedLine draws text on one line, in a smaller size if it is wider than width.
+func (p *page) drawFittedLine(text string, style textStyle, x, y, width float64, alignment string) {
 	if textWidth := p.measureWidth(text, style); textWidth > width {
 		p.SetFontSize(style.points * width / textWidth)
 	}
-	p.SetXY(x, y)
-	p.CellFormat(width, style.lineHeight, strings.ReplaceAll(CleanText(text), "\n", " "), "", 0, alignment, false, 0, "")
+	p.DrawLine(text, x, y, width, style.lineHeight, alignment)
 }
 
 // drawText draws wrapped text and returns the y below it.
 func (p *page) drawText(text string, style textStyle, x, y, width float64) float64 {
 	for _, line := range p.wrapText(text, style, width) {
-		p.drawLine(line, style, x, y, width, alignLeft)
+		p.drawFittedLine(line, style, x, y, width, AlignLeft)
 		y += style.lineHeight
 	}
 	return y
@@ -143,9 +139,9 @@ func (p *page) drawFooters() {
 	for pageNumber := 1; pageNumber <= p.PageCount(); pageNumber++ {
 		p.SetPage(pageNumber)
 		p.drawDivider(top-cellPadding, dividerColor, hairline)
-		p.drawLine(contact, detailStyle, margin, top, p.width-pageNumberWidth, alignLeft)
+		p.drawFittedLine(contact, detailStyle, margin, top, p.width-pageNumberWidth, AlignLeft)
 		position := fmt.Sprintf("Page %d of %d", pageNumber, p.PageCount())
-		p.drawLine(position, detailStyle, margin, top, p.width, alignRight)
+		p.drawFittedLine(position, detailStyle, margin, top, p.width, AlignRight)
 	}
 }
 

@@ -27,11 +27,11 @@ func (p *page) drawLetterhead() {
 	left = p.drawText(formatAddress(company.Address, company.TaxID), secondaryStyle, margin, left+1, companyWidth)
 
 	x, right := margin+p.width-titleWidth, p.y-1
-	p.drawLine(document.Title, titleStyle, x, right, titleWidth, alignRight)
+	p.drawFittedLine(document.Title, titleStyle, x, right, titleWidth, AlignRight)
 	right += titleStyle.lineHeight + 1
-	p.drawLine(document.Number, headingStyle, x, right, titleWidth, alignRight)
+	p.drawFittedLine(document.Number, headingStyle, x, right, titleWidth, AlignRight)
 	right += headingStyle.lineHeight + 1
-	p.drawLine(strings.ToUpper(document.Stamp), stampStyle, x, right, titleWidth, alignRight)
+	p.drawFittedLine(strings.ToUpper(document.Stamp), stampStyle, x, right, titleWidth, AlignRight)
 
 	p.y = max(left, right) + sectionGap + 2
 }
@@ -104,7 +104,7 @@ func (p *page) drawFacts() {
 		p.drawPanel(margin, p.y, p.width, height)
 		for index, fact := range row {
 			x, y := margin+padding+float64(index)*columnWidth, p.y+cellPadding
-			p.drawLine(strings.ToUpper(fact.Label), labelStyle, x, y, columnWidth-padding, alignLeft)
+			p.drawFittedLine(strings.ToUpper(fact.Label), labelStyle, x, y, columnWidth-padding, AlignLeft)
 			p.drawText(fact.Value, strongStyle, x, y+labelStyle.lineHeight, columnWidth-padding)
 		}
 		p.y += height + 1
@@ -136,8 +136,8 @@ func (p *page) drawTotals() {
 		}
 		y := p.y + (height-style.lineHeight)/2
 		valueWidth := min(p.measureWidth(total.Value, style), width-labelWidth)
-		p.drawLine(total.Label, style, x, y, width-valueWidth-cellPadding, alignLeft)
-		p.drawLine(total.Value, style, x+width-valueWidth, y, valueWidth, alignRight)
+		p.drawFittedLine(total.Label, style, x, y, width-valueWidth-cellPadding, AlignLeft)
+		p.drawFittedLine(total.Value, style, x+width-valueWidth, y, valueWidth, AlignRight)
 		p.y += height
 	}
 }
@@ -149,7 +149,7 @@ func (p *page) drawNotes() {
 		p.y = p.drawText(strings.ToUpper(note.Label), labelStyle, margin, p.y, p.width)
 		for _, line := range p.wrapText(note.Value, bodyStyle, p.width) {
 			p.reserveSpace(bodyStyle.lineHeight)
-			p.drawLine(line, bodyStyle, margin, p.y, p.width, alignLeft)
+			p.drawFittedLine(line, bodyStyle, margin, p.y, p.width, AlignLeft)
 			p.y += bodyStyle.lineHeight
 		}
 	}

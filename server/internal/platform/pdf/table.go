@@ -82,14 +82,14 @@ func (p *page) drawTable() {
 }
 
 func (p *page) drawTableHeader(layout tableLayout) {
-	p.drawLine("#", labelStyle, margin, p.y, positionWidth, alignLeft)
-	p.drawLine("ITEM", labelStyle, margin+positionWidth, p.y, layout.itemWidth, alignLeft)
+	p.drawFittedLine("#", labelStyle, margin, p.y, positionWidth, AlignLeft)
+	p.drawFittedLine("ITEM", labelStyle, margin+positionWidth, p.y, layout.itemWidth, AlignLeft)
 	for _, column := range layout.columns {
-		alignment := alignRight
+		alignment := AlignRight
 		if column.IsText {
-			alignment = alignLeft
+			alignment = AlignLeft
 		}
-		p.drawLine(strings.ToUpper(column.Title), labelStyle, column.x, p.y, column.width, alignment)
+		p.drawFittedLine(strings.ToUpper(column.Title), labelStyle, column.x, p.y, column.width, alignment)
 	}
 	p.y += tableHeaderHeight
 	p.drawDivider(p.y-0.5, accentColor, 2*hairline)
@@ -107,14 +107,14 @@ func (p *page) measureRow(layout tableLayout, row Row) float64 {
 
 func (p *page) drawRow(layout tableLayout, position int, row Row) {
 	top := p.y + rowPadding
-	p.drawLine(strconv.Itoa(position), secondaryStyle, margin, top+0.2, positionWidth, alignLeft)
+	p.drawFittedLine(strconv.Itoa(position), secondaryStyle, margin, top+0.2, positionWidth, AlignLeft)
 	y := p.drawText(row.Name, bodyStyle, margin+positionWidth, top, layout.itemWidth)
 	p.drawText(row.Detail, detailStyle, margin+positionWidth, y, layout.itemWidth)
 	for _, column := range layout.columns {
 		if column.IsText {
 			p.drawText(row.Cells[column.cellIndex], bodyStyle, column.x, top, column.width)
 		} else {
-			p.drawLine(row.Cells[column.cellIndex], bodyStyle, column.x, top, column.width, alignRight)
+			p.drawFittedLine(row.Cells[column.cellIndex], bodyStyle, column.x, top, column.width, AlignRight)
 		}
 	}
 }
