@@ -15,28 +15,27 @@ import (
 )
 
 func listCreditNotes(ctx context.Context, tx *database.Tx, filter financeapi.ListCreditNotesParams) (financeapi.CreditNotePage, error) {
-	scope, err := parseListScope(tx, filter.SiteID, filter.Limit, filter.Cursor)
-	if err != nil {
-		return financeapi.CreditNotePage{}, err
+	loadRows := func(page paging.SitePage) ([]financeapi.CreditNote, error) {
+		return loadCreditNotes(ctx, tx, db.ListCreditNotesParams{
+			CompanyID: tx.Actor.CompanyID,
+			SiteIds:   page.SiteIDs,
+			InvoiceID: filter.InvoiceID,
+			Pattern:   paging.BuildSearchPattern(filter.Q),
+			AfterID:   page.AfterID,
+			RowLimit:  page.RowLimit,
+		})
 	}
-	notes, err := loadCreditNotes(ctx, tx, db.ListCreditNotesParams{
-		CompanyID: tx.Actor.CompanyID,
-		SiteIds:   scope.siteIDs,
-		InvoiceID: filter.InvoiceID,
-		Pattern:   paging.BuildSearchPattern(filter.Q),
-		AfterID:   scope.AfterID,
-		RowLimit:  scope.RowLimit,
-	})
-	if err != nil {
-		return financeapi.CreditNotePage{}, err
-	}
-	notes, nextCursor, err := cutPage(scope, notes, func(note financeapi.CreditNote) uuid.UUID { return note.ID })
+	notes, nextCursor, err := paging.LoadSitePage(tx.Actor, filter.SiteID, filter.Limit, filter.Cursor, loadRows,
+		func(note financeapi.CreditNote) uuid.UUID { return note.ID })
 	return financeapi.CreditNotePage{Data: notes, NextCursor: nextCursor}, err
 }
 
 func getCreditNote(ctx context.Context, tx *database.Tx, id uuid.UUID) (financeapi.CreditNote, error) {
 	notes, err := loadCreditNotes(ctx, tx, db.ListCreditNotesParams{CompanyID: tx.Actor.CompanyID, SiteIds: tx.Actor.GetSiteIDs(), ID: &id, RowLimit: 1})
-	return getOnlyRow(notes, err, commonapi.RecordTypeCreditNote, id)
+	if err := database.RequireRow(notes, err, commonapi.RecordTypeCreditNote, id); err != nil {
+		return financeapi.CreditNote{}, err
+	}
+	return notes[0], nil
 }
 
 func loadCreditNotes(ctx context.Context, tx *database.Tx, filter db.ListCreditNotesParams) ([]financeapi.CreditNote, error) {

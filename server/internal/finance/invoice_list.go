@@ -13,37 +13,32 @@ import (
 )
 
 func listInvoices(ctx context.Context, tx *database.Tx, filter financeapi.ListInvoicesParams) (financeapi.InvoicePage, error) {
-	scope, err := parseListScope(tx, filter.SiteID, filter.Limit, filter.Cursor)
-	if err != nil {
-		return financeapi.InvoicePage{}, err
+	loadRows := func(page paging.SitePage) ([]db.ListInvoicesRow, error) {
+		return db.New(tx).ListInvoices(ctx, buildInvoiceFilter(tx, page, filter))
 	}
-	rows, err := db.New(tx).ListInvoices(ctx, buildInvoiceFilter(tx, scope, filter))
-	if err != nil {
-		return financeapi.InvoicePage{}, err
-	}
-	page := financeapi.InvoicePage{Data: make([]financeapi.InvoiceRow, len(rows))}
+	rows, nextCursor, err := paging.LoadSitePage(tx.Actor, filter.SiteID, filter.Limit, filter.Cursor, loadRows,
+		func(row db.ListInvoicesRow) uuid.UUID { return row.Invoice.ID })
+	result := financeapi.InvoicePage{Data: make([]financeapi.InvoiceRow, len(rows)), NextCursor: nextCursor}
 	for index, row := range rows {
-		page.Data[index] = convertInvoiceRow(row)
+		result.Data[index] = convertInvoiceRow(row)
 	}
-	page.Data, page.NextCursor, err = cutPage(scope, page.Data, func(row financeapi.InvoiceRow) uuid.UUID { return row.ID })
-	if err != nil || scope.AfterID != nil {
-		return page, err
+	if err == nil && optional.Get(filter.Cursor) == "" {
+		result.Summary, err = summarizeInvoices(ctx, tx, filter.SiteID, filter.CustomerID)
 	}
-	page.Summary, err = summarizeInvoices(ctx, tx, scope.siteIDs, filter.CustomerID)
-	return page, err
+	return result, err
 }
 
-func buildInvoiceFilter(tx *database.Tx, scope listScope, filter financeapi.ListInvoicesParams) db.ListInvoicesParams {
+func buildInvoiceFilter(tx *database.Tx, page paging.SitePage, filter financeapi.ListInvoicesParams) db.ListInvoicesParams {
 	parameters := db.ListInvoicesParams{
 		CompanyID:  tx.Actor.CompanyID,
-		SiteIds:    scope.siteIDs,
+		SiteIds:    page.SiteIDs,
 		Now:        tx.Now,
 		OnlyUnpaid: optional.Get(filter.Status) == financeapi.InvoiceStatusFilterUnpaid,
 		CustomerID: filter.CustomerID,
 		SoID:       filter.SoID,
 		Pattern:    paging.BuildSearchPattern(filter.Q),
-		AfterID:    scope.AfterID,
-		RowLimit:   scope.RowLimit,
+		AfterID:    page.AfterID,
+		RowLimit:   page.RowLimit,
 	}
 	if !parameters.OnlyUnpaid {
 		parameters.Status = (*string)(filter.Status)
@@ -76,7 +71,11 @@ func convertInvoiceRow(row db.ListInvoicesRow) financeapi.InvoiceRow {
 	}
 }
 
-func summarizeInvoices(ctx context.Context, tx *database.Tx, siteIDs []uuid.UUID, customerID *uuid.UUID) (*financeapi.InvoiceSummary, error) {
+func summarizeInvoices(ctx context.Context, tx *database.Tx, siteID, customerID *uuid.UUID) (*financeapi.InvoiceSummary, error) {
+	siteIDs, err := tx.Actor.ResolveSiteFilter(siteID)
+	if err != nil {
+		return nil, err
+	}
 	queries := db.New(tx)
 	balances, err := queries.SumOpenAmountsByAge(ctx, db.SumOpenAmountsByAgeParams{
 		CompanyID: tx.Actor.CompanyID, SiteIds: siteIDs, CustomerID: customerID, Now: tx.Now,

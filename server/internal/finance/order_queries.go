@@ -15,21 +15,18 @@ import (
 const marginPctPlaces = 1
 
 func listUninvoicedOrders(ctx context.Context, tx *database.Tx, filter financeapi.ListUninvoicedOrdersParams) (financeapi.UninvoicedOrderPage, error) {
-	scope, err := parseListScope(tx, filter.SiteID, filter.Limit, filter.Cursor)
-	if err != nil {
-		return financeapi.UninvoicedOrderPage{}, err
+	loadRows := func(page paging.SitePage) ([]db.ListUninvoicedOrdersRow, error) {
+		return db.New(tx).ListUninvoicedOrders(ctx, db.ListUninvoicedOrdersParams{
+			CompanyID:      tx.Actor.CompanyID,
+			SiteIds:        page.SiteIDs,
+			CurrencyDigits: tx.Actor.Currency.Digits,
+			Pattern:        paging.BuildSearchPattern(filter.Q),
+			AfterID:        page.AfterID,
+			RowLimit:       page.RowLimit,
+		})
 	}
-	rows, err := db.New(tx).ListUninvoicedOrders(ctx, db.ListUninvoicedOrdersParams{
-		CompanyID:      tx.Actor.CompanyID,
-		SiteIds:        scope.siteIDs,
-		CurrencyDigits: tx.Actor.Currency.Digits,
-		Pattern:        paging.BuildSearchPattern(filter.Q),
-		AfterID:        scope.AfterID,
-		RowLimit:       scope.RowLimit,
-	})
-	if err != nil {
-		return financeapi.UninvoicedOrderPage{}, err
-	}
+	rows, nextCursor, err := paging.LoadSitePage(tx.Actor, filter.SiteID, filter.Limit, filter.Cursor, loadRows,
+		func(row db.ListUninvoicedOrdersRow) uuid.UUID { return row.ID })
 	orders := make([]financeapi.UninvoicedOrder, len(rows))
 	for index, row := range rows {
 		orders[index] = financeapi.UninvoicedOrder{
@@ -43,31 +40,26 @@ func listUninvoicedOrders(ctx context.Context, tx *database.Tx, filter financeap
 			NetAmount:      row.NetAmount,
 		}
 	}
-	orders, nextCursor, err := cutPage(scope, orders, func(order financeapi.UninvoicedOrder) uuid.UUID { return order.SoID })
 	return financeapi.UninvoicedOrderPage{Data: orders, NextCursor: nextCursor}, err
 }
 
 func listOrderMargins(ctx context.Context, tx *database.Tx, filter financeapi.ListOrderMarginsParams) (financeapi.OrderMarginPage, error) {
-	scope, err := parseListScope(tx, filter.SiteID, filter.Limit, filter.Cursor)
-	if err != nil {
-		return financeapi.OrderMarginPage{}, err
+	loadRows := func(page paging.SitePage) ([]db.ListOrderMarginsRow, error) {
+		return db.New(tx).ListOrderMargins(ctx, db.ListOrderMarginsParams{
+			CompanyID: tx.Actor.CompanyID,
+			SiteIds:   page.SiteIDs,
+			SoID:      filter.SoID,
+			Pattern:   paging.BuildSearchPattern(filter.Q),
+			AfterID:   page.AfterID,
+			RowLimit:  page.RowLimit,
+		})
 	}
-	rows, err := db.New(tx).ListOrderMargins(ctx, db.ListOrderMarginsParams{
-		CompanyID: tx.Actor.CompanyID,
-		SiteIds:   scope.siteIDs,
-		SoID:      filter.SoID,
-		Pattern:   paging.BuildSearchPattern(filter.Q),
-		AfterID:   scope.AfterID,
-		RowLimit:  scope.RowLimit,
-	})
-	if err != nil {
-		return financeapi.OrderMarginPage{}, err
-	}
+	rows, nextCursor, err := paging.LoadSitePage(tx.Actor, filter.SiteID, filter.Limit, filter.Cursor, loadRows,
+		func(row db.ListOrderMarginsRow) uuid.UUID { return row.ID })
 	margins := make([]financeapi.OrderMargin, len(rows))
 	for index, row := range rows {
 		margins[index] = convertOrderMargin(tx.Actor, row)
 	}
-	margins, nextCursor, err := cutPage(scope, margins, func(margin financeapi.OrderMargin) uuid.UUID { return margin.SoID })
 	return financeapi.OrderMarginPage{Data: margins, NextCursor: nextCursor}, err
 }
 

@@ -15,29 +15,28 @@ import (
 )
 
 func listPayments(ctx context.Context, tx *database.Tx, filter financeapi.ListPaymentsParams) (financeapi.PaymentPage, error) {
-	scope, err := parseListScope(tx, filter.SiteID, filter.Limit, filter.Cursor)
-	if err != nil {
-		return financeapi.PaymentPage{}, err
+	loadRows := func(page paging.SitePage) ([]financeapi.Payment, error) {
+		return loadPayments(ctx, tx, db.ListPaymentsParams{
+			CompanyID:  tx.Actor.CompanyID,
+			SiteIds:    page.SiteIDs,
+			Status:     (*string)(filter.Status),
+			CustomerID: filter.CustomerID,
+			Pattern:    paging.BuildSearchPattern(filter.Q),
+			AfterID:    page.AfterID,
+			RowLimit:   page.RowLimit,
+		})
 	}
-	payments, err := loadPayments(ctx, tx, db.ListPaymentsParams{
-		CompanyID:  tx.Actor.CompanyID,
-		SiteIds:    scope.siteIDs,
-		Status:     (*string)(filter.Status),
-		CustomerID: filter.CustomerID,
-		Pattern:    paging.BuildSearchPattern(filter.Q),
-		AfterID:    scope.AfterID,
-		RowLimit:   scope.RowLimit,
-	})
-	if err != nil {
-		return financeapi.PaymentPage{}, err
-	}
-	payments, nextCursor, err := cutPage(scope, payments, func(payment financeapi.Payment) uuid.UUID { return payment.ID })
+	payments, nextCursor, err := paging.LoadSitePage(tx.Actor, filter.SiteID, filter.Limit, filter.Cursor, loadRows,
+		func(payment financeapi.Payment) uuid.UUID { return payment.ID })
 	return financeapi.PaymentPage{Data: payments, NextCursor: nextCursor}, err
 }
 
 func getPayment(ctx context.Context, tx *database.Tx, id uuid.UUID) (financeapi.Payment, error) {
 	payments, err := loadPayments(ctx, tx, db.ListPaymentsParams{CompanyID: tx.Actor.CompanyID, SiteIds: tx.Actor.GetSiteIDs(), ID: &id, RowLimit: 1})
-	return getOnlyRow(payments, err, commonapi.RecordTypePayment, id)
+	if err := database.RequireRow(payments, err, commonapi.RecordTypePayment, id); err != nil {
+		return financeapi.Payment{}, err
+	}
+	return payments[0], nil
 }
 
 func loadPayments(ctx context.Context, tx *database.Tx, filter db.ListPaymentsParams) ([]financeapi.Payment, error) {

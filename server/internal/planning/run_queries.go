@@ -14,26 +14,16 @@ import (
 )
 
 func listRuns(ctx context.Context, tx *database.Tx, filter planningapi.ListMrpRunsParams) (planningapi.MrpRunPage, error) {
-	siteIDs, err := tx.Actor.ResolveSiteFilter(filter.SiteID)
-	if err != nil {
-		return planningapi.MrpRunPage{}, err
+	loadRows := func(page paging.SitePage) ([]planningapi.MrpRun, error) {
+		return loadRuns(ctx, tx, db.ListRunsParams{SiteIds: page.SiteIDs, AfterID: page.AfterID, RowLimit: page.RowLimit})
 	}
-	page, err := paging.ParsePage[struct{}](filter.Limit, filter.Cursor)
-	if err != nil {
-		return planningapi.MrpRunPage{}, err
-	}
-	runs, err := queryRuns(ctx, tx, db.ListRunsParams{SiteIds: siteIDs, AfterID: page.AfterID, RowLimit: page.RowLimit})
-	if err != nil {
-		return planningapi.MrpRunPage{}, err
-	}
-	runs, nextCursor, err := paging.CutPage(page, runs, func(run planningapi.MrpRun) paging.Key[struct{}] {
-		return paging.Key[struct{}]{ID: run.ID}
-	})
+	runs, nextCursor, err := paging.LoadSitePage(tx.Actor, filter.SiteID, filter.Limit, filter.Cursor, loadRows,
+		func(run planningapi.MrpRun) uuid.UUID { return run.ID })
 	return planningapi.MrpRunPage{Data: runs, NextCursor: nextCursor}, err
 }
 
 func getRun(ctx context.Context, tx *database.Tx, id uuid.UUID) (planningapi.MrpRun, error) {
-	runs, err := queryRuns(ctx, tx, db.ListRunsParams{SiteIds: tx.Actor.GetSiteIDs(), ID: &id, RowLimit: 1})
+	runs, err := loadRuns(ctx, tx, db.ListRunsParams{SiteIds: tx.Actor.GetSiteIDs(), ID: &id, RowLimit: 1})
 	if err := database.RequireRow(runs, err, commonapi.RecordTypeMrpRun, id); err != nil {
 		return planningapi.MrpRun{}, err
 	}
@@ -45,7 +35,7 @@ func getRunHeader(ctx context.Context, tx *database.Tx, id uuid.UUID) (db.GetRun
 	return header, database.MapNoRows(err, commonapi.RecordTypeMrpRun, id)
 }
 
-func queryRuns(ctx context.Context, tx *database.Tx, filter db.ListRunsParams) ([]planningapi.MrpRun, error) {
+func loadRuns(ctx context.Context, tx *database.Tx, filter db.ListRunsParams) ([]planningapi.MrpRun, error) {
 	filter.CompanyID = tx.Actor.CompanyID
 	rows, err := db.New(tx).ListRuns(ctx, filter)
 	if err != nil {

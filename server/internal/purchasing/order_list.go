@@ -63,10 +63,8 @@ func listNewestOrderIDs(ctx context.Context, tx *database.Tx, siteIDs []uuid.UUI
 	if err != nil {
 		return nil, nil, err
 	}
-	return paging.CutPage(page, ids, buildIDKey)
+	return paging.CutPage(page, ids, func(id uuid.UUID) paging.Key[struct{}] { return paging.Key[struct{}]{ID: id} })
 }
-
-func buildIDKey(id uuid.UUID) paging.Key[struct{}] { return paging.Key[struct{}]{ID: id} }
 
 func listOpenOrderIDs(ctx context.Context, tx *database.Tx, siteIDs []uuid.UUID, filter purchasingapi.ListPurchaseOrdersParams) ([]uuid.UUID, *string, error) {
 	page, err := paging.ParsePage[calendar.Date](filter.Limit, filter.Cursor)

@@ -16,26 +16,18 @@ import (
 )
 
 func listReceipts(ctx context.Context, tx *database.Tx, filter purchasingapi.ListReceiptsParams) (purchasingapi.ReceiptPage, error) {
-	page, err := paging.ParsePage[struct{}](filter.Limit, filter.Cursor)
-	if err != nil {
-		return purchasingapi.ReceiptPage{}, err
+	loadRows := func(page paging.SitePage) ([]uuid.UUID, error) {
+		return db.New(tx).ListReceiptIDs(ctx, db.ListReceiptIDsParams{
+			CompanyID: tx.Actor.CompanyID,
+			SiteIds:   page.SiteIDs,
+			OrderID:   filter.PurchaseOrderID,
+			Pattern:   paging.BuildSearchPattern(filter.Q),
+			AfterID:   page.AfterID,
+			RowLimit:  page.RowLimit,
+		})
 	}
-	siteIDs, err := tx.Actor.ResolveSiteFilter(filter.SiteID)
-	if err != nil {
-		return purchasingapi.ReceiptPage{}, err
-	}
-	ids, err := db.New(tx).ListReceiptIDs(ctx, db.ListReceiptIDsParams{
-		CompanyID: tx.Actor.CompanyID,
-		SiteIds:   siteIDs,
-		OrderID:   filter.PurchaseOrderID,
-		Pattern:   paging.BuildSearchPattern(filter.Q),
-		AfterID:   page.AfterID,
-		RowLimit:  page.RowLimit,
-	})
-	if err != nil {
-		return purchasingapi.ReceiptPage{}, err
-	}
-	ids, nextCursor, err := paging.CutPage(page, ids, buildIDKey)
+	ids, nextCursor, err := paging.LoadSitePage(tx.Actor, filter.SiteID, filter.Limit, filter.Cursor, loadRows,
+		func(id uuid.UUID) uuid.UUID { return id })
 	if err != nil {
 		return purchasingapi.ReceiptPage{}, err
 	}

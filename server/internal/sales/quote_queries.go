@@ -16,30 +16,20 @@ import (
 )
 
 func listQuotes(ctx context.Context, tx *database.Tx, filter salesapi.ListQuotesParams) (salesapi.QuotePage, error) {
-	siteIDs, err := tx.Actor.ResolveSiteFilter(filter.SiteID)
-	if err != nil {
-		return salesapi.QuotePage{}, err
+	loadRows := func(page paging.SitePage) ([]db.ListQuotesRow, error) {
+		return db.New(tx).ListQuotes(ctx, db.ListQuotesParams{
+			CompanyID:  tx.Actor.CompanyID,
+			SiteIds:    page.SiteIDs,
+			SiteDates:  tx.Actor.ListSiteDates(page.SiteIDs, tx.Now),
+			Statuses:   expandQuoteFilter(filter.Status),
+			CustomerID: filter.CustomerID,
+			Pattern:    paging.BuildSearchPattern(filter.Q),
+			AfterID:    page.AfterID,
+			RowLimit:   page.RowLimit,
+		})
 	}
-	page, err := paging.ParsePage[struct{}](filter.Limit, filter.Cursor)
-	if err != nil {
-		return salesapi.QuotePage{}, err
-	}
-	rows, err := db.New(tx).ListQuotes(ctx, db.ListQuotesParams{
-		CompanyID:  tx.Actor.CompanyID,
-		SiteIds:    siteIDs,
-		SiteDates:  tx.Actor.ListSiteDates(siteIDs, tx.Now),
-		Statuses:   expandQuoteFilter(filter.Status),
-		CustomerID: filter.CustomerID,
-		Pattern:    paging.BuildSearchPattern(filter.Q),
-		AfterID:    page.AfterID,
-		RowLimit:   page.RowLimit,
-	})
-	if err != nil {
-		return salesapi.QuotePage{}, err
-	}
-	rows, nextCursor, err := paging.CutPage(page, rows, func(row db.ListQuotesRow) paging.Key[struct{}] {
-		return paging.Key[struct{}]{ID: row.Quote.ID}
-	})
+	rows, nextCursor, err := paging.LoadSitePage(tx.Actor, filter.SiteID, filter.Limit, filter.Cursor, loadRows,
+		func(row db.ListQuotesRow) uuid.UUID { return row.Quote.ID })
 	result := salesapi.QuotePage{Data: make([]salesapi.QuoteRow, len(rows)), NextCursor: nextCursor}
 	for index, row := range rows {
 		result.Data[index] = salesapi.QuoteRow{
@@ -53,8 +43,8 @@ func listQuotes(ctx context.Context, tx *database.Tx, filter salesapi.ListQuotes
 			Total:        row.Quote.Total,
 		}
 	}
-	if err == nil && page.AfterID == nil {
-		result.Summary, err = summarizeQuotes(ctx, tx, siteIDs)
+	if err == nil && optional.Get(filter.Cursor) == "" {
+		result.Summary, err = summarizeQuotes(ctx, tx, filter.SiteID)
 	}
 	return result, err
 }
@@ -70,7 +60,11 @@ func expandQuoteFilter(filter *salesapi.QuoteStatusFilter) []string {
 	return []string{string(*filter)}
 }
 
-func summarizeQuotes(ctx context.Context, tx *database.Tx, siteIDs []uuid.UUID) (*salesapi.QuoteSummary, error) {
+func summarizeQuotes(ctx context.Context, tx *database.Tx, siteID *uuid.UUID) (*salesapi.QuoteSummary, error) {
+	siteIDs, err := tx.Actor.ResolveSiteFilter(siteID)
+	if err != nil {
+		return nil, err
+	}
 	row, err := db.New(tx).SummarizeQuotes(ctx, db.SummarizeQuotesParams{
 		CompanyID: tx.Actor.CompanyID, SiteIds: siteIDs, SiteDates: tx.Actor.ListSiteDates(siteIDs, tx.Now),
 	})

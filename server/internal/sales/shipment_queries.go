@@ -15,28 +15,18 @@ import (
 )
 
 func listShipments(ctx context.Context, tx *database.Tx, filter salesapi.ListShipmentsParams) (salesapi.ShipmentPage, error) {
-	siteIDs, err := tx.Actor.ResolveSiteFilter(filter.SiteID)
-	if err != nil {
-		return salesapi.ShipmentPage{}, err
+	loadRows := func(page paging.SitePage) ([]db.ListShipmentsRow, error) {
+		return db.New(tx).ListShipments(ctx, db.ListShipmentsParams{
+			CompanyID:    tx.Actor.CompanyID,
+			SiteIds:      page.SiteIDs,
+			SalesOrderID: filter.SalesOrderID,
+			Pattern:      paging.BuildSearchPattern(filter.Q),
+			AfterID:      page.AfterID,
+			RowLimit:     page.RowLimit,
+		})
 	}
-	page, err := paging.ParsePage[struct{}](filter.Limit, filter.Cursor)
-	if err != nil {
-		return salesapi.ShipmentPage{}, err
-	}
-	rows, err := db.New(tx).ListShipments(ctx, db.ListShipmentsParams{
-		CompanyID:    tx.Actor.CompanyID,
-		SiteIds:      siteIDs,
-		SalesOrderID: filter.SalesOrderID,
-		Pattern:      paging.BuildSearchPattern(filter.Q),
-		AfterID:      page.AfterID,
-		RowLimit:     page.RowLimit,
-	})
-	if err != nil {
-		return salesapi.ShipmentPage{}, err
-	}
-	rows, nextCursor, err := paging.CutPage(page, rows, func(row db.ListShipmentsRow) paging.Key[struct{}] {
-		return paging.Key[struct{}]{ID: row.Shipment.ID}
-	})
+	rows, nextCursor, err := paging.LoadSitePage(tx.Actor, filter.SiteID, filter.Limit, filter.Cursor, loadRows,
+		func(row db.ListShipmentsRow) uuid.UUID { return row.Shipment.ID })
 	shipments := make([]salesapi.ShipmentRow, len(rows))
 	for index, row := range rows {
 		shipments[index] = salesapi.ShipmentRow{
