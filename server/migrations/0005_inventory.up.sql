@@ -120,32 +120,31 @@ CREATE INDEX stock_reservations_item_index ON stock_reservations (item_id, site_
 CREATE INDEX stock_reservations_order_index ON stock_reservations (sales_order_id);
 CALL enable_audit('stock_reservations', 'sales_order', 'sales_order_id');
 
--- A hold quarantines a quantity of a lot for an inspection or a non-conformance.
--- The holds of a lot add up, and overlap where their sum exceeds the lot's quantity at the site.
+-- A hold quarantines a quantity of a lot at one location for an inspection or a non-conformance.
+-- Holds may overlap, so a lot's quarantine_qty is between its largest hold and the sum of its holds.
 CREATE TABLE stock_holds (
     id uuid NOT NULL DEFAULT new_id(),
     company_id uuid NOT NULL,
     site_id uuid NOT NULL,
     item_id uuid NOT NULL,
     lot text NOT NULL,
-    -- Where the hold quarantines and releases stock first, if it is known.
-    location_id uuid,
+    location_id uuid NOT NULL,
     qty numeric NOT NULL CHECK (qty >= 0),
     -- missing_qty is held stock that counts did not find. It is held again if it is found.
     missing_qty numeric NOT NULL DEFAULT 0 CHECK (missing_qty >= 0),
-    -- surplus_qty is the part of qty that counts found before they missed it at its book location.
-    surplus_qty numeric NOT NULL DEFAULT 0 CHECK (surplus_qty BETWEEN 0 AND qty),
+    -- suspect_qty is a count gain that may be held stock of another location. It is quarantined in addition to qty.
+    suspect_qty numeric NOT NULL DEFAULT 0 CHECK (suspect_qty >= 0),
     ref_type text NOT NULL CHECK (ref_type IN ('inspection', 'non_conformance')),
     ref_id uuid NOT NULL,
-    CHECK (qty + missing_qty > 0),
+    CHECK (qty + missing_qty + suspect_qty > 0),
     PRIMARY KEY (id, company_id),
     FOREIGN KEY (item_id, company_id) REFERENCES items
 );
 CREATE INDEX stock_holds_item_index ON stock_holds (item_id, lot);
-CREATE UNIQUE INDEX stock_holds_ref_key ON stock_holds (ref_id, site_id, item_id, lot);
+CREATE UNIQUE INDEX stock_holds_ref_key ON stock_holds (ref_id, item_id, lot, location_id);
 CALL enable_audit('stock_holds', 'item', 'item_id');
 
--- A whole-lot hold keeps its reference's stock_holds equal to the lot's quantity at every site.
+-- A whole-lot hold keeps its reference's stock_holds equal to the lot's quantity at every location.
 CREATE TABLE whole_lot_holds (
     id uuid NOT NULL DEFAULT new_id(),
     company_id uuid NOT NULL,

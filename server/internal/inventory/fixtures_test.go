@@ -34,6 +34,14 @@ func newPlant(t *testing.T, itemOverrides ...JSON) *plant {
 	return &plant{Company: company, t: t, itemID: company.CreateItem("A", itemOverrides...).ID}
 }
 
+// newQuarantinedPlant returns a plant whose only stock is 10 of lot L1, all held.
+func newQuarantinedPlant(t *testing.T) (*plant, inventory.HoldRef) {
+	t.Helper()
+	plant := newPlant(t)
+	plant.receive("L1", "10", "1")
+	return plant, plant.hold("L1", "10")
+}
+
 func (p *plant) run(work func(tx *database.Tx) error) {
 	p.t.Helper()
 	require.NoError(p.t, p.Transact(work))
@@ -66,6 +74,15 @@ func (p *plant) receiveAt(at *time.Time, lot, qty, price string) uuid.UUID {
 		return err
 	})
 	return posting.RefID
+}
+
+func (p *plant) receiveInto(locationID uuid.UUID, lot, qty string) {
+	p.t.Helper()
+	p.run(func(tx *database.Tx) error {
+		line := inventory.InLine{ItemID: p.itemID, LocationID: locationID, Lot: lot, Qty: parseDecimal(qty)}
+		_, err := inventory.PostStockIn(p.t.Context(), tx, p.buildPosting(inventory.ReasonReceipt, "GR-1", tx.Now), []inventory.InLine{line})
+		return err
+	})
 }
 
 // postOut posts lines of the plant's item, and returns the posting and its moves.
@@ -102,9 +119,15 @@ func (p *plant) tryReverse(refID uuid.UUID) error {
 
 func (p *plant) hold(lot, qty string) inventory.HoldRef {
 	p.t.Helper()
+	return p.holdAt(uuid.Nil, lot, qty)
+}
+
+func (p *plant) holdAt(locationID uuid.UUID, lot, qty string) inventory.HoldRef {
+	p.t.Helper()
 	ref := inventory.HoldRef{Type: commonapi.RecordTypeInspection, ID: uuid.New()}
 	p.run(func(tx *database.Tx) error {
-		return inventory.HoldStock(p.t.Context(), tx, p.SiteID, []inventory.HoldLine{{ItemID: p.itemID, Lot: lot, Qty: parseDecimal(qty), Ref: ref}})
+		line := inventory.HoldLine{ItemID: p.itemID, LocationID: locationID, Lot: lot, Qty: parseDecimal(qty), Ref: ref}
+		return inventory.HoldStock(p.t.Context(), tx, p.SiteID, []inventory.HoldLine{line})
 	})
 	return ref
 }
@@ -121,6 +144,14 @@ func (p *plant) recall(lot string) inventory.HoldRef {
 func (p *plant) release(ref inventory.HoldRef) {
 	p.t.Helper()
 	p.run(func(tx *database.Tx) error { return inventory.ReleaseHolds(p.t.Context(), tx, ref.ID) })
+}
+
+func (p *plant) scrap(ref inventory.HoldRef) {
+	p.t.Helper()
+	p.run(func(tx *database.Tx) error {
+		_, err := inventory.RemoveHeldStock(p.t.Context(), tx, p.buildPosting(inventory.ReasonScrap, "NC-1", tx.Now), ref.ID, nil)
+		return err
+	})
 }
 
 func (p *plant) buildCount(lot, qty string) JSON {

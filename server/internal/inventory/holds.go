@@ -61,7 +61,7 @@ func ReleaseHolds(ctx context.Context, tx *database.Tx, refID uuid.UUID) error {
 		return err
 	}
 	for _, position := range set.positions {
-		position.ReleaseHolds(refID)
+		position.EndHolds(refID)
 	}
 	return set.save(ctx)
 }
@@ -76,15 +76,11 @@ func ReassignHolds(ctx context.Context, tx *database.Tx, fromRefID uuid.UUID, to
 	var reassignedQty decimal.Decimal
 	for _, position := range set.positions {
 		for _, hold := range position.EndHolds(fromRefID) {
-			key, qty := ledger.HoldKey{Ref: to, Lot: hold.Lot}, hold.Qty
 			if maxQty != nil {
-				qty = decimal.Min(qty, maxQty.Sub(reassignedQty))
+				hold.HoldState = ledger.HoldState{Qty: decimal.Min(hold.Qty, maxQty.Sub(reassignedQty))}
 			}
-			position.AddHold(key, qty, hold.LocationID)
-			if maxQty == nil {
-				position.InheritCountDifferences(key, hold.HoldState)
-			}
-			reassignedQty = reassignedQty.Add(qty)
+			position.InheritHold(to, hold)
+			reassignedQty = reassignedQty.Add(hold.Qty)
 		}
 	}
 	if maxQty == nil && len(wholeLots) > 0 {

@@ -74,14 +74,6 @@ func TestReassignHolds_PartRejected_ReleasesTheRest(t *testing.T) {
 	assert.Equal(t, []string{"DEFAULT L1 available 22", "DEFAULT L1 quarantine 8"}, plant.describeStock())
 }
 
-func (p *plant) scrap(ref inventory.HoldRef) {
-	p.t.Helper()
-	p.run(func(tx *database.Tx) error {
-		_, err := inventory.RemoveHeldStock(p.t.Context(), tx, p.buildPosting(inventory.ReasonScrap, "NC-1", tx.Now), ref.ID, nil)
-		return err
-	})
-}
-
 func TestRemoveHeldStock_HoldInsideAnotherHold_ShrinksTheOther(t *testing.T) {
 	plant := newPlant(t)
 	plant.receive("L1", "50", "1")

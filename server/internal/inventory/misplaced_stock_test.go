@@ -12,14 +12,6 @@ import (
 	"taktline/server/internal/platform/database"
 )
 
-// newQuarantinedPlant returns a plant whose only stock is 10 of lot L1, all held.
-func newQuarantinedPlant(t *testing.T) (*plant, inventory.HoldRef) {
-	t.Helper()
-	plant := newPlant(t)
-	plant.receive("L1", "10", "1")
-	return plant, plant.hold("L1", "10")
-}
-
 func TestReverseStockCount_LossOfHeldStock_RestoresTheQuarantine(t *testing.T) {
 	plant, _ := newQuarantinedPlant(t)
 	count := plant.count("L1", "0")
@@ -101,7 +93,7 @@ func TestCreateStockCount_HeldLotFoundBeforeItIsMissed_LeavesNothingMissing(t *t
 	assert.Equal(t, []string{"SHELF L1 available 3", "SHELF L1 quarantine 10"}, plant.describeStock())
 }
 
-func TestCreateStockTransfer_LateForUsableStockCountedAtItsTarget_ReleasesTheSurplus(t *testing.T) {
+func TestCreateStockTransfer_LateForUsableStockCountedAtItsTarget_ReleasesTheGain(t *testing.T) {
 	plant, _ := newQuarantinedPlant(t)
 	plant.receive("L1", "20", "1")
 	shelf := plant.CreateLocation("SHELF")
@@ -111,4 +103,66 @@ func TestCreateStockTransfer_LateForUsableStockCountedAtItsTarget_ReleasesTheSur
 	plant.transfer(shelf.ID, "5", JSON{"occurred_at": occurredAt})
 
 	assert.ElementsMatch(t, []string{"DEFAULT L1 available 15", "DEFAULT L1 quarantine 10", "SHELF L1 available 5"}, plant.describeStock())
+}
+
+func TestRemoveHeldStock_GainAtAnotherLocation_ReleasesTheGain(t *testing.T) {
+	plant, rejection := newQuarantinedPlant(t)
+	plant.count("L1", "4", JSON{"location_id": plant.CreateLocation("SHELF").ID})
+
+	plant.scrap(rejection)
+
+	assert.Equal(t, []string{"SHELF L1 available 4"}, plant.describeStock())
+}
+
+func TestCreateStockCount_HeldStockAllPresentAfterGainElsewhere_ReleasesTheGain(t *testing.T) {
+	plant, _ := newQuarantinedPlant(t)
+	plant.count("L1", "4", JSON{"location_id": plant.CreateLocation("SHELF").ID})
+
+	plant.count("L1", "10")
+
+	assert.Equal(t, []string{"DEFAULT L1 quarantine 10", "SHELF L1 available 4"}, plant.describeStock())
+}
+
+func TestRemoveHeldStock_PartOfAGainMissedAtItsBookLocation_RemovesOnlyThatPart(t *testing.T) {
+	plant, rejection := newQuarantinedPlant(t)
+	plant.count("L1", "4", JSON{"location_id": plant.CreateLocation("SHELF").ID})
+	plant.count("L1", "7")
+
+	plant.scrap(rejection)
+
+	assert.Equal(t, []string{"SHELF L1 available 1"}, plant.describeStock())
+}
+
+func TestReverseStockCount_LossOfStockThatTwoRecordsHold_RestoresBothHolds(t *testing.T) {
+	plant, inspection := newQuarantinedPlant(t)
+	plant.hold("L1", "10")
+	require.NoError(t, plant.tryReverse(plant.count("L1", "0").ID))
+
+	plant.release(inspection)
+
+	assert.Equal(t, []string{"DEFAULT L1 quarantine 10"}, plant.describeStock())
+}
+
+func TestCreateStockCount_StockOfTwoHoldsFoundInTwoParts_QuarantinesBothParts(t *testing.T) {
+	plant := newPlant(t)
+	plant.receive("L1", "10", "1")
+	plant.hold("L1", "4")
+	plant.hold("L1", "6")
+	plant.count("L1", "0")
+	plant.count("L1", "5")
+
+	plant.count("L1", "10")
+
+	assert.Equal(t, []string{"DEFAULT L1 quarantine 10"}, plant.describeStock())
+}
+
+func TestCreateStockCount_StockThatTwoRecordsHoldFoundElsewhere_KeepsBothHolds(t *testing.T) {
+	plant, inspection := newQuarantinedPlant(t)
+	plant.hold("L1", "10")
+	plant.count("L1", "10", JSON{"location_id": plant.CreateLocation("SHELF").ID})
+	plant.count("L1", "0")
+
+	plant.release(inspection)
+
+	assert.Equal(t, []string{"SHELF L1 quarantine 10"}, plant.describeStock())
 }

@@ -51,7 +51,7 @@ func (c *modelCommand) postVariance(count *modelPosting, qty, value int) {
 	move := modelMove{posting: count, to: lot, qty: qty, value: value, at: c.resolveTime(count)}
 	if qty < 0 {
 		move.from, move.to, move.qty, move.heldQty = lot, outside, -qty, max(0, -qty-c.getUsableQty(lot))
-		c.missingQtys[c.getSiteLot(lot)] += move.heldQty
+		c.markMissing(lot, move.heldQty)
 	}
 	if qty != 0 {
 		c.applyMove(move)
@@ -71,26 +71,13 @@ func (c *modelCommand) offset(lot modelLot, qty int) {
 		size = cancelledQty
 	}
 	if sign < 0 {
-		c.releaseSurplus(lot, cancelledQty)
+		c.releaseSuspects(lot, cancelledQty)
 	}
 	value := c.computeAverageValue(lot, size)
 	if cancelledQty > 0 {
 		value = prorate(max(later.netValue, -later.netValue), size, -sign*later.netQty)
 	}
 	c.postVariance(later.first, sign*size, value)
-}
-
-func (m *stockModel) holdFound(lot modelLot, foundQty int) int {
-	qty := min(foundQty, m.missingQtys[m.getSiteLot(lot)])
-	m.missingQtys[m.getSiteLot(lot)] -= qty
-	m.heldQtys[lot] += qty
-	return qty
-}
-
-func (m *stockModel) releaseSurplus(lot modelLot, lossQty int) {
-	qty := min(lossQty, m.surplusQtys[m.getSiteLot(lot)], m.heldQtys[lot])
-	m.surplusQtys[m.getSiteLot(lot)] -= qty
-	m.heldQtys[lot] -= qty
 }
 
 func (c *modelCommand) receive(lot modelLot, qty, value int) bool {
@@ -154,14 +141,9 @@ func (c *modelCommand) count(lot modelLot, countedQty int) bool {
 		return false
 	}
 	c.posting.countedLot, c.posting.countedQty = lot, countedQty
-	c.releaseSurplus(lot, max(0, -varianceQty))
+	c.releaseSuspects(lot, max(0, -varianceQty))
 	c.postVariance(c.posting, varianceQty, c.computeAverageValue(lot, max(varianceQty, -varianceQty)))
-	if varianceQty > 0 {
-		heldElsewhereQty := c.sumQtys(c.heldQtys, c.getTotal(lot), lot.code) - c.heldQtys[lot]
-		surplusQty := min(varianceQty-c.holdFound(lot, varianceQty), heldElsewhereQty)
-		c.surplusQtys[c.getSiteLot(lot)] += surplusQty
-		c.heldQtys[lot] += surplusQty
-	}
+	c.holdCountGain(lot, max(0, varianceQty))
 	return true
 }
 
@@ -171,24 +153,6 @@ func (m *stockModel) reserve(order *modelOrder, maxQty int) {
 		m.reservations = append(m.reservations, order)
 	}
 	order.reservedQty += max(0, addedQty)
-}
-
-func (m *stockModel) hold(siteLot modelSiteLot, qty int) bool {
-	for _, lot := range m.listLots(siteLot.modelTotal, siteLot.code) {
-		m.heldQtys[lot] = min(qty, m.qtys[lot])
-		qty -= m.heldQtys[lot]
-	}
-	return qty == 0
-}
-
-func (c *modelCommand) endHold(siteLot modelSiteLot, isScrapped bool) {
-	for _, lot := range c.listLots(siteLot.modelTotal, siteLot.code) {
-		if qty := c.heldQtys[lot]; isScrapped && qty > 0 {
-			c.move(lot, outside, qty, qty, c.computeAverageValue(lot, qty))
-		}
-		c.heldQtys[lot] = 0
-	}
-	c.missingQtys[siteLot], c.surplusQtys[siteLot] = 0, 0
 }
 
 func (c *modelCommand) reverse() bool {
@@ -229,7 +193,7 @@ func (c *modelCommand) reverseMove(original modelMove) bool {
 	qtyBefore := c.qtys[from]
 	c.offset(from, qty)
 	if isCount {
-		c.releaseSurplus(from, qty)
+		c.releaseSuspects(from, qty)
 	}
 	usableQty := min(qty, c.getUsableQty(from))
 	if to != outside {
@@ -240,7 +204,7 @@ func (c *modelCommand) reverseMove(original modelMove) bool {
 		return false
 	}
 	if isCount {
-		c.missingQtys[c.getSiteLot(from)] += qty - usableQty
+		c.markMissing(from, qty-usableQty)
 	}
 	c.move(from, to, qty, qty-usableQty, original.value)
 	if to != outside {

@@ -22,11 +22,12 @@ type stockModel struct {
 
 // modelState is the part of the model that a refused command rolls back.
 type modelState struct {
-	qtys, heldQtys           map[modelLot]int
-	missingQtys, surplusQtys map[modelSiteLot]int
-	values                   map[modelTotal]int
-	receivedAts              map[modelLot]time.Time
-	moves                    []modelMove
+	// heldQtys is the quarantine, which includes suspectQtys.
+	qtys, heldQtys, suspectQtys map[modelLot]int
+	missingQtys                 map[modelSiteLot]int
+	values                      map[modelTotal]int
+	receivedAts                 map[modelLot]time.Time
+	moves                       []modelMove
 }
 
 type modelLot struct {
@@ -72,7 +73,7 @@ type modelMove struct {
 
 func newStockModel(siteIDsByLocation map[uuid.UUID]uuid.UUID, itemCost int) *stockModel {
 	return &stockModel{siteIDsByLocation: siteIDsByLocation, itemCost: itemCost, modelState: modelState{
-		qtys: map[modelLot]int{}, heldQtys: map[modelLot]int{}, missingQtys: map[modelSiteLot]int{}, surplusQtys: map[modelSiteLot]int{},
+		qtys: map[modelLot]int{}, heldQtys: map[modelLot]int{}, suspectQtys: map[modelLot]int{}, missingQtys: map[modelSiteLot]int{},
 		values: map[modelTotal]int{}, receivedAts: map[modelLot]time.Time{},
 	}}
 }
@@ -80,13 +81,14 @@ func newStockModel(siteIDsByLocation map[uuid.UUID]uuid.UUID, itemCost int) *sto
 // transact runs command, and restores the state if it reports a refusal.
 func (m *stockModel) transact(command func() bool) bool {
 	before := modelState{
-		maps.Clone(m.qtys), maps.Clone(m.heldQtys), maps.Clone(m.missingQtys), maps.Clone(m.surplusQtys),
+		maps.Clone(m.qtys), maps.Clone(m.heldQtys), maps.Clone(m.suspectQtys), maps.Clone(m.missingQtys),
 		maps.Clone(m.values), maps.Clone(m.receivedAts), m.moves,
 	}
 	if !command() {
 		m.modelState = before
 		return false
 	}
+	m.matchMissingWithSuspects()
 	for _, order := range slices.Backward(m.reservations) {
 		order.reservedQty = max(0, order.reservedQty+min(0, m.sumAvailableQty(order.total)))
 	}
@@ -145,11 +147,12 @@ func prorate(value, partQty, totalQty int) int { return (2*value*partQty + total
 
 // applyMove returns the value that moved.
 func (m *stockModel) applyMove(move modelMove) int {
-	receivedAt := move.posting.at
+	receivedAt, suspectQty := move.posting.at, min(move.heldQty, m.suspectQtys[move.from])
 	if move.from != outside {
 		total := m.getTotal(move.from)
 		m.qtys[move.from] -= move.qty
 		m.heldQtys[move.from] -= move.heldQty
+		m.suspectQtys[move.from] -= suspectQty
 		if m.sumQtys(m.qtys, total, "") == 0 || move.value > m.values[total] {
 			move.value = m.values[total]
 		}
@@ -159,13 +162,12 @@ func (m *stockModel) applyMove(move modelMove) int {
 	if move.to != outside {
 		m.qtys[move.to] += move.qty
 		m.heldQtys[move.to] += move.heldQty
+		m.suspectQtys[move.to] += suspectQty
 		m.values[m.getTotal(move.to)] += move.value
 		if known, exists := m.receivedAts[move.to]; !exists || receivedAt.Before(known) {
 			m.receivedAts[move.to] = receivedAt
 		}
 	}
-	siteLot := m.getSiteLot(move.from)
-	m.surplusQtys[siteLot] = min(m.surplusQtys[siteLot], m.sumQtys(m.heldQtys, siteLot.modelTotal, siteLot.code))
 	m.moves = append(m.moves, move)
 	return move.value
 }

@@ -12,7 +12,6 @@ import (
 	"taktline/server/internal/inventory/internal/ledger"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
-	"taktline/server/internal/platform/optional"
 )
 
 type positionKey struct{ itemID, siteID uuid.UUID }
@@ -121,8 +120,8 @@ func (s *workingSet) loadHolds(ctx context.Context, scope db.ListStockedLotsPara
 		if row.IsWholeLot {
 			position.WholeLotHolds = append(position.WholeLotHolds, key)
 		} else {
-			state := ledger.HoldState{LocationID: optional.Get(row.LocationID), Qty: row.Qty, MissingQty: row.MissingQty, SurplusQty: row.SurplusQty}
-			position.Holds = append(position.Holds, &ledger.Hold{HoldKey: key, HoldState: state, Stored: state})
+			state := ledger.HoldState{Qty: row.Qty, MissingQty: row.MissingQty, SuspectQty: row.SuspectQty}
+			position.Holds = append(position.Holds, &ledger.Hold{HoldKey: key, LocationID: row.LocationID, HoldState: state, Stored: state})
 		}
 	}
 	return err

@@ -131,7 +131,7 @@ func (s *workingSet) saveHolds(ctx context.Context) error {
 			rows.RefIds = append(rows.RefIds, hold.Ref.ID)
 			rows.Qtys = append(rows.Qtys, hold.Qty)
 			rows.MissingQtys = append(rows.MissingQtys, hold.MissingQty)
-			rows.SurplusQtys = append(rows.SurplusQtys, hold.SurplusQty)
+			rows.SuspectQtys = append(rows.SuspectQtys, hold.SuspectQty)
 			rows.LocationIds = append(rows.LocationIds, hold.LocationID)
 		}
 	}

@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"taktline/server/internal/apptest"
 	"taktline/server/internal/quality/qualityapi"
@@ -75,4 +76,26 @@ func TestScrap_LotHeldAtTwoLocations_RemovesTheRejectedStock(t *testing.T) {
 	company.Post(fmt.Sprintf("/non-conformances/%s/scrap", finding.ID), JSON{}).RequireSuccess()
 
 	assert.Equal(t, []string{"DEFAULT quarantine 30", "SHELF available 15"}, describeLocations(company, second.ItemID))
+}
+
+func TestReturn_CountGainAtAnotherLocation_ReturnsOnlyTheRejectedStock(t *testing.T) {
+	company := apptest.NewCompany(t)
+	_, inspection := receiveForInspection(company)
+	finding := company.FailInspection(inspection.ID)
+	company.AddStock(inspection.ItemID, "4", JSON{"location_id": company.CreateLocation("SHELF").ID})
+
+	returnToSupplier(company, finding.ID).RequireSuccess()
+
+	assert.Equal(t, []string{"SHELF available 4"}, describeLocations(company, inspection.ItemID))
+}
+
+func TestGetNonConformance_StockAtTwoLocations_ListsTheLotOnce(t *testing.T) {
+	company := apptest.NewCompany(t)
+	finding := rejectEight(company)
+	transferLot(company, *finding.ItemID, "25", "L1", company.LocationID, company.CreateLocation("SHELF").ID)
+
+	heldLots := *company.GetNonConformance(finding.ID).HeldLots
+
+	require.Len(t, heldLots, 1)
+	assert.Equal(t, "8", heldLots[0].Qty.String())
 }

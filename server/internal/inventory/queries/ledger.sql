@@ -18,14 +18,15 @@ FROM stock_reservations
 WHERE company_id = @company_id AND item_id = ANY (@item_ids::uuid[]) AND site_id = ANY (@site_ids::uuid[])
 ORDER BY id;
 
--- ListHolds also returns each whole-lot hold once per site, without a quantity.
+-- ListHolds also returns each whole-lot hold once per site, without a quantity or a location.
 -- name: ListHolds :many
 SELECT holds.id, holds.item_id, holds.site_id, holds.lot, holds.ref_type, holds.ref_id, holds.qty, holds.missing_qty,
-       holds.surplus_qty, holds.location_id, false AS is_whole_lot
+       holds.suspect_qty, holds.location_id, false AS is_whole_lot
 FROM stock_holds AS holds
 WHERE holds.company_id = @company_id AND holds.item_id = ANY (@item_ids::uuid[]) AND holds.site_id = ANY (@site_ids::uuid[])
 UNION ALL
-SELECT whole.id, whole.item_id, unnest(@site_ids::uuid[]), whole.lot, whole.ref_type, whole.ref_id, 0, 0, 0, NULL, true
+SELECT whole.id, whole.item_id, unnest(@site_ids::uuid[]), whole.lot, whole.ref_type, whole.ref_id, 0, 0, 0,
+       '00000000-0000-0000-0000-000000000000', true
 FROM whole_lot_holds AS whole
 WHERE whole.company_id = @company_id AND whole.item_id = ANY (@item_ids::uuid[])
 ORDER BY id;
@@ -92,21 +93,22 @@ SELECT @company_id, changed.item_id, changed.site_id, changed.order_id, changed.
 FROM changed WHERE changed.qty > 0
 ON CONFLICT (sales_order_line_id) DO UPDATE SET qty = excluded.qty;
 
--- SaveHolds deletes the holds whose quantity is 0 and upserts the others.
+-- SaveHolds deletes the holds whose quantities are all 0 and upserts the others.
 -- name: SaveHolds :exec
 WITH changed AS (
     SELECT unnest(@item_ids::uuid[]) AS item_id, unnest(@site_ids::uuid[]) AS site_id, unnest(@lots::text[]) AS lot,
            unnest(@ref_types::text[]) AS ref_type, unnest(@ref_ids::uuid[]) AS ref_id, unnest(@qtys::numeric[]) AS qty,
-           unnest(@missing_qtys::numeric[]) AS missing_qty, unnest(@surplus_qtys::numeric[]) AS surplus_qty,
+           unnest(@missing_qtys::numeric[]) AS missing_qty, unnest(@suspect_qtys::numeric[]) AS suspect_qty,
            unnest(@location_ids::uuid[]) AS location_id
 ), deleted AS (
     DELETE FROM stock_holds AS stored USING changed
-    WHERE stored.ref_id = changed.ref_id AND stored.site_id = changed.site_id AND stored.item_id = changed.item_id
-      AND stored.lot = changed.lot AND stored.company_id = @company_id AND changed.qty + changed.missing_qty = 0
+    WHERE stored.ref_id = changed.ref_id AND stored.item_id = changed.item_id AND stored.lot = changed.lot
+      AND stored.location_id = changed.location_id AND stored.company_id = @company_id
+      AND changed.qty + changed.missing_qty + changed.suspect_qty = 0
 )
-INSERT INTO stock_holds (company_id, item_id, site_id, lot, ref_type, ref_id, qty, missing_qty, surplus_qty, location_id)
-SELECT @company_id, changed.item_id, changed.site_id, changed.lot, changed.ref_type, changed.ref_id,
-       changed.qty, changed.missing_qty, changed.surplus_qty, nullif(changed.location_id, '00000000-0000-0000-0000-000000000000')
-FROM changed WHERE changed.qty + changed.missing_qty > 0
-ON CONFLICT (ref_id, site_id, item_id, lot) DO UPDATE
-SET qty = excluded.qty, missing_qty = excluded.missing_qty, surplus_qty = excluded.surplus_qty, location_id = excluded.location_id;
+INSERT INTO stock_holds (company_id, item_id, site_id, location_id, lot, ref_type, ref_id, qty, missing_qty, suspect_qty)
+SELECT @company_id, changed.item_id, changed.site_id, changed.location_id, changed.lot, changed.ref_type, changed.ref_id,
+       changed.qty, changed.missing_qty, changed.suspect_qty
+FROM changed WHERE changed.qty + changed.missing_qty + changed.suspect_qty > 0
+ON CONFLICT (ref_id, item_id, lot, location_id) DO UPDATE
+SET qty = excluded.qty, missing_qty = excluded.missing_qty, suspect_qty = excluded.suspect_qty;

@@ -64,7 +64,7 @@ SELECT reservations.item_id FROM stock_reservations AS reservations
 WHERE reservations.company_id = @company_id AND reservations.site_id = ANY (@site_ids::uuid[])
 UNION
 SELECT holds.item_id FROM stock_holds AS holds
-WHERE holds.company_id = @company_id AND holds.site_id = ANY (@site_ids::uuid[]) AND holds.qty > 0;
+WHERE holds.company_id = @company_id AND holds.site_id = ANY (@site_ids::uuid[]) AND holds.qty + holds.suspect_qty > 0;
 
 -- name: SummarizeStock :one
 SELECT count(DISTINCT item_id)::integer AS item_count,

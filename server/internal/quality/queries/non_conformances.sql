@@ -55,11 +55,13 @@ WHERE id = @id AND company_id = @company_id;
 
 -- ListHeldLots covers all sites of the company, because a disposition acts on all of them.
 -- name: ListHeldLots :many
-SELECT holds.item_id, items.sku, items.name AS item_name, items.unit, holds.lot, holds.site_id, sites.name AS site_name, holds.qty
+SELECT holds.item_id, items.sku, items.name AS item_name, items.unit, holds.lot, holds.site_id, sites.name AS site_name,
+       sum(holds.qty)::numeric AS qty
 FROM stock_holds AS holds
 JOIN items ON items.id = holds.item_id AND items.company_id = holds.company_id
 JOIN sites ON sites.id = holds.site_id AND sites.company_id = holds.company_id
 WHERE holds.company_id = @company_id AND holds.ref_id = @ref_id AND holds.qty > 0
+GROUP BY holds.item_id, items.sku, items.name, items.unit, holds.lot, holds.site_id, sites.name
 ORDER BY lower(items.name), holds.item_id, holds.lot, sites.name;
 
 -- name: GetInspectionLineID :one

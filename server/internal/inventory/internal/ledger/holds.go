@@ -15,57 +15,78 @@ type HoldRef struct {
 	ID   uuid.UUID
 }
 
-// HoldKey identifies a hold within a position.
+// HoldKey is a record's claim on a lot code, at whichever locations.
 type HoldKey struct {
 	Ref HoldRef
 	Lot string
 }
 
-// Hold quarantines a quantity of a lot code. A lot's quarantine is the sum of its holds, capped at its quantity,
-// so stock that two records hold stays quarantined until both release it.
+// Hold quarantines a quantity of a lot code at one location. Holds overlap where they cover the same units, so a lot's
+// quarantine is at least its largest hold and at most the sum of its holds.
 type Hold struct {
 	HoldKey
+	LocationID uuid.UUID
 	HoldState
 	Stored HoldState
 }
 
 // HoldState is the part of a hold that changes.
 type HoldState struct {
-	// LocationID is where the hold quarantines and releases stock first. It is uuid.Nil for the oldest stock.
-	LocationID uuid.UUID
-	Qty        decimal.Decimal
+	// Qty is the stock that a disposition acts on.
+	Qty decimal.Decimal
 	// MissingQty is held stock that counts did not find.
 	MissingQty decimal.Decimal
-	// SurplusQty is the part of Qty that counts found before they missed it at its book location.
-	SurplusQty decimal.Decimal
+	// SuspectQty is a count gain that may be held stock of another location. It is quarantined in addition to Qty.
+	SuspectQty decimal.Decimal
 }
 
 // IsChanged reports whether the hold differs from what is stored.
 func (h *Hold) IsChanged() bool {
-	return h.LocationID != h.Stored.LocationID ||
-		!h.Qty.Equal(h.Stored.Qty) || !h.MissingQty.Equal(h.Stored.MissingQty) || !h.SurplusQty.Equal(h.Stored.SurplusQty)
+	return !h.Qty.Equal(h.Stored.Qty) || !h.MissingQty.Equal(h.Stored.MissingQty) || !h.SuspectQty.Equal(h.Stored.SuspectQty)
 }
 
-// AddHold quarantines qty more of a lot code, at preferredLocationID first.
-func (p *Position) AddHold(key HoldKey, qty decimal.Decimal, preferredLocationID uuid.UUID) {
-	hold := p.ensureHold(key)
-	hold.Qty, hold.LocationID = hold.Qty.Add(qty), preferredLocationID
-	p.settleQuarantine(key.Lot, preferredLocationID)
+// GetQuarantineQty returns the quantity that the hold keeps in quarantine.
+func (s *HoldState) GetQuarantineQty() decimal.Decimal { return s.Qty.Add(s.SuspectQty) }
+
+func (s *HoldState) add(added HoldState) {
+	s.Qty, s.MissingQty, s.SuspectQty = s.Qty.Add(added.Qty), s.MissingQty.Add(added.MissingQty), s.SuspectQty.Add(added.SuspectQty)
 }
 
-// ReleaseHolds ends the holds of refID, and releases their stock.
-func (p *Position) ReleaseHolds(refID uuid.UUID) {
-	for _, hold := range p.EndHolds(refID) {
-		p.settleQuarantine(hold.Lot, hold.LocationID)
+// take removes qty from the hold's quarantine, suspect stock first, and returns what it removed.
+func (s *HoldState) take(qty decimal.Decimal) HoldState {
+	suspectQty := decimal.Min(qty, s.SuspectQty)
+	taken := HoldState{Qty: qty.Sub(suspectQty), SuspectQty: suspectQty}
+	s.Qty, s.SuspectQty = s.Qty.Sub(taken.Qty), s.SuspectQty.Sub(taken.SuspectQty)
+	return taken
+}
+
+// AddHold quarantines up to qty more of a lot code: first at locationID unless that is uuid.Nil, then the oldest
+// stock that no other record holds, then the oldest stock that one does.
+func (p *Position) AddHold(key HoldKey, qty decimal.Decimal, locationID uuid.UUID) {
+	holdUpTo := func(lot *Lot, maxQty decimal.Decimal) {
+		hold := p.ensureHold(key, lot.LocationID)
+		addedQty := decimal.Min(qty, maxQty, lot.Qty.Sub(hold.GetQuarantineQty()))
+		hold.Qty, qty = hold.Qty.Add(addedQty), qty.Sub(addedQty)
+		lot.setQuarantineQty(decimal.Min(lot.Qty, lot.QuarantineQty.Add(addedQty)))
+	}
+	if lot := p.findLot(locationID, key.Lot); lot != nil {
+		holdUpTo(lot, lot.Qty)
+	}
+	lots := p.listLots(uuid.Nil, key.Lot)
+	for _, lot := range lots {
+		holdUpTo(lot, lot.Qty.Sub(decimal.Min(lot.QuarantineQty, sumQuarantine(p.listPartialHoldsAt(lot)))))
+	}
+	for _, lot := range lots {
+		holdUpTo(lot, lot.Qty)
 	}
 }
 
-// EndHolds sets the holds of refID to 0, and returns them as they were. Their stock is still quarantined.
+// EndHolds sets the holds of refID to 0, and returns them as they were. Settle releases their stock.
 func (p *Position) EndHolds(refID uuid.UUID) []Hold {
 	p.WholeLotHolds = slices.DeleteFunc(p.WholeLotHolds, func(key HoldKey) bool { return key.Ref.ID == refID })
 	var ended []Hold
 	for _, hold := range p.Holds {
-		if hold.Ref.ID == refID && hold.Qty.Add(hold.MissingQty).IsPositive() {
+		if hold.Ref.ID == refID {
 			ended = append(ended, *hold)
 			hold.HoldState = HoldState{}
 		}
@@ -73,15 +94,24 @@ func (p *Position) EndHolds(refID uuid.UUID) []Hold {
 	return ended
 }
 
-func (p *Position) ensureHold(key HoldKey) *Hold {
+// InheritHold gives ref the stock of a hold that has ended since the last Settle.
+func (p *Position) InheritHold(ref HoldRef, ended Hold) {
+	p.ensureHold(HoldKey{Ref: ref, Lot: ended.Lot}, ended.LocationID).add(ended.HoldState)
+}
+
+func (p *Position) ensureHold(key HoldKey, locationID uuid.UUID) *Hold {
 	for _, hold := range p.Holds {
-		if hold.HoldKey == key {
+		if hold.HoldKey == key && hold.LocationID == locationID {
 			return hold
 		}
 	}
-	hold := &Hold{HoldKey: key}
+	hold := &Hold{HoldKey: key, LocationID: locationID}
 	p.Holds = append(p.Holds, hold)
 	return hold
+}
+
+func (p *Position) listHoldsAt(lot *Lot) []*Hold {
+	return slices.DeleteFunc(slices.Clone(p.Holds), func(hold *Hold) bool { return hold.Lot != lot.Code || hold.LocationID != lot.LocationID })
 }
 
 // listPartialHolds returns the holds of a lot code, without those that always cover the whole lot.
@@ -91,63 +121,61 @@ func (p *Position) listPartialHolds(code string) []*Hold {
 	})
 }
 
-// shrinkHolds follows the removal of removedQty from a lot code's quarantine, and returns what each hold lost.
-// The largest holds shrink first, and only as far as they exceed the quarantine that remains.
-func (p *Position) shrinkHolds(code string, removedQty decimal.Decimal) []Hold {
-	lotQty, quarantineQty := sumLots(p.listLots(uuid.Nil, code))
-	holds := p.listPartialHolds(code)
-	var heldQty decimal.Decimal
-	for _, hold := range holds {
-		heldQty = heldQty.Add(hold.Qty)
-	}
-	slices.SortStableFunc(holds, func(first, second *Hold) int { return second.Qty.Cmp(first.Qty) })
+func (p *Position) listPartialHoldsAt(lot *Lot) []*Hold {
+	return slices.DeleteFunc(p.listPartialHolds(lot.Code), func(hold *Hold) bool { return hold.LocationID != lot.LocationID })
+}
 
-	excessQty := decimal.Min(removedQty, clampToZero(heldQty.Sub(quarantineQty)))
-	var losses []Hold
-	for _, hold := range holds {
-		lostQty := decimal.Max(decimal.Min(hold.Qty, excessQty), hold.Qty.Sub(lotQty))
-		hold.Qty, excessQty = hold.Qty.Sub(lostQty), clampToZero(excessQty.Sub(lostQty))
-		hold.SurplusQty = decimal.Min(hold.SurplusQty, hold.Qty)
-		losses = append(losses, Hold{HoldKey: hold.HoldKey, HoldState: HoldState{Qty: lostQty}})
+// shrinkHolds follows the removal of removedQty from lot's quarantine, and returns what each hold lost. A hold of
+// exactly removedQty shrinks first, then the largest, and only as far as the holds exceed the quarantine that remains.
+func (p *Position) shrinkHolds(lot *Lot, removedQty decimal.Decimal) []Hold {
+	holds := p.listPartialHoldsAt(lot)
+	slices.SortStableFunc(holds, func(first, second *Hold) int { return second.GetQuarantineQty().Cmp(first.GetQuarantineQty()) })
+	if index := slices.IndexFunc(holds, func(hold *Hold) bool { return hold.GetQuarantineQty().Equal(removedQty) }); index > 0 {
+		holds[0], holds[index] = holds[index], holds[0]
+	}
+
+	excessQty := decimal.Min(removedQty, clampToZero(sumQuarantine(holds).Sub(lot.QuarantineQty)))
+	losses := make([]Hold, len(holds))
+	for index, hold := range holds {
+		holdQty := hold.GetQuarantineQty()
+		lostQty := decimal.Max(decimal.Min(holdQty, excessQty), holdQty.Sub(lot.QuarantineQty))
+		losses[index] = Hold{HoldKey: hold.HoldKey, HoldState: hold.take(lostQty)}
+		excessQty = clampToZero(excessQty.Sub(lostQty))
 	}
 	return losses
 }
 
-// relocateHolds follows the last quarantined stock of source to another location of the site.
-func (p *Position) relocateHolds(source *Lot, targetLocationID uuid.UUID) {
-	for _, hold := range p.Holds {
-		if hold.Lot == source.Code && hold.LocationID == source.LocationID && source.QuarantineQty.IsZero() {
-			hold.LocationID = targetLocationID
-		}
+// limitHolds cuts each hold at lot to the lot's quarantine.
+func (p *Position) limitHolds(lot *Lot) {
+	for _, hold := range p.listHoldsAt(lot) {
+		hold.take(clampToZero(hold.GetQuarantineQty().Sub(lot.QuarantineQty)))
+	}
+}
+
+// releaseUnheldStock cuts lot's quarantine to the sum of its holds.
+func (p *Position) releaseUnheldStock(lot *Lot) {
+	if lot.QuarantineQty.IsPositive() {
+		lot.setQuarantineQty(decimal.Min(lot.QuarantineQty, sumQuarantine(p.listHoldsAt(lot))))
 	}
 }
 
 func (p *Position) settleHolds() {
 	for _, key := range p.WholeLotHolds {
-		p.ensureHold(key).Qty, _ = sumLots(p.listLots(uuid.Nil, key.Lot))
+		for _, lot := range p.listLots(uuid.Nil, key.Lot) {
+			p.ensureHold(key, lot.LocationID).HoldState = HoldState{Qty: lot.Qty}
+			lot.setQuarantineQty(lot.Qty)
+		}
 	}
-	for _, hold := range p.Holds {
-		p.settleQuarantine(hold.Lot, uuid.Nil)
+	p.matchMissingWithSuspectStock()
+	for _, lot := range p.Lots {
+		p.releaseUnheldStock(lot)
 	}
 }
 
-// settleQuarantine caps the holds of a lot code and spreads their sum over its locations.
-func (p *Position) settleQuarantine(code string, preferredLocationID uuid.UUID) {
-	lotQty, quarantineQty := sumLots(p.listLots(uuid.Nil, code))
-	var heldQty decimal.Decimal
-	for _, hold := range p.Holds {
-		if hold.Lot == code {
-			hold.Qty = decimal.Min(hold.Qty, lotQty)
-			hold.SurplusQty = decimal.Min(hold.SurplusQty, hold.Qty)
-			heldQty = heldQty.Add(hold.Qty)
-		}
+func sumQuarantine(holds []*Hold) decimal.Decimal {
+	var qty decimal.Decimal
+	for _, hold := range holds {
+		qty = qty.Add(hold.GetQuarantineQty())
 	}
-	changeQty := decimal.Min(heldQty, lotQty).Sub(quarantineQty)
-	for _, lot := range p.listLotsPreferring(preferredLocationID, code) {
-		stepQty := decimal.Max(decimal.Min(changeQty, lot.GetUsableQty()), lot.QuarantineQty.Neg())
-		if !stepQty.IsZero() {
-			lot.QuarantineQty, lot.IsChanged = lot.QuarantineQty.Add(stepQty), true
-			changeQty = changeQty.Sub(stepQty)
-		}
-	}
+	return qty
 }

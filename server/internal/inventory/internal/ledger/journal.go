@@ -95,9 +95,12 @@ func (j *Journal) Issue(origin Origin, position *Position, demand Demand) decima
 
 // Adjust posts a count's variance at the moving average. A loss must not exceed the lot's quantity.
 func (j *Journal) Adjust(origin Origin, position *Position, lot *Lot, varianceQty decimal.Decimal) {
-	position.releaseSurplus(lot, clampToZero(varianceQty.Neg()))
+	gainQty, lossQty := clampToZero(varianceQty), clampToZero(varianceQty.Neg())
+	position.releaseSuspectStock(lot, lossQty)
 	j.adjustAtValue(origin, position, lot, varianceQty, position.getAverageValue(varianceQty.Abs()))
-	position.holdCountGain(lot, clampToZero(varianceQty))
+	foundQty := position.holdFoundStock(lot, gainQty)
+	position.holdSuspectStock(lot, gainQty.Sub(foundQty))
+	position.limitSuspectStock(lot)
 }
 
 func (j *Journal) adjustAtValue(origin Origin, position *Position, lot *Lot, varianceQty, value decimal.Decimal) {
@@ -119,22 +122,19 @@ func (j *Journal) adjustAtValue(origin Origin, position *Position, lot *Lot, var
 // It leaves at unitValue, or at the moving average if unitValue is nil.
 func (j *Journal) RemoveHeld(origin Origin, position *Position, refID uuid.UUID, unitValue *decimal.Decimal) {
 	for _, hold := range position.EndHolds(refID) {
-		remainingQty := hold.Qty
-		for _, lot := range position.listLotsPreferring(hold.LocationID, hold.Lot) {
-			qty := decimal.Min(remainingQty, lot.QuarantineQty)
-			if !qty.IsPositive() {
-				continue
-			}
-			originalValue := position.getAverageValue(qty)
-			if unitValue != nil {
-				originalValue = position.Currency.Round(qty.Mul(*unitValue))
-			}
-			value := position.remove(lot, qty, qty, originalValue)
-			j.record(position, lot, Move{
-				Origin: origin, From: locate(position, lot), Qty: qty, Value: value, ValuationVariance: originalValue.Sub(value),
-			})
-			remainingQty = remainingQty.Sub(qty)
+		if hold.Qty.IsZero() {
+			continue
 		}
+		originalValue := position.getAverageValue(hold.Qty)
+		if unitValue != nil {
+			originalValue = position.Currency.Round(hold.Qty.Mul(*unitValue))
+		}
+		lot := position.findLot(hold.LocationID, hold.Lot)
+		value := position.remove(lot, hold.Qty, hold.Qty, originalValue)
+		position.limitHolds(lot)
+		j.record(position, lot, Move{
+			Origin: origin, From: locate(position, lot), Qty: hold.Qty, Value: value, ValuationVariance: originalValue.Sub(value),
+		})
 	}
 }
 

@@ -55,7 +55,7 @@ func (j *Journal) offsetLatePosting(position *Position, lot *Lot, varianceQty de
 		varianceQty = j.Correction.limitOffset(position, lot, varianceQty)
 	}
 	if varianceQty.IsNegative() {
-		position.releaseSurplus(lot, count.getCancelledQty(varianceQty))
+		position.releaseSuspectStock(lot, count.getCancelledQty(varianceQty))
 	}
 	value := position.getAverageValue(varianceQty.Abs())
 	// Cancelling a variance at its own unit value leaves no value behind in the count.

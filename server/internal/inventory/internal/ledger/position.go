@@ -51,12 +51,25 @@ func (l *Lot) limitReceivedAt(at time.Time) {
 	}
 }
 
-// EnsureLot returns the lot at a location, and adds it empty if it does not exist.
-func (p *Position) EnsureLot(locationID uuid.UUID, code string, receivedAt time.Time) *Lot {
+func (l *Lot) setQuarantineQty(qty decimal.Decimal) {
+	if !qty.Equal(l.QuarantineQty) {
+		l.QuarantineQty, l.IsChanged = qty, true
+	}
+}
+
+func (p *Position) findLot(locationID uuid.UUID, code string) *Lot {
 	for _, lot := range p.Lots {
 		if lot.LocationID == locationID && lot.Code == code {
 			return lot
 		}
+	}
+	return nil
+}
+
+// EnsureLot returns the lot at a location, and adds it empty if it does not exist.
+func (p *Position) EnsureLot(locationID uuid.UUID, code string, receivedAt time.Time) *Lot {
+	if lot := p.findLot(locationID, code); lot != nil {
+		return lot
 	}
 	lot := &Lot{LocationID: locationID, Code: code, ReceivedAt: receivedAt}
 	p.Lots = append(p.Lots, lot)
@@ -77,17 +90,13 @@ func (p *Position) listLots(locationID uuid.UUID, code string) []*Lot {
 	return lots
 }
 
-// listLotsPreferring returns the lots of a code: the one at locationID, then the others, oldest first.
-func (p *Position) listLotsPreferring(locationID uuid.UUID, code string) []*Lot {
-	preferred := p.listLots(locationID, code)
-	others := slices.DeleteFunc(p.listLots(uuid.Nil, code), func(lot *Lot) bool { return slices.Contains(preferred, lot) })
-	return append(preferred, others...)
-}
-
 // GetQuarantineQty returns the quarantined quantity of all lots.
 func (p *Position) GetQuarantineQty() decimal.Decimal {
-	_, quarantineQty := sumLots(p.Lots)
-	return quarantineQty
+	var qty decimal.Decimal
+	for _, lot := range p.Lots {
+		qty = qty.Add(lot.QuarantineQty)
+	}
+	return qty
 }
 
 // getAvailableQty returns the quantity that is neither quarantined nor reserved.
@@ -95,7 +104,7 @@ func (p *Position) getAvailableQty() decimal.Decimal {
 	return p.Qty.Sub(p.GetQuarantineQty()).Sub(p.GetReservedQty())
 }
 
-// Settle derives each lot's quarantine from the holds, then cuts reservations to the usable quantity.
+// Settle brings each lot's quarantine in line with its holds, then cuts reservations to the usable quantity.
 func (p *Position) Settle() {
 	p.settleHolds()
 	p.settleReservations()
@@ -136,21 +145,13 @@ func (p *Position) remove(lot *Lot, qty, heldQty, value decimal.Decimal) decimal
 func (p *Position) removeUsableFirst(reason string, lot *Lot, qty, value decimal.Decimal) decimal.Decimal {
 	heldQty := clampToZero(qty.Sub(lot.GetUsableQty()))
 	removedValue := p.remove(lot, qty, heldQty, value)
-	losses := p.shrinkHolds(lot.Code, heldQty)
+	losses := p.shrinkHolds(lot, heldQty)
 	if reason == ReasonCount {
 		for _, loss := range losses {
-			hold := p.ensureHold(loss.HoldKey)
-			hold.MissingQty = hold.MissingQty.Add(loss.Qty)
+			p.ensureHold(loss.HoldKey, lot.LocationID).add(HoldState{MissingQty: loss.Qty})
 		}
 	}
 	return removedValue
-}
-
-func sumLots(lots []*Lot) (qty, quarantineQty decimal.Decimal) {
-	for _, lot := range lots {
-		qty, quarantineQty = qty.Add(lot.Qty), quarantineQty.Add(lot.QuarantineQty)
-	}
-	return qty, quarantineQty
 }
 
 func clampToZero(value decimal.Decimal) decimal.Decimal { return decimal.Max(value, decimal.Zero) }

@@ -85,7 +85,7 @@ func (s *sites) listActions() map[string]func(*rapid.T) {
 				TargetLocationID: targetLot.LocationID, IsQuarantineFirst: rapid.Bool().Draw(t, "isQuarantineFirst"),
 			})
 			s.settle()
-			require.True(t, s.sumQuarantineQty().GreaterThanOrEqual(quarantineQty), "a transfer released quarantined stock")
+			require.Equal(t, quarantineQty.String(), s.sumQuarantineQty().String(), "quarantine after a transfer")
 		},
 		"reserve": func(t *rapid.T) {
 			position, _ := s.drawLot(t)
@@ -132,9 +132,22 @@ func (s *sites) checkInvariants(t *rapid.T) {
 		require.False(t, value.IsNegative() || (qty.IsZero() && !value.IsZero()), "value %s for quantity %s", value, qty)
 		require.True(t, position.GetQuarantineQty().Add(position.GetReservedQty()).LessThanOrEqual(qty), "claims exceed the quantity")
 		for _, lot := range position.Lots {
-			require.False(t, lot.QuarantineQty.IsNegative() || lot.GetUsableQty().IsNegative(), "lot %+v", lot)
+			require.False(t, lot.GetUsableQty().IsNegative(), "lot %+v", lot)
+			requireQuarantineMatchesHolds(t, position, lot)
 		}
 	}
+}
+
+func requireQuarantineMatchesHolds(t *rapid.T, position *ledger.Position, lot *ledger.Lot) {
+	var largestQty, totalQty decimal.Decimal
+	for _, hold := range position.Holds {
+		if hold.Lot == lot.Code && hold.LocationID == lot.LocationID {
+			require.False(t, decimal.Min(hold.Qty, hold.MissingQty, hold.SuspectQty).IsNegative(), "hold %+v", hold)
+			largestQty, totalQty = decimal.Max(largestQty, hold.GetQuarantineQty()), totalQty.Add(hold.GetQuarantineQty())
+		}
+	}
+	require.False(t, lot.QuarantineQty.LessThan(largestQty) || lot.QuarantineQty.GreaterThan(totalQty),
+		"quarantine %s is outside %s to %s", lot.QuarantineQty, largestQty, totalQty)
 }
 
 func TestJournal_RandomPostingsAndHolds_KeepsInvariants(t *testing.T) {

@@ -81,7 +81,7 @@ func (j *Journal) reverseInbound(reversal Move, position *Position) decimal.Deci
 		return lot.Qty
 	}
 	if reversal.Reason == ReasonCount {
-		position.releaseSurplus(lot, reversal.Qty)
+		position.releaseSuspectStock(lot, reversal.Qty)
 	}
 	j.record(position, lot, reversal.withValue(position.removeUsableFirst(reversal.Reason, lot, reversal.Qty, reversal.Value)))
 	return reversal.Qty

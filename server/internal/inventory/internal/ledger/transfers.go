@@ -72,15 +72,11 @@ func carryStock(source, target *Position, part portion, targetLot *Lot, value de
 	target.add(targetLot, qty, value)
 	targetLot.limitReceivedAt(part.lot.ReceivedAt)
 	targetLot.QuarantineQty = targetLot.QuarantineQty.Add(part.heldQty)
-	if source == target {
-		source.relocateHolds(part.lot, targetLot.LocationID)
-		return decimal.Zero
+	for _, loss := range source.shrinkHolds(part.lot, part.heldQty) {
+		target.ensureHold(loss.HoldKey, targetLot.LocationID).add(loss.HoldState)
 	}
-	for _, loss := range source.shrinkHolds(part.lot.Code, part.heldQty) {
-		if loss.Qty.IsPositive() {
-			hold := target.ensureHold(loss.HoldKey)
-			hold.Qty, hold.LocationID = hold.Qty.Add(loss.Qty), targetLot.LocationID
-		}
+	if source == target {
+		return decimal.Zero
 	}
 	return value
 }
