@@ -16,16 +16,18 @@ import (
 	"taktline/server/internal/platform/mail/mailtest"
 )
 
-// newTLSInbox returns an inbox with STARTTLS, and the client option that trusts its certificate.
-func newTLSInbox(t *testing.T) (*mailtest.Inbox, gomail.Option) {
+// createCertificate returns a server's TLS settings, and the client option that trusts its certificate.
+func createCertificate() (*tls.Config, gomail.Option) {
 	certificateSource := httptest.NewTLSServer(nil)
 	certificateSource.Close()
 	roots := x509.NewCertPool()
 	roots.AddCert(certificateSource.Certificate())
-	inbox := mailtest.NewInbox(t, func(server *smtp.Server) {
-		server.TLSConfig = &tls.Config{Certificates: certificateSource.TLS.Certificates}
-	})
-	return inbox, gomail.WithTLSConfig(&tls.Config{RootCAs: roots, ServerName: "127.0.0.1"})
+	return &tls.Config{Certificates: certificateSource.TLS.Certificates}, gomail.WithTLSConfig(&tls.Config{RootCAs: roots, ServerName: "127.0.0.1"})
+}
+
+func newStartTLSInbox(t *testing.T) (*mailtest.Inbox, gomail.Option) {
+	config, trustOption := createCertificate()
+	return mailtest.NewInbox(t, func(server *smtp.Server) { server.TLSConfig = config }), trustOption
 }
 
 func sendWithPassword(t *testing.T, inbox *mailtest.Inbox, password string, options ...gomail.Option) error {
@@ -38,7 +40,7 @@ func sendWithPassword(t *testing.T, inbox *mailtest.Inbox, password string, opti
 }
 
 func TestSend_StartTLSAndPassword_Delivers(t *testing.T) {
-	inbox, trustOption := newTLSInbox(t)
+	inbox, trustOption := newStartTLSInbox(t)
 
 	require.NoError(t, sendWithPassword(t, inbox, mailtest.Password, trustOption))
 
@@ -46,7 +48,7 @@ func TestSend_StartTLSAndPassword_Delivers(t *testing.T) {
 }
 
 func TestSend_WrongPassword_NamesTheCauseWithoutThePassword(t *testing.T) {
-	inbox, trustOption := newTLSInbox(t)
+	inbox, trustOption := newStartTLSInbox(t)
 
 	err := sendWithPassword(t, inbox, "mistyped", trustOption)
 
@@ -55,8 +57,8 @@ func TestSend_WrongPassword_NamesTheCauseWithoutThePassword(t *testing.T) {
 	assert.NotErrorIs(t, err, mail.ErrRefused)
 }
 
-func TestSend_UntrustedCertificate_Fails(t *testing.T) {
-	inbox, _ := newTLSInbox(t)
+func TestSend_StartTLSWithAnUntrustedCertificate_Fails(t *testing.T) {
+	inbox, _ := newStartTLSInbox(t)
 
 	assert.ErrorContains(t, sendWithPassword(t, inbox, mailtest.Password), "certificate")
 }
@@ -65,4 +67,19 @@ func TestSend_PasswordForAServerWithoutStartTLS_Fails(t *testing.T) {
 	inbox := mailtest.NewInbox(t, func(server *smtp.Server) { server.AllowInsecureAuth = true })
 
 	assert.ErrorContains(t, sendWithPassword(t, inbox, mailtest.Password), "STARTTLS")
+}
+
+func TestSend_SMTPSAndPassword_Delivers(t *testing.T) {
+	config, trustOption := createCertificate()
+	inbox := mailtest.NewSMTPSInbox(t, config)
+
+	require.NoError(t, sendWithPassword(t, inbox, mailtest.Password, trustOption))
+
+	assert.Equal(t, "Order", inbox.ReceiveMessage().Header.Get("Subject"))
+}
+
+func TestSend_SMTPSWithAnUntrustedCertificate_Fails(t *testing.T) {
+	config, _ := createCertificate()
+
+	assert.ErrorContains(t, sendWithPassword(t, mailtest.NewSMTPSInbox(t, config), mailtest.Password), "certificate")
 }

@@ -3,6 +3,7 @@ package mailtest
 
 import (
 	"bytes"
+	"crypto/tls"
 	"io"
 	"mime/quotedprintable"
 	"net"
@@ -25,6 +26,7 @@ const (
 	// Password is the one password that an inbox accepts.
 	Password = "p@ss word"
 
+	listenAddress  = "127.0.0.1:0"
 	receiveTimeout = 20 * time.Second
 	inboxCapacity  = 100
 )
@@ -49,9 +51,21 @@ type Message struct {
 // NewInbox listens on a free port until the test ends. Once options give it a TLSConfig, it offers STARTTLS and
 // requires authentication.
 func NewInbox(t testing.TB, options ...func(*smtp.Server)) *Inbox {
-	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
+	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", listenAddress)
 	require.NoError(t, err)
-	inbox := &Inbox{URL: "smtp://" + listener.Addr().String(), messages: make(chan []byte, inboxCapacity), t: t}
+	return startInbox(t, "smtp", listener, options...)
+}
+
+// NewSMTPSInbox is NewInbox for connections that begin with a TLS handshake. It requires authentication.
+func NewSMTPSInbox(t testing.TB, config *tls.Config) *Inbox {
+	listener, err := tls.Listen("tcp", listenAddress, config)
+	require.NoError(t, err)
+	return startInbox(t, "smtps", listener, func(server *smtp.Server) { server.TLSConfig = config })
+}
+
+func startInbox(t testing.TB, scheme string, listener net.Listener, options ...func(*smtp.Server)) *Inbox {
+	inbox := &Inbox{URL: scheme + "://" + listener.Addr().String(), messages: make(chan []byte, inboxCapacity), t: t}
+	var err error
 	inbox.Mailer, err = mail.NewSMTP(inbox.URL, Sender)
 	require.NoError(t, err)
 	server := smtp.NewServer(smtp.BackendFunc(func(connection *smtp.Conn) (smtp.Session, error) {
