@@ -36,7 +36,7 @@ func requestLink(ctx context.Context, tx *database.Tx, host *module.Host, input 
 }
 
 func inviteUser(ctx context.Context, tx *database.Tx, host *module.Host, id uuid.UUID) (identityapi.User, error) {
-	user, err := getManagedUser(ctx, tx, id)
+	user, err := lockManagedUser(ctx, tx, id)
 	if err != nil {
 		return identityapi.User{}, err
 	}
@@ -79,6 +79,9 @@ func verifyLink(ctx context.Context, pool *database.DB, settings config.Config, 
 		return identityapi.Tokens{}, err
 	}
 	return database.Transact(access.WithActor(ctx, actor), pool, func(tx *database.Tx) (identityapi.Tokens, error) {
+		if _, err := db.New(tx).LockUser(ctx, db.LockUserParams{ID: userID, CompanyID: actor.CompanyID}); err != nil {
+			return identityapi.Tokens{}, err
+		}
 		deletedCount, err := db.New(tx).DeleteLinkCode(ctx, db.DeleteLinkCodeParams{CodeHash: codeHash})
 		if err != nil {
 			return identityapi.Tokens{}, err

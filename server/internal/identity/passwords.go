@@ -1,6 +1,7 @@
 package identity
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"strings"
@@ -15,6 +16,7 @@ import (
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/config"
 	"taktline/server/internal/platform/database"
+	"taktline/server/internal/platform/optional"
 )
 
 // maxPasswordBytes is bcrypt's limit; it ignores anything beyond.
@@ -47,8 +49,19 @@ func signInWithPassword(ctx context.Context, pool *database.DB, settings config.
 		return identityapi.Tokens{}, errInvalidCredentials
 	}
 	return database.Transact(ctx, pool, func(tx *database.Tx) (identityapi.Tokens, error) {
+		isCurrent, err := lockCheckedPassword(ctx, tx, user.CompanyID, user.ID, user.PasswordHash)
+		if err != nil || !isCurrent {
+			return identityapi.Tokens{}, cmp.Or[error](err, errInvalidCredentials)
+		}
 		return StartSignIn(ctx, tx, settings.JWTSecret, user.CompanyID, user.ID)
 	})
+}
+
+// lockCheckedPassword locks a user, and reports whether they are still active with checkedHash.
+// The comparison is slow and runs outside the transaction, so the password can have changed since.
+func lockCheckedPassword(ctx context.Context, tx *database.Tx, companyID, userID uuid.UUID, checkedHash *string) (isCurrent bool, err error) {
+	user, err := db.New(tx).LockUser(ctx, db.LockUserParams{ID: userID, CompanyID: companyID})
+	return user.Active && optional.Get(user.PasswordHash) == optional.Get(checkedHash), err
 }
 
 // ResetPassword sets the password of the active user with email, and ends their sign-ins.

@@ -1,6 +1,7 @@
 package identity
 
 import (
+	"cmp"
 	"context"
 	"net/http"
 	"strings"
@@ -16,6 +17,8 @@ import (
 	"taktline/server/internal/platform/event"
 	"taktline/server/internal/platform/optional"
 )
+
+var errWrongCurrentPassword = apperror.Invalid("current_password", "wrong_password", "current_password does not match")
 
 func getMe(ctx context.Context, tx *database.Tx) (identityapi.Me, error) {
 	actor := tx.Actor
@@ -75,13 +78,17 @@ func changePassword(ctx context.Context, pool *database.DB, settings config.Conf
 		return identityapi.Tokens{}, err
 	}
 	if !isCorrect {
-		return identityapi.Tokens{}, apperror.Invalid("current_password", "wrong_password", "current_password does not match")
+		return identityapi.Tokens{}, errWrongCurrentPassword
 	}
 	passwordHash, err := HashPassword(input.Password, settings.PasswordHashCost)
 	if err != nil {
 		return identityapi.Tokens{}, err
 	}
 	return database.Transact(ctx, pool, func(tx *database.Tx) (identityapi.Tokens, error) {
+		isCurrent, err := lockCheckedPassword(ctx, tx, tx.Actor.CompanyID, tx.Actor.UserID, profile.PasswordHash)
+		if err != nil || !isCurrent {
+			return identityapi.Tokens{}, cmp.Or[error](err, errWrongCurrentPassword)
+		}
 		if err := replacePassword(ctx, tx, tx.Actor.CompanyID, tx.Actor.UserID, passwordHash); err != nil {
 			return identityapi.Tokens{}, err
 		}

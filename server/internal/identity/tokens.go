@@ -42,7 +42,11 @@ func StartSignIn(ctx context.Context, tx *database.Tx, secret []byte, companyID,
 func refreshTokens(ctx context.Context, pool *database.DB, secret []byte, refreshToken string) (identityapi.Tokens, error) {
 	isReused := false
 	tokens, err := database.Transact(ctx, pool, func(tx *database.Tx) (identityapi.Tokens, error) {
-		stored, err := db.New(tx).RotateRefreshToken(ctx, db.RotateRefreshTokenParams{TokenHash: hashToken(refreshToken)})
+		queries, tokenHash := db.New(tx), hashToken(refreshToken)
+		if err := queries.LockTokenUser(ctx, db.LockTokenUserParams{TokenHash: tokenHash}); err != nil {
+			return identityapi.Tokens{}, err
+		}
+		stored, err := queries.RotateRefreshToken(ctx, db.RotateRefreshTokenParams{TokenHash: tokenHash})
 		if errors.Is(err, pgx.ErrNoRows) {
 			return identityapi.Tokens{}, errInvalidRefreshToken
 		}
@@ -61,7 +65,11 @@ func refreshTokens(ctx context.Context, pool *database.DB, secret []byte, refres
 }
 
 func endSignIn(ctx context.Context, tx *database.Tx, refreshToken string) error {
-	return db.New(tx).DeleteSignIn(ctx, db.DeleteSignInParams{TokenHash: hashToken(refreshToken)})
+	queries, tokenHash := db.New(tx), hashToken(refreshToken)
+	if err := queries.LockTokenUser(ctx, db.LockTokenUserParams{TokenHash: tokenHash}); err != nil {
+		return err
+	}
+	return queries.DeleteSignIn(ctx, db.DeleteSignInParams{TokenHash: tokenHash})
 }
 
 func issueTokens(ctx context.Context, tx *database.Tx, secret []byte, signIn db.RefreshToken) (identityapi.Tokens, error) {

@@ -44,7 +44,7 @@ func CreateUser(ctx context.Context, tx *database.Tx, input identityapi.UserInpu
 func updateUser(ctx context.Context, tx *database.Tx, id uuid.UUID, input identityapi.UserInput, passwordHash *string) (identityapi.User, error) {
 	queries := db.New(tx)
 	err := changeAccess(ctx, tx, func() error {
-		stored, err := getManagedUser(ctx, tx, id)
+		stored, err := lockManagedUser(ctx, tx, id)
 		if err != nil {
 			return err
 		}
@@ -87,7 +87,7 @@ func updateUser(ctx context.Context, tx *database.Tx, id uuid.UUID, input identi
 func setUserActive(ctx context.Context, tx *database.Tx, id uuid.UUID, isActive bool) (identityapi.User, error) {
 	queries := db.New(tx)
 	err := changeAccess(ctx, tx, func() error {
-		if _, err := getManagedUser(ctx, tx, id); err != nil {
+		if _, err := lockManagedUser(ctx, tx, id); err != nil {
 			return err
 		}
 		if !isActive {
@@ -102,6 +102,18 @@ func setUserActive(ctx context.Context, tx *database.Tx, id uuid.UUID, isActive 
 	}
 	tx.Publish(commonapi.RecordTypeUser, event.Updated, id, uuid.Nil)
 	return getUser(ctx, tx, id)
+}
+
+// lockManagedUser locks and returns a user whom the actor may change.
+func lockManagedUser(ctx context.Context, tx *database.Tx, id uuid.UUID) (db.User, error) {
+	if _, err := db.New(tx).LockUser(ctx, db.LockUserParams{ID: id, CompanyID: tx.Actor.CompanyID}); err != nil {
+		return db.User{}, database.MapNoRows(err, commonapi.RecordTypeUser, id)
+	}
+	row, err := getUserRow(ctx, tx, id)
+	if err != nil {
+		return db.User{}, err
+	}
+	return row.User, checkOutranks(tx.Actor, row.Permissions, row.User.SiteIds)
 }
 
 // checkAssignments verifies the role, sites and departments of input, and returns the normalised ids.

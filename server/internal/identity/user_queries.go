@@ -72,15 +72,6 @@ func getUser(ctx context.Context, tx *database.Tx, id uuid.UUID) (identityapi.Us
 	return convertUser(tx.Actor, row), err
 }
 
-// getManagedUser returns a user whom the actor may change.
-func getManagedUser(ctx context.Context, tx *database.Tx, id uuid.UUID) (db.User, error) {
-	row, err := getUserRow(ctx, tx, id)
-	if err != nil {
-		return db.User{}, err
-	}
-	return row.User, checkOutranks(tx.Actor, row.Permissions, row.User.SiteIds)
-}
-
 func getUserRow(ctx context.Context, tx *database.Tx, id uuid.UUID) (db.ListUsersRow, error) {
 	rows, err := db.New(tx).ListUsers(ctx, db.ListUsersParams{
 		CompanyID: tx.Actor.CompanyID, SiteIds: tx.Actor.GetSiteIDs(), IncludesSiteless: true, ID: &id, RowLimit: 1,

@@ -75,3 +75,10 @@ DELETE FROM rate_limit_counters WHERE key_hash = @key_hash;
 WITH deleted_codes AS (DELETE FROM link_codes WHERE link_codes.expires_at <= transaction_time()),
      deleted_counters AS (DELETE FROM rate_limit_counters WHERE rate_limit_counters.expires_at <= transaction_time())
 DELETE FROM refresh_tokens WHERE refresh_tokens.expires_at <= transaction_time();
+
+-- Whatever issues or deletes a user's tokens locks the user first. A deletion would otherwise miss a token that is being issued.
+-- name: LockUser :one
+SELECT password_hash, active FROM users WHERE id = @id AND company_id = @company_id FOR NO KEY UPDATE;
+
+-- name: LockTokenUser :exec
+SELECT FROM users WHERE id = (SELECT user_id FROM refresh_tokens WHERE token_hash = @token_hash) FOR NO KEY UPDATE;
