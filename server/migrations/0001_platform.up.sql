@@ -38,6 +38,11 @@ CREATE INDEX audit_entries_record_index ON audit_entries (record_id, id);
 CREATE INDEX audit_entries_type_index ON audit_entries (record_type, at, id);
 CREATE INDEX audit_entries_user_index ON audit_entries (user_id, at, id);
 
+-- get_audit_record_type tells API keys from the users whose table they share.
+CREATE FUNCTION get_audit_record_type(audited_row jsonb, table_record_type text) RETURNS text LANGUAGE sql IMMUTABLE AS $$
+    SELECT CASE WHEN table_record_type = 'user' AND audited_row @> '{"is_api_key": true}' THEN 'api_key' ELSE table_record_type END
+$$;
+
 -- write_audit_entry takes two trigger arguments: the record type and the column with the record's id.
 -- It runs once per INSERT statement, which keeps imports fast, and once per updated or deleted row.
 CREATE FUNCTION write_audit_entry() RETURNS trigger LANGUAGE plpgsql AS $$
@@ -54,7 +59,7 @@ BEGIN
         WITH audited AS MATERIALIZED (SELECT to_jsonb(inserted) AS content FROM inserted_rows AS inserted)
         INSERT INTO audit_entries (company_id, site_id, user_id, table_name, row_id, record_type, record_id, action, new_values, at)
         SELECT coalesce(content ->> 'company_id', content ->> 'id')::uuid, (content ->> 'site_id')::uuid, actor_id, TG_TABLE_NAME,
-               (content ->> 'id')::uuid, TG_ARGV[0], (content ->> TG_ARGV[1])::uuid, 'create',
+               (content ->> 'id')::uuid, get_audit_record_type(content, TG_ARGV[0]), (content ->> TG_ARGV[1])::uuid, 'create',
                content - (ignored_columns || secret_columns), recorded_at
         FROM audited;
         RETURN NULL;
@@ -82,7 +87,7 @@ BEGIN
         actor_id,
         TG_TABLE_NAME,
         (audited_row ->> 'id')::uuid,
-        TG_ARGV[0],
+        get_audit_record_type(audited_row, TG_ARGV[0]),
         (audited_row ->> TG_ARGV[1])::uuid,
         lower(TG_OP),
         old_values,

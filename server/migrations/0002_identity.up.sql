@@ -113,7 +113,7 @@ CREATE TABLE api_keys (
     PRIMARY KEY (id, company_id),
     FOREIGN KEY (id, company_id) REFERENCES users
 );
-CALL enable_audit('api_keys', 'api_key');
+COMMENT ON TABLE api_keys IS 'unaudited: credentials; the key''s row in users is audited';
 
 CREATE TABLE rate_limit_counters (
     key_hash bytea PRIMARY KEY,

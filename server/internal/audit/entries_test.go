@@ -192,3 +192,13 @@ func TestListEntries_NextDocumentNumberIsSet_ShowsInTheCompanysHistory(t *testin
 
 	assert.Equal(t, "INV-2027-0500", *listHistory(company.Client, company.ID)[0].Diff["last_set_number"].To)
 }
+
+func TestListEntries_DeletedWebhook_IsNamedByItsHostAlone(t *testing.T) {
+	company := apptest.NewCompany(t)
+	body := apptest.JSON{"url": "https://receiver.example/token", "events": []string{"item.created"}}
+	webhookID := apptest.Decode[struct{ ID uuid.UUID }](company.Post("/webhooks", body)).ID
+
+	company.Delete("/webhooks/" + webhookID.String()).RequireSuccess()
+
+	assert.Equal(t, "receiver.example", listHistory(company.Client, webhookID)[0].RecordLabel)
+}

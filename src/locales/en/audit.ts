@@ -68,7 +68,6 @@ export const audit = {
     sku: 'SKU',
     so_id: 'Sales order',
     started_at: 'Started',
-    suffix: 'Key ends in',
     tax_amount: 'Tax',
     tax_id: 'Tax number',
     customer_tax_id: 'Customer’s tax number',

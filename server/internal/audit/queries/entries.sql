@@ -51,7 +51,7 @@ LIMIT @row_limit;
 -- name: ListDeletedLabels :many
 SELECT record_id,
        coalesce(old_values ->> 'number', old_values ->> 'name', old_values ->> 'title', old_values ->> 'code',
-                old_values ->> 'url', '')::text AS label
+                substring(old_values ->> 'url' FROM '://([^/?#]+)'), '')::text AS label
 FROM audit_entries
 WHERE record_id = ANY (@ids::uuid[]) AND company_id = @company_id AND row_id = record_id AND action = 'delete';
 
