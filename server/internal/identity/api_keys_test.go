@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"taktline/server/internal/apptest"
+	"taktline/server/internal/audit/auditapi"
 	"taktline/server/internal/identity/identityapi"
 )
 
@@ -65,4 +66,25 @@ func TestAPIKey_WithTheAdminRole_DoesNotCountAsAnAdmin(t *testing.T) {
 	createAPIKey(company, "Admin")
 
 	company.Post("/users/"+company.UserID.String()+"/deactivate", nil).RequireProblem(http.StatusConflict, "last_admin")
+}
+
+func TestRevokeAPIKey_KeyThatCreatedASite_Succeeds(t *testing.T) {
+	company := apptest.NewCompany(t)
+	key, client := createAPIKey(company, "Admin")
+	client.Post("/sites", apptest.JSON{"name": "North", "timezone": "UTC"}).RequireSuccess()
+
+	company.Post("/api-keys/"+key.ID.String()+"/revoke", nil).RequireSuccess()
+}
+
+func TestAPIKey_CreationAndRevocation_AreAuditedAsTheKeys(t *testing.T) {
+	company := apptest.NewCompany(t)
+	key, _ := createAPIKey(company, "Buyer")
+	company.Post("/api-keys/"+key.ID.String()+"/revoke", nil).RequireSuccess()
+
+	var actual []string
+	for _, entry := range apptest.Decode[auditapi.AuditEntryPage](company.Get("/audit-entries?record_id=" + key.ID.String())).Data {
+		actual = append(actual, string(entry.Action)+" "+string(entry.RecordType))
+	}
+
+	assert.Equal(t, []string{"update api_key", "create api_key"}, actual)
 }

@@ -15,7 +15,8 @@ import (
 	"taktline/server/internal/platform/optional"
 )
 
-// CreateSite creates a site and assigns it to the actor. The caller must create its default location.
+// CreateSite creates a site and assigns it to the actor, and to all admins unless the actor is one.
+// The caller must create its default location.
 func CreateSite(ctx context.Context, tx *database.Tx, input identityapi.SiteInput) (identityapi.Site, error) {
 	queries := db.New(tx)
 	site, err := queries.InsertSite(ctx, db.InsertSiteParams{
@@ -28,7 +29,11 @@ func CreateSite(ctx context.Context, tx *database.Tx, input identityapi.SiteInpu
 		return identityapi.Site{}, err
 	}
 	tx.Publish(commonapi.RecordTypeSite, event.Created, site.ID, uuid.Nil)
-	err = queries.AssignSite(ctx, db.AssignSiteParams{ID: tx.Actor.UserID, CompanyID: tx.Actor.CompanyID, SiteID: site.ID})
+	if err := queries.AssignSite(ctx, db.AssignSiteParams{ID: tx.Actor.UserID, CompanyID: tx.Actor.CompanyID, SiteID: site.ID}); err != nil {
+		return identityapi.Site{}, err
+	}
+	// Without an admin at the site, no one could change or deactivate its creator.
+	err = queries.AssignSiteToAdmins(ctx, db.AssignSiteToAdminsParams{CompanyID: tx.Actor.CompanyID, SiteID: site.ID, AllPermissions: allPermissions})
 	return convertSite(site), err
 }
 

@@ -19,6 +19,10 @@ import (
 
 // CreateCompany creates a company with its first site and admin, and signs the admin in.
 func CreateCompany(ctx context.Context, pool *database.DB, settings config.Config, input provisioningapi.OnboardingInput) (identityapi.Tokens, error) {
+	// This first check spares a closed server the slow hash. claimOnboarding decides.
+	if err := checkOnboardingOpen(ctx, pool.Read(ctx), settings); err != nil {
+		return identityapi.Tokens{}, err
+	}
 	currency, err := money.ParseCurrency(input.Currency)
 	if err != nil {
 		return identityapi.Tokens{}, err
@@ -58,6 +62,10 @@ func claimOnboarding(ctx context.Context, tx *database.Tx, settings config.Confi
 	if err := identity.LockSignup(ctx, tx); err != nil {
 		return err
 	}
+	return checkOnboardingOpen(ctx, tx, settings)
+}
+
+func checkOnboardingOpen(ctx context.Context, tx *database.Tx, settings config.Config) error {
 	isOpen, err := isOnboardingOpen(ctx, tx, settings)
 	if err == nil && !isOpen {
 		return apperror.New(http.StatusForbidden, "onboarding_closed", "a company exists and SIGNUP_MODE is first")

@@ -61,6 +61,16 @@ func TestCreateCompany_InvalidValue_NamesTheField(t *testing.T) {
 	}
 }
 
+func TestCreateCompany_OnboardingClosed_IsRefusedBeforeThePasswordIsHashed(t *testing.T) {
+	client := newSingleCompanyServer(t)
+	client.Server.CreateCompany()
+	unhashablePassword := strings.Repeat("é", 40)
+
+	response := client.Post("/onboarding", apptest.BuildOnboarding().With(apptest.JSON{"password": unhashablePassword}))
+
+	response.RequireProblem(http.StatusForbidden, "onboarding_closed")
+}
+
 func TestGetHealth_InFirstMode_ClosesOnboardingAfterTheFirstCompany(t *testing.T) {
 	client := newSingleCompanyServer(t)
 	assert.True(t, apptest.Decode[provisioningapi.Health](client.Get("/healthz")).IsOnboardingOpen)
@@ -70,7 +80,7 @@ func TestGetHealth_InFirstMode_ClosesOnboardingAfterTheFirstCompany(t *testing.T
 	assert.False(t, apptest.Decode[provisioningapi.Health](client.Get("/healthz")).IsOnboardingOpen)
 }
 
-func TestCreateSite_AssignsItOnlyToItsCreator(t *testing.T) {
+func TestCreateSite_ByAnAdmin_AssignsItOnlyToItsCreator(t *testing.T) {
 	company := apptest.NewCompany(t)
 	otherAdmin := company.CreateUser("Admin")
 
@@ -78,4 +88,12 @@ func TestCreateSite_AssignsItOnlyToItsCreator(t *testing.T) {
 
 	assert.Len(t, apptest.Decode[identityapi.SitePage](company.Get("/sites")).Data, 2)
 	assert.Len(t, apptest.Decode[identityapi.SitePage](otherAdmin.Get("/sites")).Data, 1)
+}
+
+func TestCreateSite_ByAUserWhoIsNoAdmin_AlsoAssignsItToTheAdmins(t *testing.T) {
+	company := apptest.NewCompany(t)
+
+	company.CreateUserWithPermissions("settings.manage").Post("/sites", apptest.JSON{"name": "North", "timezone": "UTC"}).RequireSuccess()
+
+	assert.Len(t, apptest.Decode[identityapi.SitePage](company.Get("/sites")).Data, 2)
 }

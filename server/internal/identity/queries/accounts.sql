@@ -22,6 +22,14 @@ INSERT INTO sites (company_id, name, timezone, address) VALUES (@company_id, @na
 UPDATE users SET site_ids = array_append(site_ids, @site_id::uuid), version = version + 1
 WHERE id = @id AND company_id = @company_id;
 
+-- AssignSiteToAdmins does nothing if an admin has the site already.
+-- name: AssignSiteToAdmins :exec
+WITH admins AS (
+    SELECT users.id, users.site_ids FROM users JOIN roles ON roles.id = users.role_id
+    WHERE users.company_id = @company_id AND users.active AND NOT users.is_api_key AND roles.permissions @> @all_permissions::text[])
+UPDATE users SET site_ids = array_append(users.site_ids, @site_id::uuid), version = users.version + 1
+WHERE users.id IN (SELECT admins.id FROM admins) AND NOT EXISTS (SELECT FROM admins WHERE @site_id::uuid = ANY (admins.site_ids));
+
 -- name: GetProfile :one
 SELECT users.name, users.email, users.password_hash, users.is_api_key, roles.name AS role_name, sqlc.embed(companies)
 FROM users
