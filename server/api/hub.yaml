@@ -25,5 +25,5 @@ components:
       properties:
         type: { type: string, enum: [ready, record.changed, dashboard.changed] }
         record_type: { $ref: './common.yaml#/components/schemas/RecordType' }
-        id: { description: Absent when many records of the type changed at once., type: string, format: uuid }
+        id: { description: Absent when many records changed at once or a task left some lists., type: string, format: uuid }
         site_id: { description: Absent for a company-wide change., type: string, format: uuid }

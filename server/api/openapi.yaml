@@ -7681,7 +7681,7 @@ components:
     HubMessage:
       properties:
         id:
-          description: Absent when many records of the type changed at once.
+          description: Absent when many records changed at once or a task left some lists.
           format: uuid
           type: string
         record_type:

@@ -18,6 +18,7 @@ import (
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/event"
+	"taktline/server/internal/tasks/tasksapi"
 )
 
 const (
@@ -136,6 +137,34 @@ func TestHub_DocumentOfAReadableRecord_IsAnnounced(t *testing.T) {
 	company.UploadDocument("drawing.txt", []byte("lines"), link).RequireSuccess()
 
 	assert.Equal(t, "document", operator.requireMessage()["record_type"])
+}
+
+// createTaskOf returns the path of a task that only assignee and the admin may read.
+func createTaskOf(company *apptest.Company, assignee *apptest.Client) string {
+	body := apptest.JSON{"title": "Sweep", "due": company.GetDate(0), "assignee_id": assignee.UserID}
+	return "/tasks/" + apptest.Decode[tasksapi.Task](company.Post("/tasks", body)).ID.String()
+}
+
+func TestHub_DeletedTask_IsAnnouncedWithoutItsID(t *testing.T) {
+	company := apptest.NewCompany(t)
+	assignee := company.CreateUser("Operator")
+	path := createTaskOf(company, assignee)
+	operator := connectUser(t, assignee)
+
+	company.Delete(path).RequireSuccess()
+
+	assert.Equal(t, message{"type": "record.changed", "record_type": "task"}, operator.requireMessage())
+}
+
+func TestHub_ReassignedTask_IsAnnouncedToItsFormerAssignee(t *testing.T) {
+	company := apptest.NewCompany(t)
+	assignee := company.CreateUser("Operator")
+	path := createTaskOf(company, assignee)
+	operator := connectUser(t, assignee)
+
+	company.Post(path+"/reassign", apptest.JSON{"assignee_id": company.UserID}).RequireSuccess()
+
+	assert.Equal(t, message{"type": "record.changed", "record_type": "task"}, operator.requireMessage())
 }
 
 func TestHub_RecordOfAnotherSite_IsNotAnnounced(t *testing.T) {

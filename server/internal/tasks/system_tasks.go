@@ -70,7 +70,7 @@ func TakeTasksOf(ctx context.Context, tx *database.Tx, refType commonapi.RecordT
 		CompanyID: tx.Actor.CompanyID, UserID: tx.Actor.UserID, RefType: string(refType), RefID: refID,
 	})
 	for _, row := range rows {
-		tx.Publish(commonapi.RecordTypeTask, VerbAssigned, row.ID, optional.Get(row.SiteID))
+		publishRemoval(tx, VerbAssigned, row.ID, row.SiteID)
 	}
 	return err
 }

@@ -100,7 +100,7 @@ func deleteTask(ctx context.Context, tx *database.Tx, id uuid.UUID) error {
 	if err != nil {
 		return err
 	}
-	tx.Publish(commonapi.RecordTypeTask, event.Deleted, id, optional.Get(task.SiteID))
+	publishRemoval(tx, event.Deleted, id, task.SiteID)
 	return db.New(tx).DeleteTask(ctx, db.DeleteTaskParams{ID: id, CompanyID: tx.Actor.CompanyID})
 }
 
@@ -117,7 +117,7 @@ func deleteOrphanedTasks(ctx context.Context, tx *database.Tx, events []event.Ev
 	}
 	rows, err := db.New(tx).DeleteOpenRecordTasks(ctx, db.DeleteOpenRecordTasksParams{CompanyID: tx.Actor.CompanyID, RefIds: deletedIDs})
 	for _, row := range rows {
-		tx.Publish(commonapi.RecordTypeTask, event.Deleted, row.ID, optional.Get(row.SiteID))
+		publishRemoval(tx, event.Deleted, row.ID, row.SiteID)
 	}
 	return err
 }
@@ -155,10 +155,17 @@ func saveTask(ctx context.Context, tx *database.Tx, task db.Task, assignment tas
 	if err != nil {
 		return tasksapi.Task{}, err
 	}
-	verb := VerbAssigned
 	if optional.Get(assignment.AssigneeID) == optional.Get(task.AssigneeID) && optional.Get(assignment.DepartmentID) == optional.Get(task.DepartmentID) {
-		verb = event.Updated
+		tx.Publish(commonapi.RecordTypeTask, event.Updated, task.ID, optional.Get(task.SiteID))
+	} else {
+		publishRemoval(tx, VerbAssigned, task.ID, task.SiteID)
 	}
-	tx.Publish(commonapi.RecordTypeTask, verb, task.ID, optional.Get(task.SiteID))
 	return getTaskInScope(ctx, tx, task.ID, scopeAny)
+}
+
+// publishRemoval publishes a change that takes a task out of some users' lists.
+// They may no longer read the task, so the hub tells them through a second event without its id.
+func publishRemoval(tx *database.Tx, verb string, id uuid.UUID, siteID *uuid.UUID) {
+	tx.Publish(commonapi.RecordTypeTask, verb, id, optional.Get(siteID))
+	tx.Publish(commonapi.RecordTypeTask, event.Updated, uuid.Nil, optional.Get(siteID))
 }
