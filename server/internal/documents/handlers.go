@@ -10,6 +10,8 @@ import (
 	"os"
 	"strconv"
 
+	"github.com/google/uuid"
+
 	"taktline/server/internal/documents/documentsapi"
 	"taktline/server/internal/documents/internal/db"
 	"taktline/server/internal/platform/access"
@@ -48,7 +50,8 @@ func (h handlers) UploadDocument(ctx context.Context, request documentsapi.Uploa
 			return createRevision(ctx, tx, form)
 		})
 	}
-	if err != nil && form.file != nil {
+	// With a document, the error is the commit's, which may have succeeded before the connection was lost.
+	if err != nil && form.file != nil && document.ID == uuid.Nil {
 		err = errors.Join(err, store.Remove(form.file.path))
 	}
 	return documentsapi.UploadDocument201JSONResponse(document), err

@@ -22,3 +22,15 @@ func TestUploadDocument_UnwritableStorage_NamesTheCauseAndLeavesNoRevision(t *te
 	response.RequireProblem(http.StatusInsufficientStorage, "storage_unavailable")
 	assert.Empty(t, apptest.Decode[struct{ Data []any }](company.Get("/documents")).Data)
 }
+
+func TestUploadDocument_ConnectionLostDuringTheCommit_KeepsTheFile(t *testing.T) {
+	company := apptest.NewCompany(t)
+	_, err := company.Server.DB.Pool.Exec(t.Context(), `
+		CREATE FUNCTION disconnect() RETURNS trigger LANGUAGE plpgsql AS 'BEGIN PERFORM pg_terminate_backend(pg_backend_pid()); END';
+		CREATE CONSTRAINT TRIGGER disconnect AFTER INSERT ON documents INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION disconnect()`)
+	require.NoError(t, err)
+
+	company.UploadDocument("a.pdf", pdfContent, linkToNewItem(company)).RequireProblem(http.StatusInternalServerError, "internal_error")
+
+	assert.Len(t, listStoredFiles(t, company), 1)
+}
