@@ -40,7 +40,7 @@ func New(settings config.Config, db *database.DB, mailer mail.Mailer, logger *sl
 	if err != nil {
 		return nil, err
 	}
-	router, err := httpserver.NewRouter(document, db, identity.NewAuthenticator(db, settings.JWTSecret))
+	router, err := httpserver.NewRouter(document, db, identity.NewAuthenticator(db, settings.JWTSecret), settings.JWTSecret)
 	if err != nil {
 		return nil, err
 	}

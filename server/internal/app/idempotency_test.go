@@ -51,3 +51,17 @@ func TestIdempotencyKey_AnotherUser_IsRefused(t *testing.T) {
 
 	response.RequireProblem(http.StatusConflict, "idempotency_key_reused")
 }
+
+// A body can hold a password, which an unkeyed hash would expose to guessing from a database dump.
+func TestIdempotencyKey_StoredHash_DependsOnTheServersSecret(t *testing.T) {
+	company, key := apptest.NewCompany(t), uuid.NewString()
+	body := company.BuildUser("Operator")
+	company.WithHeader("Idempotency-Key", key).Post("/users", body).RequireSuccess()
+	other := apptest.NewServer(t, func(options *apptest.Options) {
+		options.Config.DatabaseURL, options.Config.JWTSecret = company.Server.Config.DatabaseURL, []byte("another secret of at least 32 bytes")
+	})
+
+	response := other.NewClient(company.UserID).WithHeader("Idempotency-Key", key).Post("/users", body)
+
+	response.RequireProblem(http.StatusConflict, "idempotency_key_reused")
+}

@@ -2,6 +2,8 @@ package httpserver
 
 import (
 	"bytes"
+	"crypto/hmac"
+	"crypto/sha256"
 	"net/http"
 
 	"taktline/server/internal/platform/database"
@@ -29,9 +31,11 @@ func (router *Router) serveOnce(w http.ResponseWriter, r *http.Request, keyText 
 		return err
 	}
 	ctx := r.Context()
-	request := append([]byte(r.URL.RequestURI()+"\n"), body...)
+	// A body can hold a password, which an unkeyed hash would expose to guessing.
+	digest := hmac.New(sha256.New, router.secret)
+	digest.Write(append([]byte(r.URL.RequestURI()+"\n"), body...))
 	response, err := database.Transact(ctx, router.db, func(tx *database.Tx) (idempotency.Response, error) {
-		return idempotency.RunOnce(ctx, tx, idempotency.Key{ID: key}, request, func() (idempotency.Response, error) {
+		return idempotency.RunOnce(ctx, tx, idempotency.Key{ID: key}, digest.Sum(nil), func() (idempotency.Response, error) {
 			buffer := &responseBuffer{header: http.Header{}, status: http.StatusOK}
 			handler(buffer, withBody(database.JoinTransaction(ctx, tx), r, body))
 			return idempotency.Response{Status: buffer.status, Body: buffer.Bytes()}, buffer.err

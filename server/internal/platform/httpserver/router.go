@@ -25,6 +25,7 @@ type Authenticator func(ctx context.Context, token string) (*access.Actor, error
 type Router struct {
 	Authenticate Authenticator
 	db           *database.DB
+	secret       []byte
 	mux          *http.ServeMux
 	operations   map[string]*operation
 	unhandled    map[string]bool
@@ -32,10 +33,12 @@ type Router struct {
 }
 
 // NewRouter fails if an operation of document is neither public nor declares x-permission.
-func NewRouter(document *openapi3.T, db *database.DB, authenticate Authenticator) (*Router, error) {
+// secret keys the stored hashes of idempotent requests.
+func NewRouter(document *openapi3.T, db *database.DB, authenticate Authenticator, secret []byte) (*Router, error) {
 	router := &Router{
 		Authenticate: authenticate,
 		db:           db,
+		secret:       secret,
 		mux:          http.NewServeMux(),
 		operations:   map[string]*operation{},
 		unhandled:    map[string]bool{},

@@ -18,19 +18,19 @@ func buildDocument(extensions map[string]any) *openapi3.T {
 }
 
 func TestNewRouter_OperationWithoutPermission_Fails(t *testing.T) {
-	_, err := NewRouter(buildDocument(nil), nil, nil)
+	_, err := NewRouter(buildDocument(nil), nil, nil, nil)
 
 	assert.ErrorContains(t, err, "GET /things: x-permission is required")
 }
 
 func TestNewRouter_UnknownPermission_Fails(t *testing.T) {
-	_, err := NewRouter(buildDocument(map[string]any{"x-permission": "thing.read"}), nil, nil)
+	_, err := NewRouter(buildDocument(map[string]any{"x-permission": "thing.read"}), nil, nil, nil)
 
 	assert.ErrorContains(t, err, `"thing.read" is not a Permission`)
 }
 
 func TestCheckRoutes_OperationWithoutHandler_Fails(t *testing.T) {
-	router, err := NewRouter(buildDocument(map[string]any{"x-permission": "item.read"}), nil, nil)
+	router, err := NewRouter(buildDocument(map[string]any{"x-permission": "item.read"}), nil, nil, nil)
 	require.NoError(t, err)
 
 	assert.ErrorContains(t, router.CheckRoutes(), "GET /things")
