@@ -55,14 +55,13 @@ func updateItem(ctx context.Context, tx *database.Tx, id uuid.UUID, input catalo
 	return getItem(ctx, tx, id, nil)
 }
 
-// checkTypeChange refuses to turn an item with stock history into a service, which has no stock.
 func checkTypeChange(ctx context.Context, tx *database.Tx, stored db.Item, newType catalogapi.ItemType) error {
 	if newType != catalogapi.ItemTypeService || stored.Type == string(newType) {
 		return nil
 	}
-	hasMoves, err := db.New(tx).HasStockMoves(ctx, db.HasStockMovesParams{ItemID: stored.ID, CompanyID: stored.CompanyID})
-	if err == nil && hasMoves {
-		return apperror.Conflict("has_stock_history", "item %s has stock moves and cannot become a service", stored.Sku).WithField("type")
+	refusals, err := ListServiceRefusals(ctx, tx, []uuid.UUID{stored.ID})
+	if len(refusals) > 0 {
+		return refusals[0].Reason.WithField("type")
 	}
 	return err
 }

@@ -82,6 +82,34 @@ func TestUpdateItem_WithoutCostRead_KeepsTheCost(t *testing.T) {
 	assert.Equal(t, "0.25", company.GetItem(item.ID).Cost.String())
 }
 
+func convertToService(company *apptest.Company, item catalogapi.Item) *apptest.Response {
+	return company.Put("/items/"+item.ID.String(), apptest.BuildItem(item.Sku).With(apptest.JSON{"type": "service", "version": item.Version}))
+}
+
+func TestUpdateItem_UnusedItem_CanBecomeAService(t *testing.T) {
+	company := apptest.NewCompany(t)
+
+	actual := apptest.Decode[catalogapi.Item](convertToService(company, company.CreateItem("PLATING")))
+
+	assert.Equal(t, catalogapi.ItemTypeService, actual.Type)
+}
+
+func TestUpdateItem_ItemWithStockBecomesAService_IsRefused(t *testing.T) {
+	company := apptest.NewCompany(t)
+	item := company.CreateItem("BOLT")
+	company.AddStock(item.ID, "1")
+
+	convertToService(company, item).RequireProblem(http.StatusConflict, "has_stock_history")
+}
+
+func TestUpdateItem_ItemWithABomBecomesAService_IsRefused(t *testing.T) {
+	company := apptest.NewCompany(t)
+	item := company.CreateItem("WHEEL")
+	company.ReleaseBom(item.ID, []apptest.JSON{apptest.BuildBomLine(company.CreateItem("RIM").ID, "1")})
+
+	convertToService(company, item).RequireProblem(http.StatusConflict, "has_bom")
+}
+
 func TestListItems_FollowsTheCursorInNameOrder(t *testing.T) {
 	company := apptest.NewCompany(t)
 	for _, sku := range []string{"c", "A", "b"} {

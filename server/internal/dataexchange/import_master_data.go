@@ -2,12 +2,13 @@ package dataexchange
 
 import (
 	"context"
+	"maps"
+	"slices"
 
 	"github.com/google/uuid"
 
 	"taktline/server/internal/catalog"
 	"taktline/server/internal/catalog/catalogapi"
-	"taktline/server/internal/dataexchange/internal/db"
 	"taktline/server/internal/engineering"
 	"taktline/server/internal/partners"
 	"taktline/server/internal/partners/partnersapi"
@@ -120,15 +121,11 @@ func copyItem(parsed *record, item *catalog.Item, supplierID uuid.UUID) bool {
 	return isChanged
 }
 
-// checkNewServices refuses to turn an item with stock history into a service.
+// checkNewServices reports each stored item that cannot become a service.
 func checkNewServices(ctx context.Context, tx *database.Tx, job *importJob, recordsByItem map[uuid.UUID]*record) error {
-	filter := db.ListItemsWithMovesParams{CompanyID: tx.Actor.CompanyID}
-	for itemID := range recordsByItem {
-		filter.Ids = append(filter.Ids, itemID)
-	}
-	itemIDs, err := db.New(tx).ListItemsWithMoves(ctx, filter)
-	for _, itemID := range itemIDs {
-		job.addError(recordsByItem[itemID].row, "type", newRowError("has_stock_history", "an item with stock moves cannot become a service"))
+	refusals, err := catalog.ListServiceRefusals(ctx, tx, slices.Collect(maps.Keys(recordsByItem)))
+	for _, refusal := range refusals {
+		job.addError(recordsByItem[refusal.ItemID].row, "type", refusal.Reason)
 	}
 	return err
 }

@@ -125,6 +125,7 @@ export const imports = {
     ambiguous_number: 'This number can be read in two ways. Choose one above.',
     archived: 'This is archived. Restore it first.',
     formula_error: 'The cell holds a spreadsheet error.',
+    has_bom: 'An item with a BOM can’t become a service.',
     has_stock_history: 'An item that has had stock can’t become a service.',
     invalid_character: 'This contains a character that can’t be saved.',
     invalid_choice: 'Use one of: {{choices}}.',

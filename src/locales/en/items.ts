@@ -74,5 +74,6 @@ export const items = {
 
 /** The text of the problem codes that this domain's routes return. */
 export const itemsErrors = {
+  has_bom: 'This item has a BOM, so it can’t become a service.',
   has_stock_history: 'This item has had stock, so it can’t become a service.',
 } as const;

@@ -33,9 +33,6 @@ SELECT * FROM items WHERE company_id = @company_id AND id = ANY (@ids::uuid[]);
 -- name: LockItem :one
 SELECT * FROM items WHERE id = @id AND company_id = @company_id FOR NO KEY UPDATE;
 
--- name: HasStockMoves :one
-SELECT EXISTS (SELECT FROM stock_moves WHERE item_id = @item_id AND company_id = @company_id);
-
 -- name: InsertItem :exec
 INSERT INTO items (
     id, company_id, sku, name, type, unit, has_integer_qty, reorder_point, safety_stock, lead_time_days, barcode,

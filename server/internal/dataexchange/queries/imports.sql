@@ -15,11 +15,6 @@ JOIN companies ON companies.id = partners.company_id
 WHERE partners.company_id = @company_id AND partners.kind IN (@kind::text, 'both')
   AND lower(partners.name) IN (SELECT lower(unnest(@names::text[])));
 
--- name: ListItemsWithMoves :many
-SELECT items.id FROM items
-WHERE items.company_id = @company_id AND items.id = ANY (@ids::uuid[])
-  AND EXISTS (SELECT FROM stock_moves WHERE stock_moves.item_id = items.id);
-
 -- name: ListReferencedOrderLines :many
 WITH order_refs AS (SELECT lower(unnest(@order_refs::text[])) AS order_ref)
 SELECT orders.customer_id, orders.number, orders.customer_reference, lines.item_id, lines.qty, lines.price,
