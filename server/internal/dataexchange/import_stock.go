@@ -45,20 +45,27 @@ func importOpeningStock(ctx context.Context, tx *database.Tx, job *importJob) er
 	if err != nil {
 		return err
 	}
+	buildKey := func(parsed *record) stockKey {
+		return stockKey{
+			itemID:     items[parsed.getKey("sku")].ID,
+			locationID: cmp.Or(locationIDs[parsed.getKey("location")], job.site.DefaultLocationID),
+			lot:        strings.ToLower(cmp.Or(parsed.getText("lot"), openingLot)),
+		}
+	}
+	// A blank location or lot is the same as the default one, which the cells alone do not show.
+	mergeRepeats(job, buildKey)
+	if job.hasErrors() {
+		return nil
+	}
 	var lines []inventory.CountLine
 	for _, parsed := range job.records {
-		line := inventory.CountLine{
-			ItemID:     items[parsed.getKey("sku")].ID,
-			LocationID: cmp.Or(locationIDs[parsed.getKey("location")], job.site.DefaultLocationID),
-			Lot:        cmp.Or(parsed.getText("lot"), openingLot),
-			CountedQty: parsed.getNumber("qty"),
-		}
-		stored := lots[stockKey{line.ItemID, line.LocationID, strings.ToLower(line.Lot)}]
-		line.Lot = cmp.Or(stored.lot, line.Lot)
-		isChanged := !stored.qty.Equal(line.CountedQty)
+		key, qty := buildKey(parsed), parsed.getNumber("qty")
+		stored := lots[key]
+		isChanged := !stored.qty.Equal(qty)
 		job.countRows(1, isChanged && stored.qty.IsZero(), isChanged)
 		if isChanged {
-			lines = append(lines, line)
+			lot := cmp.Or(stored.lot, parsed.getText("lot"), openingLot)
+			lines = append(lines, inventory.CountLine{ItemID: key.itemID, LocationID: key.locationID, Lot: lot, CountedQty: qty})
 		}
 	}
 	if len(lines) == 0 {

@@ -137,6 +137,25 @@ func TestCreateImport_ItemWithStockBecomesAService_IsRefused(t *testing.T) {
 	assert.Equal(t, []string{"2 type has_stock_history"}, newLoadedImporter(t).listErrors("items", "sku,type\nWHEEL,service\n"))
 }
 
+func TestCreateImport_ItemWithABomBecomesAService_IsRefused(t *testing.T) {
+	assert.Equal(t, []string{"2 type has_bom"}, newLoadedImporter(t).listErrors("items", "sku,type\nCART,service\n"))
+}
+
+// stockOfOneLot names the default location and lot in one row and leaves them blank in the other. The book quantity is 2.5.
+const stockOfOneLot = "sku,location,lot,qty\nPAINT,,,2.5\nPAINT,DEFAULT,OPENING,4\n"
+
+func TestCreateImport_BlankAndNamedDefaultLot_IsARepeatedKey(t *testing.T) {
+	assert.Equal(t, []string{"3 sku repeated_key"}, newLoadedImporter(t).listErrors("opening_stock", stockOfOneLot))
+}
+
+func TestCreateImport_BlankAndNamedDefaultLotWithMerging_CountsTheirSum(t *testing.T) {
+	company := newLoadedImporter(t)
+
+	company.importFile("opening_stock&merge_repeated_keys=true", stockOfOneLot)
+
+	assert.Contains(t, company.exportRows("opening_stock"), "PAINT,DEFAULT,OPENING,6.5")
+}
+
 func TestCreateImport_WithoutThePermissionOfTheType_IsForbidden(t *testing.T) {
 	seller := newImporter(t).CreateUser("Sales")
 

@@ -2,7 +2,6 @@ package dataexchange
 
 import (
 	"slices"
-	"strings"
 
 	"taktline/server/internal/dataexchange/internal/tabular"
 	"taktline/server/internal/platform/optional"
@@ -12,8 +11,7 @@ var totalLabels = []string{"total", "totals", "grandtotal", "sum"}
 
 // parseRecords fills the job's records, one per key, and reports each invalid cell.
 func (j *importJob) parseRecords(parsers []columnParser) {
-	recordsByKey := make(map[string]*record, len(j.table.rows))
-	qtyIndex := slices.IndexFunc(parsers, func(parser columnParser) bool { return parser.isQty })
+	qtyIndex := findQtyIndex(parsers)
 	for index, row := range j.table.rows {
 		if index == len(j.table.rows)-1 && j.isTotalsRow(row, parsers) || j.request.SkipRowsWithoutKey && j.lacksKey(row, parsers) {
 			j.report.SkippedCount++
@@ -26,14 +24,14 @@ func (j *importJob) parseRecords(parsers []columnParser) {
 		if qtyIndex >= 0 {
 			j.report.QtyTotal = new(optional.Get(j.report.QtyTotal).Add(parsed.values[qtyIndex].number))
 		}
-		key := parsed.buildKey()
-		if first := recordsByKey[key]; first != nil {
-			j.mergeRecords(first, parsed, qtyIndex)
-		} else {
-			recordsByKey[key] = parsed
-			j.records = append(j.records, parsed)
-		}
+		j.records = append(j.records, parsed)
 	}
+	mergeRepeats(j, (*record).buildKey)
+}
+
+// findQtyIndex returns -1 for a type without a quantity.
+func findQtyIndex(parsers []columnParser) int {
+	return slices.IndexFunc(parsers, func(parser columnParser) bool { return parser.isQty })
 }
 
 func (j *importJob) getCell(row tabular.Row, fieldName string) tabular.Cell {
@@ -85,41 +83,4 @@ func (j *importJob) parseRow(row tabular.Row, parsers []columnParser) *record {
 		return nil
 	}
 	return parsed
-}
-
-// buildKey treats a blank number as 0.
-func (r *record) buildKey() string {
-	var parts []string
-	for index, parser := range r.parsers {
-		if parser.isKey && parser.isNumeric() && r.values[index].number.IsZero() {
-			parts = append(parts, "")
-		} else if parser.isKey {
-			parts = append(parts, strings.ToLower(r.values[index].text))
-		}
-	}
-	return strings.Join(parts, "\x00")
-}
-
-// mergeRecords adds the quantity of repeat to first. qtyIndex is negative for a type without a quantity.
-func (j *importJob) mergeRecords(first, repeat *record, qtyIndex int) {
-	if !j.request.MergeRepeatedKeys {
-		var keyFieldName string
-		for _, parser := range repeat.parsers {
-			if parser.isKey && parser.isRequired {
-				keyFieldName = parser.name
-			}
-		}
-		j.addError(repeat.row, keyFieldName,
-			newRowError("repeated_key", "row %d has the same key; set merge_repeated_keys to merge them", first.row.Number).
-				WithValue("first_row", first.row.Number))
-		return
-	}
-	j.report.MergedCount++
-	if qtyIndex >= 0 {
-		sum := first.values[qtyIndex].number.Add(repeat.values[qtyIndex].number)
-		first.values[qtyIndex] = value{text: sum.String(), number: sum}
-		if refusal := first.parsers[qtyIndex].checkRange(sum); refusal != nil {
-			j.addError(repeat.row, first.parsers[qtyIndex].name, refusal)
-		}
-	}
 }
