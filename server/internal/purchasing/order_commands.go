@@ -68,7 +68,6 @@ func updateOrder(ctx context.Context, tx *database.Tx, id uuid.UUID, input purch
 	if err := db.New(tx).UpdateOrder(ctx, db.UpdateOrderParams{
 		ID:           id,
 		CompanyID:    order.CompanyID,
-		SiteID:       input.SiteID,
 		SupplierID:   input.SupplierID,
 		ExpectedDate: input.ExpectedDate,
 		Notes:        optional.TrimText(input.Notes),
@@ -82,14 +81,11 @@ func updateOrder(ctx context.Context, tx *database.Tx, id uuid.UUID, input purch
 	return getOrder(ctx, tx, id)
 }
 
-// checkSiteAndSupplier lets only a draft move to another site or supplier.
+// checkSiteAndSupplier keeps the site, which decides who sees the order's history. Only a draft can change its supplier.
 func checkSiteAndSupplier(ctx context.Context, tx *database.Tx, order db.PurchaseOrder, input purchasingapi.PurchaseOrderInput) error {
-	if _, err := tx.Actor.GetSite(input.SiteID); err != nil {
-		return err
-	}
 	switch {
-	case order.Status != statusDraft && input.SiteID != order.SiteID:
-		return apperror.InvalidStatus("change the site of", order.Number, order.Status).WithField("site_id")
+	case input.SiteID != order.SiteID:
+		return apperror.Invalid("site_id", "immutable", "site_id is %s, but %s belongs to site %s", input.SiteID, order.Number, order.SiteID)
 	case input.SupplierID == order.SupplierID:
 		return nil
 	case order.Status != statusDraft:

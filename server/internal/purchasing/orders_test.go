@@ -189,6 +189,14 @@ func TestUpdatePurchaseOrder_SupplierOfASentOrder_IsRefused(t *testing.T) {
 	f.Put(formatOrderPath(order), body).RequireProblem(http.StatusConflict, "invalid_status")
 }
 
+func TestUpdatePurchaseOrder_DraftAtAnotherSite_NamesTheField(t *testing.T) {
+	f := newFixture(t)
+	order := f.CreatePurchaseOrder(f.supplierID, f.buildLines("1"))
+	body := f.BuildPurchaseOrder(f.supplierID, f.buildLines("1")).With(apptest.JSON{"site_id": f.CreateSite("North").ID, "version": order.Version})
+
+	f.Put(formatOrderPath(order), body).RequireInvalidField("site_id")
+}
+
 func TestUpdatePurchaseOrder_NewQtyOnAClosedLine_ReopensIt(t *testing.T) {
 	f := newFixture(t)
 	order := f.sendOrder("10")

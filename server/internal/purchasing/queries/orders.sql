@@ -15,8 +15,7 @@ SELECT @company_id, @site_id, unnest(@ids::uuid[]), unnest(@numbers::text[]), un
 
 -- name: UpdateOrder :exec
 UPDATE purchase_orders
-SET site_id = @site_id, supplier_id = @supplier_id, expected_date = @expected_date, notes = @notes, total = @total,
-    version = version + 1
+SET supplier_id = @supplier_id, expected_date = @expected_date, notes = @notes, total = @total, version = version + 1
 WHERE id = @id AND company_id = @company_id;
 
 -- A new quantity reopens a line that was closed short.
