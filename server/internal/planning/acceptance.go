@@ -122,28 +122,30 @@ func createOrders(ctx context.Context, tx *database.Tx, suggestions []db.MrpSugg
 	return queries.IncrementRunVersion(ctx, db.IncrementRunVersionParams{CompanyID: tx.Actor.CompanyID, SiteID: siteID})
 }
 
-// createPurchaseOrders creates one draft per supplier, and appends each buy and its order to accepted.
+// createPurchaseOrders creates one draft per supplier, or more where one cannot hold the lines.
+// It appends each buy and its order to accepted.
 func createPurchaseOrders(ctx context.Context, tx *database.Tx, buys []db.MrpSuggestion, today calendar.Date, accepted *db.MarkSuggestionsAcceptedParams) error {
 	if len(buys) == 0 {
 		return nil
 	}
 	var drafts []purchasing.DraftOrder
-	draftIndexes := map[uuid.UUID]int{}
-	for _, buy := range buys {
-		if _, exists := draftIndexes[*buy.SupplierID]; !exists {
-			draftIndexes[*buy.SupplierID] = len(drafts)
+	draftIndexesBySupplier, draftIndexesByBuy := map[uuid.UUID]int{}, make([]int, len(buys))
+	for buyIndex, buy := range buys {
+		draftIndex, exists := draftIndexesBySupplier[*buy.SupplierID]
+		if !exists || len(drafts[draftIndex].Lines) == purchasing.MaxLineCount {
+			draftIndex = len(drafts)
 			drafts = append(drafts, purchasing.DraftOrder{SupplierID: *buy.SupplierID})
 		}
+		draftIndexesBySupplier[*buy.SupplierID], draftIndexesByBuy[buyIndex] = draftIndex, draftIndex
 		_, dueDate := computeOrderDates(buy, today)
-		draft := &drafts[draftIndexes[*buy.SupplierID]]
-		draft.Lines = append(draft.Lines, purchasing.DraftLine{ItemID: buy.ItemID, Qty: buy.Qty, ExpectedDate: dueDate})
+		drafts[draftIndex].Lines = append(drafts[draftIndex].Lines, purchasing.DraftLine{ItemID: buy.ItemID, Qty: buy.Qty, ExpectedDate: dueDate})
 	}
 	created, err := purchasing.CreateDraftOrders(ctx, tx, buys[0].SiteID, drafts)
 	if err != nil {
 		return err
 	}
-	for _, buy := range buys {
-		accepted.Ids, accepted.OrderIds = append(accepted.Ids, buy.ID), append(accepted.OrderIds, created[draftIndexes[*buy.SupplierID]].ID)
+	for buyIndex, buy := range buys {
+		accepted.Ids, accepted.OrderIds = append(accepted.Ids, buy.ID), append(accepted.OrderIds, created[draftIndexesByBuy[buyIndex]].ID)
 	}
 	return nil
 }

@@ -10,6 +10,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"taktline/server/internal/apptest"
+	"taktline/server/internal/dataexchange/dataexchangeapi"
 	"taktline/server/internal/planning/planningapi"
 )
 
@@ -49,6 +50,21 @@ func TestAcceptMrpSuggestions_TwoBuysOfOneSupplier_ShareADraft(t *testing.T) {
 
 	require.Len(t, actual, 1)
 	assert.Len(t, plant.GetPurchaseOrder(actual[0].ID).Lines, 2)
+}
+
+func TestAcceptMrpRun_MoreBuysOfOneSupplierThanAnOrderHolds_StartsASecondDraft(t *testing.T) {
+	plant := newPlant(t)
+	content := []byte("sku,name,safety_stock,supplier\n")
+	for index := range 501 {
+		content = fmt.Appendf(content, "I%d,Item,1,Acme\n", index)
+	}
+	importFile(t, plant.Company, dataexchangeapi.ImportTypeItems, content)
+
+	actual := apptest.Decode[planningapi.MrpAcceptance](plant.Post("/mrp-runs/"+plant.runMrp().Run.ID.String()+"/accept", nil)).PurchaseOrders
+
+	require.Len(t, actual, 2)
+	assert.Len(t, plant.GetPurchaseOrder(actual[0].ID).Lines, 500)
+	assert.Len(t, plant.GetPurchaseOrder(actual[1].ID).Lines, 1)
 }
 
 func TestAcceptMrpSuggestions_OverdueBuy_IsDueOneLeadTimeFromToday(t *testing.T) {

@@ -5,9 +5,13 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
 
 	"taktline/server/internal/apptest"
+	"taktline/server/internal/dataexchange"
+	"taktline/server/internal/dataexchange/dataexchangeapi"
 	"taktline/server/internal/planning/planningapi"
+	"taktline/server/internal/platform/database"
 	"taktline/server/internal/sales/salesapi"
 )
 
@@ -67,4 +71,12 @@ func describeSuggestions(page planningapi.MrpSuggestionPage) (descriptions []str
 		descriptions = append(descriptions, fmt.Sprintf("%s %s %s", suggestion.Action, suggestion.Qty, suggestion.Sku))
 	}
 	return descriptions
+}
+
+func importFile(t testing.TB, company *apptest.Company, importType dataexchangeapi.ImportType, content []byte) {
+	t.Helper()
+	require.NoError(t, company.Transact(func(tx *database.Tx) error {
+		_, err := dataexchange.ImportFile(t.Context(), tx, dataexchange.Request{Type: importType, Content: content})
+		return err
+	}))
 }

@@ -20,7 +20,10 @@ import (
 	"taktline/server/internal/purchasing/purchasingapi"
 )
 
-// DraftOrder is an order for CreateDraftOrders. It needs at least one line.
+// MaxLineCount is the maxItems of an order's and a receipt's lines. A longer order could not be edited or received at once.
+const MaxLineCount = 500
+
+// DraftOrder is an order for CreateDraftOrders. It has 1 to MaxLineCount lines.
 type DraftOrder struct {
 	SupplierID uuid.UUID
 	Lines      []DraftLine
