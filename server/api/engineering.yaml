@@ -142,7 +142,9 @@ paths:
     post:
       operationId: releaseBom
       summary: Release a draft and make the previous revision obsolete
-      description: Refused with bom_cycle, whose value path lists the SKUs, or with bom_too_deep above 100 levels.
+      description: >-
+        Refused with bom_cycle, whose value path lists the SKUs, with bom_too_deep above 100 levels, or with
+        bom_superseded if a higher revision is released.
       x-permission: bom.write
       responses:
         '200':

@@ -29,6 +29,9 @@ func releaseBom(ctx context.Context, tx *database.Tx, id uuid.UUID) (engineering
 	if err != nil {
 		return engineeringapi.Bom{}, err
 	}
+	if err := checkDraftIsNewer(ctx, tx, id); err != nil {
+		return engineeringapi.Bom{}, err
+	}
 	itemIDs := []uuid.UUID{draft.ItemID}
 	if err := obsoleteReleasedBoms(ctx, tx, itemIDs); err != nil {
 		return engineeringapi.Bom{}, err
@@ -42,6 +45,21 @@ func releaseBom(ctx context.Context, tx *database.Tx, id uuid.UUID) (engineering
 	tx.Publish(commonapi.RecordTypeBom, verbReleased, id, uuid.Nil)
 	tx.Publish(commonapi.RecordTypeItem, event.Updated, draft.ItemID, uuid.Nil)
 	return getBom(ctx, tx, id)
+}
+
+// checkDraftIsNewer refuses a draft that would discard the changes of a revision that was created and released after it.
+func checkDraftIsNewer(ctx context.Context, tx *database.Tx, id uuid.UUID) error {
+	history, index, err := loadRevisionHistory(ctx, tx, id)
+	if err != nil {
+		return err
+	}
+	for _, newer := range history[:index] {
+		if newer.Bom.Status == string(engineeringapi.BomStatusReleased) {
+			return apperror.Conflict("bom_superseded", "revision %d of %s is released and newer than this draft", newer.Bom.Revision, newer.Sku).
+				WithValue("revision", newer.Bom.Revision)
+		}
+	}
+	return nil
 }
 
 // ReleaseRevisions releases a new revision for each item whose content differs from its released BOM,

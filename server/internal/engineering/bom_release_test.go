@@ -57,6 +57,17 @@ func TestReleaseBom_MakesThePreviousRevisionObsolete(t *testing.T) {
 	assert.Equal(t, engineeringapi.BomStatusObsolete, getBom(company, first.ID).Status)
 }
 
+func TestReleaseBom_DraftOlderThanTheReleasedRevision_IsRefused(t *testing.T) {
+	company := apptest.NewCompany(t)
+	wheel, rim, tyre := company.CreateItem("WHEEL"), company.CreateItem("RIM"), company.CreateItem("TYRE")
+	draft := company.CreateBom(wheel.ID, buildLines(rim.ID))
+	company.ReleaseBom(wheel.ID, buildLines(rim.ID, tyre.ID))
+
+	problem := releaseDraft(company, draft).RequireProblem(http.StatusConflict, "bom_superseded")
+
+	assert.Equal(t, "2", problem.Values["revision"])
+}
+
 func TestReleaseBom_CycleOverThreeLevels_NamesThePath(t *testing.T) {
 	company := apptest.NewCompany(t)
 	bike, wheel, hub := company.CreateItem("BIKE"), company.CreateItem("WHEEL"), company.CreateItem("HUB")

@@ -119,6 +119,8 @@ export const engineering = {
 /** The text of the problem codes that this domain's routes return. */
 export const engineeringErrors = {
   bom_cycle: '{{sku}} would be made from itself: {{path}}. Remove one of these components.',
+  bom_superseded:
+    'Revision {{revision}} was released after this draft was started. Delete the draft and revise that one.',
   bom_too_deep: 'This would make a structure {{depth}} levels deep, and the limit is {{max_depth}}.',
   immutable: 'This can’t be changed.',
   service_item: 'A service has no stock, so it can’t be used here.',
