@@ -533,7 +533,7 @@ paths:
     parameters:
       - $ref: '#/components/parameters/ID'
     post:
-      description: Refused with bom_cycle, whose value path lists the SKUs, or with bom_too_deep above 100 levels.
+      description: Refused with bom_cycle, whose value path lists the SKUs, with bom_too_deep above 100 levels, or with bom_superseded if a higher revision is released.
       operationId: releaseBom
       responses:
         "200":
@@ -4057,7 +4057,7 @@ paths:
           description: The sales order.
         default:
           $ref: '#/components/responses/Problem'
-      summary: Replace a draft, or amend an open order
+      summary: Replace a draft, or amend an order that is not invoiced or cancelled
       tags:
         - sales
       x-permission: so.write

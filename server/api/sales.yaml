@@ -177,7 +177,7 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/SalesOrder' } } }
     put:
       operationId: updateSalesOrder
-      summary: Replace a draft, or amend an open order
+      summary: Replace a draft, or amend an order that is not invoiced or cancelled
       description: >-
         A line with an id replaces that line; lines that are left out are removed. A line cannot go below its shipped
         quantity (409 below_shipped), and keeps its price, discount and tax rate once invoiced (409 line_invoiced).

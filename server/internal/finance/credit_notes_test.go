@@ -11,6 +11,15 @@ import (
 	"taktline/server/internal/sales/salesapi"
 )
 
+// reopenOrder credits the whole invoice, or the lines that overrides set, and makes those quantities uninvoiced.
+func (f fixture) reopenOrder(invoice financeapi.Invoice, overrides ...apptest.JSON) {
+	f.Post("/credit-notes", buildCreditNote(invoice).With(apptest.JSON{"reopens_order": true}).With(overrides...)).RequireSuccess()
+}
+
+func (f fixture) reverseShipment(shipment salesapi.Shipment) *apptest.Response {
+	return f.Post("/shipments/"+shipment.ID.String()+"/reverse", apptest.JSON{"reason": "Wrong order"})
+}
+
 func TestCreateCreditNote_PartOfALine_ReducesTheBalanceWithTax(t *testing.T) {
 	f := newFixture(t)
 	invoice := f.invoiceLines(f.buildLine("10", "10", apptest.JSON{"tax_rate_pct": "20"}))
@@ -87,7 +96,7 @@ func TestCreateCreditNote_ReopensOrder_AllowsANewInvoice(t *testing.T) {
 	f := newFixture(t)
 	invoice := f.invoiceAmount("10")
 
-	f.Post("/credit-notes", buildCreditNote(invoice).With(apptest.JSON{"reopens_order": true})).RequireSuccess()
+	f.reopenOrder(invoice)
 
 	assert.Equal(t, "10", f.invoiceOrder(invoice.SoID).Amount.String())
 }
@@ -95,12 +104,45 @@ func TestCreateCreditNote_ReopensOrder_AllowsANewInvoice(t *testing.T) {
 func TestReverseShipment_Invoiced_IsRefusedUntilACreditNoteReopensTheOrder(t *testing.T) {
 	f := newFixture(t)
 	order := f.confirmOrder(f.buildLine("1", "10"))
-	path := "/shipments/" + f.ShipLine(order, 0, "1").ID.String() + "/reverse"
+	shipment := f.ShipLine(order, 0, "1")
 	invoice := f.invoiceOrder(order.ID)
-	reason := apptest.JSON{"reason": "Wrong order"}
-	f.Post(path, reason).RequireProblem(http.StatusConflict, "reversal_blocked")
+	f.reverseShipment(shipment).RequireProblem(http.StatusConflict, "reversal_blocked")
 
-	f.Post("/credit-notes", buildCreditNote(invoice).With(apptest.JSON{"reopens_order": true})).RequireSuccess()
+	f.reopenOrder(invoice)
 
-	f.Post(path, reason).RequireSuccess()
+	f.reverseShipment(shipment).RequireSuccess()
+}
+
+func TestReverseShipment_InvoicedAgainBeforeAnEqualShipment_IsRefused(t *testing.T) {
+	f := newFixture(t)
+	order := f.confirmOrder(f.buildLine("10", "10"))
+	invoiced := f.ShipLine(order, 0, "5")
+	f.reopenOrder(f.invoiceOrder(order.ID))
+	f.invoiceOrder(order.ID)
+	f.ShipLine(order, 0, "5")
+
+	f.reverseShipment(invoiced).RequireProblem(http.StatusConflict, "reversal_blocked")
+}
+
+func TestReverseShipment_PartlyReopenedBeforeAnotherShipment_IsRefused(t *testing.T) {
+	f := newFixture(t)
+	order := f.confirmOrder(f.buildLine("10", "10"))
+	invoiced := f.ShipLine(order, 0, "5")
+	invoice := f.invoiceOrder(order.ID)
+	f.reopenOrder(invoice, apptest.JSON{"lines": []apptest.JSON{{"invoice_line_id": invoice.Lines[0].ID, "qty": "1"}}})
+	f.ShipLine(order, 0, "5")
+
+	f.reverseShipment(invoiced).RequireProblem(http.StatusConflict, "reversal_blocked")
+}
+
+func TestCreateInvoice_ReopenedOrderWithAnAmendedPrice_UsesThatPrice(t *testing.T) {
+	f := newFixture(t)
+	invoice := f.invoiceAmount("10")
+	f.reopenOrder(invoice)
+	order := f.GetSalesOrder(invoice.SoID)
+	body := f.BuildSalesOrder(f.customerID, []apptest.JSON{f.buildLine("1", "8", apptest.JSON{"id": order.Lines[0].ID})})
+
+	f.Put("/sales-orders/"+order.ID.String(), body.With(apptest.JSON{"version": order.Version})).RequireSuccess()
+
+	assert.Equal(t, "8", f.invoiceOrder(order.ID).Amount.String())
 }

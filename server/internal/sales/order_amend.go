@@ -18,7 +18,7 @@ import (
 	"taktline/server/internal/sales/salesapi"
 )
 
-// updateOrder replaces a draft or amends an open order.
+// updateOrder replaces a draft or amends a confirmed order.
 func updateOrder(ctx context.Context, tx *database.Tx, id uuid.UUID, input salesapi.SalesOrderInput) (salesapi.SalesOrder, error) {
 	order, err := lockOrder(ctx, tx, id, "id")
 	if err != nil {
@@ -51,7 +51,7 @@ func updateOrder(ctx context.Context, tx *database.Tx, id uuid.UUID, input sales
 		return salesapi.SalesOrder{}, err
 	}
 	tx.Publish(commonapi.RecordTypeSalesOrder, event.Updated, id, order.SiteID)
-	if order.isOpen() {
+	if !order.isDraft() {
 		if err := refreshOrderStatus(ctx, tx, order); err != nil {
 			return salesapi.SalesOrder{}, err
 		}
@@ -60,7 +60,7 @@ func updateOrder(ctx context.Context, tx *database.Tx, id uuid.UUID, input sales
 }
 
 func checkHeaderChange(order lockedOrder, input salesapi.SalesOrderInput) error {
-	if !order.isDraft() && !order.isOpen() {
+	if !isEditableStatus(order.Status) {
 		return apperror.InvalidStatus("amend", order.Number, order.Status)
 	}
 	if err := apperror.CheckVersion(input.Version, order.Version); err != nil {

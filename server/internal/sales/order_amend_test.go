@@ -60,6 +60,25 @@ func TestUpdateSalesOrder_DownToTheShippedQuantity_IsShipped(t *testing.T) {
 	assert.Equal(t, salesapi.SalesOrderStatusShipped, actual.Status)
 }
 
+func TestUpdateSalesOrder_RaisedQuantityOfAShippedOrder_ReopensIt(t *testing.T) {
+	f := newFixture(t)
+	order := f.reserveOrder("10")
+	f.ShipLine(order, 0, "10")
+
+	actual := apptest.Decode[salesapi.SalesOrder](f.amendQty(order, "12"))
+
+	assert.Equal(t, salesapi.SalesOrderStatusPartiallyShipped, actual.Status)
+}
+
+func TestUpdateSalesOrder_Invoiced_IsRefused(t *testing.T) {
+	f := newFixture(t)
+	order := f.reserveOrder("10")
+	f.ShipLine(order, 0, "10")
+	f.invoiceOrder(order.ID)
+
+	f.amendQty(order, "12").RequireProblem(http.StatusConflict, "invalid_status")
+}
+
 func TestUpdateSalesOrder_RemovedLineHasShipped_IsRefused(t *testing.T) {
 	f := newFixture(t)
 	order := f.reserveOrder("10")

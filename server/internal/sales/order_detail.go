@@ -166,7 +166,7 @@ func listOrderActions(actor *access.Actor, storedStatus string, lines []db.ListO
 		return line.SalesOrderLine.QtyInvoiced.LessThan(line.SalesOrderLine.QtyShipped)
 	})
 	return access.ListActions(
-		access.AllowIf(salesapi.SalesOrderActionEdit, canWrite && (isDraft || isOpen)),
+		access.AllowIf(salesapi.SalesOrderActionEdit, canWrite && isEditableStatus(storedStatus)),
 		access.AllowIf(salesapi.SalesOrderActionDelete, canWrite && isDraft),
 		access.AllowIf(salesapi.SalesOrderActionConfirm, canWrite && isDraft),
 		access.AllowIf(salesapi.SalesOrderActionReserve, canWrite && isOpen && isReservable),

@@ -54,6 +54,12 @@ func isOpenStatus(storedStatus string) bool {
 	return storedStatus == string(salesapi.SalesOrderStatusConfirmed) || storedStatus == string(salesapi.SalesOrderStatusPartiallyShipped)
 }
 
+// isEditableStatus includes shipped, so that a price or tax rate can be corrected until all is invoiced.
+func isEditableStatus(storedStatus string) bool {
+	status := salesapi.SalesOrderStatus(storedStatus)
+	return status != salesapi.SalesOrderStatusInvoiced && status != salesapi.SalesOrderStatusCancelled
+}
+
 func (o lockedOrder) indexLines() map[uuid.UUID]db.ListStoredOrderLinesRow {
 	linesByID := make(map[uuid.UUID]db.ListStoredOrderLinesRow, len(o.lines))
 	for _, line := range o.lines {
