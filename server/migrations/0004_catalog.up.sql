@@ -24,5 +24,6 @@ CREATE TABLE items (
 );
 CREATE UNIQUE INDEX items_sku_key ON items (company_id, lower(sku));
 CREATE INDEX items_name_index ON items (company_id, lower(name), id);
+CREATE INDEX items_archived_index ON items (company_id, lower(name), id) WHERE archived;
 CREATE INDEX items_barcode_index ON items (company_id, lower(barcode)) WHERE barcode IS NOT NULL;
 CALL enable_audit('items', 'item');

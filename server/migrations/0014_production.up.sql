@@ -38,6 +38,7 @@ CREATE TABLE work_orders (
     FOREIGN KEY (sales_order_line_id, company_id) REFERENCES sales_order_lines ON DELETE SET NULL (sales_order_line_id)
 );
 CREATE INDEX work_orders_open_index ON work_orders (site_id, due_date, id) WHERE is_open;
+CREATE INDEX work_orders_due_index ON work_orders (company_id, due_date, id) WHERE is_open;
 CREATE INDEX work_orders_status_index ON work_orders (site_id, status);
 CREATE INDEX work_orders_company_index ON work_orders (company_id, id);
 CREATE INDEX work_orders_item_index ON work_orders (item_id);

@@ -28,5 +28,8 @@ CREATE FUNCTION get_audit_search_text(new_values jsonb) RETURNS text LANGUAGE sq
     SELECT lower(coalesce(new_values ->> 'number', new_values ->> 'name', new_values ->> 'title', new_values ->> 'code', '')
         || coalesce(' ' || (new_values ->> 'sku'), ''))
 $$;
+-- A common or short text fills its page sooner from the newest names.
+CREATE INDEX audit_entries_named_index ON audit_entries (company_id, at)
+    WHERE row_id = record_id AND new_values ?| '{number, name, title, code, sku}';
 CREATE INDEX audit_entries_search_index ON audit_entries USING gin (get_audit_search_text(new_values) gin_trgm_ops)
     WITH (gin_pending_list_limit = 128) WHERE row_id = record_id AND new_values ?| '{number, name, title, code, sku}';

@@ -27,7 +27,7 @@ func listItems(ctx context.Context, tx *database.Tx, filter catalogapi.ListItems
 	rows, err := db.New(tx).ListItems(ctx, db.ListItemsParams{
 		CompanyID:             tx.Actor.CompanyID,
 		SiteIds:               siteIDs,
-		Archived:              new(status == catalogapi.ItemStatusFilterArchived),
+		Archived:              status == catalogapi.ItemStatusFilterArchived,
 		OnlyBelowReorderPoint: status == catalogapi.ItemStatusFilterBelowReorderPoint,
 		Type:                  (*string)(filter.Type),
 		HasBom:                filter.HasBom,

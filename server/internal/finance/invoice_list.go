@@ -33,14 +33,14 @@ func buildInvoiceFilter(tx *database.Tx, page paging.SitePage, filter financeapi
 		CompanyID:  tx.Actor.CompanyID,
 		SiteIds:    page.SiteIDs,
 		Now:        tx.Now,
-		OnlyUnpaid: optional.Get(filter.Status) == financeapi.InvoiceStatusFilterUnpaid,
+		OnlyUnpaid: filter.Status != nil && *filter.Status != financeapi.InvoiceStatusFilterPaid,
 		CustomerID: filter.CustomerID,
 		SoID:       filter.SoID,
 		Pattern:    paging.BuildSearchPattern(filter.Q),
 		AfterID:    page.AfterID,
 		RowLimit:   page.RowLimit,
 	}
-	if !parameters.OnlyUnpaid {
+	if optional.Get(filter.Status) != financeapi.InvoiceStatusFilterUnpaid {
 		parameters.Status = (*string)(filter.Status)
 	}
 	for _, days := range agingRanges {

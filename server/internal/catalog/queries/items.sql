@@ -17,7 +17,7 @@ LEFT JOIN partners AS suppliers ON suppliers.id = items.supplier_id AND supplier
 LEFT JOIN boms ON boms.item_id = items.id AND boms.status = 'released'
 WHERE items.company_id = @company_id
   AND (sqlc.narg(id)::uuid IS NULL OR items.id = sqlc.narg(id))
-  AND (sqlc.narg(archived)::boolean IS NULL OR items.archived = sqlc.narg(archived))
+  AND (sqlc.narg(id)::uuid IS NOT NULL OR items.archived = @archived::boolean)
   AND (sqlc.narg(type)::text IS NULL OR items.type = sqlc.narg(type))
   AND (sqlc.narg(has_bom)::boolean IS NULL OR (boms.id IS NOT NULL) = sqlc.narg(has_bom))
   AND (sqlc.narg(pattern)::text IS NULL OR items.search_text LIKE lower(sqlc.narg(pattern)))

@@ -30,11 +30,12 @@ WHERE items.company_id = @company_id AND parts.qty > 0
   -- The next condition implies this one, which skips an item before its lots are read.
   AND (sqlc.narg(pattern)::text IS NULL OR items.search_text LIKE lower(sqlc.narg(pattern)) OR items.id IN (
        SELECT matches.item_id FROM stock_lots AS matches
-       WHERE matches.company_id = @company_id AND matches.is_stocked AND (matches.search_text LIKE lower(sqlc.narg(pattern)) OR matches.location_id IN (
-           SELECT locations.id FROM locations
-           WHERE locations.company_id = @company_id AND locations.code ILIKE sqlc.narg(pattern)))))
+       WHERE matches.company_id = @company_id AND matches.is_stocked AND matches.search_text LIKE lower(narrow_code_pattern(sqlc.narg(pattern)))
+       UNION ALL
+       SELECT matches.item_id FROM locations JOIN stock_lots AS matches ON matches.location_id = locations.id AND matches.is_stocked
+       WHERE locations.company_id = @company_id AND locations.code ILIKE sqlc.narg(pattern)))
   AND (sqlc.narg(pattern)::text IS NULL OR items.search_text LIKE lower(sqlc.narg(pattern))
-       OR stock.search_text LIKE lower(sqlc.narg(pattern)) OR stock.location_code ILIKE sqlc.narg(pattern))
+       OR stock.search_text LIKE lower(narrow_code_pattern(sqlc.narg(pattern))) OR stock.location_code ILIKE sqlc.narg(pattern))
   AND (sqlc.narg(after_id)::uuid IS NULL OR (
        (lower(items.name), items.id) >= (@after_name::text, sqlc.narg(after_id)::uuid)
        AND (items.id <> sqlc.narg(after_id) OR stock.sort_prefix || parts.status > @after_key::text)))
@@ -52,7 +53,7 @@ SELECT item_id FROM stock_totals WHERE company_id = @company_id AND site_id = AN
 SELECT items.id FROM items WHERE items.company_id = @company_id AND items.search_text LIKE lower(@pattern::text)
 UNION ALL
 SELECT lots.item_id FROM stock_lots AS lots
-WHERE lots.company_id = @company_id AND lots.is_stocked AND lots.search_text LIKE lower(@pattern::text)
+WHERE lots.company_id = @company_id AND lots.is_stocked AND lots.search_text LIKE lower(narrow_code_pattern(@pattern::text))
 UNION ALL
 SELECT lots.item_id FROM locations
 JOIN stock_lots AS lots ON lots.location_id = locations.id AND lots.is_stocked

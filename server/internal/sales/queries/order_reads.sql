@@ -81,10 +81,10 @@ SELECT sum_open_order_value(@company_id, @site_ids::uuid[], @currency_digits::in
        count(*) FILTER (WHERE status = 'partially_shipped')::integer AS partially_shipped_count,
        count(*) FILTER (WHERE status = 'draft')::integer AS draft_count,
        count(*) FILTER (WHERE status = 'shipped')::integer AS shipped_count,
-       count(*) FILTER (WHERE is_open AND EXISTS (
-           SELECT FROM sales_order_lines AS lines
-           WHERE lines.sales_order_id = unfinished.id AND lines.qty_open > 0
-             AND lines.promised_date < (@site_dates::date[])[array_position(@site_ids::uuid[], unfinished.site_id)]
+       count(*) FILTER (WHERE is_open AND (id, site_id) IN (
+           SELECT lines.sales_order_id, site_days.site_id
+           FROM (SELECT unnest(@site_ids::uuid[]) AS site_id, unnest(@site_dates::date[]) AS today) AS site_days
+           JOIN sales_order_lines AS lines ON lines.company_id = @company_id AND lines.qty_open > 0 AND lines.promised_date < site_days.today
        ))::integer AS late_count
 FROM unfinished;
 
