@@ -23,6 +23,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.shots.ts' },
+    { name: 'bench', testDir: 'e2e/bench', testMatch: '*.bench.ts', workers: 1, timeout: 900_000 },
   ],
   webServer: [
     {

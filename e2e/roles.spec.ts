@@ -2,25 +2,10 @@ import type { Locator, Page } from '@playwright/test';
 
 import logins from '../dev/logins.json';
 import { createColleague, signInAccount } from './support/api';
-import { serverUrl } from './support/environment';
 import { expect, type Phone, test } from './support/phone';
+import { RequestMonitor } from './support/request-monitor';
 
 const RECOVERY_TITLE = 'This screen stopped working';
-
-/** Records the API's 4xx and 5xx responses, and counts the requests in flight. */
-class RequestMonitor {
-  readonly failures: string[] = [];
-  pendingCount = 0;
-
-  constructor(page: Page) {
-    page.on('request', (request) => request.url().startsWith(serverUrl) && this.pendingCount++);
-    page.on('requestfinished', (request) => request.url().startsWith(serverUrl) && this.pendingCount--);
-    page.on('requestfailed', (request) => request.url().startsWith(serverUrl) && this.pendingCount--);
-    page.on('response', (response) => {
-      if (response.status() >= 400) this.failures.push(`${response.status()} ${response.url()}`);
-    });
-  }
-}
 
 async function waitUntilLoaded(page: Page, monitor: RequestMonitor): Promise<void> {
   const skeletons = page.getByRole('progressbar', { name: 'Loading' });
