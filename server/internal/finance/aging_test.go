@@ -52,7 +52,7 @@ func TestAging_BucketLimitsAreInclusive(t *testing.T) {
 func TestAging_UsesTheOpenBalance(t *testing.T) {
 	f := newFixture(t)
 
-	f.createPayment("150", allocate(f.invoiceAmount("400"), "150"))
+	f.createPayment("150", buildAllocation(f.invoiceAmount("400"), "150"))
 
 	assert.Equal(t, "250", f.listAgingAmounts()[0])
 }
@@ -69,7 +69,7 @@ func TestListInvoices_AgingBucket_ReturnsOnlyThatBucket(t *testing.T) {
 
 func TestListInvoices_Unpaid_ExcludesPaidInvoices(t *testing.T) {
 	f := newFixture(t)
-	f.createPayment("5", allocate(f.invoiceAmount("5"), "5"))
+	f.createPayment("5", buildAllocation(f.invoiceAmount("5"), "5"))
 	expected := f.invoiceAmount("7")
 
 	actual := f.listInvoices("status=unpaid").Data

@@ -21,37 +21,6 @@ type allocationChange struct {
 	amount    decimal.Decimal
 }
 
-// lockCustomerAccount serializes the changes to a customer's payments and to the balances of their invoices.
-// One lock for both leaves no lock order between payments and invoices to get wrong.
-func lockCustomerAccount(ctx context.Context, tx *database.Tx, customerID uuid.UUID) error {
-	return db.New(tx).LockCustomerAccount(ctx, db.LockCustomerAccountParams{CustomerID: customerID})
-}
-
-// lockInvoice locks the account of the invoice's customer, and returns the invoice as it is under that lock.
-func lockInvoice(ctx context.Context, tx *database.Tx, id uuid.UUID) (db.Invoice, error) {
-	row, err := loadInvoice(ctx, tx, id)
-	if err != nil {
-		return db.Invoice{}, err
-	}
-	if err := lockCustomerAccount(ctx, tx, row.Invoice.CustomerID); err != nil {
-		return db.Invoice{}, err
-	}
-	row, err = loadInvoice(ctx, tx, id)
-	return row.Invoice, err
-}
-
-// lockPayment locks the account of the payment's customer, and returns the payment as it is under that lock.
-func lockPayment(ctx context.Context, tx *database.Tx, id uuid.UUID) (financeapi.Payment, error) {
-	payment, err := getPayment(ctx, tx, id)
-	if err != nil {
-		return financeapi.Payment{}, err
-	}
-	if err := lockCustomerAccount(ctx, tx, payment.CustomerID); err != nil {
-		return financeapi.Payment{}, err
-	}
-	return getPayment(ctx, tx, id)
-}
-
 // changeAllocations applies changes, which name each pair of payment and invoice at most once.
 func changeAllocations(ctx context.Context, tx *database.Tx, changes []allocationChange) error {
 	rows := db.ChangeAllocationsParams{CompanyID: tx.Actor.CompanyID}
@@ -93,7 +62,7 @@ func applyCustomerCredit(ctx context.Context, tx *database.Tx, invoiceID uuid.UU
 		return financeapi.Invoice{}, apperror.Conflict("no_customer_credit", "%s has no credit at the site of %s", invoice.CustomerName, invoice.Number).
 			WithValue("customer_name", invoice.CustomerName)
 	}
-	if err := changeAllocations(ctx, tx, spreadOverPayments(tx, invoice, payments, invoice.OpenAmount)); err != nil {
+	if err := changeAllocations(ctx, tx, distributeAmount(tx, invoice, payments, invoice.OpenAmount)); err != nil {
 		return financeapi.Invoice{}, err
 	}
 	return getInvoice(ctx, tx, invoiceID)
@@ -105,7 +74,7 @@ func releaseAllocations(ctx context.Context, tx *database.Tx, invoice db.Invoice
 	if err != nil {
 		return err
 	}
-	changes := spreadOverPayments(tx, invoice, allocations, amount)
+	changes := distributeAmount(tx, invoice, allocations, amount)
 	for index := range changes {
 		changes[index].amount = changes[index].amount.Neg()
 	}
@@ -118,8 +87,8 @@ type paymentShare = struct {
 	Amount decimal.Decimal
 }
 
-// spreadOverPayments takes up to total from shares, in their order, and publishes the payments that it uses.
-func spreadOverPayments[Share ~paymentShare](tx *database.Tx, invoice db.Invoice, shares []Share, total decimal.Decimal) []allocationChange {
+// distributeAmount takes up to total from shares, in their order, and publishes the payments that it uses.
+func distributeAmount[Share ~paymentShare](tx *database.Tx, invoice db.Invoice, shares []Share, total decimal.Decimal) []allocationChange {
 	var changes []allocationChange
 	for _, row := range shares {
 		share := paymentShare(row)

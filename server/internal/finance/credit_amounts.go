@@ -1,7 +1,6 @@
 package finance
 
 import (
-	"fmt"
 	"slices"
 
 	"github.com/google/uuid"
@@ -49,13 +48,12 @@ func computeCredit(currency money.Currency, invoiceLines []financeapi.InvoiceLin
 	}
 	var result credit
 	for index, input := range inputs {
-		fieldPrefix := fmt.Sprintf("lines.%d.", index)
 		invoiceLine, exists := unusedLines[input.InvoiceLineID]
 		if !exists {
-			return credit{}, apperror.Invalid(fieldPrefix+"invoice_line_id", "invalid", "line %s is repeated or not on the invoice", input.InvoiceLineID)
+			return credit{}, apperror.Invalid(apperror.FormatLineField(index, "invoice_line_id"), "invalid", "line %s is repeated or not on the invoice", input.InvoiceLineID)
 		}
 		delete(unusedLines, invoiceLine.ID)
-		line, err := computeCreditLine(currency, invoiceLine, input, fieldPrefix)
+		line, err := computeCreditLine(currency, invoiceLine, input, index)
 		if err != nil {
 			return credit{}, err
 		}
@@ -68,23 +66,23 @@ func computeCredit(currency money.Currency, invoiceLines []financeapi.InvoiceLin
 	return result, nil
 }
 
-func computeCreditLine(currency money.Currency, line financeapi.InvoiceLine, input financeapi.CreditNoteLineInput, fieldPrefix string) (creditLine, error) {
+func computeCreditLine(currency money.Currency, line financeapi.InvoiceLine, input financeapi.CreditNoteLineInput, index int) (creditLine, error) {
 	remainingQty, remainingNet := line.Qty.Sub(line.QtyCredited), line.NetAmount.Sub(line.CreditedNetAmount)
-	refuseExcess := func(field string, requested, remaining decimal.Decimal) error {
+	newExcessError := func(field string, requested, remaining decimal.Decimal) error {
 		return apperror.Conflict("over_credit", "%s %s of %s exceeds the uncredited %s", field, requested, line.Sku, remaining).
-			WithValue("item_name", line.ItemName).WithValue("remaining", remaining).WithField(fieldPrefix + field)
+			WithValue("item_name", line.ItemName).WithValue("remaining", remaining).WithField(apperror.FormatLineField(index, field))
 	}
 	switch {
 	case (input.Qty == nil) == (input.NetAmount == nil):
-		return creditLine{}, apperror.Invalid(fieldPrefix+"qty", "required", "exactly one of qty and net_amount is required")
+		return creditLine{}, apperror.Invalid(apperror.FormatLineField(index, "qty"), "required", "exactly one of qty and net_amount is required")
 	case input.NetAmount != nil && input.NetAmount.GreaterThan(remainingNet):
-		return creditLine{}, refuseExcess("net_amount", *input.NetAmount, remainingNet)
+		return creditLine{}, newExcessError("net_amount", *input.NetAmount, remainingNet)
 	case input.NetAmount != nil:
-		return creditLine{invoiceLine: line, net: *input.NetAmount}, checkMinorUnit(currency, fieldPrefix+"net_amount", *input.NetAmount)
+		return creditLine{invoiceLine: line, net: *input.NetAmount}, checkMinorUnit(currency, apperror.FormatLineField(index, "net_amount"), *input.NetAmount)
 	case input.Qty.GreaterThan(remainingQty):
-		return creditLine{}, refuseExcess("qty", *input.Qty, remainingQty)
+		return creditLine{}, newExcessError("qty", *input.Qty, remainingQty)
 	case line.HasIntegerQty && !input.Qty.IsInteger() && !input.Qty.Equal(remainingQty):
-		return creditLine{}, apperror.Invalid(fieldPrefix+"qty", "not_integer", "qty %s of %s is not an integer", input.Qty, line.Sku)
+		return creditLine{}, apperror.Invalid(apperror.FormatLineField(index, "qty"), "not_integer", "qty %s of %s is not an integer", input.Qty, line.Sku)
 	}
 	return creditLine{invoiceLine: line, qty: *input.Qty, net: remainingNet.Mul(*input.Qty).DivRound(remainingQty, currency.Digits)}, nil
 }

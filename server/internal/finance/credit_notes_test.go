@@ -42,7 +42,7 @@ func TestCreateCreditNote_PriceReduction_LowersTheMargin(t *testing.T) {
 func TestCreateCreditNote_PaidInvoice_BecomesCustomerCredit(t *testing.T) {
 	f := newFixture(t)
 	invoice := f.invoiceLines(f.buildLine("10", "10"))
-	f.createPayment("90", allocate(invoice, "90"))
+	f.createPayment("90", buildAllocation(invoice, "90"))
 
 	f.creditFirstLine(invoice, apptest.JSON{"qty": "3"}).RequireSuccess()
 
@@ -52,7 +52,7 @@ func TestCreateCreditNote_PaidInvoice_BecomesCustomerCredit(t *testing.T) {
 func TestReversePayment_AfterACreditNote_ReopensOnlyTheUncreditedAmount(t *testing.T) {
 	f := newFixture(t)
 	invoice := f.invoiceLines(f.buildLine("10", "10"))
-	payment := f.createPayment("100", allocate(invoice, "100"))
+	payment := f.createPayment("100", buildAllocation(invoice, "100"))
 	f.creditFirstLine(invoice, apptest.JSON{"qty": "3"}).RequireSuccess()
 
 	f.reversePayment(payment).RequireSuccess()
@@ -65,8 +65,11 @@ func TestCreateCreditNote_MoreThanRemains_IsRefused(t *testing.T) {
 	invoice := f.invoiceLines(f.buildLine("10", "10"))
 	f.creditFirstLine(invoice, apptest.JSON{"qty": "6"}).RequireSuccess()
 
-	f.creditFirstLine(invoice, apptest.JSON{"qty": "5"}).RequireProblem(http.StatusConflict, "over_credit")
-	f.creditFirstLine(invoice, apptest.JSON{"net_amount": "40.01"}).RequireProblem(http.StatusConflict, "over_credit")
+	for field, excess := range map[string]string{"qty": "5", "net_amount": "40.01"} {
+		problem := f.creditFirstLine(invoice, apptest.JSON{field: excess}).RequireProblem(http.StatusConflict, "over_credit")
+
+		assert.Equal(t, "lines.0."+field, problem.Errors[0].Field)
+	}
 }
 
 func TestCreateCreditNote_BothQtyAndAmount_NamesTheField(t *testing.T) {

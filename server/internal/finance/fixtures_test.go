@@ -72,7 +72,7 @@ func (f fixture) reloadInvoice(invoice financeapi.Invoice) financeapi.Invoice {
 	return apptest.Decode[financeapi.Invoice](f.Get(formatInvoicePath(invoice)))
 }
 
-func allocate(invoice financeapi.Invoice, amount string) apptest.JSON {
+func buildAllocation(invoice financeapi.Invoice, amount string) apptest.JSON {
 	return apptest.JSON{"invoice_id": invoice.ID, "amount": amount}
 }
 

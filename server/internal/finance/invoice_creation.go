@@ -9,7 +9,6 @@ import (
 	"taktline/server/internal/finance/financeapi"
 	"taktline/server/internal/finance/internal/db"
 	"taktline/server/internal/platform/apperror"
-	"taktline/server/internal/platform/calendar"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/event"
@@ -36,17 +35,6 @@ func createInvoice(ctx context.Context, tx *database.Tx, orderID uuid.UUID) (fin
 	}
 	tx.Publish(commonapi.RecordTypeInvoice, event.Created, id, order.SiteID)
 	return getInvoice(ctx, tx, id)
-}
-
-// takeDatedNumber returns the number and the issue date of a document that is issued now.
-func takeDatedNumber(ctx context.Context, tx *database.Tx, prefix numbering.Prefix, siteID uuid.UUID) (string, calendar.Date, error) {
-	site, err := tx.Actor.GetSite(siteID)
-	if err != nil {
-		return "", calendar.Date{}, err
-	}
-	today := site.GetDate(tx.Now)
-	number, err := numbering.TakeNumber(ctx, tx, prefix, today)
-	return number, today, err
 }
 
 func insertInvoice(ctx context.Context, tx *database.Tx, id uuid.UUID, order sales.UninvoicedOrder) error {

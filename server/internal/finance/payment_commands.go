@@ -13,7 +13,6 @@ import (
 	"taktline/server/internal/finance/internal/db"
 	"taktline/server/internal/partners"
 	"taktline/server/internal/platform/apperror"
-	"taktline/server/internal/platform/calendar"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/event"
@@ -60,19 +59,6 @@ func createPayment(ctx context.Context, tx *database.Tx, input financeapi.Paymen
 	return getPayment(ctx, tx, id)
 }
 
-// resolveTransferDate returns the date on which money moved. It defaults to today at the site, and cannot be later.
-func resolveTransferDate(tx *database.Tx, siteID uuid.UUID, field string, date *calendar.Date) (calendar.Date, error) {
-	site, err := tx.Actor.GetSite(siteID)
-	if err != nil {
-		return calendar.Date{}, err
-	}
-	today := site.GetDate(tx.Now)
-	if date != nil && date.After(today) {
-		return calendar.Date{}, apperror.Invalid(field, "in_future", "%s %s is after today, %s", field, date, today)
-	}
-	return optional.GetOr(date, today), nil
-}
-
 func checkPaymentAmounts(currency money.Currency, input financeapi.PaymentInput) error {
 	if err := checkMinorUnit(currency, "amount", input.Amount); err != nil {
 		return err
@@ -86,13 +72,6 @@ func checkPaymentAmounts(currency money.Currency, input financeapi.PaymentInput)
 	}
 	if total.GreaterThan(input.Amount) {
 		return apperror.Invalid("allocations", "over_allocated", "allocations total %s, more than amount %s", total, input.Amount)
-	}
-	return nil
-}
-
-func checkMinorUnit(currency money.Currency, field string, amount decimal.Decimal) error {
-	if !currency.Round(amount).Equal(amount) {
-		return apperror.Invalid(field, "too_precise", "%s has more than the %d decimal places of %s", amount, currency.Digits, currency.Code)
 	}
 	return nil
 }

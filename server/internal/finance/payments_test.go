@@ -16,7 +16,7 @@ func TestCreatePayment_Overpayment_LeavesCustomerCredit(t *testing.T) {
 	f := newFixture(t)
 	invoice := f.invoiceAmount("1200")
 
-	f.createPayment("1250", allocate(invoice, "1200"))
+	f.createPayment("1250", buildAllocation(invoice, "1200"))
 
 	assert.Equal(t, balance{"paid", "1200", "0", "50"}, f.getBalance(invoice))
 }
@@ -25,7 +25,7 @@ func TestCreatePayment_AllocationAboveTheOpenAmount_LeavesTheExcessAsCredit(t *t
 	f := newFixture(t)
 	invoice := f.invoiceAmount("1200")
 
-	f.createPayment("1250", allocate(invoice, "1250"))
+	f.createPayment("1250", buildAllocation(invoice, "1250"))
 
 	assert.Equal(t, balance{"paid", "1200", "0", "50"}, f.getBalance(invoice))
 }
@@ -34,7 +34,7 @@ func TestCreatePayment_SeveralInvoices_SettlesEach(t *testing.T) {
 	f := newFixture(t)
 	first, second := f.invoiceAmount("100"), f.invoiceAmount("200")
 
-	f.createPayment("150", allocate(first, "100"), allocate(second, "50"))
+	f.createPayment("150", buildAllocation(first, "100"), buildAllocation(second, "50"))
 
 	assert.Equal(t, balance{"paid", "100", "0", "0"}, f.getBalance(first))
 	assert.Equal(t, balance{"partial", "50", "150", "0"}, f.getBalance(second))
@@ -46,7 +46,7 @@ func TestCreatePayment_Concurrent_NeverOverpaysTheInvoice(t *testing.T) {
 
 	var group sync.WaitGroup
 	for range 4 {
-		group.Go(func() { f.Post("/payments", f.buildPayment("60", allocate(invoice, "60"))) })
+		group.Go(func() { f.Post("/payments", f.buildPayment("60", buildAllocation(invoice, "60"))) })
 	}
 	group.Wait()
 
@@ -59,9 +59,9 @@ func TestCreatePayment_InvalidInput_NamesTheFieldAndCreatesNothing(t *testing.T)
 	bodiesByField := map[string]apptest.JSON{
 		"amount":                   f.buildPayment("10.005"),
 		"received_date":            f.buildPayment("10").With(apptest.JSON{"received_date": f.GetDate(1)}),
-		"allocations":              f.buildPayment("10", allocate(invoice, "11")),
-		"allocations.0.invoice_id": f.withCustomer("Zenith").buildPayment("10", allocate(invoice, "10")),
-		"allocations.1.invoice_id": f.buildPayment("10", allocate(invoice, "5"), allocate(invoice, "5")),
+		"allocations":              f.buildPayment("10", buildAllocation(invoice, "11")),
+		"allocations.0.invoice_id": f.withCustomer("Zenith").buildPayment("10", buildAllocation(invoice, "10")),
+		"allocations.1.invoice_id": f.buildPayment("10", buildAllocation(invoice, "5"), buildAllocation(invoice, "5")),
 	}
 
 	for field, body := range bodiesByField {
@@ -75,7 +75,7 @@ func TestReversePayment_ReopensTheInvoiceAndRemovesTheCredit(t *testing.T) {
 	f := newFixture(t)
 	invoice := f.invoiceAmount("1200")
 
-	f.reversePayment(f.createPayment("1250", allocate(invoice, "1200"))).RequireSuccess()
+	f.reversePayment(f.createPayment("1250", buildAllocation(invoice, "1200"))).RequireSuccess()
 
 	assert.Equal(t, balance{"open", "0", "1200", "0"}, f.getBalance(invoice))
 }
@@ -118,7 +118,7 @@ func TestApplyCustomerCredit_CreditAtAnotherSite_IsRefused(t *testing.T) {
 
 func TestCreatePayment_InvoiceOfAnotherSite_NamesTheField(t *testing.T) {
 	f := newFixture(t)
-	payment := f.buildPayment("50", allocate(f.invoiceAmount("50"), "50")).With(apptest.JSON{"site_id": f.CreateSite("North").ID})
+	payment := f.buildPayment("50", buildAllocation(f.invoiceAmount("50"), "50")).With(apptest.JSON{"site_id": f.CreateSite("North").ID})
 
 	f.Post("/payments", payment).RequireInvalidField("allocations.0.invoice_id")
 }

@@ -20,10 +20,10 @@ UPDATE invoices SET credited_amount = credited_amount + @amount WHERE id = @id A
 
 -- name: ListCreditNotes :many
 SELECT sqlc.embed(notes), invoices.number AS invoice_number, invoices.customer_id, invoices.customer_name,
-       coalesce(jsonb_path_query_first(customers.contacts, '$[*].email') #>> '{}', '')::text AS customer_email
+       customers.email AS customer_email
 FROM credit_notes AS notes
 JOIN invoices ON invoices.id = notes.invoice_id AND invoices.company_id = notes.company_id
-JOIN partners AS customers ON customers.id = invoices.customer_id AND customers.company_id = invoices.company_id
+JOIN customer_details AS customers ON customers.id = invoices.customer_id AND customers.company_id = invoices.company_id
 WHERE notes.company_id = @company_id AND notes.site_id = ANY (@site_ids::uuid[])
   AND (sqlc.narg(id)::uuid IS NULL OR notes.id = sqlc.narg(id))
   AND (sqlc.narg(invoice_id)::uuid IS NULL OR notes.invoice_id = sqlc.narg(invoice_id))

@@ -16,14 +16,13 @@ INSERT INTO invoice_lines (
 VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13);
 
 -- name: GetInvoice :one
-SELECT sqlc.embed(invoices), orders.number AS so_number,
-       coalesce(jsonb_path_query_first(customers.contacts, '$[*].email') #>> '{}', '')::text AS customer_email,
+SELECT sqlc.embed(invoices), orders.number AS so_number, customers.email AS customer_email,
        (SELECT coalesce(sum(payments.unallocated_amount), 0) FROM payments
         WHERE payments.site_id = invoices.site_id AND payments.customer_id = invoices.customer_id
           AND payments.unallocated_amount > 0)::numeric AS customer_credit
 FROM invoices
 JOIN sales_orders AS orders ON orders.id = invoices.so_id AND orders.company_id = invoices.company_id
-JOIN partners AS customers ON customers.id = invoices.customer_id AND customers.company_id = invoices.company_id
+JOIN customer_details AS customers ON customers.id = invoices.customer_id AND customers.company_id = invoices.company_id
 WHERE invoices.id = @id AND invoices.company_id = @company_id AND invoices.site_id = ANY (@site_ids::uuid[]);
 
 -- name: ListInvoiceLines :many
