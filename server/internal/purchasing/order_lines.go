@@ -71,7 +71,7 @@ func resolveLines(ctx context.Context, tx *database.Tx, input purchasingapi.Purc
 	}
 	for _, removed := range unmatchedRows {
 		if removed.HasReceipts {
-			return nil, refuseReceivedLineChange(removed, "lines")
+			return nil, newReceivedLineError(removed, "lines")
 		}
 	}
 	return lines, nil
@@ -85,10 +85,10 @@ func checkLine(index int, input purchasingapi.PurchaseOrderLineInput, item catal
 	case hasNewItem && item.Archived:
 		return apperror.Invalid(apperror.FormatLineField(index, "item_id"), "archived", "item %s is archived", item.Sku)
 	case hasNewItem && stored.HasReceipts:
-		return refuseReceivedLineChange(stored, apperror.FormatLineField(index, "item_id"))
+		return newReceivedLineError(stored, apperror.FormatLineField(index, "item_id"))
 	case line.QtyReceived.IsPositive() && input.Price != nil && !input.Price.Equal(line.Price):
 		// The received stock is valued at the stored price.
-		return refuseReceivedLineChange(stored, apperror.FormatLineField(index, "price"))
+		return newReceivedLineError(stored, apperror.FormatLineField(index, "price"))
 	case hasNewQty && input.Qty.LessThan(line.QtyReceived):
 		return apperror.Conflict("below_received_qty", "qty %s of %s is below qty_received %s", input.Qty, item.Sku, line.QtyReceived).
 			WithValue("item_name", item.Name).WithValue("qty_received", line.QtyReceived).WithField(apperror.FormatLineField(index, "qty"))
@@ -96,7 +96,7 @@ func checkLine(index int, input purchasingapi.PurchaseOrderLineInput, item catal
 	return item.CheckQty(apperror.FormatLineField(index, "qty"), input.Qty)
 }
 
-func refuseReceivedLineChange(stored db.ListOrderLinesRow, field string) error {
+func newReceivedLineError(stored db.ListOrderLinesRow, field string) error {
 	return apperror.Conflict("line_has_receipts", "the line of %s has receipts, so it must keep its item and price", stored.Sku).
 		WithValue("item_name", stored.ItemName).WithField(field)
 }

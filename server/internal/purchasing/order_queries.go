@@ -16,21 +16,6 @@ import (
 	"taktline/server/internal/purchasing/purchasingapi"
 )
 
-// The stored statuses of an order.
-const (
-	statusDraft     = string(purchasingapi.PurchaseOrderStatusDraft)
-	statusSent      = string(purchasingapi.PurchaseOrderStatusSent)
-	statusPartial   = string(purchasingapi.PurchaseOrderStatusPartial)
-	statusReceived  = string(purchasingapi.PurchaseOrderStatusReceived)
-	statusCancelled = string(purchasingapi.PurchaseOrderStatusCancelled)
-)
-
-// isAwaitingGoods reports whether the supplier has the order and still owes part of it.
-func isAwaitingGoods(status string) bool { return status == statusSent || status == statusPartial }
-
-// isPlaced reports whether the supplier has the order and it still stands.
-func isPlaced(status string) bool { return isAwaitingGoods(status) || status == statusReceived }
-
 func getOrder(ctx context.Context, tx *database.Tx, id uuid.UUID) (purchasingapi.PurchaseOrder, error) {
 	orders, err := loadOrders(ctx, tx, []uuid.UUID{id})
 	if err := database.RequireRow(orders, err, commonapi.RecordTypePurchaseOrder, id); err != nil {

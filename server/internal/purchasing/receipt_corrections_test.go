@@ -18,9 +18,9 @@ func (f fixture) receiveAndReturn(t *testing.T, order purchasingapi.PurchaseOrde
 	receipt := f.ReceiveLine(order, 0, "30", apptest.JSON{"request_inspection": true})
 	result := apptest.JSON{"results": []apptest.JSON{{"name": "Thread", "pass": false}}, "rejected_qty": "8"}
 	f.Post("/inspections/"+receipt.Lines[0].InspectionID.String()+"/complete", result).RequireSuccess()
-	findings := apptest.Decode[qualityapi.NonConformancePage](f.Get("/non-conformances")).Data
-	require.Len(t, findings, 1)
-	f.Post("/supplier-returns", apptest.JSON{"non_conformance_id": findings[0].ID}).RequireSuccess()
+	nonConformances := apptest.Decode[qualityapi.NonConformancePage](f.Get("/non-conformances")).Data
+	require.Len(t, nonConformances, 1)
+	f.Post("/supplier-returns", apptest.JSON{"non_conformance_id": nonConformances[0].ID}).RequireSuccess()
 	return receipt
 }
 

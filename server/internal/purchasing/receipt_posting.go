@@ -172,14 +172,3 @@ func insertReceipt(
 	}
 	return refreshReceivedQty(ctx, tx, order, rows.OrderLineIds)
 }
-
-// refreshReceivedQty brings an order in line with its receipts, after those of orderLineIDs have changed.
-func refreshReceivedQty(ctx context.Context, tx *database.Tx, order db.PurchaseOrder, orderLineIDs []uuid.UUID) error {
-	err := db.New(tx).RefreshReceivedQty(ctx, db.RefreshReceivedQtyParams{
-		OrderLineIds: orderLineIDs, CompanyID: order.CompanyID, IsOrderCancelled: order.Status == statusCancelled,
-	})
-	if err != nil {
-		return err
-	}
-	return refreshOrderStatus(ctx, tx, order)
-}

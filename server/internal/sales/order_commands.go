@@ -98,7 +98,7 @@ func buildOrderLineRows(tx *database.Tx, orderID uuid.UUID, orderDate calendar.D
 	return rows
 }
 
-// confirmOrder confirms a draft, and fixes the dates that on-time delivery is measured against.
+// confirmOrder confirms a draft, and stores the dates that on-time delivery is measured against.
 func confirmOrder(ctx context.Context, tx *database.Tx, id uuid.UUID) (salesapi.SalesOrder, error) {
 	order, err := lockOrder(ctx, tx, id, "id")
 	if err != nil {
@@ -107,7 +107,7 @@ func confirmOrder(ctx context.Context, tx *database.Tx, id uuid.UUID) (salesapi.
 	if !order.isDraft() {
 		return salesapi.SalesOrder{}, apperror.InvalidStatus("confirm", order.Number, order.Status)
 	}
-	if err := db.New(tx).FixFirstPromisedDates(ctx, db.FixFirstPromisedDatesParams{OrderID: id, CompanyID: order.CompanyID}); err != nil {
+	if err := db.New(tx).SetFirstPromisedDates(ctx, db.SetFirstPromisedDatesParams{OrderID: id, CompanyID: order.CompanyID}); err != nil {
 		return salesapi.SalesOrder{}, err
 	}
 	if err := refreshOrderStatus(ctx, tx, order); err != nil {

@@ -50,3 +50,7 @@ func releaseReservations(ctx context.Context, tx *database.Tx, siteID uuid.UUID,
 	}
 	return inventory.LimitReservations(ctx, tx, siteID, limits)
 }
+
+func buildReservation(line db.SalesOrderLine, maxQty decimal.Decimal) inventory.Reservation {
+	return inventory.Reservation{SalesOrderID: line.SalesOrderID, SalesOrderLineID: line.ID, ItemID: line.ItemID, MaxQty: maxQty}
+}

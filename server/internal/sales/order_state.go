@@ -6,9 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
-	"github.com/shopspring/decimal"
 
-	"taktline/server/internal/inventory"
 	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
@@ -66,10 +64,6 @@ func (o lockedOrder) indexLines() map[uuid.UUID]db.ListStoredOrderLinesRow {
 		linesByID[line.SalesOrderLine.ID] = line
 	}
 	return linesByID
-}
-
-func buildReservation(line db.SalesOrderLine, maxQty decimal.Decimal) inventory.Reservation {
-	return inventory.Reservation{SalesOrderID: line.SalesOrderID, SalesOrderLineID: line.ID, ItemID: line.ItemID, MaxQty: maxQty}
 }
 
 // refreshOrderStatus stores the status that the order's lines now imply, and publishes the change.

@@ -176,3 +176,13 @@ func TestGetPartner_ListsItsOpenOrders(t *testing.T) {
 	assert.Equal(t, late.Number, orders[0].Number)
 	assert.True(t, orders[0].IsLate)
 }
+
+func TestDeleteSalesOrder_DraftOfAnotherSite_IsNotFound(t *testing.T) {
+	f := newFixture(t)
+	draft := f.CreateSalesOrder(f.customerID, f.buildLines("1"))
+	otherSiteUser := f.CreateUser("Sales", f.CreateSite("North").ID)
+
+	response := otherSiteUser.Delete(formatOrderPath(draft.ID))
+
+	response.RequireProblem(http.StatusNotFound, "not_found")
+}

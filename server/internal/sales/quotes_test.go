@@ -20,13 +20,18 @@ func (f fixture) getQuote(path string) salesapi.Quote {
 	return apptest.Decode[salesapi.Quote](f.Get(path))
 }
 
+func TestCreateQuote_TakesTheFirstNumberOfTheYear(t *testing.T) {
+	f := newFixture(t)
+
+	assert.Equal(t, "QT-2027-0001", f.getQuote(f.createQuote()).Number)
+}
+
 func TestCreateQuote_Discount_ReducesTheTotal(t *testing.T) {
 	f := newFixture(t)
 
 	quote := f.CreateQuote(f.customerID, f.buildLines("2", apptest.JSON{"price": "100", "discount_pct": "10"}))
 
 	assert.Equal(t, "180", quote.Total.String())
-	assert.Equal(t, "QT-2027-0001", quote.Number)
 }
 
 func TestCreateQuote_DiscountAbove100_NamesTheField(t *testing.T) {

@@ -47,7 +47,7 @@ WHERE purchase_order_id = @order_id AND company_id = @company_id AND qty_open > 
 -- name: SetOrderStatus :exec
 UPDATE purchase_orders SET status = @status, version = version + 1 WHERE id = @id AND company_id = @company_id;
 
--- RefreshOrderStatus derives the status of a sent order from its lines. It returns no row if the status stands.
+-- RefreshOrderStatus derives the status of a sent order from its lines. It returns no row if the status is unchanged.
 -- name: RefreshOrderStatus :many
 UPDATE purchase_orders AS orders SET status = derived.status
 FROM (

@@ -51,7 +51,7 @@ DELETE FROM sales_order_lines WHERE id = ANY (@ids::uuid[]) AND company_id = @co
 -- name: CloseOrderLines :exec
 UPDATE sales_order_lines SET closed = true WHERE id = ANY (@ids::uuid[]) AND company_id = @company_id AND qty_open > 0;
 
--- name: FixFirstPromisedDates :exec
+-- name: SetFirstPromisedDates :exec
 UPDATE sales_order_lines SET first_promised_date = promised_date WHERE sales_order_id = @order_id AND company_id = @company_id;
 
 -- RefreshOrderStatus derives the stored status from the lines. A draft becomes confirmed.
