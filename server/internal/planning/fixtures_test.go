@@ -17,7 +17,7 @@ import (
 
 type JSON = apptest.JSON
 
-// testPlant has a PRODUCT that is made of 2 of a bought component, A. Its clock stands on a Wednesday.
+// testPlant has a PRODUCT that is made of 2 of a bought component, A. Its clock starts on a Wednesday.
 type testPlant struct {
 	*apptest.Company
 	partnerID, productID, componentID uuid.UUID

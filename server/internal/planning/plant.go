@@ -7,6 +7,7 @@ import (
 
 	"taktline/server/internal/planning/internal/db"
 	"taktline/server/internal/planning/internal/mrp"
+	"taktline/server/internal/planning/internal/schedule"
 	"taktline/server/internal/platform/access"
 	"taktline/server/internal/platform/calendar"
 	"taktline/server/internal/platform/database"
@@ -131,7 +132,4 @@ func (p *plant) addSupply(itemID uuid.UUID, supply mrp.Entry) {
 	}
 }
 
-// lockSite serializes the planning commands of a site until tx ends.
-func lockSite(ctx context.Context, tx *database.Tx, siteID uuid.UUID) error {
-	return db.New(tx).LockSitePlanning(ctx, db.LockSitePlanningParams{SiteID: siteID})
-}
+func (p *plant) getHorizonDate() calendar.Date { return p.today.AddDays(schedule.HorizonDays) }

@@ -19,9 +19,6 @@ import (
 const eventRescheduled = "rescheduled"
 
 func lockWorkload(ctx context.Context, tx *database.Tx, siteID uuid.UUID) (*workload, error) {
-	if _, err := tx.Actor.GetSite(siteID); err != nil {
-		return nil, err
-	}
 	if err := lockSite(ctx, tx, siteID); err != nil {
 		return nil, err
 	}

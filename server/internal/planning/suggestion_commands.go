@@ -50,7 +50,7 @@ func lockSuggestions(ctx context.Context, tx *database.Tx, ids []uuid.UUID) ([]l
 	return rows, nil
 }
 
-// checkState refuses a suggestion unless it is open or is in targetState already, which makes a repeat harmless.
+// checkState refuses a suggestion unless it is open or is in targetState already, which makes the command idempotent.
 func checkState(row lockedSuggestion, command string, targetState planningapi.MrpSuggestionState) error {
 	switch state := getState(row.MrpSuggestion, row.IsCurrent); state {
 	case planningapi.MrpSuggestionStateOpen, targetState:

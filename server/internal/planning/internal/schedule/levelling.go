@@ -123,8 +123,12 @@ func bookOrder(order *Order, earliestDate calendar.Date, ledger *Ledger) (*Order
 		levelled.Operations = append(levelled.Operations, &booked)
 		nextDate = booked.Allocations[len(booked.Allocations)-1].Date
 	}
-	if !order.IsStarted {
+	if order.IsStarted {
+		return &levelled, nil
+	}
+	if len(levelled.Operations) == 0 {
 		levelled.StartDate = ledger.findWorkingDay(earliestDate)
+	} else {
 		levelled.StartDate = levelled.GetFirstAllocation().Date
 	}
 	return &levelled, nil
