@@ -19,8 +19,8 @@ import (
 	"taktline/server/internal/platform/records"
 )
 
-// maxSearchedRecords bounds a search to the newest records that match.
-const maxSearchedRecords = 500
+// maxSearchedRecordCount bounds a search to the newest records that match.
+const maxSearchedRecordCount = 500
 
 // entryKey is the position of an entry in the log.
 type entryKey struct {
@@ -58,7 +58,7 @@ func listEntries(ctx context.Context, tx *database.Tx, filter auditapi.ListAudit
 	return auditapi.AuditEntryPage{Data: entries, NextCursor: nextCursor}, err
 }
 
-// checkAccess admits audit.read to the whole log, and a record's readers to its history.
+// checkAccess requires audit.read for the whole log, and only access to the record for one record's history.
 func checkAccess(ctx context.Context, tx *database.Tx, recordID *uuid.UUID) error {
 	if recordID == nil || tx.Actor.Can(commonapi.PermissionAuditRead) {
 		return tx.Actor.Require(commonapi.PermissionAuditRead)
@@ -100,7 +100,7 @@ func buildParameters(ctx context.Context, tx *database.Tx, filter auditapi.ListA
 		parameters.RecordIds = []uuid.UUID{*filter.RecordID}
 	case pattern != nil:
 		parameters.RecordIds, err = db.New(tx).SearchRecordIDs(ctx, db.SearchRecordIDsParams{
-			CompanyID: tx.Actor.CompanyID, Pattern: *pattern, RowLimit: maxSearchedRecords,
+			CompanyID: tx.Actor.CompanyID, Pattern: *pattern, RowLimit: maxSearchedRecordCount,
 		})
 	}
 	return parameters, err

@@ -24,7 +24,7 @@ const maxReportedErrorCount = 100
 
 var (
 	errRequired = newRowError("required", "the value is required")
-	errRollback = errors.New("the dry run is finished")
+	errRollback = errors.New("roll back the dry run")
 )
 
 // Request is a file to import. POST /imports describes the options.

@@ -27,7 +27,23 @@ func TestGetWorkCentre_WithoutCostRead_OmitsTheRate(t *testing.T) {
 	actual := apptest.Decode[engineeringapi.WorkCentre](company.CreateUser("Operator").Get("/work-centres/" + workCentre.ID.String()))
 
 	assert.Nil(t, actual.HourlyRate)
-	assert.Empty(t, actual.AllowedActions)
+}
+
+func TestGetWorkCentre_WithoutBomWrite_AllowsNoAction(t *testing.T) {
+	company := apptest.NewCompany(t)
+	path := "/work-centres/" + company.CreateWorkCentre("Welding").ID.String()
+
+	assert.Empty(t, apptest.Decode[engineeringapi.WorkCentre](company.CreateUser("Operator").Get(path)).AllowedActions)
+}
+
+func TestUpdateWorkCentre_WithoutCostRead_KeepsTheRate(t *testing.T) {
+	company := apptest.NewCompany(t)
+	path := "/work-centres/" + company.CreateWorkCentre("Welding", apptest.JSON{"hourly_rate": "25"}).ID.String()
+	body := apptest.JSON{"site_id": company.SiteID, "name": "Welding", "capacity_min_per_day": 60, "version": 1}
+
+	company.CreateUserWithPermissions("wo.read", "bom.write").Put(path, body).RequireSuccess()
+
+	assert.Equal(t, "25", apptest.Decode[engineeringapi.WorkCentre](company.Get(path)).HourlyRate.String())
 }
 
 func TestUpdateWorkCentre_StaleVersion_IsRefused(t *testing.T) {

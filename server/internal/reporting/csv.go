@@ -34,15 +34,15 @@ type column struct {
 	getCell func(reportingapi.ReportRow) csvexport.Cell
 }
 
-func listColumns(defined definition) []column {
+func listColumns(definition reportDefinition) []column {
 	type row = reportingapi.ReportRow
 	return slices.DeleteFunc([]column{
-		{"date", defined.hasDatedRows(), func(r row) csvexport.Cell { return csvexport.Text(r.Date.String()) }},
+		{"date", definition.hasDatedRows(), func(r row) csvexport.Cell { return csvexport.Text(r.Date.String()) }},
 		{"name", true, func(r row) csvexport.Cell { return csvexport.Text(r.Label) }},
 		{"reference", true, func(r row) csvexport.Cell { return csvexport.Text(r.Reference) }},
-		{defined.amountHeader, true, func(r row) csvexport.Cell { return csvexport.Number(r.Figure.Amount) }},
-		{defined.baseHeader, defined.baseHeader != "", func(r row) csvexport.Cell { return csvexport.Number(r.Figure.Base) }},
-		{"percent", defined.unit == reportingapi.ReportUnitPercent, func(r row) csvexport.Cell { return csvexport.Number(optional.Get(r.Figure.Value)) }},
+		{definition.amountHeader, true, func(r row) csvexport.Cell { return csvexport.Number(r.Figure.Amount) }},
+		{definition.baseHeader, definition.baseHeader != "", func(r row) csvexport.Cell { return csvexport.Number(r.Figure.Base) }},
+		{"percent", definition.unit == reportingapi.ReportUnitPercent, func(r row) csvexport.Cell { return csvexport.Number(optional.Get(r.Figure.Value)) }},
 	}, func(candidate column) bool { return !candidate.isShown })
 }
 
@@ -51,8 +51,8 @@ func exportReport(ctx context.Context, tx *database.Tx, name reportingapi.Report
 	if err != nil {
 		return csvResponse{}, err
 	}
-	defined := definitions[name]
-	columns := listColumns(defined)
+	definition := definitions[name]
+	columns := listColumns(definition)
 	header, cells := make([]string, len(columns)), make([]csvexport.Cell, len(columns))
 	for index, shown := range columns {
 		header[index] = shown.header
@@ -64,7 +64,7 @@ func exportReport(ctx context.Context, tx *database.Tx, name reportingapi.Report
 			return csvResponse{}, err
 		}
 		for _, stored := range rows {
-			row := convertRow(defined, stored, tx.Actor)
+			row := convertRow(definition, stored, tx.Actor)
 			for index, shown := range columns {
 				cells[index] = shown.getCell(row)
 			}

@@ -15,11 +15,11 @@ import (
 )
 
 const (
-	outputDayCount      = 30
-	attentionRowsByKind = 3
+	outputDayCount              = 30
+	maxAttentionRowCountPerKind = 3
 )
 
-// attentionKinds are in order of priority. The list shows the worst entry of each kind, then the second worst.
+// attentionKinds are in order of priority. The list shows the most urgent entry of each kind, then the second most urgent.
 var attentionKinds = []struct {
 	kind       reportingapi.AttentionKind
 	permission commonapi.Permission
@@ -35,23 +35,23 @@ var attentionKinds = []struct {
 
 func getDashboard(ctx context.Context, tx *database.Tx, siteID *uuid.UUID) (reportingapi.Dashboard, error) {
 	var dashboard reportingapi.Dashboard
-	covered, err := resolveScope(tx, siteID)
+	scope, err := resolveScope(tx, siteID)
 	if err != nil {
 		return dashboard, err
 	}
 	// Each part sets its own fields, and takes its own connection because tx is not a transaction.
 	parts, ctx := errgroup.WithContext(ctx)
-	for _, addPart := range []func(context.Context, *database.Tx, scope, *reportingapi.Dashboard) error{
+	for _, addPart := range []func(context.Context, *database.Tx, siteScope, *reportingapi.Dashboard) error{
 		addAttention, addOpenOrders, addOutput, addSetupProgress,
 	} {
-		parts.Go(func() error { return addPart(ctx, tx, covered, &dashboard) })
+		parts.Go(func() error { return addPart(ctx, tx, scope, &dashboard) })
 	}
 	err = parts.Wait()
 	return dashboard, err
 }
 
 // addAttention also sets the four counting tiles, each of which is the total of one kind.
-func addAttention(ctx context.Context, tx *database.Tx, covered scope, dashboard *reportingapi.Dashboard) error {
+func addAttention(ctx context.Context, tx *database.Tx, scope siteScope, dashboard *reportingapi.Dashboard) error {
 	kinds := []string{}
 	counts := map[reportingapi.AttentionKind]*int{}
 	for _, candidate := range attentionKinds {
@@ -61,7 +61,7 @@ func addAttention(ctx context.Context, tx *database.Tx, covered scope, dashboard
 		}
 	}
 	rows, err := db.New(tx).ListAttention(ctx, db.ListAttentionParams{
-		CompanyID: tx.Actor.CompanyID, SiteIds: covered.siteIDs, Now: tx.Now, Kinds: kinds, RowLimit: attentionRowsByKind,
+		CompanyID: tx.Actor.CompanyID, SiteIds: scope.siteIDs, Now: tx.Now, Kinds: kinds, RowLimit: maxAttentionRowCountPerKind,
 	})
 	dashboard.Attention = make([]reportingapi.AttentionEntry, len(rows))
 	for index, row := range rows {
@@ -88,24 +88,24 @@ func addAttention(ctx context.Context, tx *database.Tx, covered scope, dashboard
 	return err
 }
 
-func addOpenOrders(ctx context.Context, tx *database.Tx, covered scope, dashboard *reportingapi.Dashboard) error {
+func addOpenOrders(ctx context.Context, tx *database.Tx, scope siteScope, dashboard *reportingapi.Dashboard) error {
 	if !tx.Actor.Can(commonapi.PermissionSoRead) {
 		return nil
 	}
 	orders, err := db.New(tx).GetOpenOrders(ctx, db.GetOpenOrdersParams{
-		CompanyID: tx.Actor.CompanyID, SiteIds: covered.siteIDs, CurrencyDigits: tx.Actor.Currency.Digits,
+		CompanyID: tx.Actor.CompanyID, SiteIds: scope.siteIDs, CurrencyDigits: tx.Actor.Currency.Digits,
 	})
 	dashboard.OpenOrdersValue, dashboard.OpenOrderCount = &orders.Value, new(int(orders.OrderCount))
 	return err
 }
 
-func addOutput(ctx context.Context, tx *database.Tx, covered scope, dashboard *reportingapi.Dashboard) error {
+func addOutput(ctx context.Context, tx *database.Tx, scope siteScope, dashboard *reportingapi.Dashboard) error {
 	if !tx.Actor.Can(commonapi.PermissionWoRead) {
 		return nil
 	}
-	firstDate := covered.today.AddDays(1 - outputDayCount)
+	firstDate := scope.today.AddDays(1 - outputDayCount)
 	rows, err := db.New(tx).ListDailyOutput(ctx, db.ListDailyOutputParams{
-		CompanyID: tx.Actor.CompanyID, SiteIds: covered.siteIDs, FirstDate: firstDate, LastDate: covered.today,
+		CompanyID: tx.Actor.CompanyID, SiteIds: scope.siteIDs, FirstDate: firstDate, LastDate: scope.today,
 	})
 	qtyByDate := map[calendar.Date]decimal.Decimal{}
 	for _, row := range rows {
@@ -118,12 +118,12 @@ func addOutput(ctx context.Context, tx *database.Tx, covered scope, dashboard *r
 	return err
 }
 
-func addSetupProgress(ctx context.Context, tx *database.Tx, covered scope, dashboard *reportingapi.Dashboard) error {
+func addSetupProgress(ctx context.Context, tx *database.Tx, scope siteScope, dashboard *reportingapi.Dashboard) error {
 	if !tx.Actor.Can(commonapi.PermissionSettingsManage) {
 		return nil
 	}
 	progress, err := db.New(tx).GetSetupProgress(ctx, db.GetSetupProgressParams{
-		CompanyID: tx.Actor.CompanyID, SiteIds: covered.siteIDs, UserID: tx.Actor.UserID,
+		CompanyID: tx.Actor.CompanyID, SiteIds: scope.siteIDs, UserID: tx.Actor.UserID,
 	})
 	dashboard.Setup = &reportingapi.SetupProgress{
 		HasItem:      progress.HasItem,

@@ -15,27 +15,27 @@ func countRows(client *apptest.Client, path string) int {
 	return len(apptest.Decode[struct{ Data []any }](client.Get(path)).Data)
 }
 
-// createTroubledCompany has one late record of each kind, and one that is not late.
-func createTroubledCompany(t *testing.T) *apptest.Company {
+// createCompanyWithLateRecords has one late record of each kind, and one that is not late.
+func createCompanyWithLateRecords(t *testing.T) *apptest.Company {
 	company := apptest.NewCompany(t)
 	product := createProduct(company)
-	asset := apptest.Decode[struct{ ID string }](company.Post("/assets", json{"site_id": company.SiteID, "name": "Press"}))
+	asset := apptest.Decode[struct{ ID string }](company.Post("/assets", JSON{"site_id": company.SiteID, "name": "Press"}))
 	for _, dueDate := range []any{company.GetDate(0), company.GetDate(1)} {
-		company.CreateWorkOrder(product.ID, "1", json{"start_date": company.GetDate(0), "due_date": dueDate})
-		createOrder(company, product.ID, "3", json{"promised_date": dueDate})
+		company.CreateWorkOrder(product.ID, "1", JSON{"start_date": company.GetDate(0), "due_date": dueDate})
+		createOrder(company, product.ID, "3", JSON{"promised_date": dueDate})
 		supplier := company.CreatePartner(apptest.GenerateEmail())
-		company.CreateSentPurchaseOrder(supplier.ID, []json{apptest.BuildPurchaseLine(product.ID, "1", "1")}, json{"expected_date": dueDate})
-		company.Post("/maintenance-jobs", json{"asset_id": asset.ID, "title": "Oil", "due_date": dueDate}).RequireSuccess()
+		company.CreateSentPurchaseOrder(supplier.ID, []JSON{apptest.BuildPurchaseLine(product.ID, "1", "1")}, JSON{"expected_date": dueDate})
+		company.Post("/maintenance-jobs", JSON{"asset_id": asset.ID, "title": "Oil", "due_date": dueDate}).RequireSuccess()
 	}
-	company.AddStock(company.CreateItem("LOW", json{"reorder_point": "5"}).ID, "4")
-	company.AddStock(company.CreateItem("ENOUGH", json{"reorder_point": "5"}).ID, "5")
-	company.Post("/non-conformances", json{"site_id": company.SiteID, "description": "Rust"}).RequireSuccess()
+	company.AddStock(company.CreateItem("LOW", JSON{"reorder_point": "5"}).ID, "4")
+	company.AddStock(company.CreateItem("ENOUGH", JSON{"reorder_point": "5"}).ID, "5")
+	company.Post("/non-conformances", JSON{"site_id": company.SiteID, "description": "Rust"}).RequireSuccess()
 	company.Server.Clock.Advance(day)
 	return company
 }
 
 func TestDashboard_EachCountEqualsItsList(t *testing.T) {
-	company := createTroubledCompany(t)
+	company := createCompanyWithLateRecords(t)
 
 	dashboard := getDashboard(company.Client)
 
@@ -63,7 +63,7 @@ func TestDashboard_OpenOrdersValue_EqualsTheListsTotalOfUnshippedQuantities(t *t
 func TestDashboard_LowStockAtOneOfTwoSites_EqualsTheList(t *testing.T) {
 	company := apptest.NewCompany(t)
 	company.CreateSite("Second")
-	company.AddStock(company.CreateItem("A", json{"reorder_point": "5"}).ID, "9")
+	company.AddStock(company.CreateItem("A", JSON{"reorder_point": "5"}).ID, "9")
 
 	assert.Equal(t, 1, *getDashboard(company.Client).BelowReorderPointCount)
 	assert.Equal(t, 1, countRows(company.Client, "/items?status=below_reorder_point"))
@@ -71,7 +71,7 @@ func TestDashboard_LowStockAtOneOfTwoSites_EqualsTheList(t *testing.T) {
 
 func TestDashboard_RanksOneEntryOfEachKind(t *testing.T) {
 	var actual []reportingapi.AttentionKind
-	for _, entry := range getDashboard(createTroubledCompany(t).Client).Attention {
+	for _, entry := range getDashboard(createCompanyWithLateRecords(t).Client).Attention {
 		actual = append(actual, entry.Kind)
 	}
 
@@ -82,7 +82,7 @@ func TestDashboard_RanksOneEntryOfEachKind(t *testing.T) {
 
 func TestDashboard_StartedOrderWithoutMaterial_NeedsAttention(t *testing.T) {
 	company := apptest.NewCompany(t)
-	company.CreateWorkOrder(createProduct(company).ID, "101", json{"start_date": company.GetDate(0)})
+	company.CreateWorkOrder(createProduct(company).ID, "101", JSON{"start_date": company.GetDate(0)})
 
 	attention := getDashboard(company.Client).Attention
 
@@ -91,7 +91,7 @@ func TestDashboard_StartedOrderWithoutMaterial_NeedsAttention(t *testing.T) {
 }
 
 func TestDashboard_Operator_GetsOnlyWhatTheRoleMayRead(t *testing.T) {
-	dashboard := getDashboard(createTroubledCompany(t).CreateUser("Operator"))
+	dashboard := getDashboard(createCompanyWithLateRecords(t).CreateUser("Operator"))
 
 	assert.Nil(t, dashboard.OpenOrdersValue)
 	assert.Nil(t, dashboard.OpenNonConformanceCount)
@@ -99,7 +99,7 @@ func TestDashboard_Operator_GetsOnlyWhatTheRoleMayRead(t *testing.T) {
 }
 
 func TestDashboard_UserOfAnotherSite_SeesNoneOfItsOrders(t *testing.T) {
-	company := createTroubledCompany(t)
+	company := createCompanyWithLateRecords(t)
 
 	dashboard := getDashboard(company.CreateUser("Admin", company.CreateSite("Second").ID))
 
@@ -108,7 +108,7 @@ func TestDashboard_UserOfAnotherSite_SeesNoneOfItsOrders(t *testing.T) {
 }
 
 func TestDashboard_Output_CountsFinalGoodOnTheSitesDayAndNoOpeningStock(t *testing.T) {
-	company := apptest.NewCompany(t, json{"timezone": "Australia/Sydney"})
+	company := apptest.NewCompany(t, JSON{"timezone": "Australia/Sydney"})
 	company.Server.Clock.Set(sydneyFebruaryMorning)
 	company.BookOperation(company.ReleaseWorkOrder(createProduct(company).ID, "10"), "pause", "7")
 
@@ -120,7 +120,7 @@ func TestDashboard_Output_CountsFinalGoodOnTheSitesDayAndNoOpeningStock(t *testi
 }
 
 func TestWorkCounts_EqualTheirLists(t *testing.T) {
-	company := createTroubledCompany(t)
+	company := createCompanyWithLateRecords(t)
 
 	counts := apptest.Decode[reportingapi.WorkCounts](company.Get("/work-counts"))
 

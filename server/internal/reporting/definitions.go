@@ -2,7 +2,7 @@ package reporting
 
 import "taktline/server/internal/reporting/reportingapi"
 
-type definition struct {
+type reportDefinition struct {
 	unit          reportingapi.ReportUnit
 	needsCostRead bool
 	// groupings lists the allowed group_by values, the default first. Without any, a row is one dated fact.
@@ -11,9 +11,9 @@ type definition struct {
 	amountHeader, baseHeader string
 }
 
-func (d definition) hasDatedRows() bool { return len(d.groupings) == 0 }
+func (d reportDefinition) hasDatedRows() bool { return len(d.groupings) == 0 }
 
-var definitions = map[reportingapi.ReportName]definition{
+var definitions = map[reportingapi.ReportName]reportDefinition{
 	reportingapi.ReportNameSalesByMonth: {
 		unit: reportingapi.ReportUnitMoney, amountHeader: "net_amount",
 	},

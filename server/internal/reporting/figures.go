@@ -24,19 +24,19 @@ func buildFigure(unit reportingapi.ReportUnit, amount, base decimal.Decimal) rep
 	return figure
 }
 
-func sumDays(unit reportingapi.ReportUnit, days []daySum, covered period) reportingapi.ReportFigure {
+func sumDays(unit reportingapi.ReportUnit, days []daySum, dates period) reportingapi.ReportFigure {
 	var amount, base decimal.Decimal
 	for _, day := range days {
-		if covered.containsDate(day.Date) {
+		if dates.containsDate(day.Date) {
 			amount, base = amount.Add(day.Amount), base.Add(day.Base)
 		}
 	}
 	return buildFigure(unit, amount, base)
 }
 
-func buildMonthlyPoints(unit reportingapi.ReportUnit, days []daySum, covered period) []reportingapi.ReportPoint {
+func buildMonthlyPoints(unit reportingapi.ReportUnit, days []daySum, dates period) []reportingapi.ReportPoint {
 	var points []reportingapi.ReportPoint
-	for _, start := range covered.listMonthStarts() {
+	for _, start := range dates.listMonthStarts() {
 		month := period{from: start, to: getMonthStart(start, 1).AddDays(-1)}
 		points = append(points, reportingapi.ReportPoint{Key: start.String(), Figure: sumDays(unit, days, month)})
 	}

@@ -14,7 +14,7 @@ import (
 
 const day = 24 * time.Hour
 
-type json = apptest.JSON
+type JSON = apptest.JSON
 
 func getReport(client *apptest.Client, nameAndQuery string) reportingapi.Report {
 	return apptest.Decode[reportingapi.Report](client.Get("/reports/" + nameAndQuery))
@@ -26,32 +26,32 @@ func getDashboard(client *apptest.Client) reportingapi.Dashboard {
 
 // createStockedItem returns an item that costs 4, with 100 in stock.
 func createStockedItem(company *apptest.Company, sku string) catalogapi.Item {
-	item := company.CreateItem(sku, json{"cost": "4"})
+	item := company.CreateItem(sku, JSON{"cost": "4"})
 	company.AddStock(item.ID, "100")
 	return item
 }
 
 // createOrder returns a new customer's confirmed order for qty at a price of 9.
-func createOrder(company *apptest.Company, itemID uuid.UUID, qty string, overrides ...json) salesapi.SalesOrder {
+func createOrder(company *apptest.Company, itemID uuid.UUID, qty string, overrides ...JSON) salesapi.SalesOrder {
 	customer := company.CreatePartner(uuid.NewString())
-	return company.CreateConfirmedSalesOrder(customer.ID, []json{apptest.BuildSalesLine(itemID, qty, "9")}, overrides...)
+	return company.CreateConfirmedSalesOrder(customer.ID, []JSON{apptest.BuildSalesLine(itemID, qty, "9")}, overrides...)
 }
 
 func sellItem(company *apptest.Company, itemID uuid.UUID, qty string) financeapi.Invoice {
 	order := createOrder(company, itemID, qty)
 	company.ShipLine(order, 0, qty)
-	return apptest.Decode[financeapi.Invoice](company.Post("/invoices", json{"so_id": order.ID}))
+	return apptest.Decode[financeapi.Invoice](company.Post("/invoices", JSON{"so_id": order.ID}))
 }
 
 func creditInvoice(company *apptest.Company, invoice financeapi.Invoice, qty string) {
-	lines := []json{{"invoice_line_id": invoice.Lines[0].ID, "qty": qty}}
-	company.Post("/credit-notes", json{"invoice_id": invoice.ID, "reason": "Damaged", "lines": lines}).RequireSuccess()
+	lines := []JSON{{"invoice_line_id": invoice.Lines[0].ID, "qty": qty}}
+	company.Post("/credit-notes", JSON{"invoice_id": invoice.ID, "reason": "Damaged", "lines": lines}).RequireSuccess()
 }
 
 // createProduct returns an item made of one stocked component, in the given operations.
-func createProduct(company *apptest.Company, operations ...json) catalogapi.Item {
-	product := company.CreateItem("PRODUCT", json{"type": "finished"})
-	company.ReleaseBom(product.ID, []json{apptest.BuildBomLine(createStockedItem(company, "PART").ID, "1")}, operations...)
+func createProduct(company *apptest.Company, operations ...JSON) catalogapi.Item {
+	product := company.CreateItem("PRODUCT", JSON{"type": "finished"})
+	company.ReleaseBom(product.ID, []JSON{apptest.BuildBomLine(createStockedItem(company, "PART").ID, "1")}, operations...)
 	return product
 }
 

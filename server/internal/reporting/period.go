@@ -25,9 +25,9 @@ func resolvePeriod(from, to *calendar.Date, today calendar.Date) (period, error)
 	return resolved, nil
 }
 
-// getPrevious returns the period to compare with. One that starts on the first of a month moves back by its
+// getPreviousPeriod returns the period to compare with. One that starts on the first of a month moves back by its
 // number of months, so that 1–10 March is compared with 1–10 February. Any other moves back by its length.
-func (p period) getPrevious() period {
+func (p period) getPreviousPeriod() period {
 	if p.from != getMonthStart(p.from, 0) {
 		dayCount := p.to.DaysSince(p.from) + 1
 		return period{from: p.from.AddDays(-dayCount), to: p.from.AddDays(-1)}

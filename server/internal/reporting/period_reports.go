@@ -12,32 +12,32 @@ import (
 
 // openPeriodReport opens a report that sums list_report_facts over a period.
 func openPeriodReport(
-	ctx context.Context, tx *database.Tx, name reportingapi.ReportName, covered scope, request reportingapi.GetReportParams,
+	ctx context.Context, tx *database.Tx, name reportingapi.ReportName, scope siteScope, request reportingapi.GetReportParams,
 ) (openedReport, error) {
-	current, err := resolvePeriod(request.From, request.To, covered.today)
+	current, err := resolvePeriod(request.From, request.To, scope.today)
 	if err != nil {
 		return openedReport{}, err
 	}
-	previous, defined := current.getPrevious(), definitions[name]
+	previous, definition := current.getPreviousPeriod(), definitions[name]
 	days, err := db.New(tx).SumFactsByDate(ctx, db.SumFactsByDateParams{
-		ReportName: string(name), CompanyID: tx.Actor.CompanyID, SiteIds: covered.siteIDs, FirstDate: previous.from, LastDate: current.to, Now: tx.Now,
+		ReportName: string(name), CompanyID: tx.Actor.CompanyID, SiteIds: scope.siteIDs, FirstDate: previous.from, LastDate: current.to, Now: tx.Now,
 	})
 	if err != nil {
 		return openedReport{}, err
 	}
-	report := reportingapi.Report{Name: name, Unit: defined.unit, From: current.from, To: current.to, PreviousTotal: sumDays(defined.unit, days, previous)}
+	report := reportingapi.Report{Name: name, Unit: definition.unit, From: current.from, To: current.to, PreviousTotal: sumDays(definition.unit, days, previous)}
 	days = slices.DeleteFunc(days, func(day daySum) bool { return !current.containsDate(day.Date) })
-	report.Total, report.Points = sumDays(defined.unit, days, current), buildMonthlyPoints(defined.unit, days, current)
+	report.Total, report.Points = sumDays(definition.unit, days, current), buildMonthlyPoints(definition.unit, days, current)
 
 	return openedReport{report, func(offset, limit int32) ([]storedRow, error) {
 		filter := db.ListReportRowsParams{
-			ReportName: string(name), CompanyID: tx.Actor.CompanyID, SiteIds: covered.siteIDs, FirstDate: current.from, LastDate: current.to,
+			ReportName: string(name), CompanyID: tx.Actor.CompanyID, SiteIds: scope.siteIDs, FirstDate: current.from, LastDate: current.to,
 			Now: tx.Now, RowOffset: offset, RowLimit: limit,
 		}
-		if defined.hasDatedRows() {
+		if definition.hasDatedRows() {
 			return loadDatedRows(ctx, tx, filter, days)
 		}
-		filter.Grouping = string(optional.GetOr(request.GroupBy, defined.groupings[0]))
+		filter.Grouping = string(optional.GetOr(request.GroupBy, definition.groupings[0]))
 		if name == reportingapi.ReportNameScrap {
 			return loadScrapRows(ctx, tx, filter, report.Total)
 		}

@@ -9,7 +9,7 @@ import (
 	"taktline/server/internal/platform/calendar"
 )
 
-func TestGetPrevious(t *testing.T) {
+func TestGetPreviousPeriod_KeepsTheLengthOrTheDaysOfTheMonth(t *testing.T) {
 	parsePeriod := func(from, to string) period {
 		fromDate, err := calendar.ParseDate(from)
 		require.NoError(t, err)
@@ -24,6 +24,6 @@ func TestGetPrevious(t *testing.T) {
 		"twelve months":         {parsePeriod("2026-04-01", "2027-03-10"), parsePeriod("2025-04-01", "2026-03-10")},
 		"days within one month": {parsePeriod("2027-03-08", "2027-03-14"), parsePeriod("2027-03-01", "2027-03-07")},
 	} {
-		assert.Equal(t, testCase.expected, testCase.current.getPrevious(), name)
+		assert.Equal(t, testCase.expected, testCase.current.getPreviousPeriod(), name)
 	}
 }

@@ -26,14 +26,14 @@ type openedReport struct {
 }
 
 func openReport(ctx context.Context, tx *database.Tx, name reportingapi.ReportName, request reportingapi.GetReportParams) (openedReport, error) {
-	defined := definitions[name]
-	if defined.needsCostRead && !tx.Actor.Can(commonapi.PermissionCostRead) {
+	definition := definitions[name]
+	if definition.needsCostRead && !tx.Actor.Can(commonapi.PermissionCostRead) {
 		return openedReport{}, apperror.Forbidden(commonapi.PermissionCostRead)
 	}
-	if request.GroupBy != nil && !slices.Contains(defined.groupings, *request.GroupBy) {
-		return openedReport{}, apperror.Invalid("group_by", "invalid", "%s takes group_by in %v", name, defined.groupings)
+	if request.GroupBy != nil && !slices.Contains(definition.groupings, *request.GroupBy) {
+		return openedReport{}, apperror.Invalid("group_by", "invalid", "%s takes group_by in %v", name, definition.groupings)
 	}
-	covered, err := resolveScope(tx, request.SiteID)
+	scope, err := resolveScope(tx, request.SiteID)
 	if err != nil {
 		return openedReport{}, err
 	}
@@ -41,9 +41,9 @@ func openReport(ctx context.Context, tx *database.Tx, name reportingapi.ReportNa
 		return openedReport{}, err
 	}
 	if name == reportingapi.ReportNameStockValue {
-		return openStockValue(ctx, tx, covered, request)
+		return openStockValue(ctx, tx, scope, request)
 	}
-	return openPeriodReport(ctx, tx, name, covered, request)
+	return openPeriodReport(ctx, tx, name, scope, request)
 }
 
 // getReportPage returns a report with one page of its rows. They are computed, so the cursor holds an offset.
@@ -73,14 +73,14 @@ func getReportPage(ctx context.Context, tx *database.Tx, name reportingapi.Repor
 }
 
 // convertRow links a row to its record only if actor may read that record.
-func convertRow(defined definition, stored storedRow, actor *access.Actor) reportingapi.ReportRow {
+func convertRow(definition reportDefinition, stored storedRow, actor *access.Actor) reportingapi.ReportRow {
 	row := reportingapi.ReportRow{
-		Key: stored.Key, Label: stored.Label, Reference: stored.Reference, Figure: buildFigure(defined.unit, stored.Amount, stored.Base),
+		Key: stored.Key, Label: stored.Label, Reference: stored.Reference, Figure: buildFigure(definition.unit, stored.Amount, stored.Base),
 	}
 	if recordType := commonapi.RecordType(stored.RecordType); stored.RecordID != uuid.Nil && actor.CanRead(recordType) {
 		row.RecordType, row.RecordID = &recordType, &stored.RecordID
 	}
-	if defined.hasDatedRows() {
+	if definition.hasDatedRows() {
 		row.Date = &stored.Date
 	}
 	return row

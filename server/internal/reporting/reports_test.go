@@ -34,7 +34,7 @@ func TestSalesByMonth_SubtractsCreditNotesInTheirOwnMonth(t *testing.T) {
 }
 
 func TestSalesByMonth_UsesTheSitesMonth(t *testing.T) {
-	company := apptest.NewCompany(t, json{"timezone": "Australia/Sydney"})
+	company := apptest.NewCompany(t, JSON{"timezone": "Australia/Sydney"})
 	company.Server.Clock.Set(sydneyFebruaryMorning)
 	sellItem(company, createStockedItem(company, "A").ID, "10")
 
@@ -90,11 +90,11 @@ func TestSalesByMonth_RowCount_CoversEveryPage(t *testing.T) {
 func TestOnTimeDelivery_CountsPartialReversedAndOverdueLinesAsLate(t *testing.T) {
 	company := apptest.NewCompany(t)
 	item := createStockedItem(company, "A")
-	dueToday := json{"promised_date": company.GetDate(0)}
+	dueToday := JSON{"promised_date": company.GetDate(0)}
 	company.ShipLine(createOrder(company, item.ID, "2", dueToday), 0, "2")
 	company.ShipLine(createOrder(company, item.ID, "2", dueToday), 0, "1")
 	reversed := company.ShipLine(createOrder(company, item.ID, "2", dueToday), 0, "2")
-	company.Post("/shipments/"+reversed.ID.String()+"/reverse", json{"reason": "Wrong order"}).RequireSuccess()
+	company.Post("/shipments/"+reversed.ID.String()+"/reverse", JSON{"reason": "Wrong order"}).RequireSuccess()
 	createOrder(company, item.ID, "2", dueToday)
 	company.Server.Clock.Advance(day)
 
@@ -103,14 +103,14 @@ func TestOnTimeDelivery_CountsPartialReversedAndOverdueLinesAsLate(t *testing.T)
 
 func TestOnTimeDelivery_OpenLineDueToday_IsNotLateYet(t *testing.T) {
 	company := apptest.NewCompany(t)
-	createOrder(company, createStockedItem(company, "A").ID, "2", json{"promised_date": company.GetDate(0)})
+	createOrder(company, createStockedItem(company, "A").ID, "2", JSON{"promised_date": company.GetDate(0)})
 
 	assert.Nil(t, getReport(company.Client, "on-time-delivery").Total.Value)
 }
 
 func TestOnTimeDelivery_ShippedAfterMidnightAtTheSite_IsLate(t *testing.T) {
-	company := apptest.NewCompany(t, json{"timezone": "Australia/Sydney"})
-	order := createOrder(company, createStockedItem(company, "A").ID, "2", json{"promised_date": "2028-01-31"})
+	company := apptest.NewCompany(t, JSON{"timezone": "Australia/Sydney"})
+	order := createOrder(company, createStockedItem(company, "A").ID, "2", JSON{"promised_date": "2028-01-31"})
 	company.Server.Clock.Set(sydneyFebruaryMorning)
 	company.ShipLine(order, 0, "2")
 
@@ -119,11 +119,11 @@ func TestOnTimeDelivery_ShippedAfterMidnightAtTheSite_IsLate(t *testing.T) {
 
 func TestSupplierOnTime_MeasuresAgainstTheExpectedDate(t *testing.T) {
 	company := apptest.NewCompany(t)
-	lines := []json{
+	lines := []JSON{
 		apptest.BuildPurchaseLine(company.CreateItem("A").ID, "5", "1"),
 		apptest.BuildPurchaseLine(company.CreateItem("B").ID, "5", "1"),
 	}
-	order := company.CreateSentPurchaseOrder(company.CreatePartner("Supplier").ID, lines, json{"expected_date": company.GetDate(0)})
+	order := company.CreateSentPurchaseOrder(company.CreatePartner("Supplier").ID, lines, JSON{"expected_date": company.GetDate(0)})
 	company.ReceiveLine(order, 0, "5")
 	company.Server.Clock.Advance(day)
 	company.ReceiveLine(order, 1, "5")
@@ -133,9 +133,9 @@ func TestSupplierOnTime_MeasuresAgainstTheExpectedDate(t *testing.T) {
 
 func TestSupplierOnTime_ReversedReceipt_IsLate(t *testing.T) {
 	company := apptest.NewCompany(t)
-	lines := []json{apptest.BuildPurchaseLine(company.CreateItem("A").ID, "5", "1")}
-	order := company.CreateSentPurchaseOrder(company.CreatePartner("Supplier").ID, lines, json{"expected_date": company.GetDate(0)})
-	company.Post("/receipts/"+company.ReceiveLine(order, 0, "5").ID.String()+"/reverse", json{"reason": "Wrong order"}).RequireSuccess()
+	lines := []JSON{apptest.BuildPurchaseLine(company.CreateItem("A").ID, "5", "1")}
+	order := company.CreateSentPurchaseOrder(company.CreatePartner("Supplier").ID, lines, JSON{"expected_date": company.GetDate(0)})
+	company.Post("/receipts/"+company.ReceiveLine(order, 0, "5").ID.String()+"/reverse", JSON{"reason": "Wrong order"}).RequireSuccess()
 	company.Server.Clock.Advance(day)
 
 	assert.Equal(t, "0", getReport(company.Client, "supplier-on-time").Total.Value.String())
@@ -146,8 +146,8 @@ func bookScrap(company *apptest.Company) {
 		apptest.BuildBomOperation(10, company.CreateWorkCentre("Saw").ID, "1"),
 		apptest.BuildBomOperation(20, company.CreateWorkCentre("Bench").ID, "1"))
 	order := company.ReleaseWorkOrder(product.ID, "40")
-	company.BookOperation(order, "complete", "37", json{"seq": 10, "scrap_qty": "3", "scrap_reason": "Burr"})
-	company.BookOperation(order, "complete", "36", json{"seq": 20, "scrap_qty": "1", "scrap_reason": "Dent"})
+	company.BookOperation(order, "complete", "37", JSON{"seq": 10, "scrap_qty": "3", "scrap_reason": "Burr"})
+	company.BookOperation(order, "complete", "36", JSON{"seq": 20, "scrap_qty": "1", "scrap_reason": "Dent"})
 }
 
 func TestScrap_GroupsByReasonItemAndWorkCentre(t *testing.T) {
@@ -168,8 +168,8 @@ func TestScrap_GroupsByReasonItemAndWorkCentre(t *testing.T) {
 func TestScrap_IgnoresReversedBookings(t *testing.T) {
 	company := apptest.NewCompany(t)
 	order := company.ReleaseWorkOrder(createProduct(company).ID, "10")
-	booking := company.BookOperation(order, "pause", "4", json{"scrap_qty": "1", "scrap_reason": "Burr"})
-	company.Post("/operation-logs/"+booking.ID.String()+"/reverse", json{"reason": "Wrong order"}).RequireSuccess()
+	booking := company.BookOperation(order, "pause", "4", JSON{"scrap_qty": "1", "scrap_reason": "Burr"})
+	company.Post("/operation-logs/"+booking.ID.String()+"/reverse", JSON{"reason": "Wrong order"}).RequireSuccess()
 
 	assert.Nil(t, getReport(company.Client, "scrap").Total.Value)
 }
@@ -209,10 +209,10 @@ func TestStockValue_ShowsWorkInProgressAtTheDate(t *testing.T) {
 
 func TestStockValue_UserOfOneSite_SeesOnlyThatSite(t *testing.T) {
 	company := apptest.NewCompany(t)
-	item := company.CreateItem("A", json{"cost": "100"})
+	item := company.CreateItem("A", JSON{"cost": "100"})
 	secondSite := company.CreateSite("Second")
 	company.AddStock(item.ID, "7")
-	company.AddStock(item.ID, "3", json{"location_id": secondSite.DefaultLocationID})
+	company.AddStock(item.ID, "3", JSON{"location_id": secondSite.DefaultLocationID})
 	accountant := company.CreateUser("Finance", secondSite.ID)
 
 	assert.Equal(t, "1000", getReport(company.Client, "stock-value").Total.Value.String())
@@ -254,7 +254,7 @@ func TestReports_ChartRowsAndCSVAgreeWithTheTotal(t *testing.T) {
 	item := createStockedItem(company, "A")
 	for range 3 {
 		creditInvoice(company, sellItem(company, item.ID, "10"), "1")
-		purchase := company.CreateSentPurchaseOrder(company.CreatePartner(apptest.GenerateEmail()).ID, []json{apptest.BuildPurchaseLine(item.ID, "5", "3")})
+		purchase := company.CreateSentPurchaseOrder(company.CreatePartner(apptest.GenerateEmail()).ID, []JSON{apptest.BuildPurchaseLine(item.ID, "5", "3")})
 		company.ReceiveLine(purchase, 0, "5")
 		company.Server.Clock.Advance(40 * day)
 	}
@@ -302,4 +302,24 @@ func sumCSVColumn(t *testing.T, client *apptest.Client, name, header string) dec
 		sum = sum.Add(decimal.RequireFromString(record[columnIndex]))
 	}
 	return sum
+}
+
+func TestSalesByMonth_WithInvoiceRead_LinksRowToInvoice(t *testing.T) {
+	company := apptest.NewCompany(t)
+	invoice := sellItem(company, createStockedItem(company, "A").ID, "10")
+
+	rows := getReport(company.CreateUser("Finance"), "sales-by-month").Data
+
+	require.Len(t, rows, 1)
+	assert.Equal(t, &invoice.ID, rows[0].RecordID)
+}
+
+func TestSalesByMonth_WithoutInvoiceRead_OmitsRowLink(t *testing.T) {
+	company := apptest.NewCompany(t)
+	sellItem(company, createStockedItem(company, "A").ID, "10")
+
+	rows := getReport(company.CreateUser("Sales"), "sales-by-month").Data
+
+	require.Len(t, rows, 1)
+	assert.Nil(t, rows[0].RecordID)
 }

@@ -14,7 +14,7 @@ import (
 )
 
 const (
-	searchRowsByType = 10
+	maxSearchRowCountPerType = 10
 	// minCodeSearchLength is the length of a trigram. No index serves a shorter part of a document number or a lot.
 	minCodeSearchLength = 3
 )
@@ -46,7 +46,7 @@ func searchRecords(ctx context.Context, tx *database.Tx, filter reportingapi.Lis
 		Types:     readableTypes,
 		Text:      strings.TrimSpace(filter.Q),
 		Pattern:   optional.Get(paging.BuildSearchPattern(&filter.Q)),
-		RowLimit:  searchRowsByType,
+		RowLimit:  maxSearchRowCountPerType,
 	}
 	if utf8.RuneCountInString(search.Text) >= minCodeSearchLength {
 		search.CodePattern = &search.Pattern

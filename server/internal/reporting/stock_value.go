@@ -19,28 +19,28 @@ const stockComparisonDays = 30
 var stockedItemTypes = []string{"raw", "part", "finished"}
 
 // openStockValue values the stock at the end of the period, and compares it with the start.
-func openStockValue(ctx context.Context, tx *database.Tx, covered scope, request reportingapi.GetReportParams) (openedReport, error) {
-	defaultFrom := optional.GetOr(request.To, covered.today).AddDays(1 - stockComparisonDays)
-	current, err := resolvePeriod(new(optional.GetOr(request.From, defaultFrom)), request.To, covered.today)
+func openStockValue(ctx context.Context, tx *database.Tx, scope siteScope, request reportingapi.GetReportParams) (openedReport, error) {
+	defaultFrom := optional.GetOr(request.To, scope.today).AddDays(1 - stockComparisonDays)
+	current, err := resolvePeriod(new(optional.GetOr(request.From, defaultFrom)), request.To, scope.today)
 	if err != nil {
 		return openedReport{}, err
 	}
-	queries, starts, cutoffs := db.New(tx), covered.listDayEnds(current.from.AddDays(-1)), covered.listDayEnds(current.to)
+	queries, starts, cutoffs := db.New(tx), scope.listDayEnds(current.from.AddDays(-1)), scope.listDayEnds(current.to)
 	items, err := queries.ListStockValues(ctx, db.ListStockValuesParams{
-		CompanyID: tx.Actor.CompanyID, SiteIds: covered.siteIDs, Cutoffs: cutoffs, EarliestTime: getEarliestDayEnd(current.to),
+		CompanyID: tx.Actor.CompanyID, SiteIds: scope.siteIDs, Cutoffs: cutoffs, EarliestTime: getEarliestDayEnd(current.to),
 	})
 	if err != nil {
 		return openedReport{}, err
 	}
 	inflow, err := queries.SumNetInflow(ctx, db.SumNetInflowParams{
-		CompanyID: tx.Actor.CompanyID, SiteIds: covered.siteIDs, Starts: starts, Cutoffs: cutoffs,
+		CompanyID: tx.Actor.CompanyID, SiteIds: scope.siteIDs, Starts: starts, Cutoffs: cutoffs,
 		EarliestTime: getEarliestDayEnd(current.from.AddDays(-1)), LatestTime: getEarliestDayEnd(current.to.AddDays(2)),
 	})
 	if err != nil {
 		return openedReport{}, err
 	}
 	workInProgress, err := queries.GetWorkInProgressValue(ctx, db.GetWorkInProgressValueParams{
-		CompanyID: tx.Actor.CompanyID, SiteIds: covered.siteIDs, Cutoffs: cutoffs,
+		CompanyID: tx.Actor.CompanyID, SiteIds: scope.siteIDs, Cutoffs: cutoffs,
 	})
 
 	report := reportingapi.Report{
