@@ -17,6 +17,10 @@ paths:
           description: Needed for the types that belong to a site, unless the caller has only one.
           schema: { type: string, format: uuid }
         - { name: dry_run, in: query, schema: { type: boolean } }
+        - name: encoding
+          in: query
+          description: The encoding of a CSV file that is not UTF-8 and has no byte order mark.
+          schema: { $ref: '#/components/schemas/ImportEncoding' }
         - name: decimal_separator
           in: query
           description: How to read a number such as 1,234 when nothing in the file settles it.
@@ -78,6 +82,7 @@ components:
     ImportType:
       type: string
       enum: [partners, items, work_centres, bom_lines, bom_operations, opening_stock, sales_order_lines]
+    ImportEncoding: { type: string, enum: [windows-1252, windows-1250, windows-1251] }
     ImportDecimalSeparator: { type: string, enum: [point, comma] }
     ImportDateOrder: { type: string, enum: [day_first, month_first] }
     ImportUpload:

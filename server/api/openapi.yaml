@@ -1183,6 +1183,11 @@ paths:
           name: dry_run
           schema:
             type: boolean
+        - description: The encoding of a CSV file that is not UTF-8 and has no byte order mark.
+          in: query
+          name: encoding
+          schema:
+            $ref: '#/components/schemas/ImportEncoding'
         - description: How to read a number such as 1,234 when nothing in the file settles it.
           in: query
           name: decimal_separator
@@ -7720,6 +7725,12 @@ components:
       enum:
         - point
         - comma
+      type: string
+    ImportEncoding:
+      enum:
+        - windows-1252
+        - windows-1250
+        - windows-1251
       type: string
     ImportError:
       properties:

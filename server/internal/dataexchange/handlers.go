@@ -32,6 +32,7 @@ func (h handlers) CreateImport(ctx context.Context, request dataexchangeapi.Crea
 	upload := Request{
 		Type:               options.Type,
 		SiteID:             optional.Get(options.SiteID),
+		Encoding:           optional.Get(options.Encoding),
 		DecimalSeparator:   decimalSeparators[optional.Get(options.DecimalSeparator)],
 		DateOrder:          tabular.DateOrder(optional.Get(options.DateOrder)),
 		ParentSku:          optional.TrimText(options.ParentSku),

@@ -9,6 +9,7 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
+	"golang.org/x/text/encoding/htmlindex"
 
 	"taktline/server/internal/dataexchange/dataexchangeapi"
 	"taktline/server/internal/dataexchange/internal/db"
@@ -34,7 +35,9 @@ type Request struct {
 	// SiteID may be uuid.Nil for a company-wide type, and for an actor with one site.
 	SiteID uuid.UUID
 	// ColumnMapping maps field names to headers.
-	ColumnMapping      map[string]string
+	ColumnMapping map[string]string
+	// Encoding is empty for UTF-8.
+	Encoding           dataexchangeapi.ImportEncoding
 	DecimalSeparator   tabular.DecimalSeparator
 	DateOrder          tabular.DateOrder
 	ParentSku          string
@@ -118,7 +121,11 @@ func prepareJob(actor *access.Actor, request Request) (*importJob, error) {
 	if err != nil {
 		return nil, err
 	}
-	sheets, err := tabular.ReadSheets(request.Content)
+	textEncoding, err := htmlindex.Get(cmp.Or(string(request.Encoding), "utf-8"))
+	if err != nil {
+		return nil, err
+	}
+	sheets, err := tabular.ReadSheets(request.Content, textEncoding)
 	if err != nil {
 		return nil, err
 	}

@@ -39,7 +39,7 @@ func TestCreateImport_FileAsPeopleSaveIt_GivesTheSameItem(t *testing.T) {
 		"clean":                  clean,
 		"byte order mark":        "\uFEFF" + clean,
 		"UTF-16 with tabs":       utf16,
-		"Windows-1252":           "sku;name;safety_stock;cost\r\n007;R\xE4dchen;1.200;12,50 \x80\r\n",
+		"semicolons":             "sku;name;safety_stock;cost\r\n007;Rädchen;1.200;12,50 €\r\n",
 		"decomposed accent":      strings.Replace(clean, "ä", "a\u0308", 1),
 		"thousands separators":   "sku,name,safety_stock,cost\n007,Rädchen,\"1,200\",$12.50\n",
 		"title and empty rows":   "Item list, March\n\n" + strings.Replace(clean, "\n", "\n,,,\n", 1) + "Total,,1200,12.5\n",
@@ -53,6 +53,23 @@ func TestCreateImport_FileAsPeopleSaveIt_GivesTheSameItem(t *testing.T) {
 		company.importFile("items", content)
 
 		assert.Equal(t, []string{expectedItemRow}, company.exportRows("items"), name)
+	}
+}
+
+// codePageItem has the byte E4 in its name, which is not UTF-8 and is another letter in each code page.
+const codePageItem = "sku,name\nA,R\xE4d\n"
+
+func TestCreateImport_TextThatIsNotUTF8_IsReported(t *testing.T) {
+	assert.Equal(t, []string{"2 name unknown_encoding"}, newImporter(t).listErrors("items", codePageItem))
+}
+
+func TestCreateImport_ChosenEncoding_DecodesTheText(t *testing.T) {
+	company := newImporter(t)
+
+	for encoding, expected := range map[string]string{"windows-1252": "A,Räd,", "windows-1251": "A,Rдd,"} {
+		company.importFile("items&encoding="+encoding, codePageItem)
+
+		assert.Contains(t, company.exportFile("items"), expected)
 	}
 }
 

@@ -87,6 +87,8 @@ func getOnlySeparator(separators map[tabular.DecimalSeparator]bool) tabular.Deci
 // parseCell parses a cell that is not blank.
 func (p columnParser) parseCell(cell tabular.Cell) (value, *apperror.Error) {
 	switch {
+	case strings.ContainsRune(cell.Text, utf8.RuneError):
+		return value{}, newRowError("unknown_encoding", "the cell has bytes that are invalid in the file's encoding; set encoding")
 	case cellErrorPattern.MatchString(cell.Text):
 		return value{}, newRowError("formula_error", "the cell holds a spreadsheet error")
 	case p.isNumeric():
@@ -119,9 +121,7 @@ func (p columnParser) parseText(text string) (value, *apperror.Error) {
 			text = lineBreakPattern.ReplaceAllString(text, " ")
 		}
 	}
-	isInvalid := func(character rune) bool {
-		return character == utf8.RuneError || unicode.IsControl(character) && !unicode.IsSpace(character)
-	}
+	isInvalid := func(character rune) bool { return unicode.IsControl(character) && !unicode.IsSpace(character) }
 	switch {
 	case strings.ContainsFunc(text, isInvalid):
 		return value{}, newRowError("invalid_character", "the text contains a control character")

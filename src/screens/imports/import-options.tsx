@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ItemPicker } from '@/components/item-picker';
 import { Card, Section, SegmentedControl, SelectField, SwitchRow, Text } from '@/components/ui';
 import type { ImportReport } from '@/services/generated';
-import { zImportDateOrder, zImportDecimalSeparator } from '@/services/generated/zod.gen';
+import { zImportDateOrder, zImportDecimalSeparator, zImportEncoding } from '@/services/generated/zod.gen';
 import type { ImportQuery } from '@/services/imports';
 
 interface ImportOptionsProps {
@@ -21,6 +21,7 @@ export function ImportOptions({ report, query, onChange }: ImportOptionsProps) {
     query[option] !== undefined || report.error_codes.includes(code);
   const offers = {
     parent: report.fields.some(({ name, header }) => name === 'parent_sku' && header === undefined),
+    encoding: isOffered('encoding', 'unknown_encoding'),
     decimalSeparator: isOffered('decimal_separator', 'ambiguous_number'),
     dateOrder: isOffered('date_order', 'ambiguous_date'),
     merge: isOffered('merge_repeated_keys', 'repeated_key'),
@@ -33,6 +34,16 @@ export function ImportOptions({ report, query, onChange }: ImportOptionsProps) {
       <Card>
         {offers.parent && (
           <SelectField label={t('imports.parent')} text={query.parent_sku} onPress={() => setIsPickingParent(true)} />
+        )}
+        {offers.encoding && (
+          <>
+            <Text weight="medium">{t('imports.encoding')}</Text>
+            <SegmentedControl
+              options={zImportEncoding.options.map((value) => ({ value, label: t(`imports.encodings.${value}`) }))}
+              value={query.encoding}
+              onChange={(encoding) => onChange({ ...query, encoding })}
+            />
+          </>
         )}
         {offers.decimalSeparator && (
           <>

@@ -1,6 +1,6 @@
 import { buildLocalFile } from '@dev/testing/fake-files';
 import { setUpApp } from '@dev/testing/render-app';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { ImportReport } from '@/services/generated';
 
@@ -36,6 +36,16 @@ test('a repeated key names both rows and offers to merge them', async () => {
 
   expect(await screen.findByText('This repeats row 2.')).toBeOnTheScreen();
   expect(screen.getByRole('switch', { name: 'Merge repeated rows' })).toBeOnTheScreen();
+});
+
+test('choosing the letters of unreadable text checks the file again in that encoding', async () => {
+  const errors = [{ row: 2, field: 'sku', header: 'Part', code: 'unknown_encoding', detail: '' }];
+  app.server.setFixture('POST /imports', { ...REPORT_WITH_A_REPEAT, error_codes: ['unknown_encoding'], errors });
+  await chooseFile(10);
+
+  fireEvent.press(await screen.findByRole('tab', { name: 'ä é ñ' }));
+
+  await waitFor(() => expect(app.server.listRequests('POST /imports').at(-1)?.query.encoding).toBe('windows-1252'));
 });
 
 test('a file above 20 MB is refused without being sent', async () => {

@@ -5,10 +5,8 @@ import (
 	"errors"
 	"io"
 	"strings"
-	"unicode/utf8"
 
 	"golang.org/x/text/encoding"
-	"golang.org/x/text/encoding/charmap"
 	"golang.org/x/text/encoding/unicode"
 	"golang.org/x/text/transform"
 
@@ -21,8 +19,8 @@ const delimiterSampleSize = 32 << 10
 
 var lineEndReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
 
-func readDelimited(content []byte) (*Sheet, error) {
-	text, err := decodeText(content)
+func readDelimited(content []byte, textEncoding encoding.Encoding) (*Sheet, error) {
+	text, _, err := transform.String(unicode.BOMOverride(textEncoding.NewDecoder()), string(content))
 	if err != nil {
 		return nil, newUnreadableError(err)
 	}
@@ -37,16 +35,6 @@ func readDelimited(content []byte) (*Sheet, error) {
 		return nil, apperror.Invalid("file", "unclosed_quote", "%v", err).WithValue("row", parseError.StartLine)
 	}
 	return sheet, err
-}
-
-// decodeText follows a byte order mark. Without one, text that is not UTF-8 is Windows-1252.
-func decodeText(content []byte) (string, error) {
-	var unmarked encoding.Encoding = charmap.Windows1252
-	if utf8.Valid(content) {
-		unmarked = unicode.UTF8
-	}
-	decoded, _, err := transform.Bytes(unicode.BOMOverride(unmarked.NewDecoder()), content)
-	return string(decoded), err
 }
 
 func newReader(text string, delimiter rune, hasLazyQuotes bool) *csv.Reader {

@@ -7,6 +7,7 @@ import (
 	"strings"
 	"unicode"
 
+	"golang.org/x/text/encoding"
 	"golang.org/x/text/unicode/norm"
 
 	"taktline/server/internal/platform/apperror"
@@ -72,7 +73,8 @@ var (
 )
 
 // ReadSheets returns the one sheet of a CSV file or the visible sheets of a workbook.
-func ReadSheets(content []byte) ([]*Sheet, error) {
+// textEncoding applies to a CSV file without a byte order mark. A byte that is invalid in it becomes utf8.RuneError.
+func ReadSheets(content []byte, textEncoding encoding.Encoding) ([]*Sheet, error) {
 	switch {
 	case len(content) > MaxFileSize:
 		return nil, newTooLargeError()
@@ -81,7 +83,7 @@ func ReadSheets(content []byte) ([]*Sheet, error) {
 	case bytes.HasPrefix(content, legacyWorkbookSignature):
 		return nil, newUnreadableError("the file is an xls or an encrypted workbook")
 	}
-	sheet, err := readDelimited(content)
+	sheet, err := readDelimited(content, textEncoding)
 	return []*Sheet{sheet}, err
 }
 
