@@ -1,11 +1,12 @@
 import compact from 'lodash/compact';
 import throttle from 'lodash/throttle';
+import union from 'lodash/union';
 import { useEffect } from 'react';
 
 import { useMe, useSite } from '@/hooks/use-session';
 import type { HubMessage, ScanType } from '@/services/generated';
 import { subscribeToHub } from '@/services/hub';
-import { prefetchType } from '@/services/prefetch';
+import { prefetchChanges, prefetchType } from '@/services/prefetch';
 import { CODE_TYPES, getCachedStock, getCodesAgeMs } from '@/services/scan-codes';
 import { useIsOnline } from '@/stores/connection';
 
@@ -42,16 +43,27 @@ export function usePrefetch(): void {
     const controller = new AbortController();
     const scope = { siteId, userId, permissions, signal: controller.signal };
     const staleTypes = new Set<ScanType>();
-    const fetchStaleTypes = async () => {
+    const changedIds = new Map<ScanType, string[]>();
+    const fetchType = (type: ScanType) => prefetchType(type, scope).catch(() => staleTypes.add(type));
+    const fetchStaleData = async () => {
       const types = [...staleTypes];
+      const changes = [...changedIds].filter(([type]) => !staleTypes.has(type));
       staleTypes.clear();
-      for (const type of types) {
-        await prefetchType(type, scope).catch(() => staleTypes.add(type));
+      changedIds.clear();
+      for (const type of types) await fetchType(type);
+      for (const [type, ids] of changes) {
+        // A deleted order fails with a 404.
+        await prefetchChanges(type, ids, scope).catch(() => fetchType(type));
       }
     };
-    const scheduleFetch = throttle(() => void fetchStaleTypes(), MIN_INTERVAL_MS);
+    const scheduleFetch = throttle(() => void fetchStaleData(), MIN_INTERVAL_MS);
     const markStale = (types: readonly ScanType[]) => {
       types.forEach((type) => staleTypes.add(type));
+      scheduleFetch();
+    };
+    const markChanged = (type: ScanType, id: string | undefined) => {
+      if (!id) return markStale([type]);
+      changedIds.set(type, union(changedIds.get(type), [id]));
       scheduleFetch();
     };
 
@@ -68,7 +80,7 @@ export function usePrefetch(): void {
     let hasConnected = false;
     const unsubscribe = subscribeToHub((message) => {
       const changedType = getChangedType(message, siteId);
-      if (changedType) markStale([changedType]);
+      if (changedType) markChanged(changedType, message.id);
       if (message.type === 'ready' && hasConnected) markStale(listLiveTypes(siteId));
       hasConnected = true;
     });

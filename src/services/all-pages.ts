@@ -30,12 +30,14 @@ export function useAllRows<Row>(query: UseInfiniteQueryResult<InfiniteData<Page<
 /** Caches each page as its own query, which keeps it below the size limit of a stored entry. */
 export function cachePages<Row>(key: string[], pages: Page<Row>[]): void {
   pages.forEach((page, index) => queryClient.setQueryData([...key, index], page));
+  // A list that was cut short must not continue into the pages of an older copy.
+  if (pages.at(-1)?.next_cursor) queryClient.setQueryData([...key, pages.length], null);
 }
 
 /** Returns the rows that cachePages stored, and whether they reach the end of the list. */
 export function readCachedPages<Row>(key: string[]): { rows: Row[]; isComplete: boolean } {
-  const pages: (Page<Row> | undefined)[] = [];
-  do pages.push(queryClient.getQueryData<Page<Row>>([...key, pages.length]));
+  const pages: (Page<Row> | null | undefined)[] = [];
+  do pages.push(queryClient.getQueryData<Page<Row> | null>([...key, pages.length]));
   while (pages[pages.length - 1]?.next_cursor);
   return { rows: pages.flatMap((page) => page?.data ?? []), isComplete: pages.every(Boolean) };
 }

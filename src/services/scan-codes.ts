@@ -41,7 +41,13 @@ export async function prefetchStock(siteId: string, signal: AbortSignal): Promis
   const fetchPage = (cursor?: string) =>
     listStockLots({ query: { site_id: siteId, limit: STOCK_PAGE_SIZE, cursor }, signal });
   const startedAt = Date.now();
-  const pages = await fetchAllPages(fetchPage, MAX_STOCK_PAGE_COUNT);
+  const first = await fetchPage();
+  // Only a complete list is of use, and each stocked item has at least one row.
+  const canFit = (first.data.summary?.item_count ?? 0) <= STOCK_PAGE_SIZE * MAX_STOCK_PAGE_COUNT;
+  const pages = await fetchAllPages(
+    async (cursor) => (cursor ? fetchPage(cursor) : first),
+    canFit ? MAX_STOCK_PAGE_COUNT : 1,
+  );
   // These pages may include a posting of that time, and the count and move forms would add it again.
   if (listUnansweredPostings(startedAt).length === 0) cachePages(getStockKey(siteId), pages);
 }
