@@ -43,7 +43,7 @@ func deleteLogo(ctx context.Context, tx *database.Tx) error {
 	return db.New(tx).DeleteLogo(ctx, db.DeleteLogoParams{CompanyID: tx.Actor.CompanyID})
 }
 
-// normalizeLogo re-encodes a PNG with 8 bits a channel and no interlacing, which the PDF renderer requires.
+// normalizeLogo re-encodes a PNG with 8 bits a channel and no interlacing, which package pdf requires.
 func normalizeLogo(uploaded []byte) ([]byte, error) {
 	size, err := png.DecodeConfig(bytes.NewReader(uploaded))
 	if err == nil && max(size.Width, size.Height) > maxLogoPixels {

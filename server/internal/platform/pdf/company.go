@@ -16,7 +16,7 @@ type Company struct {
 	Phone               string
 	PaymentInstructions string
 	Currency            string
-	// LogoPNG is nil without a logo.
+	// LogoPNG has 8 bits a channel and no interlacing. It is nil without a logo.
 	LogoPNG []byte
 }
 

@@ -84,9 +84,9 @@ func TestRender_LongName_WrapsWithoutLosingText(t *testing.T) {
 	}
 }
 
-func TestRender_SixteenBitLogo_IsEmbedded(t *testing.T) {
+func TestRender_TransparentLogo_IsEmbedded(t *testing.T) {
 	var logo bytes.Buffer
-	require.NoError(t, png.Encode(&logo, image.NewNRGBA64(image.Rect(0, 0, 4, 2))))
+	require.NoError(t, png.Encode(&logo, image.NewNRGBA(image.Rect(0, 0, 4, 2))))
 	document := buildDocument(1)
 	document.Company.LogoPNG = logo.Bytes()
 

@@ -2,9 +2,6 @@ package pdf
 
 import (
 	"bytes"
-	"image"
-	"image/draw"
-	"image/png"
 	"slices"
 	"strings"
 
@@ -36,26 +33,19 @@ func (p *page) drawLetterhead() {
 	p.y = max(left, right) + sectionGap + 2
 }
 
-// drawLogo returns the y below the logo. A logo that does not decode is left out.
+// drawLogo returns the y below the logo.
 func (p *page) drawLogo() float64 {
-	logo, err := png.Decode(bytes.NewReader(p.document.Company.LogoPNG))
-	if err != nil {
-		return p.y
-	}
-	// fpdf reads neither interlaced nor 16-bit files, so the logo is encoded again as opaque 8-bit RGB.
-	bounds := logo.Bounds()
-	opaque := image.NewRGBA(bounds)
-	draw.Draw(opaque, bounds, image.White, image.Point{}, draw.Src)
-	draw.Draw(opaque, bounds, logo, bounds.Min, draw.Over)
-	var encoded bytes.Buffer
-	if err := png.Encode(&encoded, opaque); err != nil {
+	if p.document.Company.LogoPNG == nil {
 		return p.y
 	}
 	options := fpdf.ImageOptions{ImageType: "PNG"}
-	scale := min(maxLogoWidth/float64(bounds.Dx()), maxLogoHeight/float64(bounds.Dy()))
-	height := scale * float64(bounds.Dy())
-	p.RegisterImageOptionsReader("logo", options, &encoded)
-	p.ImageOptions("logo", margin, p.y, scale*float64(bounds.Dx()), height, false, options, 0, "")
+	logo := p.RegisterImageOptionsReader("logo", options, bytes.NewReader(p.document.Company.LogoPNG))
+	if p.Err() {
+		return p.y
+	}
+	scale := min(maxLogoWidth/logo.Width(), maxLogoHeight/logo.Height())
+	height := scale * logo.Height()
+	p.ImageOptions("logo", margin, p.y, scale*logo.Width(), height, false, options, 0, "")
 	return p.y + height + 3
 }
 
