@@ -57,27 +57,30 @@ func runCommand(ctx context.Context, arguments []string) error {
 	if err != nil {
 		return err
 	}
-	if len(arguments) > 0 && arguments[0] == "--reset" {
+	isReset := len(arguments) > 0 && arguments[0] == "--reset"
+	if isReset {
+		arguments = arguments[1:]
+	}
+	var command func() error
+	switch {
+	case len(arguments) == 0:
+		command = func() error { return serveAPI(ctx, settings) }
+	case len(arguments) == 1 && arguments[0] == "seed":
+		command = func() error { return nil }
+	case len(arguments) == 2 && arguments[0] == "load":
+		command = func() error { return loadDirectory(ctx, settings, logins.Password, arguments[1]) }
+	default:
+		return errors.New(usage)
+	}
+	if isReset {
 		if err := dropDatabase(ctx, settings.DatabaseURL); err != nil {
 			return err
 		}
-		arguments = arguments[1:]
 	}
-	switch {
-	case len(arguments) == 0:
-		if err := prepareDatabase(ctx, settings, logins); err != nil {
-			return err
-		}
-		return serveAPI(ctx, settings)
-	case len(arguments) == 1 && arguments[0] == "seed":
-		return prepareDatabase(ctx, settings, logins)
-	case len(arguments) == 2 && arguments[0] == "load":
-		if err := prepareDatabase(ctx, settings, logins); err != nil {
-			return err
-		}
-		return loadDirectory(ctx, settings, logins.Password, arguments[1])
+	if err := prepareDatabase(ctx, settings, logins); err != nil {
+		return err
 	}
-	return errors.New(usage)
+	return command()
 }
 
 func serveAPI(ctx context.Context, settings config.Config) error {
