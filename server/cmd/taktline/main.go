@@ -79,7 +79,8 @@ func serveAPI(ctx context.Context, settings config.Config, db *database.DB, _ []
 	if err := db.Migrate(ctx); err != nil {
 		return err
 	}
-	server, err := app.New(settings, db, mailer, slog.New(slog.NewJSONHandler(os.Stderr, nil)))
+	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, nil)))
+	server, err := app.New(settings, db, mailer, slog.Default())
 	if err != nil {
 		return err
 	}

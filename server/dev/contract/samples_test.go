@@ -4,7 +4,6 @@ import (
 	"cmp"
 	"fmt"
 	"net/url"
-	"slices"
 	"strings"
 	"time"
 
@@ -129,7 +128,7 @@ func (n *tenant) buildURLs(operation operation, id uuid.UUID) []string {
 		}
 		urls = expanded
 	}
-	return slices.Clip(urls)
+	return urls
 }
 
 // setParameter fills a path parameter, or replaces a query parameter, of a URL that has a question mark.

@@ -4,7 +4,6 @@ import (
 	"net/http"
 	"net/http/httptest"
 	"net/netip"
-	"strings"
 	"testing"
 
 	"github.com/google/uuid"
@@ -59,12 +58,12 @@ func seedHistory(t *testing.T, server *apptest.Server) *tenant {
 func seedTenant(t *testing.T, server *apptest.Server) *tenant {
 	seeded := seedHistory(t, server)
 	require.NoError(t, seeded.factory.SeedCurrentWork())
-	seeded.Post("/api-keys", apptest.JSON{"name": "Shop", "role_id": seeded.findID("roles"), "site_ids": []uuid.UUID{seeded.SiteID}}).RequireSuccess()
 	seeded.addIntegrationRecords()
 	return seeded
 }
 
 func (n *tenant) addIntegrationRecords() {
+	n.Post("/api-keys", apptest.JSON{"name": "Shop", "role_id": n.findID("roles"), "site_ids": []uuid.UUID{n.SiteID}}).RequireSuccess()
 	n.Post("/webhooks", apptest.JSON{"url": n.receiverURL, "events": []string{"item.created"}}).RequireSuccess()
 	n.CreateItem("ANNOUNCED")
 }
@@ -77,7 +76,7 @@ func (n *tenant) createUserWithout(permission commonapi.Permission, siteID uuid.
 			permissions = append(permissions, granted)
 		}
 	}
-	name := strings.TrimSpace("All but " + string(permission))
+	name := "All but " + string(permission)
 	n.Post("/roles", apptest.JSON{"name": name, "permissions": permissions}).RequireSuccess()
 	return n.CreateUser(name, siteID)
 }

@@ -109,7 +109,7 @@ func (f *Factory) createBoms() {
 			siteID = f.workshop.id
 		}
 		f.ids[centre.workCentre] = f.post(planner, "/work-centres", object{
-			"site_id": siteID, "name": centre.workCentre, "capacity_min_per_day": shiftTime, "hourly_rate": centre.rate,
+			"site_id": siteID, "name": centre.workCentre, "capacity_min_per_day": shiftMinutes, "hourly_rate": centre.rate,
 		}).ID
 	}
 	for _, recipe := range recipes {

@@ -71,15 +71,16 @@ func findProduct(sku string) product {
 }
 
 const (
-	lathe     = "CNC turning"
-	mill      = "CNC milling"
-	booth     = "Coating booth"
-	welding   = "Welding bay"
-	assembly  = "Assembly line"
-	testRig   = "Test rig"
-	kitBench  = "Kitting bench"
-	shiftTime = 480
+	lathe    = "CNC turning"
+	mill     = "CNC milling"
+	booth    = "Coating booth"
+	welding  = "Welding bay"
+	assembly = "Assembly line"
+	testRig  = "Test rig"
+	kitBench = "Kitting bench"
 )
+
+const shiftMinutes = 480
 
 var hourlyRates = []struct{ workCentre, rate string }{
 	{lathe, "52"}, {mill, "58"}, {booth, "36"}, {welding, "44"}, {assembly, "34"}, {testRig, "40"}, {kitBench, "28"},

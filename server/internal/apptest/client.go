@@ -6,7 +6,6 @@ import (
 	"maps"
 	"net/http"
 	"net/http/httptest"
-	"sync"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -92,17 +91,14 @@ func (c *Client) Send(method, path, contentType string, body []byte) *Response {
 }
 
 type tokenKey struct {
-	server *Server
 	userID uuid.UUID
 	minute int64
 }
 
-var accessTokens sync.Map
-
 // GetAccessToken returns a token that is valid at the test clock's time.
 func (c *Client) GetAccessToken() string {
-	key := tokenKey{c.Server, c.UserID, c.Server.Clock.Now().Unix() / 60}
-	if token, ok := accessTokens.Load(key); ok {
+	key := tokenKey{c.UserID, c.Server.Clock.Now().Unix() / 60}
+	if token, ok := c.Server.accessTokens.Load(key); ok {
 		return token.(string)
 	}
 	ctx := c.Server.t.Context()
@@ -114,7 +110,7 @@ func (c *Client) GetAccessToken() string {
 		return identity.StartSignIn(ctx, tx, c.Server.Config.JWTSecret, companyID, c.UserID)
 	})
 	require.NoError(c.Server.t, err)
-	accessTokens.Store(key, tokens.AccessToken)
+	c.Server.accessTokens.Store(key, tokens.AccessToken)
 	return tokens.AccessToken
 }
 

@@ -5,6 +5,7 @@ package apptest
 import (
 	"context"
 	"log/slog"
+	"sync"
 	"testing"
 	"time"
 
@@ -31,6 +32,8 @@ type Server struct {
 	DB     *database.DB
 	Clock  *clock.Adjustable
 	t      testing.TB
+	// accessTokens maps a tokenKey to a token.
+	accessTokens sync.Map
 }
 
 // Options are what an Option may change before the server is assembled.

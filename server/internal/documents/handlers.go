@@ -4,16 +4,10 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"io"
-	"mime"
-	"net/http"
-	"os"
-	"strconv"
 
 	"github.com/google/uuid"
 
 	"taktline/server/internal/documents/documentsapi"
-	"taktline/server/internal/documents/internal/db"
 	"taktline/server/internal/platform/access"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/filestore"
@@ -68,22 +62,4 @@ func (h handlers) DownloadDocument(ctx context.Context, request documentsapi.Dow
 		return nil, fmt.Errorf("open the file of document %s: %w", revision.ID, err)
 	}
 	return download{revision, file}, nil
-}
-
-// download sends a file with the headers that stop a browser from rendering or running it.
-type download struct {
-	revision db.Document
-	file     *os.File
-}
-
-func (d download) VisitDownloadDocumentResponse(w http.ResponseWriter) error {
-	header := w.Header()
-	header.Set("Content-Type", d.revision.ContentType)
-	header.Set("Content-Length", strconv.Itoa(int(d.revision.SizeBytes)))
-	header.Set("Content-Disposition", mime.FormatMediaType("attachment", map[string]string{"filename": d.revision.FileName}))
-	header.Set("X-Content-Type-Options", "nosniff")
-	header.Set("Content-Security-Policy", "default-src 'none'; sandbox")
-	header.Set("Cache-Control", "private, no-store")
-	_, err := io.Copy(w, d.file)
-	return errors.Join(err, d.file.Close())
 }

@@ -103,13 +103,9 @@ func listReadableRefTypes(ctx context.Context, tx *database.Tx, filter documents
 		_, err := records.Resolve(ctx, tx, *filter.RefType, *filter.RefID)
 		return []string{string(*filter.RefType)}, err
 	}
-	var refTypes []string
-	for _, recordType := range tx.Actor.ListReadableTypes() {
-		if optional.GetOr(filter.RefType, recordType) == recordType {
-			refTypes = append(refTypes, string(recordType))
-		}
-	}
-	return refTypes, nil
+	return slices.DeleteFunc(records.ListReadableTypes(tx.Actor), func(refType string) bool {
+		return filter.RefType != nil && refType != string(*filter.RefType)
+	}), nil
 }
 
 // convertLinkedDocuments omits the documents of deleted records.

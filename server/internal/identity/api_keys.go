@@ -90,7 +90,7 @@ func revokeAPIKey(ctx context.Context, tx *database.Tx, id uuid.UUID) (identitya
 	if err != nil {
 		return identityapi.APIKey{}, err
 	}
-	if err := checkOutranks(tx.Actor, row.Permissions, row.SiteIds); err != nil {
+	if err := checkHoldsAccess(tx.Actor, row.Permissions, row.SiteIds); err != nil {
 		return identityapi.APIKey{}, err
 	}
 	if err := db.New(tx).RevokeAPIKey(ctx, db.RevokeAPIKeyParams{ID: id, CompanyID: tx.Actor.CompanyID}); err != nil {
@@ -114,7 +114,7 @@ func getAPIKeyRow(ctx context.Context, tx *database.Tx, id uuid.UUID) (db.ListAP
 }
 
 func convertAPIKey(actor *access.Actor, row db.ListAPIKeysRow) identityapi.APIKey {
-	canRevoke := row.Active && checkOutranks(actor, row.Permissions, row.SiteIds) == nil
+	canRevoke := row.Active && checkHoldsAccess(actor, row.Permissions, row.SiteIds) == nil
 	return identityapi.APIKey{
 		ID:             row.ID,
 		Name:           row.Name,

@@ -84,8 +84,8 @@ func getCompany(ctx context.Context, tx *database.Tx) (identityapi.Company, erro
 	}, err
 }
 
-// UpdateCompany replaces the company's details. The currency cannot change.
-func UpdateCompany(ctx context.Context, tx *database.Tx, input identityapi.CompanyInput) (identityapi.Company, error) {
+// updateCompany replaces the company's details. The currency cannot change.
+func updateCompany(ctx context.Context, tx *database.Tx, input identityapi.CompanyInput) (identityapi.Company, error) {
 	queries := db.New(tx)
 	storedVersion, err := queries.LockCompany(ctx, db.LockCompanyParams{ID: tx.Actor.CompanyID})
 	if err != nil {

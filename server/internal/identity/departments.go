@@ -55,8 +55,7 @@ func getDepartment(ctx context.Context, tx *database.Tx, id uuid.UUID) (identity
 	return convertDepartment(rows[0]), nil
 }
 
-// CreateDepartment creates a department at one of the actor's sites.
-func CreateDepartment(ctx context.Context, tx *database.Tx, input identityapi.DepartmentInput) (identityapi.Department, error) {
+func createDepartment(ctx context.Context, tx *database.Tx, input identityapi.DepartmentInput) (identityapi.Department, error) {
 	if _, err := tx.Actor.GetSite(input.SiteID); err != nil {
 		return identityapi.Department{}, err
 	}

@@ -26,9 +26,9 @@ func checkHoldsPermissions(actor *access.Actor, permissions []commonapi.Permissi
 	return nil
 }
 
-// checkOutranks returns a 403 unless actor has every permission and site of another user.
+// checkHoldsAccess returns a 403 unless actor has every permission and site of another user.
 // Without it, setting that user's password would grant actor the difference.
-func checkOutranks(actor *access.Actor, permissions []string, siteIDs []uuid.UUID) error {
+func checkHoldsAccess(actor *access.Actor, permissions []string, siteIDs []uuid.UUID) error {
 	for _, siteID := range siteIDs {
 		if _, err := actor.GetSite(siteID); err != nil {
 			return apperror.New(http.StatusForbidden, "exceeds_own_access", "the caller lacks site %s", siteID)

@@ -17,8 +17,7 @@ import (
 	"taktline/server/internal/platform/paging"
 )
 
-// ListRoles returns a page of the company's roles.
-func ListRoles(ctx context.Context, tx *database.Tx, filter identityapi.ListRolesParams) (identityapi.RolePage, error) {
+func listRoles(ctx context.Context, tx *database.Tx, filter identityapi.ListRolesParams) (identityapi.RolePage, error) {
 	page, err := paging.ParsePage[string](filter.Limit, filter.Cursor)
 	if err != nil {
 		return identityapi.RolePage{}, err

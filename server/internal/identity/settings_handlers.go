@@ -14,7 +14,7 @@ func (h handlers) GetCompany(ctx context.Context, _ identityapi.GetCompanyReques
 
 func (h handlers) UpdateCompany(ctx context.Context, request identityapi.UpdateCompanyRequestObject) (identityapi.UpdateCompanyResponseObject, error) {
 	company, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (identityapi.Company, error) {
-		return UpdateCompany(ctx, tx, *request.Body)
+		return updateCompany(ctx, tx, *request.Body)
 	})
 	return identityapi.UpdateCompany200JSONResponse(company), err
 }
@@ -65,7 +65,7 @@ func (h handlers) GetDepartment(ctx context.Context, request identityapi.GetDepa
 
 func (h handlers) CreateDepartment(ctx context.Context, request identityapi.CreateDepartmentRequestObject) (identityapi.CreateDepartmentResponseObject, error) {
 	department, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (identityapi.Department, error) {
-		return CreateDepartment(ctx, tx, *request.Body)
+		return createDepartment(ctx, tx, *request.Body)
 	})
 	return identityapi.CreateDepartment201JSONResponse(department), err
 }

@@ -15,9 +15,9 @@ import (
 	"taktline/server/internal/platform/optional"
 )
 
-// CreateUser creates a user and sends no invitation. It ignores input.Password: hashing is slow,
+// createUser creates a user and sends no invitation. It ignores input.Password: hashing is slow,
 // so the caller passes passwordHash from HashPassword, or nil for a user without a password.
-func CreateUser(ctx context.Context, tx *database.Tx, input identityapi.UserInput, passwordHash *string) (identityapi.User, error) {
+func createUser(ctx context.Context, tx *database.Tx, input identityapi.UserInput, passwordHash *string) (identityapi.User, error) {
 	siteIDs, departmentIDs, err := checkAssignments(ctx, tx, input)
 	if err != nil {
 		return identityapi.User{}, err
@@ -113,7 +113,7 @@ func lockManagedUser(ctx context.Context, tx *database.Tx, id uuid.UUID) (db.Use
 	if err != nil {
 		return db.User{}, err
 	}
-	return row.User, checkOutranks(tx.Actor, row.Permissions, row.User.SiteIds)
+	return row.User, checkHoldsAccess(tx.Actor, row.Permissions, row.User.SiteIds)
 }
 
 // checkAssignments verifies the role, sites and departments of input, and returns the normalised ids.

@@ -8,7 +8,7 @@ import (
 )
 
 func (h handlers) ListRoles(ctx context.Context, request identityapi.ListRolesRequestObject) (identityapi.ListRolesResponseObject, error) {
-	page, err := ListRoles(ctx, h.DB.Read(ctx), request.Params)
+	page, err := listRoles(ctx, h.DB.Read(ctx), request.Params)
 	return identityapi.ListRoles200JSONResponse(page), err
 }
 
@@ -57,7 +57,7 @@ func (h handlers) CreateUser(ctx context.Context, request identityapi.CreateUser
 		return nil, err
 	}
 	user, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (identityapi.User, error) {
-		user, err := CreateUser(ctx, tx, *request.Body, passwordHash)
+		user, err := createUser(ctx, tx, *request.Body, passwordHash)
 		if err != nil || user.HasPassword || h.Mailer == nil {
 			return user, err
 		}

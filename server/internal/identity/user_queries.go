@@ -84,7 +84,7 @@ func getUserRow(ctx context.Context, tx *database.Tx, id uuid.UUID) (db.ListUser
 
 func convertUser(actor *access.Actor, row db.ListUsersRow) identityapi.User {
 	user := row.User
-	canManage := checkOutranks(actor, row.Permissions, user.SiteIds) == nil
+	canManage := checkHoldsAccess(actor, row.Permissions, user.SiteIds) == nil
 	return identityapi.User{
 		ID:              user.ID,
 		Email:           user.Email,

@@ -19,7 +19,7 @@ func (h handlers) GetPartner(ctx context.Context, request partnersapi.GetPartner
 
 func (h handlers) CreatePartner(ctx context.Context, request partnersapi.CreatePartnerRequestObject) (partnersapi.CreatePartnerResponseObject, error) {
 	partner, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (partnersapi.Partner, error) {
-		return CreatePartner(ctx, tx, *request.Body)
+		return createPartner(ctx, tx, *request.Body)
 	})
 	return partnersapi.CreatePartner201JSONResponse(partner), err
 }
@@ -57,7 +57,7 @@ func (h handlers) ListPartnerNotes(ctx context.Context, request partnersapi.List
 
 func (h handlers) CreatePartnerNote(ctx context.Context, request partnersapi.CreatePartnerNoteRequestObject) (partnersapi.CreatePartnerNoteResponseObject, error) {
 	note, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (partnersapi.PartnerNote, error) {
-		return CreateNote(ctx, tx, request.ID, *request.Body)
+		return createNote(ctx, tx, request.ID, *request.Body)
 	})
 	return partnersapi.CreatePartnerNote201JSONResponse(note), err
 }

@@ -14,8 +14,8 @@ import (
 	"taktline/server/internal/platform/paging"
 )
 
-// CreateNote appends the actor's note to a partner's log.
-func CreateNote(ctx context.Context, tx *database.Tx, partnerID uuid.UUID, input partnersapi.PartnerNoteInput) (partnersapi.PartnerNote, error) {
+// createNote appends the actor's note to a partner's log.
+func createNote(ctx context.Context, tx *database.Tx, partnerID uuid.UUID, input partnersapi.PartnerNoteInput) (partnersapi.PartnerNote, error) {
 	row, err := db.New(tx).InsertNote(ctx, db.InsertNoteParams{
 		CompanyID: tx.Actor.CompanyID,
 		PartnerID: partnerID,

@@ -19,8 +19,7 @@ import (
 // DefaultTermsDays is the payment term of a partner that has none entered.
 const DefaultTermsDays = 30
 
-// CreatePartner creates a customer or supplier.
-func CreatePartner(ctx context.Context, tx *database.Tx, input partnersapi.PartnerInput) (partnersapi.Partner, error) {
+func createPartner(ctx context.Context, tx *database.Tx, input partnersapi.PartnerInput) (partnersapi.Partner, error) {
 	row, err := buildPartnerRow(tx, uuid.Must(uuid.NewV7()), input)
 	if err != nil {
 		return partnersapi.Partner{}, err

@@ -14,13 +14,13 @@ func (h handlers) GetHealth(ctx context.Context, _ provisioningapi.GetHealthRequ
 }
 
 func (h handlers) CreateCompany(ctx context.Context, request provisioningapi.CreateCompanyRequestObject) (provisioningapi.CreateCompanyResponseObject, error) {
-	tokens, err := CreateCompany(ctx, h.DB, h.Config, *request.Body)
+	tokens, err := createCompany(ctx, h.DB, h.Config, *request.Body)
 	return provisioningapi.CreateCompany201JSONResponse(tokens), err
 }
 
 func (h handlers) CreateSite(ctx context.Context, request provisioningapi.CreateSiteRequestObject) (provisioningapi.CreateSiteResponseObject, error) {
 	site, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (identityapi.Site, error) {
-		return CreateSite(ctx, tx, *request.Body)
+		return createSite(ctx, tx, *request.Body)
 	})
 	return provisioningapi.CreateSite201JSONResponse(site), err
 }

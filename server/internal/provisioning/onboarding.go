@@ -17,8 +17,8 @@ import (
 	"taktline/server/internal/provisioning/provisioningapi"
 )
 
-// CreateCompany creates a company with its first site and admin, and signs the admin in.
-func CreateCompany(ctx context.Context, pool *database.DB, settings config.Config, input provisioningapi.OnboardingInput) (identityapi.Tokens, error) {
+// createCompany creates a company with its first site and admin, and signs the admin in.
+func createCompany(ctx context.Context, pool *database.DB, settings config.Config, input provisioningapi.OnboardingInput) (identityapi.Tokens, error) {
 	// This first check spares a closed server the slow hash. claimOnboarding decides.
 	if err := checkOnboardingOpen(ctx, pool.Read(ctx), settings); err != nil {
 		return identityapi.Tokens{}, err
@@ -42,15 +42,15 @@ func CreateCompany(ctx context.Context, pool *database.DB, settings config.Confi
 		if err != nil {
 			return identityapi.Tokens{}, err
 		}
-		if _, err := CreateSite(ctx, tx, identityapi.SiteInput{Name: input.SiteName, Timezone: input.Timezone}); err != nil {
+		if _, err := createSite(ctx, tx, identityapi.SiteInput{Name: input.SiteName, Timezone: input.Timezone}); err != nil {
 			return identityapi.Tokens{}, err
 		}
 		return identity.StartSignIn(ctx, tx, settings.JWTSecret, admin.CompanyID, admin.UserID)
 	})
 }
 
-// CreateSite creates a site with its default location, assigned to the actor.
-func CreateSite(ctx context.Context, tx *database.Tx, input identityapi.SiteInput) (identityapi.Site, error) {
+// createSite creates a site with its default location, assigned to the actor.
+func createSite(ctx context.Context, tx *database.Tx, input identityapi.SiteInput) (identityapi.Site, error) {
 	site, err := identity.CreateSite(ctx, tx, input)
 	if err != nil {
 		return identityapi.Site{}, err

@@ -19,7 +19,7 @@ func (h handlers) GetTask(ctx context.Context, request tasksapi.GetTaskRequestOb
 
 func (h handlers) CreateTask(ctx context.Context, request tasksapi.CreateTaskRequestObject) (tasksapi.CreateTaskResponseObject, error) {
 	task, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (tasksapi.Task, error) {
-		return CreateUserTask(ctx, tx, *request.Body)
+		return createUserTask(ctx, tx, *request.Body)
 	})
 	return tasksapi.CreateTask201JSONResponse(task), err
 }
@@ -69,7 +69,7 @@ func (h handlers) GetWorkflow(ctx context.Context, request tasksapi.GetWorkflowR
 
 func (h handlers) CreateWorkflow(ctx context.Context, request tasksapi.CreateWorkflowRequestObject) (tasksapi.CreateWorkflowResponseObject, error) {
 	workflow, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (tasksapi.Workflow, error) {
-		return CreateWorkflow(ctx, tx, *request.Body)
+		return createWorkflow(ctx, tx, *request.Body)
 	})
 	return tasksapi.CreateWorkflow201JSONResponse(workflow), err
 }

@@ -16,8 +16,8 @@ import (
 	"taktline/server/internal/tasks/tasksapi"
 )
 
-// CreateUserTask creates a task in the actor's name.
-func CreateUserTask(ctx context.Context, tx *database.Tx, input tasksapi.TaskInput) (tasksapi.Task, error) {
+// createUserTask creates a task in the actor's name.
+func createUserTask(ctx context.Context, tx *database.Tx, input tasksapi.TaskInput) (tasksapi.Task, error) {
 	siteID, err := resolveTaskSite(ctx, tx, input)
 	if err != nil {
 		return tasksapi.Task{}, err

@@ -53,8 +53,7 @@ func getWorkflow(ctx context.Context, tx *database.Tx, id uuid.UUID) (tasksapi.W
 	return workflows[0], err
 }
 
-// CreateWorkflow creates a workflow.
-func CreateWorkflow(ctx context.Context, tx *database.Tx, input tasksapi.WorkflowInput) (tasksapi.Workflow, error) {
+func createWorkflow(ctx context.Context, tx *database.Tx, input tasksapi.WorkflowInput) (tasksapi.Workflow, error) {
 	id, err := db.New(tx).InsertWorkflow(ctx, db.InsertWorkflowParams{
 		CompanyID:    tx.Actor.CompanyID,
 		Name:         strings.TrimSpace(input.Name),

@@ -1,6 +1,11 @@
 package access
 
-import "taktline/server/internal/platform/commonapi"
+import (
+	"maps"
+	"slices"
+
+	"taktline/server/internal/platform/commonapi"
+)
 
 // Tasks and documents have no entry: access to them follows their assignee or linked record.
 var readPermissions = map[commonapi.RecordType]commonapi.Permission{
@@ -49,3 +54,6 @@ func (a *Actor) RequireRead(recordType commonapi.RecordType) error {
 func (a *Actor) CanRead(recordType commonapi.RecordType) bool {
 	return a.RequireRead(recordType) == nil
 }
+
+// ListRestrictedTypes returns the record types that need a permission to read, in any order.
+func ListRestrictedTypes() []commonapi.RecordType { return slices.Collect(maps.Keys(readPermissions)) }
