@@ -70,3 +70,23 @@ func TestListDocuments_Search_MatchesTheRecordLabel(t *testing.T) {
 
 	assert.Equal(t, []documentsapi.Document{expected}, listDocuments(company.Client, "/documents?q=whe"))
 }
+
+// uploadToUserOfAnotherSite returns a document, and a user manager who shares no site with the user it is linked to.
+func uploadToUserOfAnotherSite(company *apptest.Company) (documentsapi.Document, *apptest.Client) {
+	employee := company.CreateUser("Operator", company.CreateSite("Second plant").ID)
+	return uploadPDF(company.Client, linkTo("user", employee.UserID)), company.CreateUserWithPermissions("user.manage")
+}
+
+func TestDownloadDocument_UserOfAnotherSite_IsNotFound(t *testing.T) {
+	contract, manager := uploadToUserOfAnotherSite(apptest.NewCompany(t))
+
+	manager.Get(getFilePath(contract)).RequireProblem(http.StatusNotFound, "not_found")
+}
+
+func TestListDocuments_UserOfAnotherSite_IsOmitted(t *testing.T) {
+	company := apptest.NewCompany(t)
+	_, manager := uploadToUserOfAnotherSite(company)
+
+	assert.Empty(t, listDocuments(manager, "/documents"))
+	assert.Len(t, listDocuments(company.Client, "/documents"), 1)
+}

@@ -5,6 +5,8 @@ JOIN users ON users.id = documents.uploaded_by AND users.company_id = documents.
 WHERE documents.company_id = @company_id
   AND (documents.site_id IS NULL OR documents.site_id = ANY (@site_ids::uuid[]))
   AND documents.ref_type = ANY (@ref_types::text[])
+  AND (documents.ref_type NOT IN ('user', 'api_key') OR EXISTS (
+      SELECT FROM users AS linked WHERE linked.id = documents.ref_id AND (linked.site_ids = '{}' OR linked.site_ids && @site_ids::uuid[])))
   AND documents.status = @status
   AND (sqlc.narg(pattern)::text IS NULL
        OR documents.title ILIKE sqlc.narg(pattern) OR documents.file_name ILIKE sqlc.narg(pattern)

@@ -47,6 +47,8 @@ func Resolve(ctx context.Context, tx *database.Tx, recordType commonapi.RecordTy
 		return record, checkTaskAccess(ctx, tx, id)
 	case commonapi.RecordTypeDocument:
 		return record, checkDocumentAccess(ctx, tx, id)
+	case commonapi.RecordTypeUser, commonapi.RecordTypeAPIKey:
+		return record, checkUserAccess(ctx, tx, record)
 	}
 	return record, nil
 }
@@ -100,6 +102,12 @@ func checkDocumentAccess(ctx context.Context, tx *database.Tx, id uuid.UUID) err
 	}
 	_, err := Resolve(ctx, tx, refType, refID)
 	return err
+}
+
+// checkUserAccess admits whoever shares a site with a user or API key. One without sites is visible from every site.
+func checkUserAccess(ctx context.Context, tx *database.Tx, user Record) error {
+	const sql = "SELECT FROM users WHERE id = $1 AND (site_ids = '{}' OR site_ids && $2)"
+	return database.MapNoRows(tx.QueryRow(ctx, sql, user.ID, tx.Actor.GetSiteIDs()).Scan(), user.Type, user.ID)
 }
 
 // ListReadableTypes returns the record types that the actor's role may read. It leaves out tasks
