@@ -13,7 +13,10 @@ import (
 const FontFamily = "sans"
 
 // Alignments of Canvas.DrawLine, as fpdf names them.
-const AlignLeft, AlignRight = "L", "R"
+const (
+	AlignLeft  = "L"
+	AlignRight = "R"
+)
 
 // Canvas is an empty PDF in millimetres, with the font loaded and without automatic page breaks.
 // Text must go through its own methods, which handle every script; fpdf's do not.
