@@ -120,7 +120,7 @@ func convertRole(actor *access.Actor, row db.ListRolesRow) identityapi.Role {
 		Version:     row.Role.Version,
 		AllowedActions: access.ListActions(
 			access.AllowIf(identityapi.RoleActionEdit, canEdit),
-			access.AllowIf(identityapi.RoleActionDelete, canEdit && row.UserCount == 0),
+			access.AllowIf(identityapi.RoleActionDelete, canEdit && !row.IsAssigned),
 		),
 	}
 }

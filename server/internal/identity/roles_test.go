@@ -69,3 +69,12 @@ func TestDeleteRole_WithAUser_IsRefused(t *testing.T) {
 
 	company.Delete("/roles/"+company.FindRole("Buyer").ID.String()).RequireProblem(http.StatusConflict, "in_use")
 }
+
+func TestListRoles_RoleOfAnAPIKey_DoesNotOfferDelete(t *testing.T) {
+	company := apptest.NewCompany(t)
+	require.Contains(t, company.FindRole("Buyer").AllowedActions, identityapi.RoleActionDelete)
+
+	createAPIKey(company, "Buyer")
+
+	assert.NotContains(t, company.FindRole("Buyer").AllowedActions, identityapi.RoleActionDelete)
+}

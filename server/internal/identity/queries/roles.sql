@@ -3,7 +3,8 @@
 SELECT sqlc.embed(roles), lower(roles.name)::text AS sort_name,
        (SELECT count(*) FROM users
         WHERE users.company_id = roles.company_id AND users.role_id = roles.id AND users.active AND NOT users.is_api_key
-          AND users.site_ids && @site_ids::uuid[])::integer AS user_count
+          AND users.site_ids && @site_ids::uuid[])::integer AS user_count,
+       EXISTS (SELECT FROM users WHERE users.company_id = roles.company_id AND users.role_id = roles.id) AS is_assigned
 FROM roles
 WHERE roles.company_id = @company_id
   AND (sqlc.narg(id)::uuid IS NULL OR roles.id = sqlc.narg(id))
