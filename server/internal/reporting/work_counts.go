@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/errgroup"
 
 	"taktline/server/internal/planning"
 	"taktline/server/internal/platform/commonapi"
@@ -17,15 +18,19 @@ func getWorkCounts(ctx context.Context, tx *database.Tx, siteID *uuid.UUID) (rep
 	if err != nil {
 		return reportingapi.WorkCounts{}, err
 	}
-	overloadCount := 0
-	for _, id := range siteIDs {
-		siteCount, err := planning.CountOverloads(ctx, tx, id)
-		if err != nil {
-			return reportingapi.WorkCounts{}, err
-		}
-		overloadCount += siteCount
-	}
-	counts, err := db.New(tx).GetWorkCounts(ctx, db.GetWorkCountsParams{CompanyID: tx.Actor.CompanyID, SiteIds: siteIDs, Now: tx.Now})
+	var counts db.GetWorkCountsRow
+	var overloadCount int
+	// Each part takes its own connection, because tx is not a transaction.
+	parts, ctx := errgroup.WithContext(ctx)
+	parts.Go(func() (err error) {
+		counts, err = db.New(tx).GetWorkCounts(ctx, db.GetWorkCountsParams{CompanyID: tx.Actor.CompanyID, SiteIds: siteIDs, Now: tx.Now})
+		return err
+	})
+	parts.Go(func() (err error) {
+		overloadCount, err = sumOverloads(ctx, tx, siteIDs)
+		return err
+	})
+	err = parts.Wait()
 	revealCount := func(permission commonapi.Permission, count int64) *int {
 		if !tx.Actor.Can(permission) {
 			return nil
@@ -51,4 +56,16 @@ func getWorkCounts(ctx context.Context, tx *database.Tx, siteID *uuid.UUID) (rep
 		OpenNonConformances:    revealCount(commonapi.PermissionQualityRead, counts.OpenNonConformances),
 		OverdueInvoices:        revealCount(commonapi.PermissionInvoiceRead, counts.OverdueInvoices),
 	}, err
+}
+
+func sumOverloads(ctx context.Context, tx *database.Tx, siteIDs []uuid.UUID) (int, error) {
+	overloadCount := 0
+	for _, siteID := range siteIDs {
+		siteCount, err := planning.CountOverloads(ctx, tx, siteID)
+		if err != nil {
+			return 0, err
+		}
+		overloadCount += siteCount
+	}
+	return overloadCount, nil
 }
