@@ -4,6 +4,8 @@ import { createColleague } from './support/api';
 import { expect, test } from './support/phone';
 import { createWheelPlant } from './support/wheel-plant';
 
+const RESIZE_COUNT = 10;
+
 test('acceptance check 6: 9 good and 1 scrap on the last operation add 9 to stock and complete the order', async ({
   phone,
   page,
@@ -41,6 +43,28 @@ test('pausing with 18 and completing with the other 12 posts both outputs', asyn
   await phone.tap('Book 12 and finish');
   await phone.expectText(/Work order completed with 30\sea good/);
   expect(await plant.getStock(plant.wheel)).toBe('30');
+});
+
+test('a typed quantity is booked after the window shrinks below its sheet', async ({ phone, page, admin }) => {
+  const plant = await createWheelPlant(admin, '20');
+  const order = await plant.releaseOrder('10');
+  await phone.open(admin, 'Operation', { workOrderId: order.id, seq: '20' });
+  await phone.tap('Start');
+  await phone.tap('Pause');
+  await phone.fill({ Good: '7' });
+  const heading = page.getByRole('dialog').getByRole('heading');
+
+  // The sheet takes one of two code paths after a resize, by timing, so one resize is not enough.
+  for (let index = 0; index < RESIZE_COUNT; index++) {
+    await page.setViewportSize({ width: 360, height: 1600 });
+    await expect.poll(async () => (await heading.boundingBox())?.y).toBeGreaterThan(800);
+    await page.setViewportSize({ width: 360, height: 320 });
+    await expect(heading).toBeInViewport();
+  }
+
+  await phone.tap('Book 7 and pause');
+  await phone.expectText('7 of 10');
+  expect(await plant.getStock(plant.wheel)).toBe('7');
 });
 
 test('ending an order short asks first and returns the unused material', async ({ phone, admin }) => {

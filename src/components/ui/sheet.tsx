@@ -4,7 +4,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -49,6 +49,10 @@ function SheetSurface({ title, onClose, isTall, isLarge, children }: SheetProps)
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const paddingBottom = Math.max(insets.bottom, spacing.lg);
+  const [availableHeight, setAvailableHeight] = useState<number>();
+  // After a resize, the library's setToPosition ignores position 0, which leaves a sheet that would fill its container
+  // at its old position, possibly below the window. So the top margin limits the content, and is not part of topInset.
+  const maxContentHeight = availableHeight && availableHeight - insets.top - spacing.sm;
 
   useAnnouncement(title);
   useEffect(() => registerSheet(), []);
@@ -78,7 +82,14 @@ function SheetSurface({ title, onClose, isTall, isLarge, children }: SheetProps)
 
   return (
     <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-      <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} style={styles.fill}>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)}
+        style={styles.fill}
+      >
         <BottomSheet
           ref={sheetRef}
           accessible={false}
@@ -86,7 +97,8 @@ function SheetSurface({ title, onClose, isTall, isLarge, children }: SheetProps)
           enableContentPanningGesture={!isTall}
           enableDynamicSizing={!isTall}
           snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
-          topInset={insets.top + spacing.sm}
+          topInset={insets.top}
+          maxDynamicContentSize={maxContentHeight}
           onClose={onClose}
           backdropComponent={Backdrop}
           backgroundComponent={Background}
