@@ -10978,6 +10978,17 @@ components:
         - due_today_count
         - late_count
       type: object
+    QueueWorkCentre:
+      properties:
+        id:
+          format: uuid
+          type: string
+        name:
+          type: string
+      required:
+        - id
+        - name
+      type: object
     QueuedOperation:
       properties:
         days_late:
@@ -11023,9 +11034,15 @@ components:
           type: array
         next_cursor:
           $ref: '#/components/schemas/NextCursor'
+        work_centres:
+          description: The active work centres by name, which are the choices for work_centre_id. Only site_id narrows them.
+          items:
+            $ref: '#/components/schemas/QueueWorkCentre'
+          type: array
       required:
         - data
         - next_cursor
+        - work_centres
       type: object
     Quote:
       description: total is the sum of the line nets, before tax.

@@ -396,12 +396,22 @@ components:
         days_late: { type: integer, format: int32 }
         is_ready: { description: False until the previous operation has booked good quantity., type: boolean }
         operation: { $ref: '#/components/schemas/WorkOrderOperation' }
+    QueueWorkCentre:
+      type: object
+      required: [id, name]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
     QueuedOperationPage:
       type: object
-      required: [data, next_cursor]
+      required: [data, next_cursor, work_centres]
       properties:
         data: { type: array, items: { $ref: '#/components/schemas/QueuedOperation' } }
         next_cursor: { $ref: './common.yaml#/components/schemas/NextCursor' }
+        work_centres:
+          description: The active work centres by name, which are the choices for work_centre_id. Only site_id narrows them.
+          type: array
+          items: { $ref: '#/components/schemas/QueueWorkCentre' }
     OperationLog:
       type: object
       required:

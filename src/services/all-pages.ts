@@ -4,11 +4,14 @@ import { useEffect } from 'react';
 import type { Page } from './paging';
 import { queryClient } from './query-cache';
 
-type FetchPage<Row> = (cursor?: string) => Promise<{ data: Page<Row> }>;
+type FetchPage<Body> = (cursor?: string) => Promise<{ data: Body }>;
 
 /** Follows next_cursor to the end of a list, or for `maxPageCount` pages. */
-export async function fetchAllPages<Row>(fetchPage: FetchPage<Row>, maxPageCount = Infinity): Promise<Page<Row>[]> {
-  const pages: Page<Row>[] = [];
+export async function fetchAllPages<Body extends Page<unknown>>(
+  fetchPage: FetchPage<Body>,
+  maxPageCount = Infinity,
+): Promise<Body[]> {
+  const pages: Body[] = [];
   let cursor: string | undefined;
   do {
     const { data: page } = await fetchPage(cursor);

@@ -22,7 +22,7 @@ import {
 } from './generated/@tanstack/react-query.gen';
 import { fetchAllPages } from './all-pages';
 import type { Page } from './paging';
-import { getQueueOptions, getQueueWorkCentresOptions, type QueueFilter } from './production';
+import { getQueueOptions, type QueueFilter } from './production';
 import { isResponseAmbiguous } from './projected-queries';
 import { queryClient } from './query-cache';
 import { listCachedCodes, prefetchCodes, prefetchStock } from './scan-codes';
@@ -117,17 +117,17 @@ async function prefetchRecords(source: RecordSource, { siteId, signal }: Prefetc
 
 /** Caches every Shop Floor queue from one list of the site's unfinished operations. */
 async function prefetchQueues({ siteId, userId, signal }: PrefetchScope): Promise<void> {
-  const workCentres = (await queryClient.fetchQuery(getQueueWorkCentresOptions(siteId))).data;
   const startedAt = Date.now();
   const pages = await fetchAllPages(
     (cursor) => listQueuedOperations({ query: { site_id: siteId, limit: PAGE_SIZE, cursor }, signal }),
     MAX_QUEUE_PAGE_COUNT,
   );
   const rows = pages.flatMap((page) => page.data);
+  const workCentres = pages[0]?.work_centres ?? [];
   const seedQueue = (filter: QueueFilter, data: QueuedOperation[]) =>
     seedQuery(
       getQueueOptions(siteId, filter).queryKey,
-      { pages: [{ data, next_cursor: null }], pageParams: [{}] },
+      { pages: [{ data, next_cursor: null, work_centres: workCentres }], pageParams: [{}] },
       startedAt,
     );
 

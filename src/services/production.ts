@@ -14,14 +14,11 @@ import {
   getWorkOrderOptions,
   listOperationLogsInfiniteOptions,
   listQueuedOperationsInfiniteOptions,
-  listWorkCentresOptions,
   listWorkOrdersInfiniteOptions,
 } from './generated/@tanstack/react-query.gen';
 import { usePagedQuery } from './paging';
 import { queryClient } from './query-cache';
 import type { CommandOptions } from './use-command';
-
-const MAX_QUEUE_COUNT = 200;
 
 export function useWorkOrders(filter: ListWorkOrdersData['query']) {
   const site = useSite();
@@ -46,11 +43,9 @@ export const getQueueOptions = (siteId: string, filter: QueueFilter) =>
 
 export const useQueuedOperations = (filter: QueueFilter) => usePagedQuery(getQueueOptions(useSite().id, filter));
 
-/** Lists the work centres that Shop Floor offers a queue for. */
-export const getQueueWorkCentresOptions = (siteId: string) =>
-  listWorkCentresOptions({ query: { site_id: siteId, limit: MAX_QUEUE_COUNT } });
-
-export const useQueueWorkCentres = () => useQuery(getQueueWorkCentresOptions(useSite().id)).data?.data;
+/** Returns the work centres that came with the site's unfiltered queue. */
+export const getCachedQueueWorkCentres = (siteId: string) =>
+  queryClient.getQueryData(getQueueOptions(siteId, {}).queryKey)?.pages[0]?.work_centres;
 
 export function useOperationLogs(workOrderId: string) {
   return usePagedQuery(listOperationLogsInfiniteOptions({ query: { wo_id: workOrderId } }));

@@ -114,6 +114,18 @@ func TestListQueuedOperations_Mine_ListsWhatTheCallerStarted(t *testing.T) {
 	assert.EqualValues(t, 20, queue[0].Operation.Seq)
 }
 
+func TestListQueuedOperations_OneWorkCentre_NamesEveryActiveWorkCentreOfTheSite(t *testing.T) {
+	plant := newPlant(t, "20")
+	anvil := plant.CreateWorkCentre("anvil")
+	plant.Post("/work-centres/"+plant.CreateWorkCentre("Old lathe").ID.String()+"/archive", nil).RequireSuccess()
+	plant.CreateWorkCentre("Press", apptest.JSON{"site_id": plant.CreateSite("Annex").ID})
+
+	path := "/work-order-operations?site_id=" + plant.SiteID.String() + "&work_centre_id=" + anvil.ID.String()
+	page := apptest.Decode[productionapi.QueuedOperationPage](plant.Get(path))
+
+	assert.Equal(t, []productionapi.QueueWorkCentre{{ID: anvil.ID, Name: "anvil"}, {ID: plant.bench.ID, Name: "Bench"}}, page.WorkCentres)
+}
+
 func TestCreateOperationLog_WorkedTime_AddsToTheRunHoursOfTheWorkCentresAsset(t *testing.T) {
 	plant := newPlant(t, "20")
 	asset := apptest.Decode[maintenanceapi.Asset](plant.Post("/assets", apptest.JSON{"site_id": plant.SiteID, "name": "Jig", "work_centre_id": plant.bench.ID}))

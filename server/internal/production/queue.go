@@ -3,6 +3,8 @@ package production
 import (
 	"context"
 
+	"github.com/google/uuid"
+
 	"taktline/server/internal/platform/calendar"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/optional"
@@ -45,6 +47,9 @@ func listQueuedOperations(ctx context.Context, tx *database.Tx, filter productio
 		value := queueSortValue{Date: row.ScheduledDate, Position: row.Position, DueDate: row.DueDate, Seq: row.WorkOrderOperation.Seq}
 		return paging.Key[queueSortValue]{Value: value, ID: row.WorkOrderOperation.WoID}
 	})
+	if err != nil {
+		return productionapi.QueuedOperationPage{}, err
+	}
 	queue := make([]productionapi.QueuedOperation, len(rows))
 	for index, row := range rows {
 		queue[index] = productionapi.QueuedOperation{
@@ -60,5 +65,15 @@ func listQueuedOperations(ctx context.Context, tx *database.Tx, filter productio
 			Operation:     convertOperation(operation{row.WorkOrderOperation, row.WorkCentreName, row.OperatorName}, row.Qty),
 		}
 	}
-	return productionapi.QueuedOperationPage{Data: queue, NextCursor: nextCursor}, err
+	workCentres, err := listQueueWorkCentres(ctx, tx, siteIDs)
+	return productionapi.QueuedOperationPage{Data: queue, NextCursor: nextCursor, WorkCentres: workCentres}, err
+}
+
+func listQueueWorkCentres(ctx context.Context, tx *database.Tx, siteIDs []uuid.UUID) ([]productionapi.QueueWorkCentre, error) {
+	rows, err := db.New(tx).ListQueueWorkCentres(ctx, db.ListQueueWorkCentresParams{CompanyID: tx.Actor.CompanyID, SiteIds: siteIDs})
+	workCentres := make([]productionapi.QueueWorkCentre, len(rows))
+	for index, row := range rows {
+		workCentres[index] = productionapi.QueueWorkCentre{ID: row.ID, Name: row.Name}
+	}
+	return workCentres, err
 }

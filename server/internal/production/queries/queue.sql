@@ -32,3 +32,8 @@ WHERE orders.company_id = @company_id AND orders.site_id = ANY (@site_ids::uuid[
           > (@after_date::date, @after_position::integer, @after_due_date::date, sqlc.narg(after_wo_id)::uuid, @after_seq::integer))
 ORDER BY slot.scheduled_date, slot.position, orders.due_date, orders.id, work_order_operations.seq
 LIMIT @row_limit;
+
+-- name: ListQueueWorkCentres :many
+SELECT id, name FROM work_centres
+WHERE company_id = @company_id AND site_id = ANY (@site_ids::uuid[]) AND NOT archived
+ORDER BY lower(name), id;

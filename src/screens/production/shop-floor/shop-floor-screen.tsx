@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -7,9 +7,9 @@ import { Screen } from '@/components/screen';
 import { Button } from '@/components/ui';
 import { spacing } from '@/constants/metrics';
 import { usePendingPostings } from '@/hooks/use-posting';
-import { useCan } from '@/hooks/use-session';
+import { useCan, useSite } from '@/hooks/use-session';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
-import { getCachedWorkOrder, useQueuedOperations, useQueueWorkCentres } from '@/services/production';
+import { getCachedQueueWorkCentres, getCachedWorkOrder, useQueuedOperations } from '@/services/production';
 
 import { projectQueuedOperation } from '../projection';
 import { ChoiceChip } from './choice-chip';
@@ -23,24 +23,30 @@ const TAB_SCROLL_MARGIN = 160;
 export function ShopFloorScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const site = useSite();
   const canPlan = useCan()('wo.write');
   const linkedId = useRouteParams<'ShopFloor'>()?.workCentreId;
   const rememberedQueue = useQueueChoice((choice) => choice.queue);
-  const workCentres = useQueueWorkCentres();
-  // The remembered work centre can be archived, or belong to another site.
-  const isGone = workCentres?.every(({ id }) => id !== rememberedQueue) && rememberedQueue !== MY_QUEUE;
-  const queue = linkedId ?? (isGone ? ALL_QUEUES : rememberedQueue);
+  const queue = linkedId ?? rememberedQueue;
   const query = useQueuedOperations({
     mine: queue === MY_QUEUE || undefined,
     work_centre_id: queue === MY_QUEUE || queue === ALL_QUEUES ? undefined : queue,
   });
   const bookings = usePendingPostings('operation_log', undefined, query.dataUpdatedAt);
+  // A queue that fails to load keeps the tabs to the others.
+  const workCentres = query.data?.pages[0]?.work_centres ?? getCachedQueueWorkCentres(site.id);
 
   const choices = [
     { id: MY_QUEUE, name: t('production.shopFloor.mine') },
     { id: ALL_QUEUES, name: t('common.all') },
     ...(workCentres ?? []),
   ];
+  // The remembered work centre can be archived, or belong to another site.
+  const isRememberedQueueMissing = workCentres !== undefined && choices.every(({ id }) => id !== rememberedQueue);
+  useEffect(() => {
+    if (isRememberedQueueMissing) useQueueChoice.setState({ queue: ALL_QUEUES });
+  }, [isRememberedQueueMissing]);
+
   const chooseQueue = (id: string) => {
     useQueueChoice.setState({ queue: id });
     if (linkedId) navigation.setParams({ workCentreId: undefined });
