@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { Icon, ListRow, type Option, RowGroup, Sheet } from './ui';
 
 interface OptionSheetProps<Value extends string> {
@@ -6,15 +8,18 @@ interface OptionSheetProps<Value extends string> {
   value: Value | undefined;
   onChange: (value: Value) => void;
   onClose: () => void;
+  /** Shown under the options. */
+  children?: ReactNode;
 }
 
-/** A sheet for choosing among a few fixed options. */
+/** A sheet for choosing among a few options. */
 export function OptionSheet<Value extends string>({
   title,
   options,
   value,
   onChange,
   onClose,
+  children,
 }: OptionSheetProps<Value>) {
   return (
     <Sheet title={title} onClose={onClose}>
@@ -36,6 +41,7 @@ export function OptionSheet<Value extends string>({
           />
         ))}
       </RowGroup>
+      {children}
     </Sheet>
   );
 }

@@ -1,9 +1,9 @@
 import { Fragment, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { StaleDataNotice } from './freshness-notices';
+import { NextPageButton } from './next-page-button';
 import { type ListQuery } from './record-list';
-import { Button, RowGroup, Section } from './ui';
+import { RowGroup, Section } from './ui';
 
 interface PagedSectionProps<Entry> {
   title: string;
@@ -20,7 +20,6 @@ export function PagedSection<Entry extends { id: string }>({
   renderRow,
   action,
 }: PagedSectionProps<Entry>) {
-  const { t } = useTranslation();
   const entries = query.data?.pages.flatMap((page) => page.data) ?? [];
   if (entries.length === 0 && !action && !query.error) return null;
   return (
@@ -30,14 +29,7 @@ export function PagedSection<Entry extends { id: string }>({
         {entries.map((entry) => (
           <Fragment key={entry.id}>{renderRow(entry)}</Fragment>
         ))}
-        {query.hasNextPage && (
-          <Button
-            variant="text"
-            label={t('common.showMore')}
-            isPending={query.isFetchingNextPage}
-            onPress={() => void query.fetchNextPage()}
-          />
-        )}
+        {query.hasNextPage && <NextPageButton query={query} />}
       </RowGroup>
       {action}
     </Section>

@@ -8,6 +8,7 @@ import { pressButton } from '@dev/testing/press-button';
 import { setUpApp } from '@dev/testing/render-app';
 import { buildSalesOrder, buildSalesOrderLine, buildShipment } from '@dev/testing/sales-fixtures';
 import { typeCode } from '@dev/testing/scanning';
+import { buildStockLot } from '@dev/testing/stock-fixtures';
 
 const app = setUpApp();
 
@@ -105,6 +106,23 @@ test('a scanned carrier label fills the tracking reference', async () => {
   await typeCode('JD0146000031');
 
   await waitFor(() => expect(screen.getByLabelText('Tracking reference')).toHaveDisplayValue('JD0146000031'));
+});
+
+test('a lot on the second page of stock can be dispatched', async () => {
+  app.server.setFixture('GET /stock-lots', ({ query }) =>
+    query.cursor === 'second'
+      ? { data: [buildStockLot({ lot: 'NEW' })], next_cursor: null }
+      : { data: [buildStockLot({ lot: 'OLD' })], next_cursor: 'second' },
+  );
+  await app.open('Dispatch', { salesOrderId: serveOrder().id });
+  fireEvent.changeText(await screen.findByLabelText('Quantity of Pump'), '3');
+
+  await pressButton(/^Lot:/);
+  await pressButton('Show more');
+  fireEvent.press(await screen.findByText('NEW'));
+  await pressButton('Dispatch 1 line');
+
+  await waitFor(() => expect(app.server.postedEvents).toMatchObject([{ payload: { lines: [{ lot: 'NEW' }] } }]));
 });
 
 describe('on a server with mail', () => {

@@ -1,17 +1,16 @@
-import { useQuery } from '@tanstack/react-query';
 import groupBy from 'lodash/groupBy';
 import uniq from 'lodash/uniq';
 import { useTranslation } from 'react-i18next';
 
+import { StaleDataNotice } from '@/components/freshness-notices';
+import { NextPageButton } from '@/components/next-page-button';
 import { OptionSheet } from '@/components/option-sheet';
 import { ErrorState, LoadingState } from '@/components/state-view';
 import { Sheet } from '@/components/ui';
 import { formatQty, joinParts } from '@/lib/format';
 import { sumDecimals } from '@/lib/totals';
 import type { SalesOrderLine } from '@/services/generated';
-import { listStockLotsOptions } from '@/services/generated/@tanstack/react-query.gen';
-
-const MAX_STOCK_ROWS = 200;
+import { useStockLots } from '@/services/stock';
 
 interface LotSheetProps {
   line: SalesOrderLine;
@@ -21,12 +20,10 @@ interface LotSheetProps {
   onClose: () => void;
 }
 
-/** Lists the usable lots of a line's item, oldest first. */
+/** Lists the usable lots of a line's item, oldest first, a page at a time. */
 export function LotSheet({ line, siteId, ...props }: LotSheetProps) {
   const { t } = useTranslation();
-  const query = useQuery(
-    listStockLotsOptions({ query: { item_id: line.item_id, site_id: siteId, limit: MAX_STOCK_ROWS } }),
-  );
+  const query = useStockLots({ item_id: line.item_id, site_id: siteId });
   const title = t('sales.dispatch.lotOf', { item: line.item_name });
   if (!query.data) {
     return (
@@ -36,7 +33,7 @@ export function LotSheet({ line, siteId, ...props }: LotSheetProps) {
     );
   }
 
-  const usableRows = query.data.data.filter(({ status }) => status !== 'quarantine');
+  const usableRows = query.data.pages.flatMap((page) => page.data).filter(({ status }) => status !== 'quarantine');
   const rowsByLot = groupBy(usableRows, 'lot');
   const lotOptions = uniq(usableRows.map(({ lot }) => lot)).map((lot) => {
     const rows = rowsByLot[lot] ?? [];
@@ -48,5 +45,10 @@ export function LotSheet({ line, siteId, ...props }: LotSheetProps) {
     label: t('sales.dispatch.oldestLot'),
     description: t('sales.dispatch.oldestLotDescription'),
   };
-  return <OptionSheet {...props} title={title} options={[oldestOption, ...lotOptions]} />;
+  return (
+    <OptionSheet {...props} title={title} options={[oldestOption, ...lotOptions]}>
+      <StaleDataNotice error={query.error} />
+      {query.hasNextPage && <NextPageButton query={query} />}
+    </OptionSheet>
+  );
 }
