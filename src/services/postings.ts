@@ -2,7 +2,7 @@ import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
 
 import { getServerTime } from '@/stores/connection';
-import { type Payloads, type Posting, updateQueue } from '@/stores/queue';
+import { type MaterialIssue, type Payloads, type Posting, updateQueue } from '@/stores/queue';
 
 import type { ScanEventType } from './generated';
 
@@ -16,6 +16,7 @@ export type PostingDraft = {
     detail: string;
     /** The items whose stock changes, where the payload names only order lines or an operation. */
     itemIds?: string[];
+    materialIssues?: MaterialIssue[];
   };
 }[ScanEventType];
 

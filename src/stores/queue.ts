@@ -22,6 +22,11 @@ export interface Payloads {
   stock_count: StockCountInput;
 }
 
+export interface MaterialIssue {
+  item_id: string;
+  qty: string;
+}
+
 interface PostingFields {
   /** The client uuid. */
   id: string;
@@ -31,6 +36,8 @@ interface PostingFields {
   detail: string;
   /** The order and the items that the posting changes. */
   recordIds: string[];
+  /** The material that the server will issue by itself for a booking's output. */
+  materialIssues?: MaterialIssue[];
   /** True once a request has left the phone, after which the server may have posted it. */
   wasSent?: boolean;
   refusal?: Problem;

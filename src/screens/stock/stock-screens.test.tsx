@@ -1,4 +1,5 @@
 import { buildItem } from '@dev/testing/item-fixtures';
+import { buildComponent, buildOperation, buildWorkOrder } from '@dev/testing/production-fixtures';
 import { buildPurchaseOrder } from '@dev/testing/purchasing-fixtures';
 import { setUpApp } from '@dev/testing/render-app';
 import { buildLocation, buildStockLot } from '@dev/testing/stock-fixtures';
@@ -10,6 +11,7 @@ import { getPurchaseOrderQueryKey } from '@/services/generated/@tanstack/react-q
 import type { PostingDraft } from '@/services/postings';
 import { queryClient } from '@/services/query-cache';
 
+import { buildBookingDraft } from '../production/shop-floor/booking-draft';
 import { addScan, buildBook } from './count-form';
 import { listSources } from './move-form';
 
@@ -106,6 +108,15 @@ describe('Count', () => {
     await queueUnsent({ type: 'stock_transfer', payload });
 
     expect(await openCount([buildStockLot()])).toHaveDisplayValue('6');
+  });
+
+  test('a lot starts at its quantity after the material that a queued booking issues', async () => {
+    const operation = buildOperation();
+    const components = [buildComponent({ item_id: itemId, issued_qty: '7' })];
+    const order = buildWorkOrder({ operations: [operation], components });
+    await queueUnsent(buildBookingDraft(order, operation, { event: 'complete', good_qty: '10' }));
+
+    expect(await openCount([buildStockLot()])).toHaveDisplayValue('7');
   });
 
   test('a queued receipt without a lot is named, so that it is not counted twice', async () => {

@@ -6,6 +6,7 @@ import type { OperationLogInput, WorkOrder, WorkOrderOperation } from '@/service
 import type { PostingDraft } from '@/services/postings';
 
 import { describeQuantities, getOperationName } from '../labels';
+import { listBackflushIssues } from './backflush';
 import { isLastOperation } from './quantities';
 
 export function buildBookingDraft(
@@ -13,12 +14,14 @@ export function buildBookingDraft(
   operation: WorkOrderOperation,
   booking: Omit<OperationLogInput, 'wo_id' | 'seq'>,
 ): PostingDraft {
-  const movesStock = isLastOperation(order, operation) && Big(booking.good_qty ?? 0).gt(0);
+  const goodQty = Big(booking.good_qty ?? 0);
+  const movesStock = isLastOperation(order, operation) && goodQty.gt(0);
   return {
     type: 'operation_log',
     payload: { ...booking, wo_id: order.id, seq: operation.seq },
     title: t(`production.shopFloor.eventTitles.${booking.event}`, { seq: operation.seq }),
     detail: joinParts(order.number, describeQuantities(booking) || getOperationName(operation)),
     itemIds: movesStock ? [order.item_id, ...order.components.map((component) => component.item_id)] : [],
+    materialIssues: movesStock ? listBackflushIssues(order, goodQty) : [],
   };
 }

@@ -10,7 +10,10 @@ import { OPENING_LOT } from '../count-form';
 import { type StockChange, UNKNOWN_LOT } from './project-lots';
 
 /** Returns what a posting does to stock. Order lines are resolved to items from the cached order. */
-export function listStockChanges({ type, payload }: Posting, defaultLocationId: string): StockChange[] {
+export function listStockChanges(
+  { type, payload, materialIssues = [] }: Posting,
+  defaultLocationId: string,
+): StockChange[] {
   switch (type) {
     case 'stock_transfer': {
       const { item_id, from_location_id: location_id, to_location_id, lot, qty, quarantine_first } = payload;
@@ -29,7 +32,10 @@ export function listStockChanges({ type, payload }: Posting, defaultLocationId: 
     case 'shipment':
       return listShipmentChanges(payload);
     case 'operation_log':
-      return listOutputChanges(payload, defaultLocationId);
+      return [
+        ...materialIssues.map((issue): StockChange => ({ kind: 'remove', ...issue })),
+        ...listOutputChanges(payload, defaultLocationId),
+      ];
   }
 }
 
