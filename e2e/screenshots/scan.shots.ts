@@ -46,13 +46,15 @@ test('sync-queue', async ({ phone, page, admin }) => {
   await phone.open(admin, 'Scan');
   await waitForPrefetch(phone);
   await disconnectServer(phone);
-  await typeCode(phone, `${refused.number}/10`);
+  await typeCode(phone, `${refused.number}/20`);
   await phone.tap('Start');
   await phone.tap('Pause');
-  await phone.tap('Pause now');
+  await phone.fill({ Good: '36' });
+  await phone.tap('Book 36 and pause');
+  await phone.tap('Resume');
   await createOperationLog({
     client: admin.client,
-    body: { wo_id: refused.id, seq: 20, event: 'complete', good_qty: '40', occurred_at: refused.released_at },
+    body: { wo_id: refused.id, seq: 20, event: 'pause', good_qty: '10', occurred_at: refused.released_at },
   });
   await reconnectServer(phone);
   await phone.expectText(/needs a fix/);

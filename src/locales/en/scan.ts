@@ -57,6 +57,7 @@ export const scan = {
     fix: 'Fix',
     held: 'After the fix',
     needsFix: 'Needs a fix',
+    notFixable: 'Editing it won’t help. Discard it, or retry once the cause is resolved.',
     pending: 'Pending',
     queuedToast: 'Saved on this phone. It syncs automatically.',
     refusedToast: '“{{title}}” needs a fix in the sync queue.',

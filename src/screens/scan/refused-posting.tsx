@@ -11,6 +11,7 @@ import { retryPosting } from '@/services/queue-sender';
 import { showErrorToast } from '@/services/use-command';
 import type { Posting } from '@/stores/queue';
 
+import { isFixable } from './fixable-refusals';
 import { confirmDiscard, openFixScreen, refreshOrder } from './posting-actions';
 
 /** A refused posting with its Fix banner. */
@@ -20,6 +21,7 @@ export function RefusedPosting({ posting }: { posting: Posting }) {
   const navigation = useAppNavigation();
   const refresh = useMutation({ mutationFn: refreshOrder });
   const startFix = () => refresh.mutate(posting, { onSettled: () => openFixScreen(navigation, posting) });
+  const canFix = isFixable(posting);
   return (
     <RowGroup tone="red">
       <PostingRow posting={posting} />
@@ -30,6 +32,11 @@ export function RefusedPosting({ posting }: { posting: Posting }) {
             {posting.refusal && describeProblem(posting.refusal)}
           </Text>
         </Row>
+        {!canFix && (
+          <Text variant="meta" color="textSecondary">
+            {t('scan.queue.notFixable')}
+          </Text>
+        )}
         <Row>
           <Button
             flex={1}
@@ -43,7 +50,15 @@ export function RefusedPosting({ posting }: { posting: Posting }) {
             label={t('common.retry')}
             onPress={() => void retryPosting(posting.id).catch(showErrorToast)}
           />
-          <Button flex={1} icon="wrench" label={t('scan.queue.fix')} isPending={refresh.isPending} onPress={startFix} />
+          {canFix && (
+            <Button
+              flex={1}
+              icon="wrench"
+              label={t('scan.queue.fix')}
+              isPending={refresh.isPending}
+              onPress={startFix}
+            />
+          )}
         </Row>
       </Column>
     </RowGroup>

@@ -87,6 +87,15 @@ describe('the queue', () => {
     expect(await screen.findByText(/Not enough Rim: 80\sea needed, 60\sea available/)).toBeOnTheScreen();
   });
 
+  it('offers Retry without Fix for a refusal that no edit resolves', async () => {
+    await app.queuePosting(buildMove('rim'), { status: 403, code: 'forbidden' });
+
+    await app.open('SyncQueue');
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Fix' })).toBeNull();
+  });
+
   it('sends the events that a discarded one held back', async () => {
     await app.queuePosting(buildMove('rim'), SHORTAGE);
     const heldId = await app.queuePosting(buildMove('rim'));

@@ -15,14 +15,12 @@ interface OperationFooterProps {
   order: WorkOrder;
   operation: WorkOrderOperation;
   next: WorkOrderOperation | undefined;
-  /** The refused start that Fix opened the screen for. */
-  refusedStartId: string | undefined;
   onBook: (event: BookingTarget['event']) => void;
 }
 
-export function OperationFooter({ order, operation, next, refusedStartId, onBook }: OperationFooterProps) {
+export function OperationFooter({ order, operation, next, onBook }: OperationFooterProps) {
   const { t } = useTranslation();
-  const start = usePosting({ queuedEventId: refusedStartId });
+  const start = usePosting();
   const isRunning = operation.status === 'running';
 
   if (!order.allowed_actions.includes('book') || operation.status === 'done') {

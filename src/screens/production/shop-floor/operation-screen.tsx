@@ -89,7 +89,6 @@ function OperationPage({ order: currentOrder, updatedAt }: OperationPageProps) {
           order={order}
           operation={operation}
           next={next}
-          refusedStartId={refusedEvent === 'start' ? refused?.id : undefined}
           onBook={(event) => setSheet({ event, order })}
         />
       )}
