@@ -27,6 +27,9 @@ function buildSample(schema: unknown, key = ''): unknown {
   return STRINGS_BY_KEY[key] ?? SCALARS.find((value) => (schema as z.ZodType).safeParse(value).success);
 }
 
+/** Returns a record that its schema accepts, for a test that cares about few of its fields. */
+export const buildSampleOf = <Schema extends z.ZodType>(schema: Schema) => buildSample(schema) as z.input<Schema>;
+
 /** Returns the path and the response schema of each GET operation of the generated client. */
 function listReadOperations() {
   // A generated function returns what its client returns, so this client reveals the request.

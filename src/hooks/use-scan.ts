@@ -19,6 +19,9 @@ export interface ScanHandlers {
   onUnmatched?: (scan: ParsedScan) => string | void;
 }
 
+/** A handler that is typed as void can still return a value, such as the promise of a form field's onChange. */
+export const isRefusal = (result: string | void): result is string => typeof result === 'string';
+
 export type ScanState =
   | { status: 'idle' | 'resolving' }
   | { status: 'accepted'; record?: ScannedRecord }
@@ -44,7 +47,7 @@ export function useScan(handlers: ScanHandlers) {
   const accept = (scan: ParsedScan, record?: ScannedRecord) => {
     const { onScan, onUnmatched } = latestHandlers.current;
     const refusal = record ? onScan(record) : onUnmatched?.(scan);
-    if (refusal) return reject('refused', scan, refusal);
+    if (isRefusal(refusal)) return reject('refused', scan, refusal);
     vibrateSuccess();
     setState({ status: 'accepted', record });
   };

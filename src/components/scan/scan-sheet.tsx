@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Column, Notice, Sheet, Text } from '@/components/ui';
 import { radii, spacing } from '@/constants/metrics';
-import { type ScanHandlers, useScan } from '@/hooks/use-scan';
+import { isRefusal, type ScanHandlers, useScan } from '@/hooks/use-scan';
 import { useTheme } from '@/hooks/use-theme';
 import { joinParts } from '@/lib/format';
 
@@ -33,7 +33,7 @@ export function ScanSheet({
   const isGranted = useCameraPermission();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const closeUnlessRefused = (refusal: string | void) => {
-    if (!refusal && !isContinuous) onClose();
+    if (!isRefusal(refusal) && !isContinuous) onClose();
     return refusal;
   };
   const scan = useScan({
