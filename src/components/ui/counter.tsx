@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
 import { radii, sizes } from '@/constants/metrics';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Text } from './text';
@@ -21,6 +22,7 @@ interface CounterProps {
 /** A tinted figure. Put it in a CounterRow. */
 export function Counter({ label, value, tone, onPress, isSelected }: CounterProps) {
   const { colors, tones } = useTheme();
+  const isNarrow = useIsNarrowWindow();
   const Container = onPress ? Touchable : View;
   const surface = isSelected
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
@@ -32,7 +34,7 @@ export function Counter({ label, value, tone, onPress, isSelected }: CounterProp
       aria-label={`${label}: ${value}`}
       aria-selected={isSelected}
       onPress={onPress}
-      style={[styles.counter, surface]}
+      style={[styles.counter, isNarrow && styles.narrowCounter, surface]}
     >
       <Text variant="caption" numberOfLines={1} {...textColor}>
         {label}
@@ -70,6 +72,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     justifyContent: 'center',
   },
+  narrowCounter: { paddingHorizontal: 7 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   pair: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -20,10 +20,17 @@ export function Icon({ name, size = 20, color = 'textSecondary', tone }: IconPro
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={tone ? tones[tone].text : colors[color]} />;
 }
 
-export function IconBadge({ name, tone = 'slate' }: { name: IconName; tone?: Tone }) {
+interface IconBadgeProps {
+  name: IconName;
+  tone?: Tone;
+  /** Strengthens the tint, so that the badge stands out on a tile of its own tone. */
+  isOnTile?: boolean;
+}
+
+export function IconBadge({ name, tone = 'slate', isOnTile }: IconBadgeProps) {
   const { tones } = useTheme();
   return (
-    <View style={[styles.badge, { backgroundColor: tones[tone].pill }]}>
+    <View style={[styles.badge, { backgroundColor: tones[tone][isOnTile ? 'outline' : 'pill'] }]}>
       <Icon name={name} tone={tone} />
     </View>
   );

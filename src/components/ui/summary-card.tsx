@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '@/constants/metrics';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Card } from './card';
@@ -42,6 +43,7 @@ export function SummaryCard({
 }: SummaryCardProps) {
   const { colors } = useTheme();
   const [shortVariant, longVariant] = isLarge ? (['figure', 'heading'] as const) : (['heading', 'title'] as const);
+  const isNarrow = useIsNarrowWindow();
   const Heading = onPress ? Touchable : View;
   return (
     <Card style={styles.card}>
@@ -49,7 +51,7 @@ export function SummaryCard({
       <View style={styles.icon}>
         <Icon name={icon} size={26} color="primary" />
       </View>
-      <Heading onPress={onPress} style={styles.heading}>
+      <Heading onPress={onPress} style={[styles.heading, isNarrow && styles.narrowHeading]}>
         <Text variant="overline" color="primary">
           {overline}
         </Text>
@@ -84,5 +86,6 @@ const styles = StyleSheet.create({
   circle: { position: 'absolute', top: -44, right: -26, width: 112, height: 112, borderRadius: radii.pill },
   icon: { position: 'absolute', top: 16, right: 20 },
   heading: { minHeight: 50, gap: 2, paddingLeft: spacing.xs, paddingRight: 64 },
+  narrowHeading: { paddingRight: 44 },
   figure: { rowGap: 0 },
 });

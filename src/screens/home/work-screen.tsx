@@ -6,9 +6,10 @@ import { FreshnessNotices } from '@/components/freshness-notices';
 import { Screen, ScrollContent } from '@/components/screen';
 import { StateView } from '@/components/state-view';
 import { TextRuler } from '@/components/text-ruler';
-import { Column, IconBadge, IconButton, Row, Text, Touchable } from '@/components/ui';
+import { Column, Icon, IconBadge, IconButton, Row, Text, Touchable } from '@/components/ui';
 import type { Tone } from '@/constants/colors';
 import { radii, spacing } from '@/constants/metrics';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 import { useCan } from '@/hooks/use-session';
 import { useTheme } from '@/hooks/use-theme';
@@ -84,6 +85,8 @@ interface TileProps {
 function Tile({ tile, tone, minWidth, count, onPress }: TileProps) {
   const { t } = useTranslation();
   const { tones } = useTheme();
+  // In a narrow tile, a badge leaves no room for a count of two digits and its unit.
+  const hasBadge = !useIsNarrowWindow();
   const countTone = tile.isAlarm ? 'red' : tone;
   return (
     <Touchable
@@ -91,7 +94,7 @@ function Tile({ tile, tone, minWidth, count, onPress }: TileProps) {
       style={[styles.tile, { minWidth, backgroundColor: tones[tone].tile, borderColor: tones[tone].outline }]}
     >
       <Row gap="none" justify="space-between">
-        <IconBadge name={tile.icon} tone={tone} />
+        {hasBadge ? <IconBadge isOnTile name={tile.icon} tone={tone} /> : <Icon name={tile.icon} tone={tone} />}
         {count ? (
           <Row wrap flex={1} gap="xs" justify="flex-end" align="baseline" style={styles.count}>
             <Text variant="title" weight="bold" tone={countTone} isNumeric>

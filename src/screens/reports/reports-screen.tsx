@@ -54,7 +54,7 @@ function ReportCard({ name }: { name: ReportName }) {
         </Column>
         <Icon name="chevron-right" color="controlOutline" />
       </Row>
-      <Row wrap align="flex-end" justify="space-between" style={styles.figures}>
+      <Row wrap gap="md" align="flex-end" justify="space-between" style={styles.figures}>
         <Text variant="figure" isNumeric>
           {report ? formatFigure(report, report.total) : '–'}
         </Text>
@@ -64,4 +64,6 @@ function ReportCard({ name }: { name: ReportName }) {
   );
 }
 
-const styles = StyleSheet.create({ figures: { minHeight: 44, paddingHorizontal: spacing.xs } });
+const styles = StyleSheet.create({
+  figures: { minHeight: 44, alignContent: 'flex-end', paddingHorizontal: spacing.xs },
+});

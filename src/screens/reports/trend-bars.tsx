@@ -32,7 +32,7 @@ export function TrendBars({ points, tone }: { points: ReportPoint[]; tone: Tone 
 const styles = StyleSheet.create({
   chart: {
     flexGrow: 1,
-    flexBasis: 96,
+    flexBasis: 88,
     maxWidth: 132,
     height: HEIGHT,
     flexDirection: 'row',
