@@ -88,7 +88,9 @@ func getStatusVerb(oldStatus, newStatus string) string {
 			return newStatus
 		}
 	case salesapi.SalesOrderStatusInvoiced, salesapi.SalesOrderStatusCancelled:
-		return newStatus
+		if newStatus != oldStatus {
+			return newStatus
+		}
 	}
 	return event.Updated
 }
