@@ -37,6 +37,22 @@ test('acceptance check 12: a plan every 30 days, last done 31 days ago, has an o
   await phone.expectText('Lathe: Service');
 });
 
+test('a technician renames and postpones a job, and its task follows', async ({ phone, admin }) => {
+  await createOverduePlan(admin);
+  await phone.open(await createColleague(admin, 'Maintenance technician'), 'Tasks');
+  await phone.tap('Open the job of Lathe: Service');
+
+  await phone.tap('Edit job');
+  await phone.fill({ 'What needs doing': 'Overhaul' });
+  await phone.choose('Due', 'Tomorrow');
+  await phone.tap('Save');
+
+  await phone.expectText('Overhaul');
+  await phone.tap('Back');
+  await phone.expectText('Lathe: Overhaul');
+  await phone.expectText(/tomorrow/i);
+});
+
 test('an operator scans an asset and reports a breakdown', async ({ phone, admin }) => {
   await createLathe(admin);
   await phone.open(await createColleague(admin, 'Operator'), 'Scan');

@@ -1,10 +1,4 @@
-import {
-  listAssets,
-  listMaintenanceJobs,
-  listMaintenancePlans,
-  type MaintenanceJobStatusFilter,
-  startMaintenanceJob,
-} from '@/services/generated';
+import { listAssets, listMaintenanceJobs, listMaintenancePlans, startMaintenanceJob } from '@/services/generated';
 
 import type { Account } from '../support/api';
 import { captureScreen, getFirstRow } from './capture';
@@ -15,11 +9,13 @@ const findLathe = async ({ client }: Account) => ({
   id: getFirstRow(await listAssets({ client, query: { q: 'lathe' } })).id,
 });
 
-const findJob =
-  (status: MaintenanceJobStatusFilter) =>
-  async ({ client }: Account) => ({
-    id: getFirstRow(await listMaintenanceJobs({ client, query: { status, q: 'lathe' } })).id,
-  });
+const findDoneJob = async ({ client }: Account) => ({
+  id: getFirstRow(await listMaintenanceJobs({ client, query: { status: 'done', q: 'lathe' } })).id,
+});
+
+const findOpenJob = async ({ client }: Account) => ({
+  id: getFirstRow(await listMaintenanceJobs({ client, query: { status: 'open' } })).id,
+});
 
 async function findPlan({ client }: Account) {
   const plan = getFirstRow(await listMaintenancePlans({ client, query: { q: 'lathe' } }));
@@ -51,7 +47,9 @@ captureScreen('MaintenancePlanEditor', { role, getParams: findPlan });
 
 captureScreen('MaintenanceJobs', { role });
 captureScreen('MaintenanceJobEditor', { role });
-captureScreen('MaintenanceJob', { role, variant: 'done', getParams: findJob('done') });
+captureScreen('MaintenanceJobEditor', { role, variant: 'edit', getParams: findOpenJob });
+captureScreen('MaintenanceJob', { role, variant: 'open', getParams: findOpenJob });
+captureScreen('MaintenanceJob', { role, variant: 'done', getParams: findDoneJob });
 captureScreen('MaintenanceJob', {
   role,
   getParams: startOverdueJob,

@@ -172,7 +172,7 @@ paths:
   /maintenance-jobs:
     get:
       operationId: listMaintenanceJobs
-      summary: List jobs, newest first
+      summary: List the jobs of stopped assets, then other open jobs by due date, then closed jobs
       x-permission: maintenance.read
       parameters:
         - $ref: './common.yaml#/components/parameters/Limit'
@@ -210,7 +210,7 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/MaintenanceJob' } } }
     put:
       operationId: updateMaintenanceJob
-      summary: Save the work done so far
+      summary: Save an open job's title, due date and work so far
       x-permission: maintenance.write
       requestBody:
         required: true
@@ -396,7 +396,7 @@ components:
     MaintenanceJobKind: { type: string, enum: [planned, breakdown, repair] }
     MaintenanceJobStatus: { type: string, enum: [open, in_progress, done, cancelled] }
     MaintenanceJobStatusFilter: { description: 'active is open or in_progress.', type: string, enum: [active, overdue, open, in_progress, done, cancelled] }
-    MaintenanceJobAction: { type: string, enum: [start, complete, cancel] }
+    MaintenanceJobAction: { type: string, enum: [edit, start, complete, cancel] }
     ChecklistEntry:
       type: object
       additionalProperties: false
@@ -436,6 +436,8 @@ components:
       type: object
       additionalProperties: false
       properties:
+        title: { $ref: './common.yaml#/components/schemas/Name' }
+        due_date: { $ref: './common.yaml#/components/schemas/Date' }
         checklist: { type: array, maxItems: 100, items: { $ref: '#/components/schemas/ChecklistEntry' } }
         parts: { type: array, maxItems: 100, items: { $ref: '#/components/schemas/MaintenancePartInput' } }
         notes: { $ref: './common.yaml#/components/schemas/LongText' }

@@ -2024,7 +2024,7 @@ paths:
           description: A page of jobs.
         default:
           $ref: '#/components/responses/Problem'
-      summary: List jobs, newest first
+      summary: List the jobs of stopped assets, then other open jobs by due date, then closed jobs
       tags:
         - maintenance
       x-permission: maintenance.read
@@ -2084,7 +2084,7 @@ paths:
           description: The job.
         default:
           $ref: '#/components/responses/Problem'
-      summary: Save the work done so far
+      summary: Save an open job's title, due date and work so far
       tags:
         - maintenance
       x-permission: maintenance.write
@@ -5145,6 +5145,7 @@ paths:
     parameters:
       - $ref: '#/components/parameters/ID'
     post:
+      description: A maintenance job's own task gets 409 completed_with_job; complete the job instead.
       operationId: completeTask
       responses:
         "200":
@@ -9020,6 +9021,7 @@ components:
       type: object
     MaintenanceJobAction:
       enum:
+        - edit
         - start
         - complete
         - cancel
@@ -9276,6 +9278,8 @@ components:
           maximum: 5256000
           minimum: 0
           type: integer
+        due_date:
+          $ref: '#/components/schemas/Date'
         expected_up_date:
           $ref: '#/components/schemas/Date'
         notes:
@@ -9285,6 +9289,8 @@ components:
             $ref: '#/components/schemas/MaintenancePartInput'
           maxItems: 100
           type: array
+        title:
+          $ref: '#/components/schemas/Name'
         version:
           $ref: '#/components/schemas/Version'
       type: object

@@ -63,6 +63,7 @@ paths:
     post:
       operationId: completeTask
       summary: Complete a task, and create its workflow's next step
+      description: A maintenance job's own task gets 409 completed_with_job; complete the job instead.
       x-permission: authenticated
       responses:
         '200':

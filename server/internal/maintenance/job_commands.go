@@ -4,16 +4,12 @@ import (
 	"cmp"
 	"context"
 	"encoding/json"
-	"fmt"
 	"slices"
 	"strings"
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/shopspring/decimal"
 
-	"taktline/server/internal/catalog"
-	"taktline/server/internal/inventory"
 	"taktline/server/internal/maintenance/internal/db"
 	"taktline/server/internal/maintenance/maintenanceapi"
 	"taktline/server/internal/platform/apperror"
@@ -126,48 +122,25 @@ func saveWork(ctx context.Context, tx *database.Tx, job maintenanceapi.Maintenan
 	if err != nil {
 		return job, err
 	}
+	title, dueDate := cmp.Or(optional.TrimText(input.Title), job.Title), optional.GetOr(input.DueDate, job.DueDate)
 	err = db.New(tx).SaveJobWork(ctx, db.SaveJobWorkParams{
-		ID: job.ID, CompanyID: tx.Actor.CompanyID, Checklist: checklist, Notes: strings.TrimSpace(optional.GetOr(input.Notes, job.Notes)),
-		DowntimeMin: optional.Get(input.DowntimeMin), ExpectedUpDate: input.ExpectedUpDate,
+		ID: job.ID, CompanyID: tx.Actor.CompanyID, Title: title, DueDate: dueDate, Checklist: checklist,
+		Notes: strings.TrimSpace(optional.GetOr(input.Notes, job.Notes)), DowntimeMin: optional.Get(input.DowntimeMin), ExpectedUpDate: input.ExpectedUpDate,
 	})
-	if err == nil && input.Parts != nil {
-		err = replaceParts(ctx, tx, job.ID, *input.Parts)
-	}
 	if err != nil {
 		return job, err
 	}
-	return getJob(ctx, tx, job.ID)
-}
-
-func replaceParts(ctx context.Context, tx *database.Tx, jobID uuid.UUID, parts []maintenanceapi.MaintenancePartInput) error {
-	itemIDs, qtys := make([]uuid.UUID, len(parts)), make([]decimal.Decimal, len(parts))
-	for index, part := range parts {
-		itemIDs[index], qtys[index] = part.ItemID, part.Qty
-	}
-	items, err := catalog.LoadItems(ctx, tx, itemIDs, "parts.%d.item_id")
-	if err != nil {
-		return err
-	}
-	for index, item := range items {
-		if err := item.CheckQty(fmt.Sprintf("parts.%d.qty", index), qtys[index]); err != nil {
-			return err
+	if title != job.Title || dueDate != job.DueDate {
+		if err := tasks.UpdateTasksOf(ctx, tx, commonapi.RecordTypeMaintenanceJob, job.ID, formatTaskTitle(job.AssetName, title), dueDate); err != nil {
+			return job, err
 		}
 	}
-	return db.New(tx).ReplaceJobParts(ctx, db.ReplaceJobPartsParams{CompanyID: tx.Actor.CompanyID, JobID: jobID, ItemIds: itemIDs, Qtys: qtys})
-}
-
-func issueParts(ctx context.Context, tx *database.Tx, job maintenanceapi.MaintenanceJob) error {
-	if len(job.Parts) == 0 {
-		return nil
+	if input.Parts != nil {
+		if err := replaceParts(ctx, tx, job.ID, *input.Parts); err != nil {
+			return job, err
+		}
 	}
-	lines := make([]inventory.OutLine, len(job.Parts))
-	for index, part := range job.Parts {
-		lines[index] = inventory.OutLine{ItemID: part.ItemID, Qty: part.Qty}
-	}
-	_, err := inventory.PostStockOut(ctx, tx, inventory.Posting{
-		SiteID: job.SiteID, Reason: inventory.ReasonIssue, RefType: commonapi.RecordTypeMaintenanceJob, RefID: job.ID, RefLabel: job.Number, At: tx.Now,
-	}, lines)
-	return err
+	return getJob(ctx, tx, job.ID)
 }
 
 // lockOpenJob locks the asset of a job that is open or in progress, and returns the job as it is under that lock.

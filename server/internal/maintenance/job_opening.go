@@ -156,7 +156,9 @@ func openJob(ctx context.Context, tx *database.Tx, asset db.Asset, job newJob) (
 	}
 	tx.Publish(commonapi.RecordTypeMaintenanceJob, event.Created, id, asset.SiteID)
 	return id, tasks.CreateTask(ctx, tx, tasks.NewTask{
-		SiteID: asset.SiteID, Title: asset.Name + ": " + job.title, Notes: job.notes, Due: dueDate,
+		SiteID: asset.SiteID, Title: formatTaskTitle(asset.Name, job.title), Notes: job.notes, Due: dueDate,
 		RefType: commonapi.RecordTypeMaintenanceJob, RefID: id, AssigneeID: job.assigneeID, PoolPermission: commonapi.PermissionMaintenanceWrite,
 	})
 }
+
+func formatTaskTitle(assetName, jobTitle string) string { return assetName + ": " + jobTitle }

@@ -110,6 +110,7 @@ func convertJob(actor *access.Actor, row db.ListJobsRow) (maintenanceapi.Mainten
 		CompletedAt:    stored.CompletedAt,
 		Version:        stored.Version,
 		AllowedActions: access.ListActions(
+			access.AllowIf(maintenanceapi.MaintenanceJobActionEdit, canWork),
 			access.AllowIf(maintenanceapi.MaintenanceJobActionStart, canWork && stored.StartedAt == nil),
 			access.AllowIf(maintenanceapi.MaintenanceJobActionComplete, canWork),
 			access.AllowIf(maintenanceapi.MaintenanceJobActionCancel, canWork && !row.IsPlanDue),

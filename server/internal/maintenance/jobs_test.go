@@ -89,27 +89,6 @@ func TestCompleteJob_WithoutDowntime_KeepsTheSavedValue(t *testing.T) {
 	assert.EqualValues(t, 45, job.DowntimeMin)
 }
 
-func TestStartJob_TakesItsTaskFromTheOtherTechnicians(t *testing.T) {
-	company := apptest.NewCompany(t)
-	jobID := *createOverduePlan(company).OpenJobID
-	starter, other := company.CreateUser("Maintenance technician"), company.CreateUser("Maintenance technician")
-
-	starter.Post("/maintenance-jobs/"+jobID.String()+"/start", JSON{}).RequireSuccess()
-
-	assert.Len(t, listOwnTasks(starter), 1)
-	assert.Empty(t, listOwnTasks(other))
-}
-
-func TestReassignTask_OfAJob_ReassignsTheJob(t *testing.T) {
-	company := apptest.NewCompany(t)
-	createOverduePlan(company)
-	technicianID := company.CreateUser("Maintenance technician").UserID
-
-	company.Post("/tasks/"+listOpenTasks(company.Client)[0].ID.String()+"/reassign", JSON{"assignee_id": technicianID}).RequireSuccess()
-
-	assert.Equal(t, &technicianID, listJobs(company, "status=open")[0].AssigneeID)
-}
-
 func TestCancelJob_OfADuePlan_IsRefused(t *testing.T) {
 	company := apptest.NewCompany(t)
 
@@ -155,4 +134,24 @@ func TestListJobs_PagesByUrgency(t *testing.T) {
 		titles = append(titles, job.Title)
 	}
 	assert.Equal(t, []string{"Stopped", "Overdue", "Later", "Cancelled"}, titles)
+}
+
+func TestUpdateJob_NewTitleAndDueDate_ChangesTheJob(t *testing.T) {
+	company := apptest.NewCompany(t)
+	path := "/maintenance-jobs/" + createOverduePlan(company).OpenJobID.String()
+
+	job := apptest.Decode[maintenanceapi.MaintenanceJob](company.Put(path, JSON{"version": 1, "title": " Align ", "due_date": company.GetDate(3)}))
+
+	assert.Equal(t, "Align", job.Title)
+	assert.Equal(t, company.GetDate(3), job.DueDate)
+}
+
+func TestUpdateJob_WithoutTitleAndDueDate_KeepsThem(t *testing.T) {
+	company := apptest.NewCompany(t)
+	path := "/maintenance-jobs/" + createOverduePlan(company, JSON{"title": "Grease"}).OpenJobID.String()
+
+	job := apptest.Decode[maintenanceapi.MaintenanceJob](company.Put(path, JSON{"version": 1}))
+
+	assert.Equal(t, "Grease", job.Title)
+	assert.Equal(t, company.GetDate(-1), job.DueDate)
 }

@@ -75,6 +75,17 @@ func TakeTasksOf(ctx context.Context, tx *database.Tx, refType commonapi.RecordT
 	return err
 }
 
+// UpdateTasksOf sets the title and the due date of a record's open tasks from CreateTask.
+func UpdateTasksOf(ctx context.Context, tx *database.Tx, refType commonapi.RecordType, refID uuid.UUID, title string, due calendar.Date) error {
+	rows, err := db.New(tx).UpdateRecordTasks(ctx, db.UpdateRecordTasksParams{
+		CompanyID: tx.Actor.CompanyID, RefType: string(refType), RefID: refID, Title: title, Due: due,
+	})
+	for _, row := range rows {
+		tx.Publish(commonapi.RecordTypeTask, event.Updated, row.ID, optional.Get(row.SiteID))
+	}
+	return err
+}
+
 func insertSystemTasks(ctx context.Context, tx *database.Tx, tasks []systemTask) error {
 	if len(tasks) == 0 {
 		return nil

@@ -70,6 +70,9 @@ func completeTask(ctx context.Context, tx *database.Tx, id uuid.UUID) (tasksapi.
 	if err != nil {
 		return tasksapi.Task{}, err
 	}
+	if isJobTask(task) {
+		return tasksapi.Task{}, apperror.Conflict("completed_with_job", "task %s is completed with maintenance job %s", id, task.RefID)
+	}
 	if err := db.New(tx).CompleteTask(ctx, db.CompleteTaskParams{ID: id, CompanyID: tx.Actor.CompanyID, UserID: &tx.Actor.UserID}); err != nil {
 		return tasksapi.Task{}, err
 	}

@@ -136,7 +136,7 @@ func convertTask(tx *database.Tx, row db.ListTasksRow, linked records.Record) ta
 		CompletedAt:       task.CompletedAt,
 		Version:           task.Version,
 		AllowedActions: access.ListActions(
-			access.AllowIf(tasksapi.TaskActionComplete, isOpen && isParticipant(row)),
+			access.AllowIf(tasksapi.TaskActionComplete, isOpen && isParticipant(row) && !isJobTask(task)),
 			access.AllowIf(tasksapi.TaskActionReopen, !isOpen && canReopen(row)),
 			access.AllowIf(tasksapi.TaskActionReassign, isOpen && isParticipant(row)),
 			access.AllowIf(tasksapi.TaskActionEdit, isOpen && isEditor(row)),
@@ -153,6 +153,11 @@ func isParticipant(row db.ListTasksRow) bool {
 
 // isEditor reports whether the actor may edit or delete the task.
 func isEditor(row db.ListTasksRow) bool { return row.IsManager && row.Task.CreatedBy != nil }
+
+// isJobTask reports whether the server created the task for a maintenance job, which alone completes it.
+func isJobTask(task db.Task) bool {
+	return optional.Get(task.RefType) == string(commonapi.RecordTypeMaintenanceJob) && task.CreatedBy == nil && task.WorkflowStep == nil
+}
 
 // canReopen excludes the server's own tasks, whose completion may have started a next step.
 func canReopen(row db.ListTasksRow) bool { return isParticipant(row) && row.Task.CreatedBy != nil }

@@ -41,6 +41,7 @@ export const maintenance = {
   due: 'Due',
   dueNow: 'Due now',
   editAsset: 'Edit asset',
+  editJob: 'Edit job',
   editPlan: 'Edit plan',
   every: 'Every {{interval}}',
   everyDays: 'Days between',
@@ -125,6 +126,7 @@ export const maintenance = {
 
 /** The text of the problem codes that this domain's routes return. */
 export const maintenanceErrors = {
+  completed_with_job: 'This task is done when its maintenance job is. Open the job to complete it.',
   has_open_jobs: 'There is an open job. Complete or cancel it first.',
   lower_reading: 'The asset is already at {{run_hours}} run-hours. Check the reading and save again.',
   plan_is_due: 'Its plan is due, so the job would open again. Change or stop the plan instead.',

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { FactSection } from '@/components/fact-section';
 import { RecordDetail } from '@/components/record-detail';
 import { RecordLinks } from '@/components/record-links';
-import { Button, Card, Icon, ListRow, RowGroup, Section, Text } from '@/components/ui';
+import { Button, Card, Icon, IconButton, ListRow, RowGroup, Section, Text } from '@/components/ui';
 import { useLinkToRecord } from '@/hooks/use-link-to-record';
 import { formatMinutes } from '@/lib/durations';
 import { formatDate, formatDateTime, formatQty } from '@/lib/format';
-import { useRouteParams } from '@/navigation/hooks';
+import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import { type MaintenanceJob, startMaintenanceJob } from '@/services/generated';
 import { useMaintenanceJob } from '@/services/maintenance';
 import { useCommand } from '@/services/use-command';
@@ -20,6 +20,7 @@ import { WorkEditor } from './work-editor';
 
 export function JobScreen() {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const query = useMaintenanceJob(useRouteParams<'MaintenanceJob'>().id);
   if (query.data?.status === 'in_progress' && query.data.allowed_actions.includes('complete'))
     return <WorkEditor job={query.data} />;
@@ -27,7 +28,18 @@ export function JobScreen() {
     <RecordDetail
       title={t('maintenance.job')}
       query={query}
-      renderActions={(job) => <JobActions job={job} />}
+      renderActions={(job) => (
+        <>
+          {job.allowed_actions.includes('edit') && (
+            <IconButton
+              icon="pencil"
+              label={t('maintenance.editJob')}
+              onPress={() => navigation.navigate('MaintenanceJobEditor', { id: job.id })}
+            />
+          )}
+          <JobActions job={job} />
+        </>
+      )}
       renderFooter={(job) => job.allowed_actions.includes('start') && <StartButton job={job} />}
     >
       {(job) => (

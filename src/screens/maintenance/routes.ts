@@ -3,9 +3,9 @@ import type { ScreenTable } from '@/navigation/screen-table';
 import { AssetEditorScreen } from './asset-editor-screen';
 import { AssetScreen } from './asset-screen';
 import { AssetsScreen } from './assets-screen';
+import { JobEditorScreen } from './job-editor-screen';
 import { JobScreen } from './job-screen';
 import { JobsScreen } from './jobs-screen';
-import { NewJobScreen } from './new-job-screen';
 import { PlanEditorScreen } from './plan-editor-screen';
 
 export type MaintenanceRoutes = {
@@ -15,7 +15,7 @@ export type MaintenanceRoutes = {
   MaintenancePlanEditor: { assetId: string; id?: string };
   MaintenanceJobs: { status?: 'overdue' } | undefined;
   MaintenanceJob: { id: string };
-  MaintenanceJobEditor: { assetId: string } | undefined;
+  MaintenanceJobEditor: { id?: string; assetId?: string } | undefined;
 };
 
 export const maintenanceScreens: ScreenTable<MaintenanceRoutes> = {
@@ -25,5 +25,5 @@ export const maintenanceScreens: ScreenTable<MaintenanceRoutes> = {
   MaintenancePlanEditor: { getComponent: () => PlanEditorScreen },
   MaintenanceJobs: { getComponent: () => JobsScreen, hasTabBar: true },
   MaintenanceJob: { getComponent: () => JobScreen },
-  MaintenanceJobEditor: { getComponent: () => NewJobScreen },
+  MaintenanceJobEditor: { getComponent: () => JobEditorScreen },
 };

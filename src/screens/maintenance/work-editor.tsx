@@ -12,6 +12,7 @@ import { askConfirmation, showToast } from '@/stores/overlays';
 
 import { ChecklistField } from './checklist-field';
 import { JobActions } from './job-actions';
+import { JobDetailsCard } from './job-details-card';
 import { JobHeading } from './job-heading';
 import { PartsField } from './parts-field';
 import { buildWorkValues, workSchema } from './work-form';
@@ -101,6 +102,9 @@ export function WorkEditor({ job }: { job: MaintenanceJob }) {
           ) : null}
           <FormTextField multiline control={control} name="notes" label={t('maintenance.notes')} />
         </Card>
+      </Section>
+      <Section title={t('common.details')}>
+        <JobDetailsCard control={control} />
       </Section>
       <RecordLinks type="maintenance_job" id={job.id} />
     </FormScreen>

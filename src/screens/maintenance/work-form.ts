@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { AnyForm } from '@/components/form/use-submit';
-import { allowBlank, optionalText, positiveDecimal, wholeNumber } from '@/lib/schemas';
+import { allowBlank, optionalText, positiveDecimal, requiredText, wholeNumber } from '@/lib/schemas';
 import type { MaintenanceJob, MaintenanceWorkInput } from '@/services/generated';
 
 const partSchema = z.object({
@@ -14,6 +14,8 @@ const partSchema = z.object({
 
 export const workSchema = z
   .object({
+    title: requiredText,
+    due_date: z.string(),
     checklist: z.array(z.object({ title: z.string(), done: z.boolean() })),
     parts: z.array(partSchema),
     downtime_min: allowBlank(wholeNumber),
@@ -29,6 +31,8 @@ export const workSchema = z
 export type WorkControl = AnyForm<z.input<typeof workSchema>, MaintenanceWorkInput>['control'];
 
 export const buildWorkValues = (job: MaintenanceJob): z.input<typeof workSchema> => ({
+  title: job.title,
+  due_date: job.due_date,
   checklist: job.checklist,
   parts: job.parts,
   downtime_min: job.downtime_min > 0 ? String(job.downtime_min) : '',

@@ -51,7 +51,7 @@ export function TaskFooter({ task }: { task: Task }) {
       onSuccess: (reassigned, { name }) => {
         showToast({ message: t('tasks.reassigned', { name }) });
         // A user who has given the task away may no longer read it.
-        if (!reassigned.allowed_actions.includes('complete')) navigation.goBack();
+        if (!reassigned.allowed_actions.includes('reassign')) navigation.goBack();
       },
     },
   );
@@ -69,9 +69,8 @@ export function TaskFooter({ task }: { task: Task }) {
         isPending={reassignment.isPending}
         onPress={() => setIsPickerOpen(true)}
       />
-      {openJob ? (
-        <Button flex={1} icon={RECORD_ICONS.maintenance_job} label={t('tasks.openJob')} onPress={openJob} />
-      ) : (
+      {openJob && <Button flex={1} icon={RECORD_ICONS.maintenance_job} label={t('tasks.openJob')} onPress={openJob} />}
+      {task.allowed_actions.includes('complete') && (
         <Button
           flex={1}
           icon="check"

@@ -83,6 +83,8 @@ function TaskMarker({ task, onComplete }: { task: Task; onComplete: () => void }
   const { t } = useTranslation();
   const openJob = useJobLink(task);
   const { title, status } = task;
+  if (openJob)
+    return <IconButton icon={RECORD_ICONS.maintenance_job} label={t('tasks.openJobOf', { title })} onPress={openJob} />;
   if (!task.allowed_actions.includes('complete')) {
     return (
       <View style={styles.status}>
@@ -94,11 +96,7 @@ function TaskMarker({ task, onComplete }: { task: Task; onComplete: () => void }
       </View>
     );
   }
-  return openJob ? (
-    <IconButton icon={RECORD_ICONS.maintenance_job} label={t('tasks.openJobOf', { title })} onPress={openJob} />
-  ) : (
-    <IconButton icon="circle-outline" label={t('tasks.completeTask', { title })} onPress={onComplete} />
-  );
+  return <IconButton icon="circle-outline" label={t('tasks.completeTask', { title })} onPress={onComplete} />;
 }
 
 const styles = StyleSheet.create({

@@ -23,7 +23,7 @@ export function TaskScreen() {
       title={t('tasks.one')}
       query={query}
       renderActions={(task) => <TaskActions task={task} />}
-      renderFooter={(task) => task.allowed_actions.includes('complete') && <TaskFooter task={task} />}
+      renderFooter={(task) => task.allowed_actions.includes('reassign') && <TaskFooter task={task} />}
     >
       {(task) => <TaskDetails task={task} />}
     </RecordDetail>

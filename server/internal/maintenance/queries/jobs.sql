@@ -76,8 +76,8 @@ RETURNING jobs.id, jobs.site_id;
 
 -- name: SaveJobWork :exec
 UPDATE maintenance_jobs
-SET checklist = @checklist, notes = @notes, downtime_min = @downtime_min, expected_up_date = @expected_up_date,
-    version = version + 1
+SET title = @title, due_date = @due_date, checklist = @checklist, notes = @notes, downtime_min = @downtime_min,
+    expected_up_date = @expected_up_date, version = version + 1
 WHERE id = @id AND company_id = @company_id;
 
 -- name: CloseJob :exec

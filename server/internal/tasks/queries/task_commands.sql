@@ -20,6 +20,12 @@ WHERE company_id = @company_id AND ref_type = @ref_type::text AND ref_id = @ref_
   AND created_by IS NULL AND workflow_step IS NULL
 RETURNING id, site_id;
 
+-- name: UpdateRecordTasks :many
+UPDATE tasks SET title = @title, due = @due, version = version + 1
+WHERE company_id = @company_id AND ref_type = @ref_type::text AND ref_id = @ref_id::uuid AND status = 'open'
+  AND created_by IS NULL AND workflow_step IS NULL
+RETURNING id, site_id;
+
 -- name: AssignRecordTasks :many
 UPDATE tasks SET assignee_id = @user_id::uuid, department_id = NULL, version = version + 1
 WHERE company_id = @company_id AND ref_type = @ref_type::text AND ref_id = @ref_id::uuid AND status = 'open'

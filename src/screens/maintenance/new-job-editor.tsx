@@ -8,7 +8,7 @@ import { RecordLoader } from '@/components/record-detail';
 import { Button, Card } from '@/components/ui';
 import { getToday } from '@/lib/dates';
 import { optionalReference, optionalText, type Reference, requiredReference, requiredText } from '@/lib/schemas';
-import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
+import { useAppNavigation } from '@/navigation/hooks';
 import { createMaintenanceJob } from '@/services/generated';
 import { useAsset } from '@/services/maintenance';
 
@@ -23,12 +23,7 @@ const jobSchema = z.object({
   assignee: optionalReference,
 });
 
-export function NewJobScreen() {
-  const assetId = useRouteParams<'MaintenanceJobEditor'>()?.assetId;
-  return assetId ? <NewJobOfAsset assetId={assetId} /> : <NewJobEditor asset={null} />;
-}
-
-function NewJobOfAsset({ assetId }: { assetId: string }) {
+export function NewJobOfAsset({ assetId }: { assetId: string }) {
   const { t } = useTranslation();
   return (
     <RecordLoader title={t('maintenance.newJob')} query={useAsset(assetId)}>
@@ -37,7 +32,7 @@ function NewJobOfAsset({ assetId }: { assetId: string }) {
   );
 }
 
-function NewJobEditor({ asset }: { asset: Reference | null }) {
+export function NewJobEditor({ asset }: { asset: Reference | null }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const form = useForm({
