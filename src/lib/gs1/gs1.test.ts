@@ -89,6 +89,8 @@ const REJECTED: [name: string, input: string, expected: Gs1Error][] = [
   ['February 29 in a non-leap year', ']d2010952400012345917270229', new Gs1Error('invalid_day', '17')],
   ['month 13', `]C101${GTIN}17271301`, new Gs1Error('invalid_month', '17')],
   ['an unknown AI', `]C101${GTIN}3106000001`, new Gs1Error('unknown_ai', '31')],
+  ['an unassigned AI in an assigned range', `]C101${GTIN}3170000001`, new Gs1Error('unknown_ai', '31')],
+  ['a country code that runs into the lot', `]C101${GTIN}42227610A1`, new Gs1Error('invalid_length', '422')],
   ['a truncated date', `]C101${GTIN}172706`, new Gs1Error('invalid_length', '17')],
   ['a lot of 21 characters', `]C101${GTIN}10${'A'.repeat(21)}`, new Gs1Error('invalid_length', '10')],
   ['a lot with a character outside set 82', `]C101${GTIN}10A#1`, new Gs1Error('invalid_character', '10')],
