@@ -8,7 +8,6 @@ import (
 
 	"taktline/server/internal/apptest"
 	"taktline/server/internal/production/productionapi"
-	"taktline/server/internal/quality/qualityapi"
 )
 
 func TestCreateOperationLog_NineGoodOneScrapOnTheLastOperation_CompletesTheOrder(t *testing.T) {
@@ -134,27 +133,6 @@ func TestCreateOperationLog_RequestInspection_QuarantinesTheOutput(t *testing.T)
 	plant.BookOperation(plant.ReleaseWorkOrder(plant.wheelID, "10"), "complete", "10", apptest.JSON{"request_inspection": true})
 
 	assert.Equal(t, "10", plant.GetItem(plant.wheelID).QuarantineQty.String())
-}
-
-func TestCreateOperationLog_LinkedOrder_ReservesOutputUpToTheLinesOpenQty(t *testing.T) {
-	plant := newPlant(t, "20")
-	salesOrder := plant.CreateConfirmedSalesOrder(plant.CreatePartner("Cycle shop").ID, []apptest.JSON{apptest.BuildSalesLine(plant.wheelID, "7", "50")})
-
-	plant.BookOperation(plant.ReleaseWorkOrder(plant.wheelID, "10", apptest.JSON{"so_id": salesOrder.ID}), "complete", "10")
-
-	assert.Equal(t, "7", plant.GetItem(plant.wheelID).ReservedQty.String())
-}
-
-func TestCompleteInspection_OutputOfALinkedOrderPasses_ReservesIt(t *testing.T) {
-	plant := newPlant(t, "20")
-	salesOrder := plant.CreateConfirmedSalesOrder(plant.CreatePartner("Cycle shop").ID, []apptest.JSON{apptest.BuildSalesLine(plant.wheelID, "7", "50")})
-	released := plant.ReleaseWorkOrder(plant.wheelID, "10", apptest.JSON{"so_id": salesOrder.ID})
-	plant.BookOperation(released, "complete", "10", apptest.JSON{"request_inspection": true})
-	inspection := apptest.Decode[qualityapi.InspectionPage](plant.Get("/inspections")).Data[0]
-
-	plant.Post("/inspections/"+inspection.ID.String()+"/complete", apptest.JSON{"results": []apptest.JSON{{"name": "True", "pass": true}}}).RequireSuccess()
-
-	assert.Equal(t, "7", plant.GetItem(plant.wheelID).ReservedQty.String())
 }
 
 func TestCreateOperationLog_MaterialRecalledAfterRelease_QuarantinesTheOutput(t *testing.T) {

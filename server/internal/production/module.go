@@ -13,7 +13,7 @@ type handlers struct{ *module.Host }
 
 // Register adds the module to host.
 func Register(host *module.Host) {
-	host.DB.Subscribe(reserveInspectedOutput)
+	host.DB.Subscribe(reserveAcceptedOutput)
 	server := productionapi.NewStrictHandlerWithOptions(handlers{host}, nil, httpserver.StrictOptions)
 	productionapi.HandlerWithOptions(server, productionapi.StdHTTPServerOptions{BaseRouter: host.Router, ErrorHandlerFunc: httpserver.WriteDecodingError})
 }

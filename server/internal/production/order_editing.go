@@ -42,6 +42,9 @@ func updateWorkOrder(ctx context.Context, tx *database.Tx, id uuid.UUID, input p
 		return productionapi.WorkOrder{}, err
 	}
 	publishOrderEvent(tx, event.Updated, locked.WorkOrder)
+	if salesOrderID != nil && *salesOrderID != optional.Get(locked.SoID) {
+		tx.Publish(commonapi.RecordTypeSalesOrder, event.Updated, *salesOrderID, locked.SiteID)
+	}
 	return getWorkOrder(ctx, tx, id)
 }
 

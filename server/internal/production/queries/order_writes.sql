@@ -104,15 +104,25 @@ WHERE id = @id AND company_id = @company_id;
 UPDATE work_order_operations SET work_centre_id = @work_centre_id, hourly_rate = @hourly_rate
 WHERE id = @id AND company_id = @company_id;
 
--- ListInspectedOutput returns a row if the inspection accepted output of an order that is linked to a sales line.
--- name: ListInspectedOutput :many
+-- ListAcceptedOutput returns a row if the inspection or non-conformance @record_id accepted output of an order that is
+-- linked to a sales line.
+-- name: ListAcceptedOutput :many
+WITH accepted AS (
+    SELECT inspections.ref_line_id AS log_id, inspections.qty - inspections.rejected_qty AS qty
+    FROM inspections WHERE inspections.id = @record_id AND inspections.company_id = @company_id
+    UNION ALL
+    SELECT inspections.ref_line_id, non_conformances.qty
+    FROM non_conformances JOIN inspections ON inspections.id = non_conformances.inspection_id
+    WHERE non_conformances.id = @record_id AND non_conformances.company_id = @company_id
+      AND non_conformances.disposition = 'use_as_is'
+)
 SELECT orders.site_id, orders.item_id, lines.sales_order_id, lines.id AS sales_order_line_id,
-       least(lines.qty_open, coalesce(reservations.qty, 0) + inspections.qty - inspections.rejected_qty)::numeric AS max_reserved_qty
-FROM inspections
-JOIN work_orders AS orders ON orders.id = inspections.ref_id AND orders.company_id = inspections.company_id
+       least(lines.qty_open, coalesce(reservations.qty, 0) + accepted.qty)::numeric AS max_reserved_qty
+FROM accepted
+JOIN operation_logs AS logs ON logs.id = accepted.log_id AND logs.reversed_at IS NULL
+JOIN work_orders AS orders ON orders.id = logs.wo_id AND orders.company_id = logs.company_id
 JOIN sales_order_lines AS lines ON lines.id = orders.sales_order_line_id AND lines.company_id = orders.company_id
 JOIN sales_orders ON sales_orders.id = lines.sales_order_id AND sales_orders.company_id = lines.company_id
 LEFT JOIN stock_reservations AS reservations ON reservations.sales_order_line_id = lines.id
-WHERE inspections.id = @inspection_id AND inspections.company_id = @company_id AND inspections.qty > inspections.rejected_qty
-  AND lines.item_id = orders.item_id AND sales_orders.status <> 'draft'
+WHERE accepted.qty > 0 AND lines.item_id = orders.item_id AND sales_orders.status <> 'draft'
 FOR SHARE OF sales_orders, lines;

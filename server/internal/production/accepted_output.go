@@ -2,24 +2,25 @@ package production
 
 import (
 	"context"
+	"slices"
 
 	"taktline/server/internal/inventory"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/event"
 	"taktline/server/internal/production/internal/db"
-	"taktline/server/internal/quality/qualityapi"
 )
 
-// reserveInspectedOutput reserves output for its sales line when an inspection releases it,
-// because the booking could not reserve quarantined stock.
-func reserveInspectedOutput(ctx context.Context, tx *database.Tx, events []event.Event) error {
+var qualityDecisionEvents = []string{"inspection.passed", "inspection.failed", "non_conformance.closed"}
+
+// reserveAcceptedOutput is the subscriber that reserves output for its sales line when an inspection or a disposition
+// releases it, because the booking could not reserve quarantined stock.
+func reserveAcceptedOutput(ctx context.Context, tx *database.Tx, events []event.Event) error {
 	for _, published := range events {
-		status := qualityapi.InspectionStatus(published.Verb)
-		if published.RecordType != commonapi.RecordTypeInspection || (status != qualityapi.InspectionStatusPassed && status != qualityapi.InspectionStatusFailed) {
+		if !slices.Contains(qualityDecisionEvents, published.Name()) {
 			continue
 		}
-		outputs, err := db.New(tx).ListInspectedOutput(ctx, db.ListInspectedOutputParams{InspectionID: published.RecordID, CompanyID: tx.Actor.CompanyID})
+		outputs, err := db.New(tx).ListAcceptedOutput(ctx, db.ListAcceptedOutputParams{RecordID: published.RecordID, CompanyID: tx.Actor.CompanyID})
 		if err != nil {
 			return err
 		}
