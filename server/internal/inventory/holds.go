@@ -56,7 +56,7 @@ func HoldWholeLots(ctx context.Context, tx *database.Tx, ref HoldRef, lots []Lot
 
 // ReleaseHolds ends the holds of refID at every site. Stock that another record holds stays quarantined.
 func ReleaseHolds(ctx context.Context, tx *database.Tx, refID uuid.UUID) error {
-	set, _, err := lockHeldStock(ctx, tx, refID)
+	set, _, err := startEndingHolds(ctx, tx, refID)
 	if err != nil {
 		return err
 	}
@@ -69,7 +69,7 @@ func ReleaseHolds(ctx context.Context, tx *database.Tx, refID uuid.UUID) error {
 // ReassignHolds gives up to maxQty of what fromRefID holds to another record, and releases the rest.
 // A nil maxQty reassigns everything, and keeps whole-lot holds whole.
 func ReassignHolds(ctx context.Context, tx *database.Tx, fromRefID uuid.UUID, to HoldRef, maxQty *decimal.Decimal) error {
-	set, wholeLots, err := lockHeldStock(ctx, tx, fromRefID)
+	set, wholeLots, err := startEndingHolds(ctx, tx, fromRefID)
 	if err != nil {
 		return err
 	}
@@ -94,7 +94,7 @@ func ReassignHolds(ctx context.Context, tx *database.Tx, fromRefID uuid.UUID, to
 // RemoveHeldStock moves out all that holdRefID holds, at every site, and ends its holds. The stock leaves at
 // unitValue, capped at the value that remains, or at the moving average if unitValue is nil.
 func RemoveHeldStock(ctx context.Context, tx *database.Tx, posting Posting, holdRefID uuid.UUID, unitValue *decimal.Decimal) ([]Move, error) {
-	set, _, err := lockHeldStock(ctx, tx, holdRefID)
+	set, _, err := startEndingHolds(ctx, tx, holdRefID)
 	if err != nil {
 		return nil, err
 	}
@@ -117,18 +117,27 @@ func (s *workingSet) holdWholeLots(ctx context.Context, ref HoldRef, lots []LotK
 	return db.New(s.tx).InsertWholeLotHolds(ctx, rows)
 }
 
-// lockHeldStock prepares to end the holds of refID: it locks their items, and deletes and returns the whole-lot holds.
-func lockHeldStock(ctx context.Context, tx *database.Tx, refID uuid.UUID) (*workingSet, []LotKey, error) {
-	queries := db.New(tx)
-	itemIDs, err := queries.ListHeldItemIDs(ctx, db.ListHeldItemIDsParams{CompanyID: tx.Actor.CompanyID, RefID: refID})
+// LockHeldStock keeps what refID holds from changing until the transaction ends.
+func LockHeldStock(ctx context.Context, tx *database.Tx, refID uuid.UUID) error {
+	_, err := lockHeldItems(ctx, tx, refID)
+	return err
+}
+
+func lockHeldItems(ctx context.Context, tx *database.Tx, refID uuid.UUID) (*workingSet, error) {
+	itemIDs, err := db.New(tx).ListHeldItemIDs(ctx, db.ListHeldItemIDsParams{CompanyID: tx.Actor.CompanyID, RefID: refID})
+	if err != nil {
+		return nil, err
+	}
+	return lockCompanyStock(ctx, tx, itemIDs)
+}
+
+// startEndingHolds locks the items that refID holds, and deletes and returns its whole-lot holds.
+func startEndingHolds(ctx context.Context, tx *database.Tx, refID uuid.UUID) (*workingSet, []LotKey, error) {
+	set, err := lockHeldItems(ctx, tx, refID)
 	if err != nil {
 		return nil, nil, err
 	}
-	set, err := lockCompanyStock(ctx, tx, itemIDs)
-	if err != nil {
-		return nil, nil, err
-	}
-	rows, err := queries.DeleteWholeLotHolds(ctx, db.DeleteWholeLotHoldsParams{CompanyID: tx.Actor.CompanyID, RefID: refID})
+	rows, err := db.New(tx).DeleteWholeLotHolds(ctx, db.DeleteWholeLotHoldsParams{CompanyID: tx.Actor.CompanyID, RefID: refID})
 	wholeLots := make([]LotKey, len(rows))
 	for index, row := range rows {
 		wholeLots[index] = LotKey(row)

@@ -67,7 +67,7 @@ func getNonConformance(ctx context.Context, tx *database.Tx, id uuid.UUID) (qual
 	finding.HeldLots = new(held.listVisible(tx.Actor))
 	finding.ReworkTaskID, finding.ReinspectionID = rework.TaskID, rework.InspectionID
 	finding.AllowedActions = new(listDispositionActions(tx.Actor, stored, held, len(receiptLines) > 0))
-	if len(receiptLines) > 0 {
+	if len(receiptLines) > 0 && tx.Actor.Can(commonapi.PermissionPartnerRead) {
 		finding.SupplierName = &receiptLines[0].SupplierName
 	}
 	return finding, err

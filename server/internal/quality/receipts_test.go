@@ -2,13 +2,18 @@ package quality_test
 
 import (
 	"net/http"
+	"sync"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
+	"github.com/shopspring/decimal"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"taktline/server/internal/apptest"
+	"taktline/server/internal/inventory"
+	"taktline/server/internal/platform/database"
 	"taktline/server/internal/purchasing/purchasingapi"
 	"taktline/server/internal/quality/qualityapi"
 )
@@ -70,4 +75,41 @@ func TestLotTrace_ReceivedLot_NamesTheSupplierAndOrder(t *testing.T) {
 	require.Len(t, origins, 1)
 	assert.Equal(t, "Forge", *origins[0].PartnerName)
 	assert.Equal(t, order.Number, *origins[0].OrderNumber)
+}
+
+func TestGetNonConformance_WithoutPartnerRead_NamesNoSupplier(t *testing.T) {
+	company := apptest.NewCompany(t)
+	_, inspection := receiveForInspection(company)
+	finding := company.FailInspection(inspection.ID)
+
+	actual := apptest.Decode[qualityapi.NonConformance](company.CreateUserWithPermissions("quality.read").Get("/non-conformances/" + finding.ID.String()))
+
+	assert.Equal(t, "Forge", *finding.SupplierName)
+	assert.Nil(t, actual.SupplierName)
+}
+
+func TestReturn_DuringACountLoss_ReopensOnlyTheQtyThatLeft(t *testing.T) {
+	company := apptest.NewCompany(t)
+	order, inspection := receiveForInspection(company)
+	finding := company.FailInspection(inspection.ID)
+	lines := []inventory.CountLine{{ItemID: inspection.ItemID, LocationID: company.LocationID, Lot: "L1", CountedQty: decimal.NewFromInt(25)}}
+
+	var group sync.WaitGroup
+	require.NoError(t, company.Transact(func(tx *database.Tx) error {
+		_, err := inventory.PostCounts(t.Context(), tx, company.SiteID, tx.Now, lines)
+		group.Go(func() { returnToSupplier(company, finding.ID) })
+		waitForBlockedQuery(t, company)
+		return err
+	}))
+	group.Wait()
+
+	assert.Equal(t, "5", company.GetPurchaseOrder(order.ID).Lines[0].QtyReceived.String())
+}
+
+func waitForBlockedQuery(t *testing.T, company *apptest.Company) {
+	const sql = "SELECT EXISTS (SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock')"
+	require.Eventually(t, func() bool {
+		var isBlocked bool
+		return company.Server.DB.Pool.QueryRow(t.Context(), sql).Scan(&isBlocked) == nil && isBlocked
+	}, time.Minute, 10*time.Millisecond)
 }

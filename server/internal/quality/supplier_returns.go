@@ -22,7 +22,15 @@ type ReturnedLine struct {
 // ReturnToSupplier moves a non-conformance's held stock out at the order price, and closes it.
 // The caller records the returned quantities on the receipt lines and reopens their purchase lines.
 func ReturnToSupplier(ctx context.Context, tx *database.Tx, nonConformanceID uuid.UUID, note string) ([]ReturnedLine, error) {
-	finding, held, err := lockUndecided(ctx, tx, nonConformanceID, "return")
+	finding, _, err := lockUndecided(ctx, tx, nonConformanceID, "return")
+	if err != nil {
+		return nil, err
+	}
+	// The receipt lines must record the quantity that leaves, so it is read with the stock locked.
+	if err := inventory.LockHeldStock(ctx, tx, finding.ID); err != nil {
+		return nil, err
+	}
+	held, err := loadHeldStock(ctx, tx, finding.ID)
 	if err != nil {
 		return nil, err
 	}
