@@ -6,6 +6,8 @@ import (
 	"fmt"
 	"slices"
 
+	"github.com/google/uuid"
+
 	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/optional"
@@ -42,7 +44,7 @@ func listLabels(ctx context.Context, tx *database.Tx, request scanningapi.Render
 	for _, match := range matches {
 		labels = append(labels, slices.Repeat([]label{convertLabel(match)}, copyCount)...)
 	}
-	slices.SortStableFunc(labels, func(a, b label) int { return cmp.Compare(a.heading, b.heading) })
+	slices.SortStableFunc(labels, func(first, second label) int { return cmp.Compare(first.heading, second.heading) })
 	return labels, nil
 }
 
@@ -52,13 +54,7 @@ func findLabelledRecords(ctx context.Context, tx *database.Tx, scanType scanning
 		return nil, err
 	}
 	if request.ID == nil {
-		rows, err := db.New(tx).ListActiveCodes(ctx, db.ListActiveCodesParams{
-			CompanyID: tx.Actor.CompanyID, SiteIds: siteIDs, Type: string(scanType), RowLimit: int32((maxLabelCount + 1) * max(len(siteIDs), 1)),
-		})
-		if err != nil {
-			return nil, fmt.Errorf("list %s codes: %w", scanType, err)
-		}
-		return convertMatches(rows), nil
+		return listActiveRecords(ctx, tx, scanType, siteIDs)
 	}
 	matches, err := resolver{tx, siteIDs}.findByID(ctx, scanType, *request.ID)
 	if request.Lot != nil {
@@ -68,6 +64,23 @@ func findLabelledRecords(ctx context.Context, tx *database.Tx, scanType scanning
 		return nil, apperror.NotFound(recordTypes[scanType], *request.ID)
 	}
 	return matches, err
+}
+
+// listActiveRecords stops after more than maxLabelCount records. It pages, because a lot has one row per location.
+func listActiveRecords(ctx context.Context, tx *database.Tx, scanType scanningapi.ScanType, siteIDs []uuid.UUID) ([]scanningapi.ScanMatch, error) {
+	page := db.ListActiveCodesParams{CompanyID: tx.Actor.CompanyID, SiteIds: siteIDs, Type: string(scanType), RowLimit: maxLabelCount + 1}
+	var matches []scanningapi.ScanMatch
+	for {
+		rows, err := db.New(tx).ListActiveCodes(ctx, page)
+		if err != nil {
+			return nil, fmt.Errorf("list %s codes: %w", scanType, err)
+		}
+		matches = append(matches, convertMatches(rows)...)
+		if len(rows) < int(page.RowLimit) || len(matches) > maxLabelCount {
+			return matches, nil
+		}
+		page.AfterID, page.AfterLot = rows[len(rows)-1].ID, rows[len(rows)-1].Lot
+	}
 }
 
 func convertLabel(match scanningapi.ScanMatch) label {

@@ -4,6 +4,7 @@ import (
 	"image"
 	"net/http"
 	"net/url"
+	"strconv"
 	"sync"
 	"testing"
 	"time"
@@ -123,4 +124,18 @@ func TestRenderTraveller_HasACodeForTheOrderAndForEachOperation(t *testing.T) {
 
 	operation := "operation " + workOrder.Number
 	assert.ElementsMatch(t, []string{"work_order " + workOrder.Number, operation, operation}, describeMatches(actual))
+}
+
+func TestRenderLabels_LotsAtSeveralLocations_CountsEveryLot(t *testing.T) {
+	company := apptest.NewCompany(t)
+	itemID := company.CreateItem("RIM").ID
+	lines := make([]apptest.JSON, 450)
+	for index := range lines {
+		lines[index] = apptest.JSON{"item_id": itemID, "lot": strconv.Itoa(index), "counted_qty": "1"}
+	}
+	for index := range 10 {
+		company.Post("/stock-counts", apptest.JSON{"location_id": company.CreateLocation(strconv.Itoa(index)).ID, "lines": lines}).RequireSuccess()
+	}
+
+	company.Get("/labels?type=lot&copies=5").RequireProblem(http.StatusConflict, "too_many_labels")
 }
