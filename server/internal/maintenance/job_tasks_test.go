@@ -5,8 +5,10 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"taktline/server/internal/apptest"
+	"taktline/server/internal/maintenance"
 	"taktline/server/internal/tasks/tasksapi"
 )
 
@@ -58,4 +60,16 @@ func TestCompleteTask_ThatAUserLinkedToAJob_Succeeds(t *testing.T) {
 	task := apptest.Decode[tasksapi.Task](company.Post("/tasks", body))
 
 	company.Post("/tasks/"+task.ID.String()+"/complete", nil).RequireSuccess()
+}
+
+func TestEvaluatePlans_AssigneeWasDeactivated_LeavesTheJobUnassignedLikeItsTask(t *testing.T) {
+	company := apptest.NewCompany(t)
+	technicianID := company.CreateUser("Maintenance technician").UserID
+	createOverduePlan(company, JSON{"interval_days": 32, "assignee_id": technicianID})
+	company.Post("/users/"+technicianID.String()+"/deactivate", nil).RequireSuccess()
+	company.Server.Clock.Advance(day)
+
+	require.NoError(t, maintenance.EvaluatePlans(t.Context(), company.Server.DB))
+
+	assert.Nil(t, listJobs(company, "")[0].AssigneeID)
 }

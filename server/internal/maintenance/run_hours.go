@@ -20,7 +20,7 @@ import (
 var minutesPerHour = decimal.NewFromInt(60)
 
 // AddOperationTime adds minutes to the run_hours of the work centre's assets that count operation time, and evaluates
-// their plans. minutes is negative for a reversal.
+// their plans. minutes is negative if a late booking shortens the worked time.
 func AddOperationTime(ctx context.Context, tx *database.Tx, workCentreID uuid.UUID, minutes decimal.Decimal) error {
 	if minutes.IsZero() {
 		return nil
@@ -36,6 +36,9 @@ func AddOperationTime(ctx context.Context, tx *database.Tx, workCentreID uuid.UU
 	for index, asset := range assets {
 		assetIDs[index] = asset.ID
 		tx.Publish(commonapi.RecordTypeAsset, event.Updated, asset.ID, asset.SiteID)
+	}
+	if minutes.IsNegative() {
+		return db.New(tx).LowerPlanBaselines(ctx, db.LowerPlanBaselinesParams{CompanyID: tx.Actor.CompanyID, AssetIds: assetIDs})
 	}
 	return openDueJobs(ctx, tx, assetIDs...)
 }
@@ -62,8 +65,7 @@ func CreateMeterReading(ctx context.Context, tx *database.Tx, input maintenancea
 	if err := queries.SetRunHours(ctx, db.SetRunHoursParams{ID: asset.ID, CompanyID: asset.CompanyID, RunHours: input.RunHours}); err != nil {
 		return reading, err
 	}
-	// A baseline above the meter would postpone its plan by the difference.
-	if err := queries.LowerPlanBaselines(ctx, db.LowerPlanBaselinesParams{AssetID: asset.ID, CompanyID: asset.CompanyID, RunHours: input.RunHours}); err != nil {
+	if err := queries.LowerPlanBaselines(ctx, db.LowerPlanBaselinesParams{CompanyID: asset.CompanyID, AssetIds: []uuid.UUID{asset.ID}}); err != nil {
 		return reading, err
 	}
 	tx.Publish(commonapi.RecordTypeAsset, event.Updated, asset.ID, asset.SiteID)

@@ -44,12 +44,15 @@ LEFT JOIN stock_totals AS totals ON totals.item_id = parts.item_id AND totals.si
 WHERE parts.company_id = @company_id AND parts.job_id = ANY (@job_ids::uuid[])
 ORDER BY parts.position;
 
+-- InsertJob leaves the job unassigned, like its task, if the assignee can no longer work at the site.
 -- name: InsertJob :exec
 INSERT INTO maintenance_jobs (
     id, company_id, site_id, number, asset_id, plan_id, kind, title, notes, due_date, checklist, down_since, assignee_id, reported_by)
 VALUES (
     @id, @company_id, @site_id, @number, @asset_id, @plan_id, @kind, @title, @notes, @due_date, @checklist, @down_since,
-    @assignee_id, @reported_by);
+    (SELECT users.id FROM users
+     WHERE users.id = sqlc.narg(assignee_id)::uuid AND users.active AND NOT users.is_api_key AND @site_id::uuid = ANY (users.site_ids)),
+    @reported_by);
 
 -- name: AppendBreakdownReport :many
 UPDATE maintenance_jobs

@@ -49,6 +49,9 @@ UPDATE maintenance_plans SET archived = true, version = version + 1 WHERE id = @
 UPDATE maintenance_plans SET last_done = transaction_time(), last_done_run_hours = @run_hours, version = version + 1
 WHERE id = @id AND company_id = @company_id;
 
+-- LowerPlanBaselines follows a decrease of run_hours, because a baseline above them would postpone its plan.
 -- name: LowerPlanBaselines :exec
-UPDATE maintenance_plans SET last_done_run_hours = @run_hours, version = version + 1
-WHERE asset_id = @asset_id AND company_id = @company_id AND last_done_run_hours > @run_hours;
+UPDATE maintenance_plans AS plans SET last_done_run_hours = assets.run_hours, version = plans.version + 1
+FROM assets
+WHERE assets.id = plans.asset_id AND plans.asset_id = ANY (@asset_ids::uuid[]) AND plans.company_id = @company_id
+  AND plans.last_done_run_hours > assets.run_hours;
