@@ -59,7 +59,7 @@ func PostCounts(ctx context.Context, tx *database.Tx, siteID uuid.UUID, at time.
 	}
 
 	counts := db.InsertCountsParams{
-		CompanyID: tx.Actor.CompanyID, SiteID: siteID, At: at, UserID: optional.OmitZero(tx.Actor.UserID), LocationIds: removeRepeats(locationIDs),
+		CompanyID: tx.Actor.CompanyID, SiteID: siteID, At: at, UserID: optional.OmitZero(tx.Actor.UserID), LocationIds: listDistinctIDs(locationIDs),
 	}
 	countIDsByLocation := map[uuid.UUID]uuid.UUID{}
 	for _, locationID := range counts.LocationIds {

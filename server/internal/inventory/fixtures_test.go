@@ -172,8 +172,8 @@ func (p *plant) transfer(targetID uuid.UUID, qty string, overrides ...JSON) inve
 	return apptest.Decode[inventoryapi.StockTransfer](p.Post("/stock-transfers", p.buildTransfer(targetID, qty).With(overrides...)))
 }
 
-// passOfflineHour returns a time after every posting so far, and moves the clock an hour past it.
-func (p *plant) passOfflineHour() time.Time {
+// advanceOfflineHour returns a time after every posting so far, and moves the clock an hour past it.
+func (p *plant) advanceOfflineHour() time.Time {
 	p.Server.Clock.Advance(time.Hour)
 	at := p.Server.Clock.Now()
 	p.Server.Clock.Advance(time.Hour)
@@ -187,6 +187,21 @@ func (p *plant) describeStock() []string {
 		rows = append(rows, fmt.Sprint(lot.LocationCode, " ", lot.Lot, " ", lot.Status, " ", lot.Qty))
 	}
 	return rows
+}
+
+// describeNetVariance returns the net quantity and value of the item's count moves.
+func (p *plant) describeNetVariance() string {
+	var qty, value decimal.Decimal
+	for _, move := range p.ListStockMoves(p.itemID) {
+		switch {
+		case move.Reason != inventoryapi.StockMoveReasonCount:
+		case move.ToLocation != nil:
+			qty, value = qty.Add(move.Qty), value.Add(*move.Value)
+		default:
+			qty, value = qty.Sub(move.Qty), value.Sub(*move.Value)
+		}
+	}
+	return qty.String() + " at " + value.String()
 }
 
 func (p *plant) getOnHandQty() string { return p.GetItem(p.itemID).OnHandQty.String() }

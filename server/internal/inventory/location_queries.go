@@ -91,7 +91,7 @@ func loadActiveLocation(ctx context.Context, tx *database.Tx, id uuid.UUID, fiel
 // and uuid.Nil for a line that names none.
 func loadLineLocations(ctx context.Context, tx *database.Tx, siteID uuid.UUID, ids []uuid.UUID) (map[uuid.UUID]db.Location, error) {
 	locations := map[uuid.UUID]db.Location{}
-	namedIDs := removeRepeats(ids)
+	namedIDs := listDistinctIDs(ids)
 	if len(namedIDs) == 0 {
 		return locations, nil
 	}

@@ -56,7 +56,7 @@ func TestCreateStockCount_GainAfterTheLotWasRejected_IsQuarantined(t *testing.T)
 func TestCreateStockTransfer_LateForHeldStockCountedAsMissing_KeepsTheQuarantine(t *testing.T) {
 	plant, _ := newQuarantinedPlant(t)
 	shelf := plant.CreateLocation("SHELF")
-	occurredAt := plant.passOfflineHour()
+	occurredAt := plant.advanceOfflineHour()
 	plant.count("L1", "0")
 
 	plant.transfer(shelf.ID, "10", JSON{"occurred_at": occurredAt})
@@ -66,7 +66,7 @@ func TestCreateStockTransfer_LateForHeldStockCountedAsMissing_KeepsTheQuarantine
 
 func TestPostStockOut_LateForHeldStockCountedAsMissing_IsRefused(t *testing.T) {
 	plant, _ := newQuarantinedPlant(t)
-	occurredAt := plant.passOfflineHour()
+	occurredAt := plant.advanceOfflineHour()
 	plant.count("L1", "6")
 
 	_, _, err := plant.postOut(inventory.ReasonDispatch, &occurredAt, inventory.OutLine{Qty: parseDecimal("4")})
@@ -97,7 +97,7 @@ func TestCreateStockTransfer_LateForUsableStockCountedAtItsTarget_ReleasesTheGai
 	plant, _ := newQuarantinedPlant(t)
 	plant.receive("L1", "20", "1")
 	shelf := plant.CreateLocation("SHELF")
-	occurredAt := plant.passOfflineHour()
+	occurredAt := plant.advanceOfflineHour()
 	plant.count("L1", "5", JSON{"location_id": shelf.ID})
 
 	plant.transfer(shelf.ID, "5", JSON{"occurred_at": occurredAt})

@@ -8,7 +8,9 @@ import (
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
 
+	"taktline/server/internal/catalog"
 	"taktline/server/internal/inventory/internal/ledger"
+	"taktline/server/internal/platform/apperror"
 	"taktline/server/internal/platform/commonapi"
 	"taktline/server/internal/platform/database"
 )
@@ -81,4 +83,12 @@ func lockSiteStock(ctx context.Context, tx *database.Tx, siteID uuid.UUID, itemI
 		return nil, err
 	}
 	return lockStock(ctx, tx, itemIDs, []uuid.UUID{siteID}, at)
+}
+
+// checkStockQty refuses a service item, and a fraction of an item that has_integer_qty.
+func checkStockQty(item catalog.Item, qty decimal.Decimal, itemField, qtyField string) error {
+	if item.IsService() {
+		return apperror.Invalid(itemField, "service_item", "item %s is a service and has no stock", item.Sku)
+	}
+	return item.CheckQty(qtyField, qty)
 }

@@ -22,12 +22,21 @@ func (p *plant) reserveOrder(qty string) uuid.UUID {
 func TestCreateStockCount_LossOfReservedStock_ReducesTheReservation(t *testing.T) {
 	plant := newPlant(t)
 	plant.receive("L1", "12", "1")
-	orderID := plant.reserveOrder("12")
+	plant.reserveOrder("12")
 
 	plant.count("L1", "9")
 
 	assert.Equal(t, []string{"DEFAULT L1 reserved 9"}, plant.describeStock())
+}
+
+func TestCancelSalesOrder_ReservationReducedByACount_ReleasesWhatRemains(t *testing.T) {
+	plant := newPlant(t)
+	plant.receive("L1", "12", "1")
+	orderID := plant.reserveOrder("12")
+	plant.count("L1", "9")
+
 	plant.Post("/sales-orders/"+orderID.String()+"/cancel", nil).RequireSuccess()
+
 	assert.Equal(t, []string{"DEFAULT L1 available 9"}, plant.describeStock())
 }
 

@@ -84,7 +84,7 @@ func lockMovedStock(ctx context.Context, tx *database.Tx, moves []db.StockMove) 
 	for _, move := range moves {
 		siteIDs = append(siteIDs, optional.Get(move.FromSiteID), optional.Get(move.ToSiteID))
 	}
-	for _, siteID := range removeRepeats(siteIDs) {
+	for _, siteID := range listDistinctIDs(siteIDs) {
 		if _, err := tx.Actor.GetSite(siteID); err != nil {
 			return nil, err
 		}

@@ -100,7 +100,7 @@ func TestReverseMoves_PostedAgainCorrectly_EndsAtTheCountedBalance(t *testing.T)
 
 func TestReverseMoves_ReceiptThatSyncedAfterACount_RestoresTheCountGain(t *testing.T) {
 	plant := newPlant(t, JSON{"cost": "4"})
-	receivedAt := plant.passOfflineHour()
+	receivedAt := plant.advanceOfflineHour()
 	plant.count("L1", "10")
 	receiptID := plant.receiveAt(&receivedAt, "L1", "10", "4")
 
@@ -113,7 +113,7 @@ func TestReverseMoves_ReceiptThatSyncedAfterACount_RestoresTheCountGain(t *testi
 func TestReverseMoves_LateReceiptThatNoCountFound_NeedsNoDecision(t *testing.T) {
 	plant := newPlant(t)
 	plant.receive("L1", "50", "1")
-	receivedAt := plant.passOfflineHour()
+	receivedAt := plant.advanceOfflineHour()
 	plant.count("L1", "50")
 
 	require.NoError(t, plant.tryReverse(plant.receiveAt(&receivedAt, "L1", "10", "1")))

@@ -40,7 +40,7 @@ func lockStock(ctx context.Context, tx *database.Tx, itemIDs, siteIDs []uuid.UUI
 		return nil, err
 	}
 	keys := db.LockTotalsParams{CompanyID: tx.Actor.CompanyID}
-	scope := db.ListStockedLotsParams{CompanyID: tx.Actor.CompanyID, SiteIds: removeRepeats(siteIDs)}
+	scope := db.ListStockedLotsParams{CompanyID: tx.Actor.CompanyID, SiteIds: listDistinctIDs(siteIDs)}
 	for _, item := range items {
 		if _, isRepeat := set.itemsByID[item.ID]; !isRepeat && !item.IsService() {
 			scope.ItemIds = append(scope.ItemIds, item.ID)
@@ -138,23 +138,4 @@ func (s *workingSet) loadLaterCounts(ctx context.Context, scope db.ListStockedLo
 		}
 	}
 	return err
-}
-
-// collectIDs returns one id per line, in the order of lines.
-func collectIDs[Line any](lines []Line, getID func(Line) uuid.UUID) []uuid.UUID {
-	ids := make([]uuid.UUID, len(lines))
-	for index, line := range lines {
-		ids[index] = getID(line)
-	}
-	return ids
-}
-
-// removeRepeats returns ids without repeats and without uuid.Nil.
-func removeRepeats(ids []uuid.UUID) []uuid.UUID {
-	isSeen := map[uuid.UUID]bool{uuid.Nil: true}
-	return slices.DeleteFunc(slices.Clone(ids), func(id uuid.UUID) bool {
-		isRepeat := isSeen[id]
-		isSeen[id] = true
-		return isRepeat
-	})
 }

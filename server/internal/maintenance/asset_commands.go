@@ -15,8 +15,7 @@ import (
 	"taktline/server/internal/platform/optional"
 )
 
-// CreateAsset creates an asset.
-func CreateAsset(ctx context.Context, tx *database.Tx, input maintenanceapi.AssetInput) (maintenanceapi.Asset, error) {
+func createAsset(ctx context.Context, tx *database.Tx, input maintenanceapi.AssetInput) (maintenanceapi.Asset, error) {
 	if _, err := tx.Actor.GetSite(input.SiteID); err != nil {
 		return maintenanceapi.Asset{}, err
 	}

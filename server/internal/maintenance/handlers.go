@@ -20,7 +20,7 @@ func (h handlers) GetAsset(ctx context.Context, request maintenanceapi.GetAssetR
 
 func (h handlers) CreateAsset(ctx context.Context, request maintenanceapi.CreateAssetRequestObject) (maintenanceapi.CreateAssetResponseObject, error) {
 	asset, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (maintenanceapi.Asset, error) {
-		return CreateAsset(ctx, tx, *request.Body)
+		return createAsset(ctx, tx, *request.Body)
 	})
 	return maintenanceapi.CreateAsset201JSONResponse(asset), err
 }
@@ -48,7 +48,7 @@ func (h handlers) RestoreAsset(ctx context.Context, request maintenanceapi.Resto
 
 func (h handlers) ReportBreakdown(ctx context.Context, request maintenanceapi.ReportBreakdownRequestObject) (maintenanceapi.ReportBreakdownResponseObject, error) {
 	asset, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (maintenanceapi.Asset, error) {
-		return ReportBreakdown(ctx, tx, request.ID, *request.Body)
+		return reportBreakdown(ctx, tx, request.ID, *request.Body)
 	})
 	return maintenanceapi.ReportBreakdown200JSONResponse(asset), err
 }
@@ -60,7 +60,7 @@ func (h handlers) ListMeterReadings(ctx context.Context, request maintenanceapi.
 
 func (h handlers) CreateMeterReading(ctx context.Context, request maintenanceapi.CreateMeterReadingRequestObject) (maintenanceapi.CreateMeterReadingResponseObject, error) {
 	reading, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (maintenanceapi.MeterReading, error) {
-		return CreateMeterReading(ctx, tx, *request.Body)
+		return createMeterReading(ctx, tx, *request.Body)
 	})
 	return maintenanceapi.CreateMeterReading201JSONResponse(reading), err
 }
@@ -77,7 +77,7 @@ func (h handlers) GetMaintenancePlan(ctx context.Context, request maintenanceapi
 
 func (h handlers) CreateMaintenancePlan(ctx context.Context, request maintenanceapi.CreateMaintenancePlanRequestObject) (maintenanceapi.CreateMaintenancePlanResponseObject, error) {
 	plan, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (maintenanceapi.MaintenancePlan, error) {
-		return CreatePlan(ctx, tx, *request.Body)
+		return createPlan(ctx, tx, *request.Body)
 	})
 	return maintenanceapi.CreateMaintenancePlan201JSONResponse(plan), err
 }
@@ -108,7 +108,7 @@ func (h handlers) GetMaintenanceJob(ctx context.Context, request maintenanceapi.
 
 func (h handlers) CreateMaintenanceJob(ctx context.Context, request maintenanceapi.CreateMaintenanceJobRequestObject) (maintenanceapi.CreateMaintenanceJobResponseObject, error) {
 	job, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (maintenanceapi.MaintenanceJob, error) {
-		return CreateJob(ctx, tx, *request.Body)
+		return createJob(ctx, tx, *request.Body)
 	})
 	return maintenanceapi.CreateMaintenanceJob201JSONResponse(job), err
 }
@@ -129,7 +129,7 @@ func (h handlers) StartMaintenanceJob(ctx context.Context, request maintenanceap
 
 func (h handlers) CompleteMaintenanceJob(ctx context.Context, request maintenanceapi.CompleteMaintenanceJobRequestObject) (maintenanceapi.CompleteMaintenanceJobResponseObject, error) {
 	job, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (maintenanceapi.MaintenanceJob, error) {
-		return CompleteJob(ctx, tx, request.ID, *request.Body)
+		return completeJob(ctx, tx, request.ID, *request.Body)
 	})
 	return maintenanceapi.CompleteMaintenanceJob200JSONResponse(job), err
 }

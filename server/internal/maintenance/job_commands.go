@@ -54,8 +54,8 @@ func updateJob(ctx context.Context, tx *database.Tx, id uuid.UUID, input mainten
 	return saveWork(ctx, tx, job, input)
 }
 
-// CompleteJob saves the work, issues the parts, and resets both baselines of the job's plan. input.Version is optional.
-func CompleteJob(ctx context.Context, tx *database.Tx, id uuid.UUID, input maintenanceapi.MaintenanceWorkInput) (maintenanceapi.MaintenanceJob, error) {
+// completeJob saves the work, issues the parts, and resets both baselines of the job's plan. input.Version is optional.
+func completeJob(ctx context.Context, tx *database.Tx, id uuid.UUID, input maintenanceapi.MaintenanceWorkInput) (maintenanceapi.MaintenanceJob, error) {
 	job, asset, err := lockOpenJob(ctx, tx, id, "complete")
 	if err != nil {
 		return job, err

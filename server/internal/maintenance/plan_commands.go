@@ -21,8 +21,8 @@ import (
 
 const defaultPlanTitle = "Routine maintenance"
 
-// CreatePlan creates a plan, and opens its job if it is due.
-func CreatePlan(ctx context.Context, tx *database.Tx, input maintenanceapi.MaintenancePlanInput) (maintenanceapi.MaintenancePlan, error) {
+// createPlan creates a plan, and opens its job if it is due.
+func createPlan(ctx context.Context, tx *database.Tx, input maintenanceapi.MaintenancePlanInput) (maintenanceapi.MaintenancePlan, error) {
 	asset, err := lockActiveAsset(ctx, tx, input.AssetID)
 	if err != nil {
 		return maintenanceapi.MaintenancePlan{}, err

@@ -16,23 +16,13 @@ import (
 )
 
 func listPlans(ctx context.Context, tx *database.Tx, filter maintenanceapi.ListMaintenancePlansParams) (maintenanceapi.MaintenancePlanPage, error) {
-	siteIDs, err := tx.Actor.ResolveSiteFilter(filter.SiteID)
-	if err != nil {
-		return maintenanceapi.MaintenancePlanPage{}, err
+	loadRows := func(page paging.SitePage) ([]maintenanceapi.MaintenancePlan, error) {
+		return loadPlans(ctx, tx, db.ListPlansParams{
+			SiteIds: page.SiteIDs, AssetID: filter.AssetID, Pattern: paging.BuildSearchPattern(filter.Q), AfterID: page.AfterID, RowLimit: page.RowLimit,
+		})
 	}
-	page, err := paging.ParsePage[struct{}](filter.Limit, filter.Cursor)
-	if err != nil {
-		return maintenanceapi.MaintenancePlanPage{}, err
-	}
-	plans, err := loadPlans(ctx, tx, db.ListPlansParams{
-		SiteIds: siteIDs, AssetID: filter.AssetID, Pattern: paging.BuildSearchPattern(filter.Q), AfterID: page.AfterID, RowLimit: page.RowLimit,
-	})
-	if err != nil {
-		return maintenanceapi.MaintenancePlanPage{}, err
-	}
-	plans, nextCursor, err := paging.CutPage(page, plans, func(plan maintenanceapi.MaintenancePlan) paging.Key[struct{}] {
-		return paging.Key[struct{}]{ID: plan.ID}
-	})
+	plans, nextCursor, err := paging.LoadSitePage(tx.Actor, filter.SiteID, filter.Limit, filter.Cursor, loadRows,
+		func(plan maintenanceapi.MaintenancePlan) uuid.UUID { return plan.ID })
 	return maintenanceapi.MaintenancePlanPage{Data: plans, NextCursor: nextCursor}, err
 }
 

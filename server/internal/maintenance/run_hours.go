@@ -14,7 +14,6 @@ import (
 	"taktline/server/internal/platform/event"
 	"taktline/server/internal/platform/money"
 	"taktline/server/internal/platform/optional"
-	"taktline/server/internal/platform/paging"
 )
 
 var minutesPerHour = decimal.NewFromInt(60)
@@ -43,8 +42,8 @@ func AddOperationTime(ctx context.Context, tx *database.Tx, workCentreID uuid.UU
 	return openDueJobs(ctx, tx, assetIDs...)
 }
 
-// CreateMeterReading sets an asset's run_hours to the reading, and evaluates its plans.
-func CreateMeterReading(ctx context.Context, tx *database.Tx, input maintenanceapi.MeterReadingInput) (maintenanceapi.MeterReading, error) {
+// createMeterReading sets an asset's run_hours to the reading, and evaluates its plans.
+func createMeterReading(ctx context.Context, tx *database.Tx, input maintenanceapi.MeterReadingInput) (maintenanceapi.MeterReading, error) {
 	asset, err := lockActiveAsset(ctx, tx, input.AssetID)
 	if err != nil {
 		return maintenanceapi.MeterReading{}, err
@@ -70,23 +69,4 @@ func CreateMeterReading(ctx context.Context, tx *database.Tx, input maintenancea
 	}
 	tx.Publish(commonapi.RecordTypeAsset, event.Updated, asset.ID, asset.SiteID)
 	return reading, openDueJobs(ctx, tx, asset.ID)
-}
-
-func listMeterReadings(ctx context.Context, tx *database.Tx, filter maintenanceapi.ListMeterReadingsParams) (maintenanceapi.MeterReadingPage, error) {
-	page, err := paging.ParsePage[struct{}](filter.Limit, filter.Cursor)
-	if err != nil {
-		return maintenanceapi.MeterReadingPage{}, err
-	}
-	rows, err := db.New(tx).ListMeterReadings(ctx, db.ListMeterReadingsParams{
-		CompanyID: tx.Actor.CompanyID, SiteIds: tx.Actor.GetSiteIDs(), AssetID: filter.AssetID, AfterID: page.AfterID, RowLimit: page.RowLimit,
-	})
-	if err != nil {
-		return maintenanceapi.MeterReadingPage{}, err
-	}
-	rows, nextCursor, err := paging.CutPage(page, rows, func(row db.ListMeterReadingsRow) paging.Key[struct{}] { return paging.Key[struct{}]{ID: row.ID} })
-	readings := make([]maintenanceapi.MeterReading, len(rows))
-	for index, row := range rows {
-		readings[index] = maintenanceapi.MeterReading{ID: row.ID, AssetID: row.AssetID, RunHours: row.RunHours, UserName: row.UserName, At: row.At}
-	}
-	return maintenanceapi.MeterReadingPage{Data: readings, NextCursor: nextCursor}, err
 }

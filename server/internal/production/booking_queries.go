@@ -14,23 +14,13 @@ import (
 )
 
 func listOperationLogs(ctx context.Context, tx *database.Tx, filter productionapi.ListOperationLogsParams) (productionapi.OperationLogPage, error) {
-	siteIDs, err := tx.Actor.ResolveSiteFilter(filter.SiteID)
-	if err != nil {
-		return productionapi.OperationLogPage{}, err
+	loadRows := func(page paging.SitePage) ([]db.ListOperationLogsRow, error) {
+		return db.New(tx).ListOperationLogs(ctx, db.ListOperationLogsParams{
+			CompanyID: tx.Actor.CompanyID, SiteIds: page.SiteIDs, WoID: filter.WoID, AfterID: page.AfterID, RowLimit: page.RowLimit,
+		})
 	}
-	page, err := paging.ParsePage[struct{}](filter.Limit, filter.Cursor)
-	if err != nil {
-		return productionapi.OperationLogPage{}, err
-	}
-	rows, err := db.New(tx).ListOperationLogs(ctx, db.ListOperationLogsParams{
-		CompanyID: tx.Actor.CompanyID, SiteIds: siteIDs, WoID: filter.WoID, AfterID: page.AfterID, RowLimit: page.RowLimit,
-	})
-	if err != nil {
-		return productionapi.OperationLogPage{}, err
-	}
-	rows, nextCursor, err := paging.CutPage(page, rows, func(row db.ListOperationLogsRow) paging.Key[struct{}] {
-		return paging.Key[struct{}]{ID: row.OperationLog.ID}
-	})
+	rows, nextCursor, err := paging.LoadSitePage(tx.Actor, filter.SiteID, filter.Limit, filter.Cursor, loadRows,
+		func(row db.ListOperationLogsRow) uuid.UUID { return row.OperationLog.ID })
 	logs := make([]productionapi.OperationLog, len(rows))
 	for index, row := range rows {
 		logs[index] = convertLog(tx.Actor, row)

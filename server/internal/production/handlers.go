@@ -20,7 +20,7 @@ func (h handlers) GetWorkOrder(ctx context.Context, request productionapi.GetWor
 
 func (h handlers) CreateWorkOrder(ctx context.Context, request productionapi.CreateWorkOrderRequestObject) (productionapi.CreateWorkOrderResponseObject, error) {
 	workOrder, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (productionapi.WorkOrder, error) {
-		return CreateWorkOrder(ctx, tx, *request.Body)
+		return createWorkOrder(ctx, tx, *request.Body)
 	})
 	return productionapi.CreateWorkOrder201JSONResponse(workOrder), err
 }
@@ -39,14 +39,14 @@ func (h handlers) DeleteWorkOrder(ctx context.Context, request productionapi.Del
 
 func (h handlers) ReleaseWorkOrder(ctx context.Context, request productionapi.ReleaseWorkOrderRequestObject) (productionapi.ReleaseWorkOrderResponseObject, error) {
 	workOrder, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (productionapi.WorkOrder, error) {
-		return ReleaseWorkOrder(ctx, tx, request.ID, optional.Get(request.Body))
+		return releaseWorkOrder(ctx, tx, request.ID, optional.Get(request.Body))
 	})
 	return productionapi.ReleaseWorkOrder200JSONResponse(workOrder), err
 }
 
 func (h handlers) IssueWorkOrderMaterial(ctx context.Context, request productionapi.IssueWorkOrderMaterialRequestObject) (productionapi.IssueWorkOrderMaterialResponseObject, error) {
 	workOrder, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (productionapi.WorkOrder, error) {
-		return IssueMaterial(ctx, tx, request.ID, *request.Body)
+		return issueMaterial(ctx, tx, request.ID, *request.Body)
 	})
 	return productionapi.IssueWorkOrderMaterial200JSONResponse(workOrder), err
 }
@@ -67,7 +67,7 @@ func (h handlers) RerouteWorkOrder(ctx context.Context, request productionapi.Re
 
 func (h handlers) CloseWorkOrder(ctx context.Context, request productionapi.CloseWorkOrderRequestObject) (productionapi.CloseWorkOrderResponseObject, error) {
 	workOrder, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (productionapi.WorkOrder, error) {
-		return CloseWorkOrder(ctx, tx, request.ID)
+		return closeWorkOrder(ctx, tx, request.ID)
 	})
 	return productionapi.CloseWorkOrder200JSONResponse(workOrder), err
 }

@@ -18,8 +18,8 @@ import (
 	"taktline/server/internal/quality"
 )
 
-// IssueMaterial issues more of an order's components, also beyond their required quantities.
-func IssueMaterial(ctx context.Context, tx *database.Tx, id uuid.UUID, input productionapi.MaterialIssueInput) (productionapi.WorkOrder, error) {
+// issueMaterial issues more of an order's components, also beyond their required quantities.
+func issueMaterial(ctx context.Context, tx *database.Tx, id uuid.UUID, input productionapi.MaterialIssueInput) (productionapi.WorkOrder, error) {
 	locked, err := lockOrderInStatus(ctx, tx, id, "issue material to", activeStatuses...)
 	if err != nil {
 		return productionapi.WorkOrder{}, err

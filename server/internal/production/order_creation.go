@@ -36,8 +36,7 @@ type CreatedWorkOrder struct {
 	Number string
 }
 
-// CreateWorkOrder plans one order.
-func CreateWorkOrder(ctx context.Context, tx *database.Tx, input productionapi.WorkOrderInput) (productionapi.WorkOrder, error) {
+func createWorkOrder(ctx context.Context, tx *database.Tx, input productionapi.WorkOrderInput) (productionapi.WorkOrder, error) {
 	if _, err := tx.Actor.GetSite(input.SiteID); err != nil {
 		return productionapi.WorkOrder{}, err
 	}

@@ -11,8 +11,8 @@ import (
 	"taktline/server/internal/production/productionapi"
 )
 
-// ReleaseWorkOrder issues all of a planned order's materials or none. With allow_shortage it issues what is available.
-func ReleaseWorkOrder(ctx context.Context, tx *database.Tx, id uuid.UUID, input productionapi.WorkOrderReleaseInput) (productionapi.WorkOrder, error) {
+// releaseWorkOrder issues all of a planned order's materials or none. With allow_shortage it issues what is available.
+func releaseWorkOrder(ctx context.Context, tx *database.Tx, id uuid.UUID, input productionapi.WorkOrderReleaseInput) (productionapi.WorkOrder, error) {
 	locked, err := lockOrderInStatus(ctx, tx, id, "release", productionapi.WorkOrderStatusPlanned)
 	if err != nil {
 		return productionapi.WorkOrder{}, err
@@ -31,8 +31,8 @@ func ReleaseWorkOrder(ctx context.Context, tx *database.Tx, id uuid.UUID, input 
 	return locked.finishCommand(ctx, tx, verbReleased)
 }
 
-// CloseWorkOrder closes a completed order, which makes its bookings final.
-func CloseWorkOrder(ctx context.Context, tx *database.Tx, id uuid.UUID) (productionapi.WorkOrder, error) {
+// closeWorkOrder closes a completed order, which makes its bookings final.
+func closeWorkOrder(ctx context.Context, tx *database.Tx, id uuid.UUID) (productionapi.WorkOrder, error) {
 	locked, err := lockOrderInStatus(ctx, tx, id, "close", productionapi.WorkOrderStatusCompleted)
 	if err != nil {
 		return productionapi.WorkOrder{}, err

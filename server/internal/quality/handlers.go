@@ -27,7 +27,7 @@ func (h handlers) GetInspectionTemplate(ctx context.Context, request qualityapi.
 
 func (h handlers) UpdateInspectionTemplate(ctx context.Context, request qualityapi.UpdateInspectionTemplateRequestObject) (qualityapi.UpdateInspectionTemplateResponseObject, error) {
 	template, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (qualityapi.InspectionTemplate, error) {
-		return UpdateTemplate(ctx, tx, request.ID, *request.Body)
+		return updateTemplate(ctx, tx, request.ID, *request.Body)
 	})
 	return qualityapi.UpdateInspectionTemplate200JSONResponse(template), err
 }
@@ -44,7 +44,7 @@ func (h handlers) GetInspection(ctx context.Context, request qualityapi.GetInspe
 
 func (h handlers) CreateInspection(ctx context.Context, request qualityapi.CreateInspectionRequestObject) (qualityapi.CreateInspectionResponseObject, error) {
 	inspection, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (qualityapi.Inspection, error) {
-		return CreateInspection(ctx, tx, *request.Body)
+		return createInspection(ctx, tx, *request.Body)
 	})
 	return qualityapi.CreateInspection201JSONResponse(inspection), err
 }
@@ -58,7 +58,7 @@ func (h handlers) UpdateInspection(ctx context.Context, request qualityapi.Updat
 
 func (h handlers) CompleteInspection(ctx context.Context, request qualityapi.CompleteInspectionRequestObject) (qualityapi.CompleteInspectionResponseObject, error) {
 	inspection, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (qualityapi.Inspection, error) {
-		return CompleteInspection(ctx, tx, request.ID, *request.Body)
+		return completeInspection(ctx, tx, request.ID, *request.Body)
 	})
 	return qualityapi.CompleteInspection200JSONResponse(inspection), err
 }
@@ -82,7 +82,7 @@ func (h handlers) GetNonConformance(ctx context.Context, request qualityapi.GetN
 
 func (h handlers) CreateNonConformance(ctx context.Context, request qualityapi.CreateNonConformanceRequestObject) (qualityapi.CreateNonConformanceResponseObject, error) {
 	finding, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (qualityapi.NonConformance, error) {
-		return CreateNonConformance(ctx, tx, *request.Body)
+		return createNonConformance(ctx, tx, *request.Body)
 	})
 	return qualityapi.CreateNonConformance201JSONResponse(finding), err
 }
@@ -124,7 +124,7 @@ func (h handlers) SeparateRecalledLot(ctx context.Context, request qualityapi.Se
 
 func (h handlers) CreateRecall(ctx context.Context, request qualityapi.CreateRecallRequestObject) (qualityapi.CreateRecallResponseObject, error) {
 	recall, err := database.Transact(ctx, h.DB, func(tx *database.Tx) (qualityapi.Recall, error) {
-		return CreateRecall(ctx, tx, *request.Body)
+		return createRecall(ctx, tx, *request.Body)
 	})
 	return qualityapi.CreateRecall201JSONResponse(recall), err
 }

@@ -26,7 +26,7 @@ func receiveLotTwice(company *apptest.Company) (second qualityapi.Inspection, sh
 }
 
 func passInspection(company *apptest.Company, id uuid.UUID) {
-	company.Post(fmt.Sprintf("/inspections/%s/complete", id), JSON{"results": []JSON{{"name": "Surface", "pass": true}}}).RequireSuccess()
+	completeInspection(company, id, JSON{"results": []JSON{{"name": "Surface", "pass": true}}}).RequireSuccess()
 }
 
 func describeLocations(company *apptest.Company, itemID uuid.UUID) []string {
@@ -73,7 +73,7 @@ func TestScrap_LotHeldAtTwoLocations_RemovesTheRejectedStock(t *testing.T) {
 	second, _ := receiveLotTwice(company)
 	finding := company.FailInspection(second.ID, JSON{"rejected_qty": "5"})
 
-	company.Post(fmt.Sprintf("/non-conformances/%s/scrap", finding.ID), JSON{}).RequireSuccess()
+	runDisposition(company.Client, finding.ID, "scrap").RequireSuccess()
 
 	assert.Equal(t, []string{"DEFAULT quarantine 30", "SHELF available 15"}, describeLocations(company, second.ItemID))
 }

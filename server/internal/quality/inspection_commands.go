@@ -19,8 +19,8 @@ import (
 	"taktline/server/internal/quality/qualityapi"
 )
 
-// CreateInspection starts an inspection by hand.
-func CreateInspection(ctx context.Context, tx *database.Tx, input qualityapi.InspectionInput) (qualityapi.Inspection, error) {
+// createInspection starts an inspection by hand.
+func createInspection(ctx context.Context, tx *database.Tx, input qualityapi.InspectionInput) (qualityapi.Inspection, error) {
 	lot := inventory.LotKey{ItemID: input.ItemID, Lot: strings.TrimSpace(input.Lot)}
 	qty, err := resolveHoldQty(ctx, tx, input.SiteID, lot, input.Qty)
 	if err != nil {
@@ -61,8 +61,8 @@ func saveInspectionDraft(ctx context.Context, tx *database.Tx, id uuid.UUID, inp
 	return getInspection(ctx, tx, id)
 }
 
-// CompleteInspection releases the accepted stock, and moves the hold on the rejected stock to a new non-conformance.
-func CompleteInspection(ctx context.Context, tx *database.Tx, id uuid.UUID, input qualityapi.InspectionCompletionInput) (qualityapi.Inspection, error) {
+// completeInspection releases the accepted stock, and moves the hold on the rejected stock to a new non-conformance.
+func completeInspection(ctx context.Context, tx *database.Tx, id uuid.UUID, input qualityapi.InspectionCompletionInput) (qualityapi.Inspection, error) {
 	inspection, err := lockPendingInspection(ctx, tx, id, "complete")
 	if err != nil {
 		return qualityapi.Inspection{}, err

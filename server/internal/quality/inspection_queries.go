@@ -64,11 +64,16 @@ func getInspection(ctx context.Context, tx *database.Tx, id uuid.UUID) (qualitya
 func loadInspections(ctx context.Context, tx *database.Tx, filter db.ListInspectionsParams) ([]qualityapi.Inspection, error) {
 	filter.CompanyID = tx.Actor.CompanyID
 	rows, err := db.New(tx).ListInspections(ctx, filter)
-	inspections := make([]qualityapi.Inspection, len(rows))
-	for index := 0; index < len(rows) && err == nil; index++ {
-		inspections[index], err = convertInspection(tx.Actor, rows[index])
+	if err != nil {
+		return nil, err
 	}
-	return inspections, err
+	inspections := make([]qualityapi.Inspection, len(rows))
+	for index, row := range rows {
+		if inspections[index], err = convertInspection(tx.Actor, row); err != nil {
+			return nil, err
+		}
+	}
+	return inspections, nil
 }
 
 func convertInspection(actor *access.Actor, row db.ListInspectionsRow) (qualityapi.Inspection, error) {

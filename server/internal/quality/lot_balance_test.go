@@ -89,7 +89,7 @@ func (m *lotModel) scrap(qty int64) {
 	}
 }
 
-func (m *lotModel) sendBack(qty int64) {
+func (m *lotModel) returnStock(qty int64) {
 	if id, isHeld := m.reject(qty); isHeld && m.post("/supplier-returns", "returned", qty, JSON{"non_conformance_id": id}).Status == http.StatusConflict {
 		runDisposition(m.Client, id, "use-as-is").RequireSuccess()
 	}
@@ -115,7 +115,7 @@ func TestLotBalance_AnyPostings_InflowEqualsStockPlusOutflows(t *testing.T) {
 		model.productID = createProduct(company, uuid.NewString(), model.itemID)
 		commands := map[string]func(int64){
 			"receive": model.receive, "ship": model.ship, "consume": model.consume, "count": model.count,
-			"transfer": model.transfer, "scrap": model.scrap, "return": model.sendBack, "reverse": model.reverse,
+			"transfer": model.transfer, "scrap": model.scrap, "return": model.returnStock, "reverse": model.reverse,
 		}
 		model.receive(20)
 		for _, name := range rapid.SliceOfN(rapid.SampledFrom(slices.Sorted(maps.Keys(commands))), 3, 10).Draw(t, "commands") {

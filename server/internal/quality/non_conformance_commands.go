@@ -17,8 +17,8 @@ import (
 	"taktline/server/internal/quality/qualityapi"
 )
 
-// CreateNonConformance opens a non-conformance by hand, and quarantines its stock if it names a lot.
-func CreateNonConformance(ctx context.Context, tx *database.Tx, input qualityapi.NonConformanceInput) (qualityapi.NonConformance, error) {
+// createNonConformance opens a non-conformance by hand, and quarantines its stock if it names a lot.
+func createNonConformance(ctx context.Context, tx *database.Tx, input qualityapi.NonConformanceInput) (qualityapi.NonConformance, error) {
 	row := db.InsertNonConformanceParams{
 		SiteID: input.SiteID, ItemID: input.ItemID, Lot: optional.TrimText(input.Lot), Description: strings.TrimSpace(input.Description),
 	}

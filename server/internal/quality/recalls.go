@@ -16,8 +16,8 @@ import (
 	"taktline/server/internal/quality/qualityapi"
 )
 
-// CreateRecall quarantines a lot and every lot made from it, also at the sites that the actor cannot access.
-func CreateRecall(ctx context.Context, tx *database.Tx, input qualityapi.RecallInput) (qualityapi.Recall, error) {
+// createRecall quarantines a lot and every lot made from it, also at the sites that the actor cannot access.
+func createRecall(ctx context.Context, tx *database.Tx, input qualityapi.RecallInput) (qualityapi.Recall, error) {
 	root := inventory.LotKey{ItemID: input.ItemID, Lot: strings.TrimSpace(input.Lot)}
 	if err := db.New(tx).LockRecalls(ctx, db.LockRecallsParams{CompanyID: tx.Actor.CompanyID}); err != nil {
 		return qualityapi.Recall{}, err
@@ -34,7 +34,7 @@ func CreateRecall(ctx context.Context, tx *database.Tx, input qualityapi.RecallI
 		return qualityapi.Recall{}, apperror.Conflict("already_recalled", "%s already holds lot %s", openRecall.Label, root.Lot).
 			WithValue("number", openRecall.Label)
 	}
-	recall, err := openRecallOf(ctx, tx, graph.lots, db.InsertNonConformanceParams{
+	recall, err := insertRecall(ctx, tx, graph.lots, db.InsertNonConformanceParams{
 		SiteID: graph.listVisibleFlows(root)[0].SiteID, Qty: graph.computeBalance(root).OnHandQty, Description: strings.TrimSpace(input.Reason),
 	})
 	if err != nil {
@@ -64,7 +64,7 @@ func HoldRecalledStock(ctx context.Context, tx *database.Tx, workOrderID uuid.UU
 			err = holdRecalledLots(ctx, tx, arrival.RecallID, lots)
 			tx.Publish(commonapi.RecordTypeNonConformance, event.Updated, arrival.RecallID, arrival.SiteID)
 		} else {
-			_, err = openRecallOf(ctx, tx, lots, db.InsertNonConformanceParams{
+			_, err = insertRecall(ctx, tx, lots, db.InsertNonConformanceParams{
 				SiteID: arrival.SiteID, Qty: arrival.Qty, Description: describeFollowUp(arrival.Number, arrival.Description),
 			})
 		}
@@ -89,7 +89,7 @@ func separateRecalledLot(ctx context.Context, tx *database.Tx, id uuid.UUID, inp
 	if len(lotStock) == 0 || held.countLots() < 2 {
 		return qualityapi.NonConformance{}, apperror.Conflict("lot_not_separable", "%s does not hold lot %s beside another lot", recall.Number, lot.Lot)
 	}
-	separated, err := openRecallOf(ctx, tx, []inventory.LotKey{lot}, db.InsertNonConformanceParams{
+	separated, err := insertRecall(ctx, tx, []inventory.LotKey{lot}, db.InsertNonConformanceParams{
 		SiteID: lotStock[0].SiteID, Qty: lotStock.sumQty(), Description: describeFollowUp(recall.Number, recall.Description),
 	})
 	if err != nil {
@@ -125,8 +125,8 @@ func removeRecalledLot(ctx context.Context, tx *database.Tx, recallID uuid.UUID,
 	return inventory.HoldWholeLots(ctx, tx, buildHoldRef(recallID), remainingLots)
 }
 
-// openRecallOf inserts row as the non-conformance of lots[0], and holds all of lots under it.
-func openRecallOf(ctx context.Context, tx *database.Tx, lots []inventory.LotKey, row db.InsertNonConformanceParams) (db.InsertNonConformanceParams, error) {
+// insertRecall inserts row as the non-conformance of lots[0], and holds all of lots under it.
+func insertRecall(ctx context.Context, tx *database.Tx, lots []inventory.LotKey, row db.InsertNonConformanceParams) (db.InsertNonConformanceParams, error) {
 	row.ItemID, row.Lot, row.IsRecall = &lots[0].ItemID, lots[0].Lot, true
 	row, err := insertNonConformance(ctx, tx, row)
 	if err != nil {

@@ -82,10 +82,15 @@ func completeReworkOfTasks(ctx context.Context, tx *database.Tx, events []event.
 		return nil
 	}
 	findings, err := db.New(tx).LockReworksOfTasks(ctx, db.LockReworksOfTasksParams{CompanyID: tx.Actor.CompanyID, TaskIds: taskIDs})
-	for index := 0; index < len(findings) && err == nil; index++ {
-		err = requestReinspection(ctx, tx, findings[index])
+	if err != nil {
+		return err
 	}
-	return err
+	for _, finding := range findings {
+		if err := requestReinspection(ctx, tx, finding); err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 // requestReinspection closes a non-conformance in rework and moves its hold to a new inspection.

@@ -35,11 +35,16 @@ func listTemplates(ctx context.Context, tx *database.Tx, filter qualityapi.ListI
 	rows, nextCursor, err := paging.CutPage(page, rows, func(row db.ListTemplatesRow) paging.Key[string] {
 		return paging.Key[string]{Value: row.SortName, ID: row.ItemID}
 	})
-	templates := make([]qualityapi.InspectionTemplate, len(rows))
-	for index := 0; index < len(rows) && err == nil; index++ {
-		templates[index], err = convertTemplate(tx.Actor, rows[index])
+	if err != nil {
+		return qualityapi.InspectionTemplatePage{}, err
 	}
-	return qualityapi.InspectionTemplatePage{Data: templates, NextCursor: nextCursor}, err
+	templates := make([]qualityapi.InspectionTemplate, len(rows))
+	for index, row := range rows {
+		if templates[index], err = convertTemplate(tx.Actor, row); err != nil {
+			return qualityapi.InspectionTemplatePage{}, err
+		}
+	}
+	return qualityapi.InspectionTemplatePage{Data: templates, NextCursor: nextCursor}, nil
 }
 
 func getTemplate(ctx context.Context, tx *database.Tx, itemID uuid.UUID) (qualityapi.InspectionTemplate, error) {
@@ -50,8 +55,8 @@ func getTemplate(ctx context.Context, tx *database.Tx, itemID uuid.UUID) (qualit
 	return convertTemplate(tx.Actor, db.ListTemplatesRow(row))
 }
 
-// UpdateTemplate replaces the checks that new inspections of an item copy.
-func UpdateTemplate(ctx context.Context, tx *database.Tx, itemID uuid.UUID, input qualityapi.InspectionTemplateInput) (qualityapi.InspectionTemplate, error) {
+// updateTemplate replaces the checks that new inspections of an item copy.
+func updateTemplate(ctx context.Context, tx *database.Tx, itemID uuid.UUID, input qualityapi.InspectionTemplateInput) (qualityapi.InspectionTemplate, error) {
 	stored, err := getTemplate(ctx, tx, itemID)
 	if err != nil {
 		return qualityapi.InspectionTemplate{}, err

@@ -3,6 +3,8 @@ package quality
 import (
 	"context"
 
+	"github.com/google/uuid"
+
 	"taktline/server/internal/platform/database"
 	"taktline/server/internal/platform/paging"
 	"taktline/server/internal/quality/internal/db"
@@ -10,21 +12,14 @@ import (
 )
 
 func listTraceableLots(ctx context.Context, tx *database.Tx, filter qualityapi.ListTraceableLotsParams) (qualityapi.TraceableLotPage, error) {
-	siteIDs, err := tx.Actor.ResolveSiteFilter(filter.SiteID)
-	if err != nil {
-		return qualityapi.TraceableLotPage{}, err
+	loadRows := func(page paging.SitePage) ([]db.ListTraceableLotsRow, error) {
+		return db.New(tx).ListTraceableLots(ctx, db.ListTraceableLotsParams{
+			CompanyID: tx.Actor.CompanyID, SiteIds: page.SiteIDs, InStock: filter.InStock, Pattern: paging.BuildSearchPattern(filter.Q),
+			AfterID: page.AfterID, RowLimit: page.RowLimit,
+		})
 	}
-	page, err := paging.ParsePage[struct{}](filter.Limit, filter.Cursor)
-	if err != nil {
-		return qualityapi.TraceableLotPage{}, err
-	}
-	rows, err := db.New(tx).ListTraceableLots(ctx, db.ListTraceableLotsParams{
-		CompanyID: tx.Actor.CompanyID, SiteIds: siteIDs, InStock: filter.InStock, Pattern: paging.BuildSearchPattern(filter.Q),
-		AfterID: page.AfterID, RowLimit: page.RowLimit,
-	})
-	if err != nil {
-		return qualityapi.TraceableLotPage{}, err
-	}
+	rows, nextCursor, err := paging.LoadSitePage(tx.Actor, filter.SiteID, filter.Limit, filter.Cursor, loadRows,
+		func(row db.ListTraceableLotsRow) uuid.UUID { return row.ID })
 	lots := make([]qualityapi.TraceableLot, len(rows))
 	for index, row := range rows {
 		lots[index] = qualityapi.TraceableLot{
@@ -32,6 +27,5 @@ func listTraceableLots(ctx context.Context, tx *database.Tx, filter qualityapi.L
 			OnHandQty: row.OnHandQty, QuarantineQty: row.QuarantineQty,
 		}
 	}
-	lots, nextCursor, err := paging.CutPage(page, lots, func(lot qualityapi.TraceableLot) paging.Key[struct{}] { return paging.Key[struct{}]{ID: lot.ID} })
 	return qualityapi.TraceableLotPage{Data: lots, NextCursor: nextCursor}, err
 }

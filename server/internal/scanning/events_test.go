@@ -8,7 +8,6 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"taktline/server/internal/apptest"
 	"taktline/server/internal/production/productionapi"
@@ -143,15 +142,4 @@ func TestPostScanEvent_CountThatSyncsAfterADispatch_KeepsTheDispatch(t *testing.
 	company.Post("/scan-events", count).RequireSuccess()
 
 	assert.Equal(t, "38", company.GetItem(itemID).OnHandQty.String())
-}
-
-func TestResolveScan_WorkOrderNumberWithSequence_MatchesOnlyAnExistingOperation(t *testing.T) {
-	company := apptest.NewCompany(t)
-	number := releaseWheelOrder(company).Number
-
-	actual := scanCode(company.Client, number+"/20")
-
-	require.Equal(t, []string{"operation " + number}, describeMatches(actual))
-	assert.EqualValues(t, 20, *actual[0].Seq)
-	assert.Empty(t, scanCode(company.Client, number+"/30"))
 }

@@ -1,4 +1,4 @@
-// Package scanning resolves scanned codes and posts queued events.
+// Package scanning resolves scanned codes, posts queued events, and prints labels and travellers.
 package scanning
 
 import (

@@ -58,6 +58,17 @@ func TestResolveScan_Gtin14_MatchesAShorterBarcode(t *testing.T) {
 	assert.Equal(t, []string{"item RIM"}, describeMatches(actual.Matches))
 }
 
+func TestResolveScan_WorkOrderNumberWithSequence_MatchesOnlyAnExistingOperation(t *testing.T) {
+	company := apptest.NewCompany(t)
+	number := releaseWheelOrder(company).Number
+
+	actual := scanCode(company.Client, number+"/20")
+
+	require.Equal(t, []string{"operation " + number}, describeMatches(actual))
+	assert.EqualValues(t, 20, *actual[0].Seq)
+	assert.Empty(t, scanCode(company.Client, number+"/30"))
+}
+
 func TestResolveScan_WithoutCodeOrGtin_IsInvalid(t *testing.T) {
 	company := apptest.NewCompany(t)
 
@@ -109,9 +120,7 @@ func TestResolveScan_LotAtTwoSites_MatchesOnce(t *testing.T) {
 
 func TestResolveScan_Asset_MatchesForEveryRole(t *testing.T) {
 	company := apptest.NewCompany(t)
-	_, err := company.Server.DB.Pool.Exec(t.Context(),
-		"INSERT INTO assets (company_id, site_id, name, barcode) VALUES ($1, $2, 'Welder', 'TIG-2')", company.ID, company.SiteID)
-	require.NoError(t, err)
+	company.CreateAsset("Welder", apptest.JSON{"barcode": "TIG-2"})
 
 	assert.Equal(t, []string{"asset TIG-2"}, describeMatches(scanCode(company.CreateUser("Operator"), "tig-2")))
 }

@@ -56,9 +56,8 @@ JOIN locations ON locations.id = stock_lots.location_id AND locations.company_id
 WHERE stock_lots.company_id = @company_id AND stock_lots.site_id = ANY (@site_ids::uuid[]) AND stock_lots.qty > 0
 ORDER BY stock_lots.site_id, locations.code;
 
--- A lot's first stock row at a site stands for all of its rows there.
+-- ListTraceableLots lists a lot once per site, as its first stock row there.
 -- name: ListTraceableLots :many
--- A lot is listed once per site, as its first row there.
 WITH listed AS NOT MATERIALIZED (
     SELECT lots.*, stock.on_hand_qty, stock.held_qty
     FROM stock_lots AS lots

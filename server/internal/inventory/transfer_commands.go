@@ -2,11 +2,9 @@ package inventory
 
 import (
 	"context"
-	"slices"
 	"strings"
 
 	"github.com/google/uuid"
-	"github.com/shopspring/decimal"
 
 	"taktline/server/internal/catalog"
 	"taktline/server/internal/inventory/internal/db"
@@ -77,14 +75,6 @@ func postTransfer(ctx context.Context, tx *database.Tx, id uuid.UUID, input inve
 	})
 }
 
-// checkStockQty refuses a service item, and a fraction of an item that has_integer_qty.
-func checkStockQty(item catalog.Item, qty decimal.Decimal, itemField, qtyField string) error {
-	if item.IsService() {
-		return apperror.Invalid(itemField, "service_item", "item %s is a service and has no stock", item.Sku)
-	}
-	return item.CheckQty(qtyField, qty)
-}
-
 func reverseStockTransfer(ctx context.Context, tx *database.Tx, id uuid.UUID, input commonapi.StockReversalInput) (inventoryapi.StockTransfer, error) {
 	transfer, err := getStockTransfer(ctx, tx, id)
 	if err != nil {
@@ -101,26 +91,4 @@ func reverseStockTransfer(ctx context.Context, tx *database.Tx, id uuid.UUID, in
 		return transfer, err
 	}
 	return getStockTransfer(ctx, tx, id)
-}
-
-func getStockTransfer(ctx context.Context, tx *database.Tx, id uuid.UUID) (inventoryapi.StockTransfer, error) {
-	queries, siteIDs := db.New(tx), tx.Actor.GetSiteIDs()
-	row, err := queries.GetTransfer(ctx, db.GetTransferParams{ID: id, CompanyID: tx.Actor.CompanyID, SiteIds: siteIDs})
-	if err != nil {
-		return inventoryapi.StockTransfer{}, database.MapNoRows(err, commonapi.RecordTypeStockTransfer, id)
-	}
-	lotRows, err := queries.ListTransferLots(ctx, db.ListTransferLotsParams{ID: id, CompanyID: tx.Actor.CompanyID})
-	lots := make([]inventoryapi.StockTransferLot, len(lotRows))
-	for index, lot := range lotRows {
-		lots[index] = inventoryapi.StockTransferLot(lot)
-	}
-	transfer := row.StockTransfer
-	hasBothSites := slices.Contains(siteIDs, transfer.SiteID) && slices.Contains(siteIDs, transfer.ToSiteID)
-	return inventoryapi.StockTransfer{
-		ID: id, ItemID: transfer.ItemID, Sku: row.Sku, ItemName: row.ItemName, Unit: row.Unit, Qty: transfer.Qty, Lots: lots,
-		SiteID: transfer.SiteID, SiteName: row.SiteName, FromLocationID: transfer.FromLocationID, FromLocationCode: row.FromLocationCode,
-		ToSiteID: transfer.ToSiteID, ToSiteName: row.ToSiteName, ToLocationID: transfer.ToLocationID, ToLocationCode: row.ToLocationCode,
-		At: transfer.At, UserName: row.UserName, ReversedAt: transfer.ReversedAt, ReversalReason: optional.OmitZero(transfer.ReversalReason),
-		AllowedActions: listPostingActions(tx.Actor, transfer.ReversedAt == nil && hasBothSites),
-	}, err
 }
