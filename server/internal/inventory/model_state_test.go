@@ -115,8 +115,8 @@ func (m *stockModel) listLots(total modelTotal, code string) []modelLot {
 	return slices.DeleteFunc(lots, func(lot modelLot) bool { return m.getTotal(lot) != total || (code != "" && lot.code != code) })
 }
 
-func (m *stockModel) sumQtys(qtys map[modelLot]int, total modelTotal, code string) (qty int) {
-	for _, lot := range m.listLots(total, code) {
+func (m *stockModel) sumQtys(qtys map[modelLot]int, total modelTotal) (qty int) {
+	for _, lot := range m.listLots(total, "") {
 		qty += qtys[lot]
 	}
 	return qty
@@ -132,12 +132,12 @@ func (m *stockModel) sumReservedQty(total modelTotal) (qty int) {
 }
 
 func (m *stockModel) sumAvailableQty(total modelTotal) int {
-	return m.sumQtys(m.qtys, total, "") - m.sumQtys(m.heldQtys, total, "") - m.sumReservedQty(total)
+	return m.sumQtys(m.qtys, total) - m.sumQtys(m.heldQtys, total) - m.sumReservedQty(total)
 }
 
 func (m *stockModel) computeAverageValue(lot modelLot, qty int) int {
 	total := m.getTotal(lot)
-	if totalQty := m.sumQtys(m.qtys, total, ""); totalQty > 0 {
+	if totalQty := m.sumQtys(m.qtys, total); totalQty > 0 {
 		return prorate(m.values[total], qty, totalQty)
 	}
 	return qty * m.itemCost
@@ -153,7 +153,7 @@ func (m *stockModel) applyMove(move modelMove) int {
 		m.qtys[move.from] -= move.qty
 		m.heldQtys[move.from] -= move.heldQty
 		m.suspectQtys[move.from] -= suspectQty
-		if m.sumQtys(m.qtys, total, "") == 0 || move.value > m.values[total] {
+		if m.sumQtys(m.qtys, total) == 0 || move.value > m.values[total] {
 			move.value = m.values[total]
 		}
 		m.values[total] -= move.value
