@@ -19,7 +19,8 @@ WHERE items.company_id = @company_id
   AND (sqlc.narg(id)::uuid IS NULL OR items.id = sqlc.narg(id))
   AND (sqlc.narg(id)::uuid IS NOT NULL OR items.archived = @archived::boolean)
   AND (sqlc.narg(type)::text IS NULL OR items.type = sqlc.narg(type))
-  AND (sqlc.narg(has_bom)::boolean IS NULL OR (boms.id IS NOT NULL) = sqlc.narg(has_bom))
+  AND (sqlc.narg(has_bom)::boolean IS NULL OR sqlc.narg(has_bom) = EXISTS (
+       SELECT FROM boms AS released WHERE released.item_id = items.id AND released.status = 'released'))
   AND (sqlc.narg(pattern)::text IS NULL OR items.search_text LIKE lower(sqlc.narg(pattern)))
   AND (NOT @only_below_reorder_point::boolean OR stock.is_below_reorder_point)
   AND (sqlc.narg(after_id)::uuid IS NULL

@@ -1,3 +1,6 @@
+-- Both queries join task_relations by id alone. With its company too, stale statistics make the planner compare every
+-- task with every other.
+
 -- ListTasks also reads a single task. The scope "any" skips the read check.
 -- name: ListTasks :many
 SELECT sqlc.embed(tasks), get_task_sort_key(tasks.due, tasks.completed_at)::bigint AS sort_key,
@@ -6,7 +9,7 @@ SELECT sqlc.embed(tasks), get_task_sort_key(tasks.due, tasks.completed_at)::bigi
        creators.name AS created_by_name, completers.name AS completed_by_name,
        (SELECT count(*) FROM workflow_steps WHERE workflow_steps.workflow_id = tasks.workflow_id)::integer AS workflow_step_count
 FROM tasks
-JOIN task_relations AS relations ON relations.task_id = tasks.id AND relations.company_id = tasks.company_id
+JOIN task_relations AS relations ON relations.task_id = tasks.id
 LEFT JOIN users AS assignees ON assignees.id = tasks.assignee_id
 LEFT JOIN users AS creators ON creators.id = tasks.created_by
 LEFT JOIN users AS completers ON completers.id = tasks.completed_by
@@ -34,6 +37,6 @@ LIMIT @row_limit;
 SELECT (count(*) FILTER (WHERE relations.is_responsible))::integer AS mine_count,
        (count(*) FILTER (WHERE relations.is_in_department))::integer AS department_count
 FROM tasks
-JOIN task_relations AS relations ON relations.task_id = tasks.id AND relations.company_id = tasks.company_id
+JOIN task_relations AS relations ON relations.task_id = tasks.id
 WHERE tasks.company_id = @company_id AND tasks.status = 'open' AND relations.user_id = @user_id
   AND (tasks.site_id IS NULL OR tasks.site_id = ANY (@site_ids::uuid[]));
