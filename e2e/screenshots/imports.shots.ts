@@ -25,3 +25,9 @@ captureScreen('Imports', {
       'SKU;Name;Cost\nW-08;Washer M8;1,250\nW-10;Washer M10;n/a\nW-12;Washer M12;2\nW-12;Washer M12;2\n',
     ),
 });
+captureScreen('Imports', {
+  variant: 'encoding',
+  getParams,
+  prepare: (phone) =>
+    chooseImportFile(phone, 'fasteners.csv', Buffer.from('SKU;Name\nS-08;Schraube für Holz\n', 'latin1')),
+});
